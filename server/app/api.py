@@ -1,0 +1,67 @@
+"""The HTTP interface: routes, error handlers and the body limit. It needs no settings."""
+
+from typing import Any
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from app.attachments.router import router as attachments_router
+from app.auth.router import router as auth_router
+from app.billing.router import router as billing_router
+from app.comments.router import router as comments_router
+from app.error_handlers import register_error_handlers
+from app.errors import ErrorResponse
+from app.health import router as health_router
+from app.invoices.router import router as invoices_router
+from app.jobs.router import router as jobs_router
+from app.likes.router import router as likes_router
+from app.members.router import router as members_router
+from app.notifications.router import router as notifications_router
+from app.projects.router import router as projects_router
+from app.users.router import router as users_router
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+
+# Routes are matched in this order, so the most frequent calls come first.
+ROUTERS = (
+    jobs_router,
+    comments_router,
+    likes_router,
+    projects_router,
+    attachments_router,
+    notifications_router,
+    billing_router,
+    invoices_router,
+    members_router,
+    users_router,
+    auth_router,
+    health_router,
+)
+
+ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    413: {
+        "model": ErrorResponse,
+        "description": "The content is too large. The body size limit answers in plain text.",
+        "content": {"text/plain": {"schema": {"type": "string"}}},
+    },
+    "4XX": {"model": ErrorResponse, "description": "The call is refused."},
+    503: {"model": ErrorResponse, "description": "A service that the call needs is unavailable."},
+}
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Benestare API",
+        version="1.0.0",
+        lifespan=lifespan,
+        max_body_size=MAX_JSON_BODY_BYTES,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+        redirect_slashes=False,
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

@@ -1,0 +1,66 @@
+"""Session tokens: signed JWTs that name a `session_token` row."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.auth.models import SessionToken
+from app.clock import get_current_time
+from app.config import Settings
+from app.errors import ApiError, ErrorCode
+from app.users.models import User
+
+JWT_ALGORITHM = "HS256"
+TOKEN_TTL_DAYS = 180
+
+_SELECT_TOKEN_USER = (
+    select(User)
+    .join(SessionToken, col(SessionToken.user_id) == User.id)
+    .where(col(SessionToken.id) == bindparam("session_token_id"))
+)
+
+
+@dataclass(frozen=True)
+class Authentication:
+    user: User
+    session_token_id: UUID
+
+
+async def issue_token(session: AsyncSession, settings: Settings, user: User) -> str:
+    expires_at = get_current_time() + timedelta(days=TOKEN_TTL_DAYS)
+    session_token = SessionToken(user_id=user.id, expires_at=expires_at)
+    session.add(session_token)
+    await session.flush()
+    claims = {"jti": str(session_token.id), "exp": expires_at}
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+
+
+async def authenticate_token(
+    session: AsyncSession, settings: Settings, token: str
+) -> Authentication:
+    """Raises `unauthenticated` for a malformed, tampered, expired or revoked token."""
+    session_token_id = _decode_session_token_id(settings, token)
+    result = await session.exec(_SELECT_TOKEN_USER, params={"session_token_id": session_token_id})
+    user = result.one_or_none()
+    if user is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The session token is revoked")
+    return Authentication(user, session_token_id)
+
+
+def _decode_session_token_id(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token,
+            settings.jwt_secret.get_secret_value(),
+            algorithms=[JWT_ALGORITHM],
+            options={"require": ["exp", "jti"]},
+        )
+        return UUID(claims["jti"])
+    except (jwt.InvalidTokenError, ValueError) as error:
+        message = "The session token is invalid or expired"
+        raise ApiError(ErrorCode.UNAUTHENTICATED, message) from error

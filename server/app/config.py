@@ -1,0 +1,46 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Literal, TypeVar
+
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_JWT_SECRET_LENGTH = 32
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of the settings that Alembic needs."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: SecretStr = Field(min_length=MIN_JWT_SECRET_LENGTH)
+    media_directory: Path
+    smtp_host: str
+    smtp_port: int = Field(ge=1, le=65535)
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    mail_from: str = Field(pattern="@")
+    notification_email_delay_seconds: NonNegativeInt = 600
+    sign_in_code_limit_per_ip: PositiveInt = 30
+    app_download_url: str | None = Field(default=None, pattern=r"^https?://")
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line per missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [
+            f"Invalid setting {str(detail['loc'][0]).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        raise SystemExit("\n".join(lines)) from None

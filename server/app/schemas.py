@@ -1,0 +1,94 @@
+"""The base model and the field types that the API schemas of every domain share."""
+
+import re
+from datetime import UTC, datetime
+from decimal import Decimal
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    EmailStr,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+from pydantic.json_schema import SkipJsonSchema
+
+MAX_REASON_LENGTH = 500
+AMOUNT_INPUT_PATTERN = r"^[0-9]{1,8}(\.[0-9]{1,2})?$"
+# The bounds keep a timestamp representable as a datetime in every time zone.
+MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
+
+ValueT = TypeVar("ValueT")
+
+
+class ApiModel(BaseModel):
+    """A schema with snake_case attributes in Python and camelCase names in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class UserSummary(ApiModel):
+    id: UUID
+    display_name: str
+
+
+def _parse_amount(value: object) -> Decimal:
+    if not re.fullmatch(AMOUNT_INPUT_PATTERN, str(value)):
+        raise ValueError("amount must be from 0 to 99999999.99, with at most two decimals")
+    return Decimal(str(value)).quantize(Decimal("0.01"))
+
+
+def _format_amount(amount: Decimal) -> str:
+    return f"{amount:.2f}"
+
+
+def _convert_to_utc(timestamp: datetime) -> datetime:
+    if not MIN_TIMESTAMP <= timestamp <= MAX_TIMESTAMP:
+        raise ValueError(f"timestamp must be from {MIN_TIMESTAMP} to {MAX_TIMESTAMP}")
+    return timestamp.astimezone(UTC)
+
+
+def _reject_null(value: object) -> object:
+    if value is None:
+        raise ValueError("field may be omitted but must not be null")
+    return value
+
+
+# Trimmed before its length is checked. PostgreSQL cannot store U+0000.
+Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+
+# Marks an optional text field whose empty value is stored as null.
+EMPTY_AS_NULL = AfterValidator(lambda text: text or None)
+
+Reason = Annotated[
+    Annotated[Text, StringConstraints(max_length=MAX_REASON_LENGTH)] | None, EMPTY_AS_NULL
+]
+
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+# An amount or a sum in a response.
+Amount = Annotated[Decimal, PlainSerializer(_format_amount, when_used="json")]
+
+AmountInput = Annotated[
+    Amount,
+    BeforeValidator(_parse_amount),
+    WithJsonSchema({"type": "string", "pattern": AMOUNT_INPUT_PATTERN}),
+]
+
+TimestampInput = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
+
+# A PATCH field that cannot be cleared: `name: Omittable[ProjectName] = None`.
+Omittable = Annotated[ValueT | SkipJsonSchema[None], BeforeValidator(_reject_null)]
