@@ -105,7 +105,7 @@ class JobEvent(SQLModel, table=True):
     __table_args__ = (Index("ix_job_event_history", "job_id", "sequence_number"),)
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    # Orders the history. `at` cannot: events may share it, and a completion may be backdated.
+    # Orders the history, as `at` can be equal for two events and differ between machines.
     sequence_number: int | None = Field(default=None, sa_column=Column(BigInteger, Identity()))
     job_id: UUID = Field(foreign_key="job.id", ondelete="CASCADE")
     actor_id: UUID | None = Field(foreign_key="user_account.id", ondelete="SET NULL", index=True)

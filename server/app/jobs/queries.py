@@ -1,0 +1,113 @@
+"""Reads jobs as the API returns them, with their counts, attachments and billing status."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from app.attachments.queries import list_ready_attachments
+from app.billing.models import BillingRequest, BillingRequestState
+from app.comments.models import Comment
+from app.invoices.models import Invoice
+from app.jobs.access import authorize_job
+from app.jobs.billing_status import derive_billing_status
+from app.jobs.models import Job
+from app.jobs.schemas import JobRead
+from app.likes.models import JobLike
+from app.projects.access import build_not_found_error, get_role
+from app.projects.models import Project, Role
+from app.schemas import UserSummary
+from app.users.models import User
+
+_COUNT_LIKES = select(func.count()).where(col(JobLike.job_id) == Job.id)
+_COUNT_OWN_LIKES = _COUNT_LIKES.where(col(JobLike.user_id) == bindparam("user_id"))
+_COUNT_COMMENTS = select(func.count()).where(
+    col(Comment.job_id) == Job.id, col(Comment.deleted_at).is_(None)
+)
+
+_JobRow = tuple[Job, str, UUID, str, BillingRequestState | None, str | None, int, int, int]
+
+_SELECT_JOB_COLUMNS: Select[*_JobRow] = Select(
+    Job,
+    col(Project.name),
+    col(User.id),
+    col(User.display_name),
+    col(BillingRequest.state),
+    col(Invoice.external_number),
+    _COUNT_LIKES.scalar_subquery(),
+    # A count uses the primary key, where EXISTS is planned as a scan of all the user's likes.
+    _COUNT_OWN_LIKES.scalar_subquery(),
+    _COUNT_COMMENTS.scalar_subquery(),
+)
+_SELECT_JOBS = (
+    _SELECT_JOB_COLUMNS.join_from(Job, Project, col(Project.id) == Job.project_id)
+    .join(User, col(User.id) == Project.owner_id)
+    .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
+    .outerjoin(Invoice, col(Invoice.id) == Job.invoice_id)
+    .where(col(Job.id) == any_(bindparam("job_ids", type_=ARRAY(Uuid))))
+    .execution_options(populate_existing=True)
+)
+
+
+async def get_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
+    """Raises like `authorize_job`."""
+    await authorize_job(session, user, job_id)
+    return await read_job(session, user, job_id)
+
+
+async def read_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
+    """Read a job that `user` is authorized for. Raises `not_found` if it was deleted since."""
+    jobs = await read_jobs(session, user, [job_id])
+    if not jobs:
+        raise build_not_found_error()
+    return jobs[0]
+
+
+async def read_jobs(session: AsyncSession, user: User, job_ids: Sequence[UUID]) -> list[JobRead]:
+    """Read jobs that `user` is authorized for, in the order of `job_ids`, without deleted ones."""
+    rows = await session.exec(_SELECT_JOBS, params={"job_ids": job_ids, "user_id": user.id})
+    attachments_by_job_id = await list_ready_attachments(session, job_ids)
+    jobs_by_id: dict[UUID, JobRead] = {}
+    for (
+        job,
+        project_name,
+        owner_id,
+        owner_name,
+        request_state,
+        invoice_number,
+        like_count,
+        own_like_count,
+        comment_count,
+    ) in rows:
+        jobs_by_id[job.id] = JobRead(
+            **job.model_dump(),
+            project_name=project_name,
+            owner=UserSummary(id=owner_id, display_name=owner_name),
+            role=get_role(owner_id, user.id),
+            billing_status=derive_billing_status(job, request_state),
+            invoice_number=invoice_number,
+            like_count=like_count,
+            liked_by_me=own_like_count > 0,
+            comment_count=comment_count,
+            attachments=attachments_by_job_id[job.id],
+        )
+    return [jobs_by_id[job_id] for job_id in job_ids if job_id in jobs_by_id]
+
+
+def build_new_job_read(job: Job, project: Project, owner: User) -> JobRead:
+    """Build the resource of a job that was just inserted, which nothing references yet."""
+    return JobRead(
+        **job.model_dump(),
+        project_name=project.name,
+        owner=UserSummary.model_validate(owner),
+        role=Role.PROVIDER,
+        billing_status=derive_billing_status(job, request_state=None),
+        invoice_number=None,
+        like_count=0,
+        liked_by_me=False,
+        comment_count=0,
+        attachments=[],
+    )

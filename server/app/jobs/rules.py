@@ -1,0 +1,60 @@
+"""The conditions under which a job may change."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+
+from app.clock import get_current_time
+from app.errors import ApiError, ErrorCode, InvalidFieldError
+from app.jobs.models import Job, JobAcceptance, JobStatus
+
+MAX_CLOCK_SKEW_MINUTES = 5
+
+_FIELDS_COVERED_BY_ACCEPTANCE = frozenset({"title", "description", "amount"})
+
+
+def check_version(job: Job, version: int) -> None:
+    if version != job.version:
+        message = f"version={version} is stale: job_id={job.id} has version={job.version}"
+        raise ApiError(ErrorCode.VERSION_CONFLICT, message)
+
+
+def check_status(job: Job, expected_status: JobStatus) -> None:
+    if job.status is not expected_status:
+        message = f"job_id={job.id} has status={job.status}, expected status={expected_status}"
+        raise ApiError(ErrorCode.INVALID_STATE, message)
+
+
+def check_unanswered(job: Job) -> None:
+    if job.acceptance is not JobAcceptance.PENDING:
+        message = f"job_id={job.id} already has acceptance={job.acceptance}"
+        raise ApiError(ErrorCode.INVALID_STATE, message)
+
+
+def check_unlocked(job: Job) -> None:
+    """Raise `job_locked` for a job that is requested, approved or invoiced."""
+    if job.invoice_id is not None:
+        message = f"job_id={job.id} is linked to invoice_id={job.invoice_id}"
+        raise ApiError(ErrorCode.JOB_LOCKED, message)
+    if job.billing_request_id is not None:
+        message = f"job_id={job.id} is held by billing_request_id={job.billing_request_id}"
+        raise ApiError(ErrorCode.JOB_LOCKED, message)
+
+
+def is_acceptance_reset_by_edit(job: Job, changed_fields: Collection[str]) -> bool:
+    if job.acceptance is JobAcceptance.ACCEPTED:
+        return any(field in _FIELDS_COVERED_BY_ACCEPTANCE for field in changed_fields)
+    return job.acceptance is JobAcceptance.REJECTED
+
+
+def resolve_done_at(requested_done_at: datetime | None) -> datetime:
+    """Return the completion time to store. Raises 422 for a future time beyond clock skew."""
+    now = get_current_time()
+    if requested_done_at is None:
+        return now
+    if requested_done_at > now + timedelta(minutes=MAX_CLOCK_SKEW_MINUTES):
+        message = (
+            f"doneAt={requested_done_at.isoformat()} is more than "
+            f"MAX_CLOCK_SKEW_MINUTES={MAX_CLOCK_SKEW_MINUTES} in the future"
+        )
+        raise InvalidFieldError("doneAt", message)
+    return min(requested_done_at, now)

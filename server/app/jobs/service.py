@@ -1,0 +1,187 @@
+"""The writes to a job. Each one also raises like `lock_project`."""
+
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.attachments.files import delete_attachment_files
+from app.attachments.queries import list_job_attachment_ids
+from app.attachments.storage import FileStorage
+from app.clock import get_current_time
+from app.database import insert_if_absent
+from app.errors import ApiError, ErrorCode
+from app.jobs import rules
+from app.jobs.access import lock_job
+from app.jobs.history import record_job_event
+from app.jobs.models import Job, JobAcceptance, JobEvent, JobEventKind, JobStatus
+from app.jobs.queries import build_new_job_read, read_job
+from app.jobs.schemas import JobAnswer, JobChange, JobCompletion, JobCreate, JobRead, JobUpdate
+from app.notifications.models import NotificationKind
+from app.notifications.publishing import create_notifications, publish_change
+from app.projects.access import lock_project
+from app.projects.models import Role
+from app.users.models import User
+
+
+async def create_job(
+    session: AsyncSession, user: User, project_id: UUID, body: JobCreate
+) -> JobRead:
+    """Publish a job, or return it on a retry. Raises `id_conflict` and `project_archived`."""
+    project = (await lock_project(session, user, project_id, Role.PROVIDER)).project
+    now = get_current_time()
+    job = Job(
+        id=body.id,
+        project_id=project_id,
+        title=body.title,
+        description=body.description or "",
+        priority=body.priority,
+        amount=body.amount,
+        status=body.status,
+        done_at=now if body.status is JobStatus.DONE else None,
+        created_at=now,
+        updated_at=now,
+    )
+    if not await insert_if_absent(session, job):
+        return await _read_retried_job(session, user, project_id, body.id)
+    # A retry succeeds after archiving too, so this check comes second and rolls the insert back.
+    if project.archived:
+        raise ApiError(ErrorCode.PROJECT_ARCHIVED, f"project_id={project_id} is archived")
+
+    event = await record_job_event(session, job, user, JobEventKind.CREATED)
+    await _notify_recipients(session, NotificationKind.JOB_CREATED, job, event)
+    if job.status is JobStatus.DONE:
+        event = await record_job_event(session, job, user, JobEventKind.DONE)
+        await _notify_recipients(session, NotificationKind.JOB_COMPLETED, job, event)
+    await publish_change(session, project_id, job_id=job.id)
+    return build_new_job_read(job, project, user)
+
+
+async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobUpdate) -> JobRead:
+    """Edit a job, unless no value differs. Raises `version_conflict` and `job_locked`."""
+    job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
+    rules.check_version(job, body.version)
+    rules.check_unlocked(job)
+    changed_values = _get_changed_values(job, body)
+    if not changed_values:
+        return await read_job(session, user, job_id)
+
+    is_acceptance_reset = rules.is_acceptance_reset_by_edit(job, changed_values.keys())
+    job.sqlmodel_update(changed_values)
+    if is_acceptance_reset:
+        job.acceptance = JobAcceptance.PENDING
+        job.reject_reason = None
+    job.increment_version()
+
+    event = await record_job_event(session, job, user, JobEventKind.EDITED)
+    if is_acceptance_reset:
+        await _notify_recipients(session, NotificationKind.JOB_UPDATED, job, event)
+    await publish_change(session, job.project_id, job_id=job_id)
+    return await read_job(session, user, job_id)
+
+
+async def delete_job(session: AsyncSession, storage: FileStorage, user: User, job_id: UUID) -> None:
+    """Delete a job with its history, comments, likes and files. Raises `job_locked`."""
+    job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
+    rules.check_unlocked(job)
+
+    attachment_ids = await list_job_attachment_ids(session, job_id)
+    await session.delete(job)
+    await publish_change(session, job.project_id, job_id=job_id)
+    # Commit first: a rollback after the files are gone would leave attachments without content.
+    await session.commit()
+    await delete_attachment_files(storage, attachment_ids)
+
+
+async def complete_job(
+    session: AsyncSession, user: User, job_id: UUID, body: JobCompletion
+) -> JobRead:
+    """Raises `version_conflict`, `invalid_state` if done, and 422 for a future `doneAt`."""
+    job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
+    rules.check_version(job, body.version)
+    rules.check_status(job, JobStatus.TODO)
+
+    job.done_at = rules.resolve_done_at(body.done_at)
+    job.status = JobStatus.DONE
+    job.increment_version()
+
+    event = await record_job_event(session, job, user, JobEventKind.DONE)
+    await _notify_recipients(session, NotificationKind.JOB_COMPLETED, job, event)
+    await publish_change(session, job.project_id, job_id=job_id)
+    return await read_job(session, user, job_id)
+
+
+async def reopen_job(session: AsyncSession, user: User, job_id: UUID, body: JobChange) -> JobRead:
+    """Raises `version_conflict`, `invalid_state` if not done, and `job_locked`."""
+    job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
+    rules.check_version(job, body.version)
+    rules.check_status(job, JobStatus.DONE)
+    rules.check_unlocked(job)
+
+    job.done_at = None
+    job.status = JobStatus.TODO
+    job.increment_version()
+
+    await record_job_event(session, job, user, JobEventKind.REOPENED)
+    await publish_change(session, job.project_id, job_id=job_id)
+    return await read_job(session, user, job_id)
+
+
+async def accept_job(session: AsyncSession, user: User, job_id: UUID, body: JobAnswer) -> JobRead:
+    """Raises `version_conflict`, and `invalid_state` if the job is already answered."""
+    job = (await lock_job(session, user, job_id, Role.CUSTOMER)).job
+    rules.check_version(job, body.version)
+    rules.check_unanswered(job)
+
+    job.acceptance = JobAcceptance.ACCEPTED
+    job.increment_version()
+
+    event = await record_job_event(session, job, user, JobEventKind.ACCEPTED, body.reason)
+    await _notify_recipients(session, NotificationKind.JOB_ACCEPTED, job, event)
+    await publish_change(session, job.project_id, job_id=job_id)
+    return await read_job(session, user, job_id)
+
+
+async def reject_job(session: AsyncSession, user: User, job_id: UUID, body: JobAnswer) -> JobRead:
+    """Raises `version_conflict`, and `invalid_state` if the job is already answered."""
+    job = (await lock_job(session, user, job_id, Role.CUSTOMER)).job
+    rules.check_version(job, body.version)
+    rules.check_unanswered(job)
+
+    job.acceptance = JobAcceptance.REJECTED
+    job.reject_reason = body.reason
+    job.increment_version()
+
+    event = await record_job_event(session, job, user, JobEventKind.REJECTED, body.reason)
+    await _notify_recipients(session, NotificationKind.JOB_REJECTED, job, event)
+    await publish_change(session, job.project_id, job_id=job_id)
+    return await read_job(session, user, job_id)
+
+
+async def _read_retried_job(
+    session: AsyncSession, user: User, project_id: UUID, job_id: UUID
+) -> JobRead:
+    stored_job = await read_job(session, user, job_id)
+    if stored_job.project_id != project_id:
+        raise ApiError(ErrorCode.ID_CONFLICT, f"id={job_id} belongs to a job of another project")
+    return stored_job
+
+
+def _get_changed_values(job: Job, body: JobUpdate) -> dict[str, object]:
+    sent_values = body.model_dump(exclude_unset=True, exclude={"version"})
+    if "description" in sent_values:
+        sent_values["description"] = body.description or ""
+    stored_values = job.model_dump()
+    return {field: value for field, value in sent_values.items() if value != stored_values[field]}
+
+
+async def _notify_recipients(
+    session: AsyncSession, kind: NotificationKind, job: Job, event: JobEvent
+) -> None:
+    await create_notifications(
+        session,
+        kind,
+        project_id=job.project_id,
+        actor_id=event.actor_id,
+        job_id=job.id,
+        job_event_id=event.id,
+    )
