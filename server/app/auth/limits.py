@@ -1,0 +1,25 @@
+"""The rate limits on sign-in codes."""
+
+from datetime import timedelta
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.config import Settings
+from app.rate_limits.service import RateLimit, consume_rate_limit
+
+SHORT_WINDOW = timedelta(minutes=15)
+CODES_PER_ADDRESS = RateLimit("codes_per_address", max_count=5, window=SHORT_WINDOW)
+DAILY_CODES_PER_ADDRESS = RateLimit(
+    "daily_codes_per_address", max_count=20, window=timedelta(days=1)
+)
+
+
+async def consume_sign_in_limits(
+    session: AsyncSession, settings: Settings, client_ip: str, email: str
+) -> None:
+    """Count one code toward every limit. Raises `rate_limited` when any of them is reached."""
+    codes_per_ip = RateLimit("codes_per_ip", settings.sign_in_code_limit_per_ip, SHORT_WINDOW)
+    # The longest window comes first, so that Retry-After names the longest wait.
+    await consume_rate_limit(session, settings, DAILY_CODES_PER_ADDRESS, key=email)
+    await consume_rate_limit(session, settings, CODES_PER_ADDRESS, key=email)
+    await consume_rate_limit(session, settings, codes_per_ip, key=client_ip)

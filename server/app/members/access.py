@@ -1,0 +1,28 @@
+"""Authorization of the owner's writes to one membership."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.members.models import Membership
+from app.projects.access import build_not_found_error, lock_project
+from app.projects.models import Project, Role
+from app.users.models import User
+
+
+@dataclass(frozen=True)
+class MembershipAccess:
+    membership: Membership
+    project: Project
+
+
+async def lock_membership(session: AsyncSession, user: User, member_id: UUID) -> MembershipAccess:
+    """Lock the membership's project for its owner. Raises like `lock_project`."""
+    project_id = select(col(Membership.project_id)).where(Membership.id == member_id)
+    access = await lock_project(session, user, project_id.scalar_subquery(), Role.PROVIDER)
+    membership = await session.get(Membership, member_id, populate_existing=True)
+    if membership is None:
+        raise build_not_found_error()
+    return MembershipAccess(membership, access.project)

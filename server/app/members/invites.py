@@ -1,0 +1,126 @@
+"""Inviting customers by email, and activating their memberships."""
+
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import col, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.clock import get_current_time
+from app.config import Settings
+from app.errors import ApiError, ErrorCode
+from app.mail.builders import build_invite_email
+from app.mail.mailer import MailDeliveryError, Mailer
+from app.members.access import MembershipAccess, lock_membership
+from app.members.models import Membership, MembershipStatus
+from app.members.queries import count_current_members, find_membership, read_member
+from app.members.schemas import MemberCreate, MemberRead
+from app.notifications.publishing import publish_change
+from app.projects.access import lock_project
+from app.projects.models import Role
+from app.rate_limits.service import RateLimit, consume_rate_limit
+from app.users.models import User
+from app.users.queries import find_user_by_email
+
+logger = logging.getLogger(__name__)
+
+MAX_MEMBERS_PER_PROJECT = 100
+INVITES_PER_OWNER = RateLimit("invites_per_owner", max_count=100, window=timedelta(days=1))
+
+
+async def invite_member(
+    session: AsyncSession,
+    settings: Settings,
+    mailer: Mailer,
+    user: User,
+    project_id: UUID,
+    body: MemberCreate,
+) -> MemberRead:
+    """Add or restore a membership, commit it, and send its invite email.
+
+    Raises `already_member`, `member_limit_reached` and `rate_limited`.
+    """
+    project = (await lock_project(session, user, project_id, Role.PROVIDER)).project
+    membership = await find_membership(session, project_id, body.email)
+    is_current_member = membership is not None and membership.status is not MembershipStatus.REMOVED
+    if is_current_member or body.email == user.email:
+        message = f"email already belongs to a participant of project_id={project_id}"
+        raise ApiError(ErrorCode.ALREADY_MEMBER, message)
+    if await count_current_members(session, project_id) >= MAX_MEMBERS_PER_PROJECT:
+        message = f"project_id={project_id} has MAX_MEMBERS_PER_PROJECT={MAX_MEMBERS_PER_PROJECT}"
+        raise ApiError(ErrorCode.MEMBER_LIMIT_REACHED, message)
+
+    if membership is None:
+        membership = Membership(project_id=project_id, email=body.email)
+        session.add(membership)
+    else:
+        membership.status = MembershipStatus.INVITED
+        membership.notifications_enabled = True
+        membership.invited_at = get_current_time()
+    access = MembershipAccess(membership, project)
+    return await _send_invite(session, settings, mailer, user, access)
+
+
+async def resend_invite(
+    session: AsyncSession, settings: Settings, mailer: Mailer, user: User, member_id: UUID
+) -> MemberRead:
+    """Raises `invalid_state` unless the membership is invited, and `rate_limited`."""
+    access = await lock_membership(session, user, member_id)
+    status = access.membership.status
+    if status is not MembershipStatus.INVITED:
+        message = f"member_id={member_id} has status={status}, expected status=invited"
+        raise ApiError(ErrorCode.INVALID_STATE, message)
+    return await _send_invite(session, settings, mailer, user, access)
+
+
+async def activate_invites(session: AsyncSession, user: User) -> None:
+    """Activate every open invite to the address that `user` has just signed in with."""
+    result = await session.exec(
+        update(Membership)
+        .where(
+            col(Membership.email) == user.email, col(Membership.status) == MembershipStatus.INVITED
+        )
+        .values(status=MembershipStatus.ACTIVE, user_id=user.id, invite_failed=False)
+        .returning(col(Membership.project_id))
+    )
+    for project_id in result.scalars().all():
+        await publish_change(session, project_id)
+
+
+async def _send_invite(
+    session: AsyncSession, settings: Settings, mailer: Mailer, owner: User, access: MembershipAccess
+) -> MemberRead:
+    membership = access.membership
+    await consume_rate_limit(session, settings, INVITES_PER_OWNER, key=str(owner.id))
+    recipient = await find_user_by_email(session, membership.email)
+    email = build_invite_email(
+        to=membership.email,
+        language=owner.language if recipient is None else recipient.language,
+        owner_name=owner.display_name,
+        project_name=access.project.name,
+        app_download_url=settings.app_download_url,
+    )
+    # Stored as failed until SMTP accepts the email, so a crash in between still offers a retry.
+    membership.invite_failed = True
+    # The commit releases the project's lock and the connection before the SMTP call.
+    await session.commit()
+
+    try:
+        await mailer.send_email(email)
+    except MailDeliveryError as error:
+        logger.warning("Invite email for member_id=%s failed: %s", membership.id, error)
+    else:
+        await _record_delivery(session, owner, membership.id)
+    await publish_change(session, membership.project_id)
+    return await read_member(session, membership.id)
+
+
+async def _record_delivery(session: AsyncSession, owner: User, member_id: UUID) -> None:
+    # Read again: the member may have signed in, or been removed, during the SMTP call.
+    membership = (await lock_membership(session, owner, member_id)).membership
+    recipient = await find_user_by_email(session, membership.email)
+    membership.invite_failed = False
+    if recipient is not None and membership.status is MembershipStatus.INVITED:
+        membership.status = MembershipStatus.ACTIVE
+        membership.user_id = recipient.id

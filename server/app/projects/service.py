@@ -1,0 +1,50 @@
+"""Creating, reading, editing and archiving projects."""
+
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.database import insert_if_absent
+from app.errors import ApiError, ErrorCode
+from app.notifications.publishing import publish_change
+from app.projects.access import authorize_project, lock_project
+from app.projects.models import Project, Role
+from app.projects.queries import read_project, read_visible_projects
+from app.projects.schemas import ProjectCreate, ProjectRead, ProjectUpdate
+from app.users.models import User
+from app.users.queries import lock_user
+
+
+async def list_projects(session: AsyncSession, user: User) -> list[ProjectRead]:
+    """Return the user's projects in both roles, archived ones included, newest first."""
+    return await read_visible_projects(session, user)
+
+
+async def get_project(session: AsyncSession, user: User, project_id: UUID) -> ProjectRead:
+    """Raises `not_found` and `membership_removed`."""
+    await authorize_project(session, user, project_id)
+    return await read_project(session, user, project_id)
+
+
+async def create_project(session: AsyncSession, user: User, body: ProjectCreate) -> ProjectRead:
+    """Create a project, or return it again on a retry. Raises `id_conflict`."""
+    await lock_user(session, user.id)
+    is_inserted = await insert_if_absent(session, Project(owner_id=user.id, **body.model_dump()))
+    if is_inserted:
+        await publish_change(session, body.id)
+    else:
+        stored_project = await session.get(Project, body.id)
+        if stored_project is None or stored_project.owner_id != user.id:
+            raise ApiError(ErrorCode.ID_CONFLICT, f"Project id={body.id} is already taken")
+    return await read_project(session, user, body.id)
+
+
+async def update_project(
+    session: AsyncSession, user: User, project_id: UUID, body: ProjectUpdate
+) -> ProjectRead:
+    """Raises `not_found`, `membership_removed` and `forbidden`."""
+    access = await lock_project(session, user, project_id, Role.PROVIDER)
+    access.project.sqlmodel_update(body.model_dump(exclude_unset=True))
+    await session.flush()
+    await publish_change(session, project_id)
+    return await read_project(session, user, project_id)

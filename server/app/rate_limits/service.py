@@ -1,0 +1,43 @@
+"""Sliding-window rate limits, kept in PostgreSQL so that they hold across workers."""
+
+import math
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.clock import get_current_time
+from app.config import Settings
+from app.errors import RateLimitError
+from app.hashing import compute_keyed_hash
+from app.rate_limits.models import RateLimitHit
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+
+
+async def consume_rate_limit(
+    session: AsyncSession, settings: Settings, limit: RateLimit, key: str
+) -> None:
+    """Count one call for `key`. Raises `rate_limited` when the window is full."""
+    key_hash = compute_keyed_hash(settings, limit.name, key)
+    # The lock lasts until commit, so concurrent calls for one key are counted one at a time.
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key_hash, 0))))
+
+    now = get_current_time()
+    statement = select(func.count(), func.min(col(RateLimitHit.expires_at))).where(
+        RateLimitHit.key_hash == key_hash, RateLimitHit.expires_at > now
+    )
+    hit_count, earliest_expiry = (await session.exec(statement)).one()
+    if hit_count >= limit.max_count:
+        raise RateLimitError(
+            f"Rate limit {limit.name} allows max_count={limit.max_count} "
+            f"in window_seconds={limit.window.total_seconds():.0f}",
+            retry_after_seconds=math.ceil((earliest_expiry - now).total_seconds()),
+        )
+    session.add(RateLimitHit(key_hash=key_hash, expires_at=now + limit.window))

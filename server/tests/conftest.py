@@ -1,0 +1,10 @@
+import pytest
+
+pytest.register_assert_rewrite("tests.support")
+
+pytest_plugins = [
+    "tests.support.database_fixtures",
+    "tests.support.app_fixtures",
+    "tests.support.participant_fixtures",
+    "tests.support.server_fixtures",
+]

@@ -1,0 +1,179 @@
+import asyncio
+from unittest.mock import ANY
+from uuid import uuid4
+
+import pytest
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.projects.models import Project
+from app.users.models import User
+from tests.support.assertions import assert_error, assert_invalid_field
+from tests.support.database import count_rows
+from tests.support.factories import create_invite, create_project
+
+
+async def test_create_project_returns_empty_project_with_provider_role(
+    owner_client: AsyncClient, owner: User
+) -> None:
+    body = {"id": str(uuid4()), "name": " Office rewiring ", "customerCompany": "Studio Rossi"}
+
+    response = await owner_client.post("/projects", json=body)
+
+    assert response.status_code == 201
+    assert response.json() == {
+        "id": body["id"],
+        "name": "Office rewiring",
+        "customerCompany": "Studio Rossi",
+        "archived": False,
+        "createdAt": ANY,
+        "owner": {"id": str(owner.id), "displayName": owner.display_name},
+        "role": "provider",
+        "jobCount": 0,
+        "doneCount": 0,
+        "uninvoicedAmount": "0.00",
+        "pendingJobCount": 0,
+        "pendingRequestCount": 0,
+        "approvedRequestCount": 0,
+    }
+
+
+async def test_create_project_returns_stored_project_on_retry(
+    owner_client: AsyncClient, project: Project
+) -> None:
+    response = await owner_client.post("/projects", json={"id": str(project.id), "name": "Other"})
+
+    assert response.status_code == 201
+    assert response.json()["name"] == project.name
+
+
+async def test_create_project_stores_one_row_for_concurrent_retries(
+    owner_client: AsyncClient, session: AsyncSession
+) -> None:
+    body = {"id": str(uuid4()), "name": "Office rewiring"}
+
+    responses = await asyncio.gather(*(owner_client.post("/projects", json=body) for _ in range(4)))
+
+    assert [response.status_code for response in responses] == [201] * 4
+    assert await count_rows(session, Project) == 1
+
+
+async def test_create_project_returns_409_for_id_of_another_owner(
+    member_client: AsyncClient, project: Project
+) -> None:
+    response = await member_client.post("/projects", json={"id": str(project.id), "name": "Mine"})
+
+    assert_error(response, 409, "id_conflict")
+
+
+async def test_create_project_counts_name_length_in_code_points(owner_client: AsyncClient) -> None:
+    name = "🔌" * 80
+
+    response = await owner_client.post("/projects", json={"id": str(uuid4()), "name": f" {name} "})
+
+    assert response.json()["name"] == name
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"),
+    [
+        ("id", "not-a-uuid"),
+        ("name", "   "),
+        ("name", "x" * 81),
+        ("name", None),
+        ("customerCompany", "x" * 81),
+    ],
+)
+async def test_create_project_returns_422_for_invalid_field(
+    owner_client: AsyncClient, field_name: str, value: str | None
+) -> None:
+    body = {"id": str(uuid4()), "name": "Office rewiring", field_name: value}
+
+    response = await owner_client.post("/projects", json=body)
+
+    assert_invalid_field(response, field_name)
+
+
+async def test_list_projects_returns_both_roles_newest_first(
+    member_client: AsyncClient, session: AsyncSession, member: User, project: Project
+) -> None:
+    owned_project = await create_project(session, member)
+
+    response = await member_client.get("/projects")
+
+    assert [(item["id"], item["role"]) for item in response.json()] == [
+        (str(owned_project.id), "provider"),
+        (str(project.id), "customer"),
+    ]
+
+
+async def test_list_projects_includes_archived_project(
+    owner_client: AsyncClient, session: AsyncSession, owner: User
+) -> None:
+    await create_project(session, owner, archived=True)
+
+    response = await owner_client.get("/projects")
+
+    assert [item["archived"] for item in response.json()] == [True]
+
+
+async def test_list_projects_omits_project_of_removed_member(
+    removed_member_client: AsyncClient,
+) -> None:
+    response = await removed_member_client.get("/projects")
+
+    assert response.json() == []
+
+
+async def test_list_projects_omits_project_with_inactive_invite(
+    non_member_client: AsyncClient, session: AsyncSession, non_member: User, project: Project
+) -> None:
+    await create_invite(session, project, non_member.email, invite_failed=True)
+
+    response = await non_member_client.get("/projects")
+
+    assert response.json() == []
+
+
+async def test_update_project_changes_only_sent_fields(
+    owner_client: AsyncClient, session: AsyncSession, owner: User
+) -> None:
+    project = await create_project(session, owner, customer_company="Studio Rossi")
+
+    await owner_client.patch(f"/projects/{project.id}", json={"name": "Warehouse"})
+
+    await session.refresh(project)
+    assert (project.name, project.customer_company) == ("Warehouse", "Studio Rossi")
+
+
+@pytest.mark.parametrize("empty_value", [None, "", "  "])
+async def test_update_project_clears_customer_company(
+    owner_client: AsyncClient, session: AsyncSession, owner: User, empty_value: str | None
+) -> None:
+    project = await create_project(session, owner, customer_company="Studio Rossi")
+
+    response = await owner_client.patch(
+        f"/projects/{project.id}", json={"customerCompany": empty_value}
+    )
+
+    assert response.json()["customerCompany"] is None
+
+
+@pytest.mark.parametrize("archived", [True, False])
+async def test_update_project_archives_and_restores(
+    owner_client: AsyncClient, session: AsyncSession, owner: User, archived: bool
+) -> None:
+    project = await create_project(session, owner, archived=not archived)
+
+    response = await owner_client.patch(f"/projects/{project.id}", json={"archived": archived})
+
+    assert response.json()["archived"] is archived
+
+
+@pytest.mark.parametrize("field_name", ["name", "archived"])
+async def test_update_project_returns_422_for_null_in_required_field(
+    owner_client: AsyncClient, project: Project, field_name: str
+) -> None:
+    response = await owner_client.patch(f"/projects/{project.id}", json={field_name: None})
+
+    assert_invalid_field(response, field_name)

@@ -1,0 +1,106 @@
+"""The application under test, its services, and in-process HTTP clients."""
+
+import socket
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
+
+import pytest
+from fastapi import FastAPI
+from httpx import ASGITransport, AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.config import Settings
+from app.database import SessionFactory
+from app.factory import create_app
+from app.mail.mailer import Email
+from app.mail.smtp import SmtpMailer
+from app.users.models import User
+from dev.smtp_catcher import SmtpCatcher
+from tests.attachments.in_memory_storage import InMemoryFileStorage
+from tests.support.factories import create_token
+from tests.support.network import LOOPBACK_HOST, find_free_port
+
+ClientFactory = Callable[[User], Awaitable[AsyncClient]]
+
+
+def build_client(app: FastAPI, token: str | None = None) -> AsyncClient:
+    headers = {} if token is None else {"Authorization": f"Bearer {token}"}
+    return AsyncClient(transport=ASGITransport(app), base_url="http://testserver", headers=headers)
+
+
+@pytest.fixture(scope="session")
+def smtp_catcher() -> Iterator[SmtpCatcher]:
+    with SmtpCatcher(find_free_port()) as catcher:
+        yield catcher
+
+
+@pytest.fixture
+def sent_emails(smtp_catcher: SmtpCatcher) -> list[Email]:
+    """The emails that the SMTP catcher receives during the test, oldest first."""
+    smtp_catcher.emails.clear()
+    return smtp_catcher.emails
+
+
+@pytest.fixture(scope="session")
+def settings(
+    database_url: str, smtp_catcher: SmtpCatcher, tmp_path_factory: pytest.TempPathFactory
+) -> Settings:
+    return Settings(
+        database_url=database_url,
+        jwt_secret="test-secret-of-at-least-32-characters",
+        media_directory=tmp_path_factory.mktemp("media"),
+        smtp_host=LOOPBACK_HOST,
+        smtp_port=smtp_catcher.port,
+        smtp_security="none",
+        mail_from="Benestare <no-reply@example.com>",
+        app_download_url="https://example.com/download",
+    )
+
+
+@pytest.fixture(scope="session")
+async def shared_app(settings: Settings) -> AsyncIterator[FastAPI]:
+    """Built once per run. Its lifespan is not run, so it has no listener or scheduler."""
+    app = create_app(settings, file_storage=InMemoryFileStorage(), mailer=SmtpMailer(settings))
+    yield app
+    await app.state.engine.dispose()
+
+
+@pytest.fixture
+def file_storage() -> InMemoryFileStorage:
+    return InMemoryFileStorage()
+
+
+@pytest.fixture
+def app(
+    shared_app: FastAPI,
+    file_storage: InMemoryFileStorage,
+    session_factory: SessionFactory,  # noqa: ARG001 (this fixture empties the database)
+) -> FastAPI:
+    shared_app.state.file_storage = file_storage
+    return shared_app
+
+
+@pytest.fixture
+def unavailable_smtp(
+    app: FastAPI, settings: Settings, monkeypatch: pytest.MonkeyPatch
+) -> Iterator[None]:
+    """Point the application's mailer at a reserved port that refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind((LOOPBACK_HOST, 0))
+        smtp_settings = settings.model_copy(update={"smtp_port": reserved_socket.getsockname()[1]})
+        monkeypatch.setattr(app.state, "mailer", SmtpMailer(smtp_settings))
+        yield
+
+
+@pytest.fixture
+def anonymous_client(app: FastAPI) -> AsyncClient:
+    return build_client(app)
+
+
+@pytest.fixture
+def create_client(app: FastAPI, session: AsyncSession, settings: Settings) -> ClientFactory:
+    """Return a function that builds a client with a new session token of a user."""
+
+    async def create_signed_in_client(user: User) -> AsyncClient:
+        return build_client(app, await create_token(session, settings, user))
+
+    return create_signed_in_client
