@@ -1,0 +1,26 @@
+"""The storage keys of an attachment's files: `<attachment id>.<random id>.<variant>`."""
+
+from collections.abc import Iterable
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from app.attachments.storage import FileStorage
+
+
+class FileVariant(StrEnum):
+    CONTENT = "content"
+    THUMBNAIL = "thumbnail"
+
+
+def generate_object_key(attachment_id: UUID) -> str:
+    """Return a key unique to one upload, so that a late upload cannot overwrite a ready file."""
+    return f"{attachment_id}.{uuid4().hex}"
+
+
+def build_file_key(object_key: str, variant: FileVariant) -> str:
+    return f"{object_key}.{variant}"
+
+
+async def delete_attachment_files(storage: FileStorage, attachment_ids: Iterable[UUID]) -> None:
+    """Delete the files of every upload to these attachments, including interrupted ones."""
+    await storage.delete_files([str(attachment_id) for attachment_id in attachment_ids])

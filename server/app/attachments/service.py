@@ -1,0 +1,136 @@
+"""Creates, confirms, serves and deletes attachments."""
+
+from uuid import UUID
+
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.responses import Response
+
+from app.attachments.access import authorize_attachment, check_uploader, lock_attachment
+from app.attachments.files import FileVariant, build_file_key, delete_attachment_files
+from app.attachments.images import THUMBNAIL_MIME
+from app.attachments.limits import MAX_ATTACHMENTS_PER_JOB, check_mime, check_size_bytes
+from app.attachments.models import Attachment, AttachmentState
+from app.attachments.schemas import AttachmentCreate, AttachmentRead, UploadTarget
+from app.attachments.storage import FileStorage
+from app.database import insert_if_absent
+from app.errors import ApiError, ErrorCode
+from app.jobs.access import lock_job
+from app.notifications.models import NotificationKind
+from app.notifications.publishing import create_notifications, publish_change
+from app.projects.access import build_not_found_error
+from app.projects.models import Role
+from app.users.models import User
+
+CACHE_MAX_AGE_SECONDS = 24 * 60 * 60
+DOWNLOAD_HEADERS = {
+    "Cache-Control": f"private, max-age={CACHE_MAX_AGE_SECONDS}",
+    "Vary": "Authorization",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+async def create_attachment(
+    session: AsyncSession, user: User, job_id: UUID, body: AttachmentCreate
+) -> UploadTarget:
+    """Add an attachment that awaits its content. A retry returns the stored one.
+
+    Raises `id_conflict`, `unsupported_media_type`, `payload_too_large` or
+    `attachment_limit_reached`.
+    """
+    await lock_job(session, user, job_id)
+    stored = await session.get(Attachment, body.id)
+    if stored is not None and stored.job_id == job_id and stored.uploader_id == user.id:
+        return _build_upload_target(stored)
+
+    check_mime(body.mime)
+    check_size_bytes(body.size_bytes)
+    if await _count_attachments(session, job_id) >= MAX_ATTACHMENTS_PER_JOB:
+        message = f"job_id={job_id} has reached {MAX_ATTACHMENTS_PER_JOB=}"
+        raise ApiError(ErrorCode.ATTACHMENT_LIMIT_REACHED, message)
+
+    attachment = Attachment(
+        id=body.id, job_id=job_id, uploader_id=user.id, mime=body.mime, size_bytes=body.size_bytes
+    )
+    if not await insert_if_absent(session, attachment):
+        raise ApiError(ErrorCode.ID_CONFLICT, f"id={body.id} belongs to another attachment")
+    return _build_upload_target(attachment)
+
+
+async def confirm_attachment(
+    session: AsyncSession, user: User, attachment_id: UUID
+) -> AttachmentRead:
+    """Make an uploaded attachment visible and notify the owner. A repeat changes nothing.
+
+    Raises `forbidden` unless `user` is the uploader, and `invalid_state` without stored content.
+    """
+    attachment, access = await lock_attachment(session, user, attachment_id)
+    check_uploader(attachment, user)
+    if attachment.state is AttachmentState.READY:
+        return AttachmentRead.model_validate(attachment)
+    if attachment.object_key is None:
+        message = f"attachment_id={attachment_id} has state={attachment.state} and no content"
+        raise ApiError(ErrorCode.INVALID_STATE, message)
+
+    attachment.state = AttachmentState.READY
+    await create_notifications(
+        session,
+        NotificationKind.ATTACHMENT_ADDED,
+        project_id=access.project.id,
+        actor_id=user.id,
+        job_id=attachment.job_id,
+        attachment_id=attachment.id,
+    )
+    await publish_change(session, access.project.id, job_id=attachment.job_id)
+    return AttachmentRead.model_validate(attachment)
+
+
+async def create_download_response(
+    session: AsyncSession,
+    storage: FileStorage,
+    user: User,
+    attachment_id: UUID,
+    variant: FileVariant,
+) -> Response:
+    """Return a response with one of an attachment's files. Raises `not_found` unless ready."""
+    attachment = await authorize_attachment(session, user, attachment_id)
+    if attachment.state is not AttachmentState.READY or attachment.object_key is None:
+        raise build_not_found_error()
+
+    key = build_file_key(attachment.object_key, variant)
+    mime = THUMBNAIL_MIME if variant is FileVariant.THUMBNAIL else attachment.mime
+    try:
+        response = await storage.create_response(key, mime)
+    except FileNotFoundError as error:
+        raise build_not_found_error() from error
+    response.headers.update(DOWNLOAD_HEADERS)
+    return response
+
+
+async def delete_attachment(
+    session: AsyncSession, storage: FileStorage, user: User, attachment_id: UUID
+) -> None:
+    """Delete an attachment and its files. Raises `forbidden` unless uploader or owner."""
+    attachment, access = await lock_attachment(session, user, attachment_id)
+    if access.role is not Role.PROVIDER:
+        check_uploader(attachment, user)
+
+    await session.delete(attachment)
+    await publish_change(session, access.project.id, job_id=attachment.job_id)
+    # Commit first, so that a rollback cannot leave a ready attachment without files.
+    await session.commit()
+    await delete_attachment_files(storage, [attachment_id])
+
+
+async def _count_attachments(session: AsyncSession, job_id: UUID) -> int:
+    statement = select(func.count()).where(
+        col(Attachment.job_id) == job_id, col(Attachment.state) != AttachmentState.FAILED
+    )
+    return (await session.exec(statement)).one()
+
+
+def _build_upload_target(attachment: Attachment) -> UploadTarget:
+    return UploadTarget(
+        attachment=AttachmentRead.model_validate(attachment),
+        upload_url=f"/attachments/{attachment.id}/content",
+    )

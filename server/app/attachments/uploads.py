@@ -1,0 +1,114 @@
+"""Receives an attachment's content, and fails the uploads that break or expire."""
+
+import logging
+from contextlib import AbstractAsyncContextManager
+from datetime import timedelta
+from typing import IO
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from app.attachments.access import authorize_attachment, check_uploader, lock_attachment
+from app.attachments.files import (
+    FileVariant,
+    build_file_key,
+    delete_attachment_files,
+    generate_object_key,
+)
+from app.attachments.models import Attachment, AttachmentState
+from app.attachments.processing import ProcessedMedia, process_media
+from app.attachments.storage import FileStorage
+from app.clock import get_current_time
+from app.database import SessionFactory
+from app.errors import ApiError, ErrorCode
+from app.users.models import User
+
+logger = logging.getLogger(__name__)
+
+UPLOAD_TTL_MINUTES = 60
+
+# Entering the context transfers the file.
+UploadSource = AbstractAsyncContextManager[IO[bytes]]
+
+_SELECT_UPLOADING = select(Attachment).where(col(Attachment.state) == AttachmentState.UPLOADING)
+
+
+async def upload_attachment_content(
+    session: AsyncSession,
+    storage: FileStorage,
+    user: User,
+    attachment_id: UUID,
+    source: UploadSource,
+) -> None:
+    """Store the content and thumbnail of an uploading attachment. A repeat replaces them.
+
+    Raises `forbidden` or `invalid_state` before `source` is read. Any later error, such as
+    `payload_too_large`, `unsupported_media_type` or `storage_unavailable`, marks the
+    attachment failed and leaves no file.
+    """
+    _check_accepts_content(await authorize_attachment(session, user, attachment_id), user)
+    # Return the connection to the pool for the duration of the transfer.
+    await session.commit()
+
+    object_key = generate_object_key(attachment_id)
+    try:
+        media = await _store_media(storage, object_key, source)
+        attachment, _access = await lock_attachment(session, user, attachment_id)
+        _check_accepts_content(attachment, user)
+    except Exception:
+        await storage.delete_files([object_key])
+        await session.rollback()
+        statement = _SELECT_UPLOADING.where(col(Attachment.id) == attachment_id).with_for_update()
+        await _fail_uploads(session, storage, statement)
+        raise
+
+    replaced_object_key = attachment.object_key
+    attachment.object_key = object_key
+    attachment.mime = media.mime
+    attachment.size_bytes = media.size_bytes
+    await session.commit()
+    if replaced_object_key is not None:
+        await storage.delete_files([replaced_object_key])
+
+
+async def fail_expired_uploads(session_factory: SessionFactory, storage: FileStorage) -> None:
+    """Fail the attachments that are unconfirmed after UPLOAD_TTL_MINUTES. A scheduled task."""
+    cutoff = get_current_time() - timedelta(minutes=UPLOAD_TTL_MINUTES)
+    statement = _SELECT_UPLOADING.where(col(Attachment.created_at) <= cutoff)
+    async with session_factory() as session:
+        await _fail_uploads(session, storage, statement.with_for_update(skip_locked=True))
+
+
+def _check_accepts_content(attachment: Attachment, user: User) -> None:
+    check_uploader(attachment, user)
+    if attachment.state is not AttachmentState.UPLOADING:
+        message = f"attachment_id={attachment.id} has state={attachment.state}, expected uploading"
+        raise ApiError(ErrorCode.INVALID_STATE, message)
+
+
+async def _store_media(
+    storage: FileStorage, object_key: str, source: UploadSource
+) -> ProcessedMedia:
+    content_key = build_file_key(object_key, FileVariant.CONTENT)
+    thumbnail_key = build_file_key(object_key, FileVariant.THUMBNAIL)
+    try:
+        async with source as file, process_media(file) as media:
+            await storage.save_file(content_key, media.content)
+            await storage.save_file(thumbnail_key, media.thumbnail)
+    except OSError as error:
+        logger.error("Cannot store object_key=%s: %s", object_key, error)
+        raise ApiError(ErrorCode.STORAGE_UNAVAILABLE, "The file cannot be stored") from error
+    return media
+
+
+async def _fail_uploads(
+    session: AsyncSession, storage: FileStorage, statement: SelectOfScalar[Attachment]
+) -> None:
+    attachments = (await session.exec(statement)).all()
+    for attachment in attachments:
+        attachment.state = AttachmentState.FAILED
+        attachment.object_key = None
+    await session.commit()
+    await delete_attachment_files(storage, [attachment.id for attachment in attachments])

@@ -1,0 +1,156 @@
+import asyncio
+import errno
+import os
+from datetime import timedelta
+from io import BytesIO
+from pathlib import Path
+from unittest.mock import Mock
+
+import pytest
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.attachments.files import FileVariant, build_file_key, generate_object_key
+from app.attachments.models import Attachment, AttachmentState
+from app.attachments.uploads import fail_expired_uploads
+from app.clock import get_current_time
+from app.database import SessionFactory
+from app.jobs.models import Job
+from app.users.models import User
+from tests.attachments.factories import (
+    PHOTO,
+    create_attachment,
+    get_attachment_state,
+    put_content,
+    start_upload,
+)
+from tests.attachments.in_memory_storage import InMemoryFileStorage
+from tests.attachments.sample_media import build_video
+from tests.attachments.streamed_upload import put_streamed_content
+from tests.support.assertions import assert_error
+from tests.support.polling import wait_until
+from tests.support.server_fixtures import LiveServer
+
+DISK_FULL_ERROR = OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
+
+
+class FullDiskFile(BytesIO):
+    def write(self, _data: bytes) -> int:
+        raise DISK_FULL_ERROR
+
+
+def list_files(directory: Path) -> list[Path]:
+    return [path for path in directory.rglob("*") if path.is_file()]
+
+
+async def test_full_media_disk_fails_the_attachment_and_leaves_no_file(
+    owner_client: AsyncClient,
+    session: AsyncSession,
+    job: Job,
+    media_directory: Path,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    attachment_id = await start_upload(owner_client, job)
+    # The content is written, and the thumbnail fails.
+    monkeypatch.setattr(os, "fsync", Mock(side_effect=[None, DISK_FULL_ERROR]))
+
+    response = await put_content(owner_client, attachment_id)
+
+    assert_error(response, 503, "storage_unavailable")
+    assert await get_attachment_state(session, attachment_id) is AttachmentState.FAILED
+    assert list_files(media_directory) == []
+
+
+@pytest.mark.parametrize("content", [PHOTO, build_video()], ids=["photo", "video"])
+async def test_full_temporary_disk_is_not_reported_as_a_bad_file(
+    owner_client: AsyncClient, job: Job, monkeypatch: pytest.MonkeyPatch, content: bytes
+) -> None:
+    attachment_id = await start_upload(owner_client, job)
+    monkeypatch.setattr("app.attachments.processing.TemporaryFile", FullDiskFile)
+
+    response = await put_content(owner_client, attachment_id, content)
+
+    assert_error(response, 503, "storage_unavailable")
+
+
+async def test_connection_lost_during_an_upload_fails_the_attachment(
+    live_server: LiveServer,
+    owner_client: AsyncClient,
+    session: AsyncSession,
+    job: Job,
+    file_storage: InMemoryFileStorage,
+) -> None:
+    attachment_id = await start_upload(owner_client, job)
+
+    async def drop_connection() -> None:
+        raise asyncio.CancelledError
+
+    async def has_failed() -> bool:
+        return await get_attachment_state(session, attachment_id) is AttachmentState.FAILED
+
+    async with AsyncClient(base_url=live_server.base_url, headers=owner_client.headers) as client:
+        with pytest.raises(asyncio.CancelledError):
+            await put_streamed_content(client, attachment_id, drop_connection)
+
+    await wait_until(has_failed)
+    assert file_storage.files == {}
+
+
+@pytest.mark.parametrize(
+    ("state", "age_minutes", "expected_state"),
+    [
+        (AttachmentState.UPLOADING, 59, AttachmentState.UPLOADING),
+        (AttachmentState.UPLOADING, 61, AttachmentState.FAILED),
+        (AttachmentState.READY, 61, AttachmentState.READY),
+    ],
+)
+async def test_upload_unconfirmed_after_an_hour_fails(
+    session: AsyncSession,
+    session_factory: SessionFactory,
+    file_storage: InMemoryFileStorage,
+    owner: User,
+    job: Job,
+    state: AttachmentState,
+    age_minutes: int,
+    expected_state: AttachmentState,
+) -> None:
+    created_at = get_current_time() - timedelta(minutes=age_minutes)
+    attachment = await create_attachment(session, job, owner, state=state, created_at=created_at)
+
+    await fail_expired_uploads(session_factory, file_storage)
+
+    assert await get_attachment_state(session, attachment.id) is expected_state
+
+
+@pytest.fixture
+async def expired_attachment(session: AsyncSession, owner: User, job: Job) -> Attachment:
+    created_at = get_current_time() - timedelta(hours=2)
+    return await create_attachment(
+        session, job, owner, state=AttachmentState.UPLOADING, created_at=created_at
+    )
+
+
+async def test_expiry_deletes_a_file_that_a_killed_worker_never_recorded(
+    session_factory: SessionFactory,
+    file_storage: InMemoryFileStorage,
+    expired_attachment: Attachment,
+) -> None:
+    unrecorded_key = build_file_key(generate_object_key(expired_attachment.id), FileVariant.CONTENT)
+    file_storage.files[unrecorded_key] = PHOTO
+
+    await fail_expired_uploads(session_factory, file_storage)
+
+    assert file_storage.files == {}
+
+
+async def test_expired_upload_cannot_be_confirmed(
+    owner_client: AsyncClient,
+    session_factory: SessionFactory,
+    file_storage: InMemoryFileStorage,
+    expired_attachment: Attachment,
+) -> None:
+    await fail_expired_uploads(session_factory, file_storage)
+
+    response = await owner_client.post(f"/attachments/{expired_attachment.id}/confirm")
+
+    assert_error(response, 409, "invalid_state")

@@ -1,0 +1,156 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+from PIL.PngImagePlugin import PngInfo
+
+from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS
+from app.errors import ApiError, ErrorCode
+from tests.attachments.conversion import convert_media
+from tests.attachments.sample_media import (
+    HEIGHT,
+    LOCATION,
+    WIDTH,
+    build_exif,
+    build_photo,
+    build_picture,
+    encode_picture,
+    get_dominant_channel,
+)
+
+EXIF_ROTATE_CLOCKWISE = 6
+
+
+def build_png_text() -> PngInfo:
+    png_info = PngInfo()
+    png_info.add_text("Location", LOCATION)
+    return png_info
+
+
+@pytest.mark.parametrize(
+    ("pillow_format", "expected_mime"),
+    [("JPEG", "image/jpeg"), ("PNG", "image/png"), ("WEBP", "image/webp"), ("GIF", "image/gif")],
+)
+async def test_photo_keeps_its_format_and_size(pillow_format: str, expected_mime: str) -> None:
+    result = await convert_media(build_photo(pillow_format))
+
+    stored = Image.open(BytesIO(result.content))
+    assert result.mime == expected_mime
+    assert (stored.format, stored.size) == (pillow_format, (WIDTH, HEIGHT))
+
+
+@pytest.mark.parametrize("pillow_format", ["JPEG", "PNG", "WEBP"])
+async def test_photo_loses_its_exif_location(pillow_format: str) -> None:
+    photo = build_photo(pillow_format, exif=build_exif())
+    assert Image.open(BytesIO(photo)).getexif().get_ifd(ExifTags.IFD.GPSInfo)
+
+    result = await convert_media(photo)
+
+    assert not Image.open(BytesIO(result.content)).getexif()
+    assert not Image.open(BytesIO(result.thumbnail)).getexif()
+
+
+@pytest.mark.parametrize(
+    ("pillow_format", "save_options"),
+    [
+        ("JPEG", {"xmp": LOCATION.encode()}),
+        ("JPEG", {"comment": LOCATION}),
+        ("WEBP", {"xmp": LOCATION.encode()}),
+        ("GIF", {"comment": LOCATION}),
+        ("PNG", {"pnginfo": build_png_text()}),
+    ],
+)
+async def test_photo_loses_a_location_in_text_metadata(
+    pillow_format: str, save_options: dict[str, object]
+) -> None:
+    photo = build_photo(pillow_format, **save_options)
+    assert LOCATION.encode() in photo
+
+    result = await convert_media(photo)
+
+    assert LOCATION.encode() not in result.content + result.thumbnail
+
+
+async def test_rotated_photo_and_its_thumbnail_are_upright() -> None:
+    result = await convert_media(build_photo(exif=build_exif(EXIF_ROTATE_CLOCKWISE)))
+
+    for file in (result.content, result.thumbnail):
+        picture = Image.open(BytesIO(file))
+        assert picture.size == (HEIGHT, WIDTH)
+        assert get_dominant_channel(picture, x=HEIGHT - 1, y=0) == "red"
+
+
+@pytest.mark.parametrize("pillow_format", ["GIF", "WEBP", "PNG", "MPO"])
+async def test_animated_photo_keeps_only_its_first_frame(pillow_format: str) -> None:
+    second_frame = Image.new("RGB", (WIDTH, HEIGHT), "green")
+    photo = build_photo(pillow_format, save_all=True, append_images=[second_frame])
+
+    result = await convert_media(photo)
+
+    stored = Image.open(BytesIO(result.content))
+    assert getattr(stored, "n_frames", 1) == 1
+    assert get_dominant_channel(stored, x=0, y=0) == "red"
+
+
+async def test_photo_keeps_its_colour_profile() -> None:
+    icc_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+
+    result = await convert_media(build_photo(icc_profile=icc_profile))
+
+    assert Image.open(BytesIO(result.content)).info["icc_profile"] == icc_profile
+
+
+@pytest.mark.parametrize(
+    ("pillow_format", "mode"),
+    [("JPEG", "RGB"), ("JPEG", "CMYK"), ("JPEG", "L"), ("PNG", "1"), ("PNG", "LA"), ("PNG", "P")],
+)
+async def test_thumbnail_is_a_scaled_down_jpeg(pillow_format: str, mode: str) -> None:
+    photo = encode_picture(build_picture(2400, 1200).convert(mode), pillow_format)
+
+    result = await convert_media(photo)
+
+    thumbnail = Image.open(BytesIO(result.thumbnail))
+    assert thumbnail.format == "JPEG"
+    assert thumbnail.size == (THUMBNAIL_MAX_EDGE_PIXELS, THUMBNAIL_MAX_EDGE_PIXELS // 2)
+
+
+async def test_thumbnail_of_a_transparent_photo_is_white() -> None:
+    result = await convert_media(encode_picture(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG"))
+
+    assert Image.open(BytesIO(result.thumbnail)).getpixel((0, 0)) == (255, 255, 255)
+
+
+async def test_thumbnail_of_a_16_bit_photo_keeps_its_brightness() -> None:
+    result = await convert_media(encode_picture(Image.new("I;16", (8, 8), 0x8000), "PNG"))
+
+    assert Image.open(BytesIO(result.thumbnail)).getpixel((0, 0)) == (128, 128, 128)
+
+
+@pytest.mark.parametrize("size", [(10_000, 8_001), (20_000, 10_000)])
+async def test_photo_over_80_megapixels_is_refused(size: tuple[int, int]) -> None:
+    photo = encode_picture(Image.new("1", size), "PNG")
+
+    with pytest.raises(ApiError) as refusal:
+        await convert_media(photo)
+
+    assert refusal.value.code is ErrorCode.PAYLOAD_TOO_LARGE
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(b'<svg xmlns="http://www.w3.org/2000/svg"/>', id="svg"),
+        pytest.param(b"%PDF-1.7\n", id="pdf"),
+        pytest.param(b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic", id="heic"),
+        pytest.param(build_photo("TIFF"), id="tiff"),
+        pytest.param(b"", id="empty"),
+        pytest.param(build_photo("JPEG")[:-100], id="truncated_jpeg"),
+        pytest.param(build_photo("PNG")[:100], id="truncated_png"),
+        pytest.param(b"GIF89a<html></html>", id="gif_signature_only"),
+    ],
+)
+async def test_unsupported_or_undecodable_file_is_refused(content: bytes) -> None:
+    with pytest.raises(ApiError) as refusal:
+        await convert_media(content)
+
+    assert refusal.value.code is ErrorCode.UNSUPPORTED_MEDIA_TYPE
