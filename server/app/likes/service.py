@@ -1,0 +1,37 @@
+"""The likes of a job. Both functions are repeatable, and raise like `lock_project`."""
+
+from uuid import UUID
+
+from sqlmodel import col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.database import insert_if_absent
+from app.jobs.access import lock_job
+from app.likes.models import JobLike
+from app.notifications.models import NotificationKind
+from app.notifications.publishing import create_notifications, publish_change
+from app.users.models import User
+
+
+async def like_job(session: AsyncSession, user: User, job_id: UUID) -> None:
+    """Add the user's like. The owner is notified of a user's first like of the job only."""
+    project = (await lock_job(session, user, job_id)).project
+    if not await insert_if_absent(session, JobLike(job_id=job_id, user_id=user.id)):
+        return
+
+    await create_notifications(
+        session, NotificationKind.JOB_LIKED, project_id=project.id, actor_id=user.id, job_id=job_id
+    )
+    await publish_change(session, project.id, job_id=job_id)
+
+
+async def unlike_job(session: AsyncSession, user: User, job_id: UUID) -> None:
+    """Remove the user's like, if there is one."""
+    project = (await lock_job(session, user, job_id)).project
+    result = await session.exec(
+        delete(JobLike).where(col(JobLike.job_id) == job_id, col(JobLike.user_id) == user.id)
+    )
+    if result.rowcount == 0:
+        return
+
+    await publish_change(session, project.id, job_id=job_id)

@@ -1,0 +1,97 @@
+from datetime import timedelta
+
+import pytest
+from fastapi import FastAPI
+from httpx import AsyncClient, Response
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.clock import get_current_time
+from app.jobs.models import Job
+from app.projects.models import Project
+from app.users.models import User
+from tests.comments.factories import create_comment, create_deleted_comment
+from tests.jobs.factories import create_job
+from tests.support.assertions import assert_invalid_field
+from tests.support.database import record_statements
+
+
+def get_bodies(response: Response) -> list[str]:
+    return [comment["body"] for comment in response.json()["items"]]
+
+
+async def test_list_comments_returns_newest_first_with_authors(
+    session: AsyncSession, member_client: AsyncClient, owner: User, member: User, job: Job
+) -> None:
+    yesterday = get_current_time() - timedelta(days=1)
+    await create_comment(session, job, owner, body="Answer")
+    await create_comment(session, job, member, body="Question", created_at=yesterday)
+
+    response = await member_client.get(f"/jobs/{job.id}/comments")
+
+    assert [(item["author"]["displayName"], item["body"]) for item in response.json()["items"]] == [
+        (owner.display_name, "Answer"),
+        (member.display_name, "Question"),
+    ]
+
+
+async def test_list_comments_omits_deleted_comments(
+    session: AsyncSession, owner_client: AsyncClient, owner: User, job: Job
+) -> None:
+    await create_comment(session, job, owner, body="Visible")
+    await create_deleted_comment(session, job, owner)
+
+    response = await owner_client.get(f"/jobs/{job.id}/comments")
+
+    assert get_bodies(response) == ["Visible"]
+
+
+async def test_list_comments_omits_comments_of_other_jobs(
+    session: AsyncSession, owner_client: AsyncClient, owner: User, project: Project, job: Job
+) -> None:
+    await create_comment(session, await create_job(session, project), owner)
+
+    response = await owner_client.get(f"/jobs/{job.id}/comments")
+
+    assert response.json() == {"items": [], "nextCursor": None}
+
+
+async def test_next_page_is_unaffected_by_new_comment(
+    session: AsyncSession, owner_client: AsyncClient, owner: User, job: Job
+) -> None:
+    for body in ("First", "Second", "Third"):
+        await create_comment(session, job, owner, body=body)
+    path = f"/jobs/{job.id}/comments"
+    cursor = (await owner_client.get(path, params={"limit": 2})).json()["nextCursor"]
+    await create_comment(session, job, owner, body="Fourth")
+
+    response = await owner_client.get(path, params={"limit": 2, "cursor": cursor})
+
+    assert get_bodies(response) == ["First"]
+    assert response.json()["nextCursor"] is None
+
+
+async def test_list_comments_returns_422_for_malformed_cursor(
+    owner_client: AsyncClient, job: Job
+) -> None:
+    response = await owner_client.get(f"/jobs/{job.id}/comments", params={"cursor": "invalid"})
+
+    assert_invalid_field(response, "cursor")
+
+
+@pytest.mark.parametrize("comment_count", [1, 20])
+async def test_list_comments_executes_three_statements(
+    app: FastAPI,
+    session: AsyncSession,
+    owner_client: AsyncClient,
+    member: User,
+    job: Job,
+    comment_count: int,
+) -> None:
+    for _ in range(comment_count):
+        await create_comment(session, job, member)
+
+    with record_statements(app) as statements:
+        response = await owner_client.get(f"/jobs/{job.id}/comments")
+
+    assert len(response.json()["items"]) == comment_count
+    assert len(statements) == 3
