@@ -1,0 +1,105 @@
+"""The types that describe demo data. Each `at` is the time at which the action takes place."""
+
+from dataclasses import dataclass, field
+from datetime import datetime
+
+from app.jobs.models import JobPriority
+from app.language import Language
+
+
+@dataclass(frozen=True)
+class DemoUser:
+    email: str
+    display_name: str
+    language: Language = "en"
+
+
+@dataclass(frozen=True)
+class DemoMember:
+    email: str
+    notifications_enabled: bool = True
+
+
+@dataclass(frozen=True)
+class DemoJobAnswer:
+    """An acceptance, or a rejection if `reject_reason` is set."""
+
+    user: DemoUser
+    at: datetime
+    reject_reason: str | None = None
+
+
+@dataclass(frozen=True)
+class DemoPhoto:
+    user: DemoUser
+    at: datetime
+    file_name: str
+
+
+@dataclass(frozen=True)
+class DemoComment:
+    user: DemoUser
+    at: datetime
+    body: str
+
+
+@dataclass(frozen=True)
+class DemoLike:
+    user: DemoUser
+    at: datetime
+
+
+@dataclass(frozen=True, kw_only=True)
+class DemoJob:
+    """`title` is unique in its project: requests and invoices refer to the job by it."""
+
+    title: str
+    description: str = ""
+    amount: str | None
+    priority: JobPriority = JobPriority.NORMAL
+    created_at: datetime
+    answer: DemoJobAnswer | None = None
+    done_at: datetime | None = None
+    photos: list[DemoPhoto] = field(default_factory=list)
+    comments: list[DemoComment] = field(default_factory=list)
+    likes: list[DemoLike] = field(default_factory=list)
+
+
+@dataclass(frozen=True)
+class DemoRequestAnswer:
+    """An approval, or a rejection if `approved_job_titles` is empty."""
+
+    user: DemoUser
+    at: datetime
+    approved_job_titles: list[str]
+    reason: str | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class DemoRequest:
+    job_titles: list[str]
+    created_at: datetime
+    answer: DemoRequestAnswer | None = None
+    cancelled_at: datetime | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class DemoInvoice:
+    job_titles: list[str]
+    created_at: datetime
+    note: str | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class DemoProject:
+    """`requests` must be in chronological order."""
+
+    owner: DemoUser
+    name: str
+    customer_company: str
+    created_at: datetime
+    members: list[DemoMember]
+    jobs: list[DemoJob]
+    requests: list[DemoRequest] = field(default_factory=list)
+    invoices: list[DemoInvoice] = field(default_factory=list)
+    archived_at: datetime | None = None

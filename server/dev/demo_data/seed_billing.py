@@ -1,0 +1,79 @@
+"""Creates demo billing requests and invoices through the services."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID, uuid4
+
+from app.billing.schemas import (
+    BillingRequestApproval,
+    BillingRequestCreate,
+    BillingRequestRejection,
+)
+from app.billing.service import (
+    approve_billing_request,
+    cancel_billing_request,
+    create_billing_request,
+    reject_billing_request,
+)
+from app.invoices.schemas import InvoiceCreate
+from app.invoices.service import link_invoice
+from app.users.models import User
+from dev.demo_data.context import SeedContext
+from dev.demo_data.definitions import DemoInvoice, DemoRequest, DemoRequestAnswer
+
+INVOICE_INTERVAL_DAYS = 3
+
+
+@dataclass(frozen=True)
+class SeededProject:
+    id: UUID
+    owner: User
+    job_ids_by_title: Mapping[str, UUID]
+
+    def get_job_ids(self, job_titles: list[str]) -> set[UUID]:
+        return {self.job_ids_by_title[title] for title in job_titles}
+
+
+async def seed_request(context: SeedContext, project: SeededProject, request: DemoRequest) -> None:
+    body = BillingRequestCreate(id=uuid4(), job_ids=project.get_job_ids(request.job_titles))
+    async with context.open_session_at(request.created_at) as session:
+        await create_billing_request(session, project.owner, project.id, body)
+    if request.answer is not None:
+        await _answer_request(context, project, body.id, request.answer)
+    if request.cancelled_at is not None:
+        async with context.open_session_at(request.cancelled_at) as session:
+            await cancel_billing_request(session, project.owner, body.id)
+
+
+async def seed_invoice(context: SeedContext, project: SeededProject, invoice: DemoInvoice) -> None:
+    invoice_date = invoice.created_at.date()
+    body = InvoiceCreate(
+        id=uuid4(),
+        job_ids=project.get_job_ids(invoice.job_titles),
+        external_number=_build_invoice_number(invoice_date),
+        invoice_date=invoice_date,
+        note=invoice.note,
+    )
+    async with context.open_session_at(invoice.created_at) as session:
+        await link_invoice(session, project.owner, project.id, body)
+
+
+async def _answer_request(
+    context: SeedContext, project: SeededProject, request_id: UUID, answer: DemoRequestAnswer
+) -> None:
+    user = context.users[answer.user]
+    approved_job_ids = project.get_job_ids(answer.approved_job_titles)
+    async with context.open_session_at(answer.at) as session:
+        if approved_job_ids:
+            approval = BillingRequestApproval(job_ids=approved_job_ids, reason=answer.reason)
+            await approve_billing_request(session, user, request_id, approval)
+        else:
+            rejection = BillingRequestRejection(reason=answer.reason)
+            await reject_billing_request(session, user, request_id, rejection)
+
+
+def _build_invoice_number(invoice_date: date) -> str:
+    """Return the number of a provider who issues one invoice every INVOICE_INTERVAL_DAYS."""
+    sequence_number = invoice_date.timetuple().tm_yday // INVOICE_INTERVAL_DAYS + 1
+    return f"{invoice_date.year}/{sequence_number:03d}"

@@ -1,0 +1,89 @@
+"""Creates a demo job, with its answer, photos, comments and likes, through the services."""
+
+from contextlib import nullcontext
+from datetime import datetime
+from decimal import Decimal
+from io import BytesIO
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from app.attachments.schemas import AttachmentCreate
+from app.attachments.service import confirm_attachment, create_attachment
+from app.attachments.uploads import upload_attachment_content
+from app.comments.schemas import CommentCreate
+from app.comments.service import create_comment
+from app.jobs.schemas import JobAnswer, JobCompletion, JobCreate, JobRead
+from app.jobs.service import accept_job, complete_job, create_job, reject_job
+from app.likes.service import like_job
+from app.users.models import User
+from dev.demo_data.context import SeedContext
+from dev.demo_data.definitions import DemoComment, DemoJob, DemoJobAnswer, DemoLike, DemoPhoto
+
+PHOTO_DIRECTORY = Path(__file__).parent.parent / "photos"
+
+
+async def seed_job(context: SeedContext, owner: User, project_id: UUID, demo_job: DemoJob) -> UUID:
+    job = await _publish_job(context, owner, project_id, demo_job)
+    if demo_job.answer is not None:
+        job = await _answer_job(context, job, demo_job.answer)
+    if demo_job.done_at is not None:
+        await _mark_job_done(context, owner, job, demo_job.done_at)
+    for photo in demo_job.photos:
+        await _seed_photo(context, job.id, photo)
+    for comment in demo_job.comments:
+        await _seed_comment(context, job.id, comment)
+    for like in demo_job.likes:
+        await _seed_like(context, job.id, like)
+    return job.id
+
+
+async def _publish_job(
+    context: SeedContext, owner: User, project_id: UUID, demo_job: DemoJob
+) -> JobRead:
+    body = JobCreate(
+        id=uuid4(),
+        title=demo_job.title,
+        description=demo_job.description,
+        priority=demo_job.priority,
+        amount=None if demo_job.amount is None else Decimal(demo_job.amount),
+    )
+    async with context.open_session_at(demo_job.created_at) as session:
+        return await create_job(session, owner, project_id, body)
+
+
+async def _answer_job(context: SeedContext, job: JobRead, answer: DemoJobAnswer) -> JobRead:
+    user = context.users[answer.user]
+    body = JobAnswer(version=job.version, reason=answer.reject_reason)
+    async with context.open_session_at(answer.at) as session:
+        if answer.reject_reason is None:
+            return await accept_job(session, user, job.id, body)
+        return await reject_job(session, user, job.id, body)
+
+
+async def _mark_job_done(
+    context: SeedContext, owner: User, job: JobRead, done_at: datetime
+) -> None:
+    async with context.open_session_at(done_at) as session:
+        await complete_job(session, owner, job.id, JobCompletion(version=job.version))
+
+
+async def _seed_photo(context: SeedContext, job_id: UUID, photo: DemoPhoto) -> None:
+    user = context.users[photo.user]
+    content = (PHOTO_DIRECTORY / photo.file_name).read_bytes()
+    body = AttachmentCreate(id=uuid4(), mime="image/jpeg", size_bytes=len(content))
+    source = nullcontext(BytesIO(content))
+    async with context.open_session_at(photo.at) as session:
+        await create_attachment(session, user, job_id, body)
+        await upload_attachment_content(session, context.file_storage, user, body.id, source)
+        await confirm_attachment(session, user, body.id)
+
+
+async def _seed_comment(context: SeedContext, job_id: UUID, comment: DemoComment) -> None:
+    body = CommentCreate(id=uuid4(), body=comment.body)
+    async with context.open_session_at(comment.at) as session:
+        await create_comment(session, context.users[comment.user], job_id, body)
+
+
+async def _seed_like(context: SeedContext, job_id: UUID, like: DemoLike) -> None:
+    async with context.open_session_at(like.at) as session:
+        await like_job(session, context.users[like.user], job_id)

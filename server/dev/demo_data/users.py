@@ -1,0 +1,18 @@
+from dev.demo_data.definitions import DemoUser
+
+# An electrician, and the provider of most projects.
+MARCO = DemoUser("marco@example.com", "Marco Ferri")
+# An architect with both roles: a customer of Marco and Sara, and a provider for Luca.
+GIULIA = DemoUser("giulia@example.com", "Giulia Conti")
+# A customer whose notifications are disabled.
+PAOLO = DemoUser("paolo@example.com", "Paolo Conti")
+# A baker, and a customer only.
+LUCA = DemoUser("luca@example.com", "Luca Galli")
+# A gardener who uses the app in Italian.
+SARA = DemoUser("sara@example.com", "Sara Villa", language="it")
+
+DEMO_USERS = [MARCO, GIULIA, PAOLO, LUCA, SARA]
+
+# Invited addresses that have no account.
+INVITED_EMAIL = "office@example.com"
+UNDELIVERABLE_EMAIL = "admin@example.com"
