@@ -1,6 +1,6 @@
 """Assembles the application from its settings and services."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
@@ -10,15 +10,31 @@ from app.attachments.storage import FileStorage
 from app.config import Settings
 from app.database import create_database_engine, create_session_factory
 from app.mail.mailer import Mailer
+from app.notifications.listener import run_listener
+from app.notifications.push import PushSender, WebSocketPushSender
+from app.notifications.registry import SocketRegistry
+from app.scheduler import run_scheduler
 
 
-def create_app(settings: Settings, *, file_storage: FileStorage, mailer: Mailer) -> FastAPI:
+def create_app(
+    settings: Settings,
+    *,
+    file_storage: FileStorage,
+    mailer: Mailer,
+    create_push_sender: Callable[[SocketRegistry], PushSender] = WebSocketPushSender,
+) -> FastAPI:
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
+    socket_registry = SocketRegistry()
+    push_sender = create_push_sender(socket_registry)
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with (
+            run_listener(settings.database_url, session_factory, socket_registry, push_sender),
+            run_scheduler(settings, session_factory, file_storage, mailer, socket_registry),
+        ):
+            yield
         await engine.dispose()
 
     app = create_api(run_lifespan)
@@ -27,4 +43,5 @@ def create_app(settings: Settings, *, file_storage: FileStorage, mailer: Mailer)
     app.state.session_factory = session_factory
     app.state.file_storage = file_storage
     app.state.mailer = mailer
+    app.state.socket_registry = socket_registry
     return app

@@ -1,0 +1,111 @@
+"""Emails the notifications that are still unread after the configured delay.
+
+A worker claims a recipient's rows and commits before it calls the mail server, so no lock or
+connection is held during that call. The claim of a failed send or a killed worker expires.
+"""
+
+import logging
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.clock import get_current_time
+from app.database import SessionFactory
+from app.mail.builders import DigestEntry, build_digest_email
+from app.mail.mailer import Email, MailDeliveryError, Mailer
+from app.notifications.models import Notification
+from app.notifications.queries import build_unread_update, list_deliverable_details
+from app.notifications.rendering import render_notification
+from app.users.models import User
+
+# Longer than SMTP_TIMEOUT_SECONDS, so that a claim outlasts its send.
+CLAIM_TTL_SECONDS = 30
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class EmailClaim:
+    recipient: User
+    notification_ids: list[UUID]
+    claimed_at: datetime
+
+
+async def send_due_emails(
+    session_factory: SessionFactory, mailer: Mailer, delay_seconds: int
+) -> None:
+    """Send each recipient one email that lists their due notifications."""
+    # Built once, so that a run tries each recipient at most once and always ends.
+    is_due = _build_due_condition(delay_seconds)
+    while True:
+        async with session_factory.begin() as session:
+            claim = await _claim_next_recipient(session, is_due)
+            if claim is None:
+                return
+            email = await _build_email(session, claim)
+        try:
+            if email is not None:
+                await mailer.send_email(email)
+        except MailDeliveryError as error:
+            logger.warning(
+                "Notification email failed for user_id=%s: %s", claim.recipient.id, error
+            )
+            continue
+        async with session_factory.begin() as session:
+            await _complete_claim(session, claim)
+
+
+def _build_due_condition(delay_seconds: int) -> ColumnElement[bool]:
+    now = get_current_time()
+    claimed_at = col(Notification.email_claimed_at)
+    is_unclaimed = claimed_at.is_(None) | (claimed_at <= now - timedelta(seconds=CLAIM_TTL_SECONDS))
+    is_delay_over = col(Notification.created_at) <= now - timedelta(seconds=delay_seconds)
+    is_unread = col(Notification.read_at).is_(None)
+    return is_delay_over & is_unclaimed & is_unread & col(Notification.is_email_pending)
+
+
+async def _claim_next_recipient(
+    session: AsyncSession, is_due: ColumnElement[bool]
+) -> EmailClaim | None:
+    # Locking the user row keeps two workers from splitting one recipient's notifications.
+    lock_recipient = (
+        select(User)
+        .where(col(User.id).in_(select(col(Notification.recipient_id)).where(is_due)))
+        .limit(1)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    recipient = (await session.exec(lock_recipient)).first()
+    if recipient is None:
+        return None
+
+    claimed_at = get_current_time()
+    result = await session.exec(
+        build_unread_update(recipient.id, is_due)
+        .values(email_claimed_at=claimed_at)
+        .returning(col(Notification.id))
+    )
+    return EmailClaim(recipient, list(result.scalars()), claimed_at)
+
+
+async def _build_email(session: AsyncSession, claim: EmailClaim) -> Email | None:
+    """Return None when none of the claimed notifications may be delivered any more."""
+    deliverable_details = await list_deliverable_details(session, claim.notification_ids)
+    if not deliverable_details:
+        return None
+    entries = [
+        DigestEntry(notification.title, notification.project_name, notification.quote)
+        for notification in map(render_notification, deliverable_details)
+    ]
+    recipient = claim.recipient
+    return build_digest_email(to=recipient.email, language=recipient.language, entries=entries)
+
+
+async def _complete_claim(session: AsyncSession, claim: EmailClaim) -> None:
+    is_claimed = col(Notification.email_claimed_at) == claim.claimed_at
+    await session.exec(
+        build_unread_update(claim.recipient.id, is_claimed).values(is_email_pending=False)
+    )

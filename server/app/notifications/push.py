@@ -1,0 +1,25 @@
+"""The interface through which notifications reach devices, and the server's own sender."""
+
+from typing import Protocol
+
+from app.notifications.frames import PushFrame
+from app.notifications.models import Device
+from app.notifications.registry import SocketRegistry
+from app.notifications.schemas import NotificationRead
+
+
+class PushSender(Protocol):
+    async def send_push(self, device: Device, notification: NotificationRead) -> None:
+        """Deliver `notification` to `device`. Every worker makes this call, after the commit."""
+
+
+class WebSocketPushSender:
+    """Writes to the sockets that the device's session token has open on this worker."""
+
+    def __init__(self, socket_registry: SocketRegistry) -> None:
+        self._socket_registry = socket_registry
+
+    async def send_push(self, device: Device, notification: NotificationRead) -> None:
+        clients = self._socket_registry.list_user_clients(device.user_id, device.session_token_id)
+        for client in clients:
+            client.enqueue_frame(PushFrame(notification=notification))

@@ -1,0 +1,62 @@
+"""The Activity list and its read state."""
+
+from sqlalchemy import ColumnElement, Uuid, bindparam, func, true
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.clock import get_current_time
+from app.notifications.models import Notification
+from app.notifications.queries import SELECT_DETAILS, NotificationDetails, build_unread_update
+from app.notifications.rendering import render_notification
+from app.notifications.schemas import NotificationFilter, NotificationPage
+from app.pagination import PageQuery, build_page, paginate_statement
+from app.projects.access import build_visibility_condition
+from app.projects.models import Project
+from app.users.models import User
+
+_USER_ID = bindparam("user_id", type_=Uuid())
+_IS_RECIPIENT = col(Notification.recipient_id) == _USER_ID
+# A removed member's notifications stay stored, and this condition hides them.
+_IS_PROJECT_VISIBLE = build_visibility_condition(_USER_ID)
+
+_SELECT_ACTIVITY = SELECT_DETAILS.where(_IS_RECIPIENT, _IS_PROJECT_VISIBLE)
+_COUNT_UNREAD = (
+    select(func.count())
+    .select_from(Notification)
+    .join(Project, col(Project.id) == Notification.project_id)
+    .where(_IS_RECIPIENT, _IS_PROJECT_VISIBLE, col(Notification.read_at).is_(None))
+)
+
+
+async def list_notifications(
+    session: AsyncSession, user: User, query: PageQuery
+) -> NotificationPage:
+    """Return a page of the user's notifications. Raises 422 for a malformed cursor."""
+    params = {"user_id": user.id}
+    sort_columns = (col(Notification.created_at), col(Notification.id))
+    statement = paginate_statement(_SELECT_ACTIVITY, query, sort_columns)
+    rows = await session.exec(statement, params=params)
+    notifications = [render_notification(NotificationDetails(*row)) for row in rows]
+    page = build_page(notifications, query, lambda item: (item.created_at, item.id))
+    unread_count = (await session.exec(_COUNT_UNREAD, params=params)).one()
+    return NotificationPage(
+        items=page.items, next_cursor=page.next_cursor, unread_count=unread_count
+    )
+
+
+async def mark_notifications_read(
+    session: AsyncSession, user: User, notification_filter: NotificationFilter
+) -> None:
+    """Mark the user's matching notifications as read. Other users' ids match nothing."""
+    statement = build_unread_update(user.id, _build_filter_condition(notification_filter))
+    await session.exec(statement.values(read_at=get_current_time(), is_email_pending=False))
+
+
+def _build_filter_condition(notification_filter: NotificationFilter) -> ColumnElement[bool]:
+    if notification_filter.ids is not None:
+        return col(Notification.id).in_(notification_filter.ids)
+    if notification_filter.job_id is not None:
+        return col(Notification.job_id) == notification_filter.job_id
+    if notification_filter.billing_request_id is not None:
+        return col(Notification.billing_request_id) == notification_filter.billing_request_id
+    return true()

@@ -1,0 +1,54 @@
+"""The periodic tasks. Every worker runs all of them, and each task claims its own rows."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC
+from functools import partial
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from app.attachments.storage import FileStorage
+from app.attachments.uploads import fail_expired_uploads
+from app.auth.cleanup import delete_expired_rows
+from app.billing.reminders import send_automatic_reminders
+from app.config import Settings
+from app.database import SessionFactory
+from app.mail.mailer import Mailer
+from app.notifications.emails import send_due_emails
+from app.notifications.registry import SocketRegistry
+from app.notifications.sessions import close_expired_sockets
+
+EMAIL_INTERVAL_SECONDS = 10
+REMINDER_INTERVAL_SECONDS = 60
+CLEANUP_INTERVAL_SECONDS = 300
+
+
+@asynccontextmanager
+async def run_scheduler(
+    settings: Settings,
+    session_factory: SessionFactory,
+    file_storage: FileStorage,
+    mailer: Mailer,
+    socket_registry: SocketRegistry,
+) -> AsyncIterator[None]:
+    email_delay_seconds = settings.notification_email_delay_seconds
+    email_task = partial(send_due_emails, session_factory, mailer, email_delay_seconds)
+    reminder_task = partial(send_automatic_reminders, session_factory)
+    cleanup_tasks = (
+        partial(delete_expired_rows, session_factory),
+        partial(fail_expired_uploads, session_factory, file_storage),
+        partial(close_expired_sockets, session_factory, socket_registry),
+    )
+
+    # With the default misfire_grace_time, a run that is one second late would be skipped.
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    scheduler.add_job(email_task, "interval", seconds=EMAIL_INTERVAL_SECONDS)
+    scheduler.add_job(reminder_task, "interval", seconds=REMINDER_INTERVAL_SECONDS)
+    for cleanup_task in cleanup_tasks:
+        scheduler.add_job(cleanup_task, "interval", seconds=CLEANUP_INTERVAL_SECONDS)
+
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
