@@ -1,0 +1,18 @@
+export const ui = {
+  back: "Back",
+  close: "Close",
+  dismiss: "Dismiss",
+  cancel: "Cancel",
+  retry: "Retry",
+  loading: "Loading",
+  clearSearch: "Clear search",
+  characterCount: "{{length}} / {{maxLength}}",
+  chooseDate: "Choose a date",
+  connectionRequired: "You need a connection to do this.",
+  offline: "Offline",
+  offlineLastUpdated: "Offline · last updated {{time}}",
+  errorTitle: "We couldn’t load this",
+  errorMessage: "Nothing is lost. Try again in a moment.",
+  noConnectionTitle: "No connection",
+  noConnectionMessage: "This isn’t saved on your phone yet. It will load when you’re back online.",
+};

@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+
+import { ModalLayer } from "./ModalLayer";
+import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
+
+interface BottomSheetProps extends SheetPanelProps {
+  visible: boolean;
+}
+
+/** `children` are mounted only while the sheet is visible. */
+export function BottomSheet({ visible, ...panelProps }: BottomSheetProps) {
+  return (
+    <ModalLayer visible={visible} onDismiss={panelProps.onClose} style={styles.layer}>
+      <SheetPanel {...panelProps} />
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { justifyContent: "flex-end", marginBottom: 0 },
+});

@@ -1,0 +1,62 @@
+import { parseISO } from "date-fns";
+import { StyleSheet, View } from "react-native";
+import { Calendar, enGB, it, registerTranslation } from "react-native-paper-dates";
+
+import { useLanguage } from "@/shared/i18n/useLanguage";
+import { spacing } from "@/shared/theme";
+import { toCalendarDate } from "@/shared/utils/dates";
+
+import { BottomSheet } from "./BottomSheet";
+
+registerTranslation("en", enGB);
+registerTranslation("it", it);
+
+/** Every date is a calendar date in the format "YYYY-MM-DD". */
+interface CalendarSheetProps {
+  visible: boolean;
+  title: string;
+  value: string;
+  maxDate?: string;
+  onSelect: (calendarDate: string) => void;
+  /** Also called when a day is selected. */
+  onClose: () => void;
+}
+
+const SIX_WEEK_CALENDAR_HEIGHT = 428;
+
+export function CalendarSheet({
+  visible,
+  title,
+  value,
+  maxDate,
+  onSelect,
+  onClose,
+}: CalendarSheetProps) {
+  const language = useLanguage();
+
+  function selectDate({ date }: { date: Date | undefined }) {
+    if (date) {
+      onClose();
+      onSelect(toCalendarDate(date));
+    }
+  }
+
+  return (
+    <BottomSheet visible={visible} title={title} onClose={onClose}>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          locale={language}
+          startWeekOnMonday
+          date={parseISO(value)}
+          validRange={{ endDate: maxDate ? parseISO(maxDate) : undefined }}
+          onChange={selectDate}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { height: SIX_WEEK_CALENDAR_HEIGHT, marginHorizontal: -spacing.page },
+});

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useFormatters } from "@/shared/i18n/useFormatters";
+
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
+import { CalendarSheet } from "./CalendarSheet";
+import { FieldLayout, type FieldLayoutProps } from "./FieldLayout";
+import { inputStyles } from "./inputStyles";
+import { Touchable } from "./Touchable";
+
+/** Every date is a calendar date in the format "YYYY-MM-DD". */
+interface DateFieldProps extends Pick<FieldLayoutProps, "label" | "hint" | "error" | "style"> {
+  value: string;
+  maxDate?: string;
+  onChange: (calendarDate: string) => void;
+}
+
+export function DateField({ value, maxDate, onChange, ...layoutProps }: DateFieldProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const formattedDate = formatDate(value);
+
+  return (
+    <FieldLayout {...layoutProps}>
+      <Touchable
+        aria-label={`${layoutProps.label}, ${formattedDate}`}
+        onPress={() => setIsCalendarOpen(true)}
+        style={inputStyles.box}
+      >
+        <AppText color="onSurface" style={styles.value}>
+          {formattedDate}
+        </AppText>
+        <AppIcon name="event" size={20} />
+      </Touchable>
+      <CalendarSheet
+        visible={isCalendarOpen}
+        title={t("ui.chooseDate")}
+        value={value}
+        maxDate={maxDate}
+        onSelect={onChange}
+        onClose={() => setIsCalendarOpen(false)}
+      />
+    </FieldLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1 },
+});

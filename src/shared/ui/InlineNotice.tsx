@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radii, spacing, tones, type Tone } from "@/shared/theme";
+
+import { AppIcon, type IconName } from "./AppIcon";
+import { AppText } from "./AppText";
+import { SplitRow } from "./SplitRow";
+
+interface InlineNoticeProps {
+  message: string;
+  /** Screen readers announce the tone "error" as an alert. */
+  tone?: Tone;
+  icon?: IconName;
+  /** An inline `TextButton`. */
+  action?: ReactNode;
+}
+
+export function InlineNotice({ message, tone = "neutral", icon, action }: InlineNoticeProps) {
+  return (
+    <View style={[styles.notice, { backgroundColor: tones[tone].fill }]}>
+      {icon && <AppIcon name={icon} size={18} color={tones[tone].text} />}
+      <SplitRow end={action} style={styles.content}>
+        <AppText role={tone === "error" ? "alert" : undefined} variant="captionStrong" tone={tone}>
+          {message}
+        </AppText>
+      </SplitRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    gap: spacing.small,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.box,
+  },
+  content: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import { CardList } from "./CardList";
+import { Skeleton } from "./Skeleton";
+import { SkeletonRow } from "./SkeletonRow";
+
+interface ListSkeletonProps {
+  rowCount?: number;
+}
+
+export function ListSkeleton({ rowCount = 6 }: ListSkeletonProps) {
+  return (
+    <Skeleton>
+      <CardList>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <SkeletonRow key={index} />
+        ))}
+      </CardList>
+    </Skeleton>
+  );
+}

@@ -1,0 +1,38 @@
+import { isToday } from "date-fns";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useIsOnline } from "@/shared/api/useIsOnline";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+
+import { InlineNotice } from "./InlineNotice";
+
+interface OfflineBannerProps {
+  /** A query's `dataUpdatedAt`, in epoch milliseconds. 0 means that nothing was fetched. */
+  lastUpdatedAt?: number;
+}
+
+/** Renders nothing while online. */
+export function OfflineBanner({ lastUpdatedAt }: OfflineBannerProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const isOnline = useIsOnline();
+
+  if (isOnline) {
+    return null;
+  }
+
+  function formatUpdateTime(date: Date): string {
+    return isToday(date) ? formatTime(date) : `${formatDate(date)}, ${formatTime(date)}`;
+  }
+
+  const message = lastUpdatedAt
+    ? t("ui.offlineLastUpdated", { time: formatUpdateTime(new Date(lastUpdatedAt)) })
+    : t("ui.offline");
+
+  return (
+    <View aria-live="polite">
+      <InlineNotice tone="warning" icon="cloud-off" message={message} />
+    </View>
+  );
+}

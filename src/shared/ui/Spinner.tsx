@@ -1,0 +1,14 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { colors } from "@/shared/theme";
+
+interface SpinnerProps {
+  color?: string;
+}
+
+export function Spinner({ color = colors.primary }: SpinnerProps) {
+  const { t } = useTranslation();
+
+  return <ActivityIndicator aria-label={t("ui.loading")} color={color} />;
+}

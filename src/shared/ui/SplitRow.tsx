@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { spacing } from "@/shared/theme";
+
+interface SplitRowProps {
+  /** An amount, tag or action. It moves to its own line before `children` get too narrow. */
+  end: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const MIN_START_WIDTH = 108;
+
+export function SplitRow({ end, style, children }: SplitRowProps) {
+  return (
+    <View style={[styles.row, style]}>
+      <View style={styles.start}>{children}</View>
+      {end}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: spacing.gap,
+    rowGap: spacing.tiny,
+  },
+  start: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_START_WIDTH },
+});

@@ -1,0 +1,22 @@
+import { ListRow, type ListRowProps } from "./ListRow";
+import { SwitchIndicator } from "./SwitchIndicator";
+
+interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "leading" | "disabled"> {
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+}
+
+/** A row that is one switch, named by its `title`. */
+export function SwitchRow({ checked, onChange, disabled = false, ...rowProps }: SwitchRowProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      trailing={<SwitchIndicator checked={checked} disabled={disabled} />}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, radii, sizes, spacing, TRANSITION_DURATION_MS } from "@/shared/theme";
+
+import { AppText } from "./AppText";
+import { useIsModalOpen } from "./modalStore";
+import { TextButton } from "./TextButton";
+import { dismissToast, useCurrentToast } from "./toastStore";
+import { useMaxToastInset } from "./useToastInset";
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+/** Shows the toast of `showToast`: above the bottom bars, or at the top while a modal is open. */
+export function Toast() {
+  const toast = useCurrentToast();
+  const isModalOpen = useIsModalOpen();
+  const safeAreaInsets = useSafeAreaInsets();
+  const toastInset = useMaxToastInset();
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismissToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) {
+    return null;
+  }
+
+  const { message, action } = toast;
+  const position = isModalOpen
+    ? { top: safeAreaInsets.top + spacing.gap }
+    : { bottom: Math.max(toastInset, safeAreaInsets.bottom) + spacing.gap };
+
+  return (
+    <KeyboardStickyView
+      enabled={!isModalOpen}
+      style={[styles.container, position, !action && styles.nonInteractive]}
+    >
+      <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)}>
+        <View role="status" style={styles.toast}>
+          <AppText variant="bodySmall" color="inverseOnSurface" style={styles.message}>
+            {message}
+          </AppText>
+          {action && (
+            <TextButton
+              label={action.label}
+              color="inversePrimary"
+              onPress={() => {
+                dismissToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", left: spacing.page, right: spacing.page },
+  nonInteractive: { pointerEvents: "none" },
+  toast: {
+    minHeight: sizes.button,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.page,
+    paddingHorizontal: spacing.page,
+    borderRadius: radii.input,
+    backgroundColor: colors.inverseSurface,
+  },
+  message: { flex: 1, paddingVertical: spacing.gap },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import type { AccessibilityProps, StyleProp, ViewStyle } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { colors } from "@/shared/theme";
+
+interface TouchableProps extends AccessibilityProps {
+  onPress: () => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: a role, and press feedback clipped to the `borderRadius` of `style`. */
+export function Touchable({ role = "button", onPress, children, ...rippleProps }: TouchableProps) {
+  return (
+    <TouchableRipple
+      {...rippleProps}
+      borderless
+      role={role}
+      rippleColor={colors.ripple}
+      underlayColor={colors.ripple}
+      onPress={() => onPress()}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}
