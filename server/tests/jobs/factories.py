@@ -5,10 +5,15 @@ from uuid import uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.billing.models import BillingRequest, BillingRequestState
 from app.clock import get_current_time
+from app.invoices.models import Invoice
+from app.jobs.billing_status import BillingStatus
 from app.jobs.models import Job, JobStatus
 from app.projects.models import Project
 from tests.support.factories import save_row
+
+LOCKED_BILLING_STATUSES = [BillingStatus.REQUESTED, BillingStatus.APPROVED, BillingStatus.INVOICED]
 
 
 async def create_job(session: AsyncSession, project: Project, **fields: object) -> Job:
@@ -24,3 +29,27 @@ async def create_job(session: AsyncSession, project: Project, **fields: object) 
 async def create_done_job(session: AsyncSession, project: Project, **fields: object) -> Job:
     defaults = {"status": JobStatus.DONE, "done_at": get_current_time()}
     return await create_job(session, project, **defaults | fields)
+
+
+async def create_job_with_billing_status(
+    session: AsyncSession, project: Project, billing_status: BillingStatus, **fields: object
+) -> Job:
+    """Create a job, and the request or the invoice "2025/041" that gives it `billing_status`."""
+    if billing_status is BillingStatus.NOT_DONE:
+        return await create_job(session, project, **fields)
+    if billing_status is BillingStatus.ELIGIBLE:
+        return await create_done_job(session, project, **fields)
+    if billing_status is BillingStatus.INVOICED:
+        invoice = Invoice(
+            id=uuid4(),
+            project_id=project.id,
+            external_number="2025/041",
+            invoice_date=get_current_time().date(),
+        )
+        await save_row(session, invoice)
+        return await create_done_job(session, project, invoice_id=invoice.id, **fields)
+    is_approved = billing_status is BillingStatus.APPROVED
+    state = BillingRequestState.ACCEPTED if is_approved else BillingRequestState.PENDING
+    request = BillingRequest(id=uuid4(), project_id=project.id, state=state)
+    await save_row(session, request)
+    return await create_done_job(session, project, billing_request_id=request.id, **fields)

@@ -1,0 +1,30 @@
+"""Reads that the job tests assert on."""
+
+from typing import Any
+from uuid import UUID
+
+from httpx import AsyncClient
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.notifications.models import Notification
+from app.users.models import User
+
+
+async def list_events(client: AsyncClient, job_id: UUID | str) -> list[dict[str, Any]]:
+    response = await client.get(f"/jobs/{job_id}/events")
+    return response.raise_for_status().json()
+
+
+async def list_job_titles(client: AsyncClient, **params: object) -> list[str]:
+    response = await client.get("/jobs", params=params)
+    return [job["title"] for job in response.raise_for_status().json()["items"]]
+
+
+async def list_notification_kinds(session: AsyncSession, recipient: User) -> list[str]:
+    statement = (
+        select(col(Notification.kind))
+        .where(col(Notification.recipient_id) == recipient.id)
+        .order_by(col(Notification.created_at))
+    )
+    return list(await session.exec(statement))

@@ -1,0 +1,191 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+from httpx import AsyncClient, Response
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.jobs.models import Job
+from app.projects.models import Project
+from app.users.models import User
+from tests.jobs.factories import (
+    create_job,
+)
+from tests.jobs.inspection import list_notification_kinds
+from tests.support.assertions import assert_error, assert_invalid_field
+from tests.support.database import count_rows, dump_all_rows
+from tests.support.factories import create_project
+
+
+async def post_job(client: AsyncClient, project: Project, **fields: object) -> Response:
+    body = {"id": str(uuid4()), "title": "Replace the fuse box"} | fields
+    return await client.post(f"/projects/{project.id}/jobs", json=body)
+
+
+async def test_create_job_returns_sent_values(owner_client: AsyncClient, project: Project) -> None:
+    fields = {
+        "title": "Oven line",
+        "description": "6 mm² cable",
+        "priority": "high",
+        "amount": "680.00",
+    }
+
+    response = await post_job(owner_client, project, **fields)
+
+    assert response.status_code == 201
+    assert response.json().items() >= fields.items()
+
+
+async def test_create_job_applies_defaults(owner_client: AsyncClient, project: Project) -> None:
+    response = await post_job(owner_client, project)
+
+    expected = {
+        "description": "",
+        "priority": "normal",
+        "amount": None,
+        "status": "todo",
+        "acceptance": "pending",
+        "doneAt": None,
+        "version": 1,
+    }
+    assert response.json().items() >= expected.items()
+
+
+@pytest.mark.parametrize("status", ["todo", "done"])
+async def test_create_job_returns_same_resource_as_get(
+    owner_client: AsyncClient, project: Project, status: str
+) -> None:
+    job = (await post_job(owner_client, project, status=status, amount="12.5")).json()
+
+    assert (await owner_client.get(f"/jobs/{job['id']}")).json() == job
+
+
+async def test_create_job_keeps_zero_amount(owner_client: AsyncClient, project: Project) -> None:
+    response = await post_job(owner_client, project, amount="0")
+
+    assert response.json()["amount"] == "0.00"
+
+
+async def test_title_length_counts_code_points_after_trimming(
+    owner_client: AsyncClient, project: Project
+) -> None:
+    longest_title = "🔌" * 120
+
+    response = await post_job(owner_client, project, title=f"  {longest_title}  ")
+
+    assert response.json()["title"] == longest_title
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("title", "   "),
+        ("title", None),
+        ("title", "null\x00byte"),
+        pytest.param("title", "x" * 121, id="title-too-long"),
+        pytest.param("description", "x" * 4001, id="description-too-long"),
+        ("priority", "urgent"),
+        ("amount", "-5"),
+        ("amount", "1.234"),
+        ("amount", "100000000"),
+    ],
+)
+async def test_create_job_returns_422_for_invalid_field(
+    owner_client: AsyncClient, project: Project, name: str, value: str | None
+) -> None:
+    response = await post_job(owner_client, project, **{name: value})
+
+    assert_invalid_field(response, name)
+
+
+async def test_create_job_notifies_members(
+    session: AsyncSession, owner_client: AsyncClient, project: Project, member: User
+) -> None:
+    await post_job(owner_client, project)
+
+    assert await list_notification_kinds(session, member) == ["job_created"]
+
+
+async def test_job_published_as_done_is_eligible(
+    owner_client: AsyncClient, project: Project
+) -> None:
+    job = (await post_job(owner_client, project, status="done")).json()
+
+    assert job["doneAt"] == job["createdAt"]
+    assert job["billingStatus"] == "eligible"
+
+
+async def test_job_published_as_done_notifies_creation_then_completion(
+    session: AsyncSession, owner_client: AsyncClient, project: Project, member: User
+) -> None:
+    await post_job(owner_client, project, status="done")
+
+    assert await list_notification_kinds(session, member) == ["job_created", "job_completed"]
+
+
+async def test_archived_project_takes_no_new_job(
+    session: AsyncSession, owner_client: AsyncClient, owner: User
+) -> None:
+    archived_project = await create_project(session, owner, archived=True)
+
+    response = await post_job(owner_client, archived_project)
+
+    assert_error(response, 409, "project_archived")
+    assert await count_rows(session, Job) == 0
+
+
+async def test_retry_returns_stored_job_whatever_its_content(
+    owner_client: AsyncClient, project: Project
+) -> None:
+    job = (await post_job(owner_client, project)).json()
+
+    response = await post_job(owner_client, project, id=job["id"], title="Changed title")
+
+    assert response.status_code == 201
+    assert response.json() == job
+
+
+@pytest.mark.usefixtures("member")
+async def test_retry_changes_no_row(
+    session: AsyncSession, owner_client: AsyncClient, project: Project
+) -> None:
+    job = (await post_job(owner_client, project)).json()
+    rows_before_retry = await dump_all_rows(session)
+
+    await post_job(owner_client, project, id=job["id"])
+
+    assert await dump_all_rows(session) == rows_before_retry
+
+
+async def test_concurrent_retries_publish_once(
+    session: AsyncSession, owner_client: AsyncClient, project: Project, member: User
+) -> None:
+    job_id = str(uuid4())
+
+    responses = await asyncio.gather(
+        *(post_job(owner_client, project, id=job_id) for _ in range(4))
+    )
+
+    assert [response.status_code for response in responses] == [201] * 4
+    assert await list_notification_kinds(session, member) == ["job_created"]
+
+
+async def test_retry_succeeds_after_project_is_archived(
+    session: AsyncSession, owner_client: AsyncClient, owner: User
+) -> None:
+    archived_project = await create_project(session, owner, archived=True)
+    job = await create_job(session, archived_project)
+
+    response = await post_job(owner_client, archived_project, id=str(job.id))
+
+    assert response.status_code == 201
+
+
+async def test_create_job_returns_409_for_id_of_another_project(
+    session: AsyncSession, owner_client: AsyncClient, project: Project, non_member: User
+) -> None:
+    other_job = await create_job(session, await create_project(session, non_member))
+
+    response = await post_job(owner_client, project, id=str(other_job.id))
+
+    assert_error(response, 409, "id_conflict")

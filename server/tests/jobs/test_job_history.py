@@ -1,0 +1,88 @@
+from uuid import uuid4
+
+import time_machine
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.clock import get_current_time
+from app.projects.models import Project
+from app.users.models import User
+from tests.jobs.factories import (
+    create_job,
+)
+from tests.jobs.inspection import list_events
+
+
+async def publish_job(client: AsyncClient, project: Project, **fields: object) -> str:
+    body = {"id": str(uuid4()), "title": "Oven line"} | fields
+    response = await client.post(f"/projects/{project.id}/jobs", json=body)
+    return response.raise_for_status().json()["id"]
+
+
+async def test_history_keeps_amount_at_each_creation_edit_and_answer(
+    owner_client: AsyncClient, member_client: AsyncClient, project: Project
+) -> None:
+    job_id = await publish_job(owner_client, project, amount="900.00")
+    await member_client.post(f"/jobs/{job_id}/reject", json={"version": 1})
+    await owner_client.patch(f"/jobs/{job_id}", json={"version": 2, "amount": "700.00"})
+    await member_client.post(f"/jobs/{job_id}/accept", json={"version": 3})
+    await owner_client.post(f"/jobs/{job_id}/complete", json={"version": 4})
+    await owner_client.post(f"/jobs/{job_id}/reopen", json={"version": 5})
+
+    events = await list_events(member_client, job_id)
+
+    assert [(event["kind"], event["amount"]) for event in events] == [
+        ("created", "900.00"),
+        ("rejected", "900.00"),
+        ("edited", "700.00"),
+        ("accepted", "700.00"),
+        ("done", None),
+        ("reopened", None),
+    ]
+
+
+async def test_history_keeps_reason_of_each_rejection(
+    session: AsyncSession, owner_client: AsyncClient, member_client: AsyncClient, project: Project
+) -> None:
+    job = await create_job(session, project)
+    await member_client.post(f"/jobs/{job.id}/reject", json={"version": 1, "reason": "Too costly"})
+    await owner_client.patch(f"/jobs/{job.id}", json={"version": 2, "amount": "70.00"})
+    await member_client.post(f"/jobs/{job.id}/reject", json={"version": 3, "reason": "Not needed"})
+
+    events = await list_events(owner_client, job.id)
+
+    assert [event["reason"] for event in events] == ["Too costly", None, "Not needed"]
+
+
+async def test_events_with_equal_time_keep_their_order(
+    owner_client: AsyncClient, project: Project
+) -> None:
+    with time_machine.travel(get_current_time(), tick=False):
+        job_id = await publish_job(owner_client, project, status="done")
+
+    events = await list_events(owner_client, job_id)
+
+    assert [event["kind"] for event in events] == ["created", "done"]
+
+
+async def test_event_names_its_actor(
+    session: AsyncSession, member_client: AsyncClient, project: Project, member: User
+) -> None:
+    job = await create_job(session, project)
+    await member_client.post(f"/jobs/{job.id}/accept", json={"version": 1})
+
+    [event] = await list_events(member_client, job.id)
+
+    assert event["actor"] == {"id": str(member.id), "displayName": member.display_name}
+
+
+async def test_event_of_deleted_account_has_null_actor(
+    session: AsyncSession, owner_client: AsyncClient, member_client: AsyncClient, project: Project
+) -> None:
+    job = await create_job(session, project)
+    await member_client.post(f"/jobs/{job.id}/accept", json={"version": 1})
+    await member_client.delete("/me")
+
+    [event] = await list_events(owner_client, job.id)
+
+    assert (event["kind"], event["actor"]) == ("accepted", None)
