@@ -37,7 +37,7 @@ async def issue_token(session: AsyncSession, settings: Settings, user: User) -> 
     session.add(session_token)
     await session.flush()
     claims = {"jti": str(session_token.id), "exp": expires_at}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings), JWT_ALGORITHM)
 
 
 async def authenticate_token(
@@ -56,7 +56,7 @@ def _decode_session_token_id(settings: Settings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            _load_signing_key(settings),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "jti"]},
         )
@@ -64,3 +64,7 @@ def _decode_session_token_id(settings: Settings, token: str) -> UUID:
     except (jwt.InvalidTokenError, ValueError) as error:
         message = "The session token is invalid or expired"
         raise ApiError(ErrorCode.UNAUTHENTICATED, message) from error
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)

@@ -4,9 +4,11 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.jobs.models import Job
 from app.members.models import Membership, MembershipStatus
 from app.projects.models import Project
 from app.users.models import User
+from tests.jobs.factories import create_job
 from tests.support.app_fixtures import ClientFactory
 from tests.support.factories import create_membership, create_project, create_user
 
@@ -19,6 +21,11 @@ async def owner(session: AsyncSession) -> User:
 @pytest.fixture
 async def project(session: AsyncSession, owner: User) -> Project:
     return await create_project(session, owner)
+
+
+@pytest.fixture
+async def job(session: AsyncSession, project: Project) -> Job:
+    return await create_job(session, project)
 
 
 @pytest.fixture

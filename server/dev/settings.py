@@ -1,0 +1,57 @@
+"""The settings of the development server. They need no environment variable."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from pydantic import SecretStr
+
+from app.config import Settings
+from dev.databases import (
+    SERVER_DIRECTORY,
+    create_database_if_missing,
+    create_temporary_database,
+    get_database_url,
+    migrate_database,
+)
+from dev.smtp_catcher import LOOPBACK_HOST
+
+DEV_MEDIA_DIRECTORY = SERVER_DIRECTORY / ".dev-media"
+DEV_JWT_SECRET = "development-only-secret-never-use-in-production"
+# End-to-end tests sign in hundreds of users from one IP address.
+TEMPORARY_SIGN_IN_CODE_LIMIT_PER_IP = 100_000
+
+
+def prepare_persistent_settings(smtp_port: int) -> Settings:
+    """Create and migrate the database of `DATABASE_URL`, and return settings that use it."""
+    database_url = get_database_url()
+    create_database_if_missing(database_url)
+    migrate_database(database_url)
+    return _build_settings(database_url, DEV_MEDIA_DIRECTORY, smtp_port)
+
+
+@contextmanager
+def prepare_temporary_settings(smtp_port: int) -> Iterator[Settings]:
+    """Yield settings with an empty database and media directory, both removed on exit."""
+    with (
+        create_temporary_database("benestare_e2e") as database_url,
+        TemporaryDirectory(prefix="benestare-media-") as media_directory,
+    ):
+        settings = _build_settings(database_url, Path(media_directory), smtp_port)
+        settings.sign_in_code_limit_per_ip = TEMPORARY_SIGN_IN_CODE_LIMIT_PER_IP
+        yield settings
+
+
+def _build_settings(database_url: str, media_directory: Path, smtp_port: int) -> Settings:
+    return Settings(
+        database_url=database_url,
+        jwt_secret=SecretStr(DEV_JWT_SECRET),
+        media_directory=media_directory,
+        smtp_host=LOOPBACK_HOST,
+        smtp_port=smtp_port,
+        smtp_username=None,
+        smtp_password=None,
+        smtp_security="none",
+        mail_from="Benestare <no-reply@example.com>",
+    )
