@@ -9,6 +9,7 @@ from app.auth.tokens import Authentication
 from app.errors import ApiError, ErrorCode
 from app.notifications.models import Device
 from app.notifications.schemas import DeviceUpdate
+from app.users.queries import lock_user
 
 
 async def register_device(
@@ -19,7 +20,8 @@ async def register_device(
     Raises `unauthenticated` when the session token was revoked during the call.
     """
     session_token_id = authentication.session_token_id
-    # The lock orders concurrent registrations of one session, and a concurrent sign-out.
+    await lock_user(session, authentication.user.id)
+    # This lock orders concurrent registrations of one session, and a concurrent sign-out.
     if await session.get(SessionToken, session_token_id, with_for_update=True) is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The session token is revoked")
 

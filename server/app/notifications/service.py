@@ -16,7 +16,6 @@ from app.users.models import User
 
 _USER_ID = bindparam("user_id", type_=Uuid())
 _IS_RECIPIENT = col(Notification.recipient_id) == _USER_ID
-# A removed member's notifications stay stored, and this condition hides them.
 _IS_PROJECT_VISIBLE = build_visibility_condition(_USER_ID)
 
 _SELECT_ACTIVITY = SELECT_DETAILS.where(_IS_RECIPIENT, _IS_PROJECT_VISIBLE)

@@ -9,6 +9,5 @@
   {% endif %}
 </div>
 {% endfor %}
-<p style="margin: 6px 0 0; padding: 14px 16px; border-radius: 16px; background: #ccfbf1; color: #115e59;
-          font-weight: 700; text-align: center;">{{ instruction }}</p>
+<p style="margin: 0; padding-top: 16px; border-top: 1px solid #e2e8f0;">{{ instruction }}</p>
 {% endblock %}

@@ -1,0 +1,81 @@
+import socket
+from dataclasses import replace
+
+import pytest
+
+from app.config import Settings
+from app.mail.mailer import Email, MailDeliveryError
+from app.mail.mime import build_mime_message
+from app.mail.smtp import SmtpMailer
+from tests.support.network import LOOPBACK_HOST
+
+EMAIL = Email(
+    to="giulia@example.com",
+    subject="Novità: quadro dell’unità",
+    text="Più luce, 50 €\n",
+    html="<p>Più luce, 50 €</p>\n",
+)
+
+
+async def test_send_email_delivers_subject_and_both_parts(
+    settings: Settings, sent_emails: list[Email]
+) -> None:
+    await SmtpMailer(settings).send_email(EMAIL)
+
+    assert sent_emails == [EMAIL]
+
+
+def test_mime_message_has_plain_text_then_html_with_inline_logo() -> None:
+    message = build_mime_message(EMAIL, sender="Benestare <no-reply@example.com>")
+
+    assert [part.get_content_type() for part in message.walk()] == [
+        "multipart/alternative",
+        "text/plain",
+        "multipart/related",
+        "text/html",
+        "image/png",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("subject", "expected_subject"),
+    [
+        ("Flat\r\nX-Extra: 1", "Flat X-Extra: 1"),
+        ("Flat\N{LINE SEPARATOR}2", "Flat 2"),
+        ("=?utf-8?q?Flat=0AX-Extra:_1?=", "=\N{WORD JOINER}?utf-8?q?Flat=0AX-Extra:_1?="),
+    ],
+)
+async def test_user_text_in_subject_stays_in_one_header(
+    settings: Settings, sent_emails: list[Email], subject: str, expected_subject: str
+) -> None:
+    await SmtpMailer(settings).send_email(replace(EMAIL, subject=subject))
+
+    assert [email.subject for email in sent_emails] == [expected_subject]
+
+
+async def test_send_email_raises_when_connection_is_refused(settings: Settings) -> None:
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind((LOOPBACK_HOST, 0))
+        smtp_settings = settings.model_copy(update={"smtp_port": reserved_socket.getsockname()[1]})
+
+        with pytest.raises(MailDeliveryError, match="SMTPConnectError"):
+            await SmtpMailer(smtp_settings).send_email(EMAIL)
+
+
+async def test_send_email_raises_when_server_never_answers(settings: Settings) -> None:
+    with socket.create_server((LOOPBACK_HOST, 0)) as server_socket:
+        smtp_settings = settings.model_copy(update={"smtp_port": server_socket.getsockname()[1]})
+
+        with pytest.raises(MailDeliveryError, match="Timeout"):
+            await SmtpMailer(smtp_settings, timeout_seconds=0.1).send_email(EMAIL)
+
+
+async def test_starttls_setting_never_falls_back_to_plain_text(
+    settings: Settings, sent_emails: list[Email]
+) -> None:
+    mailer = SmtpMailer(settings.model_copy(update={"smtp_security": "starttls"}))
+
+    with pytest.raises(MailDeliveryError):
+        await mailer.send_email(EMAIL)
+
+    assert sent_emails == []

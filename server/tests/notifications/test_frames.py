@@ -1,0 +1,154 @@
+"""Frames on `/ws`. The writes go to one worker and the sockets to another, `live_server`."""
+
+import pytest
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.members.models import Membership
+from app.notifications.publishing import publish_change
+from app.projects.models import Project
+from app.users.models import User
+from tests.notifications.events import ProjectEvents, list_notifications
+from tests.notifications.factories import register_device
+from tests.notifications.sockets import (
+    drain_frames,
+    open_ready_socket,
+    receive_frame,
+    receive_frame_of_type,
+    receive_push_title,
+)
+from tests.support.app_fixtures import ClientFactory
+from tests.support.factories import create_membership, create_user
+from tests.support.server_fixtures import LiveServer
+
+MAX_MEMBER_COUNT = 100
+
+
+@pytest.fixture(autouse=True)
+async def member_device(member_client: AsyncClient) -> None:
+    await register_device(member_client)
+
+
+async def test_push_frame_equals_activity_item(
+    live_server: LiveServer, events: ProjectEvents, member_client: AsyncClient
+) -> None:
+    async with open_ready_socket(live_server, member_client) as socket:
+        await events.create_job()
+
+        frame = await receive_frame_of_type(socket, "push")
+
+    [notification] = await list_notifications(member_client)
+    assert frame == {"type": "push", "notification": notification}
+
+
+async def test_job_published_as_done_pushes_creation_then_completion(
+    live_server: LiveServer, events: ProjectEvents, member_client: AsyncClient
+) -> None:
+    async with open_ready_socket(live_server, member_client) as socket:
+        await events.create_job(title="Dimmer", status="done")
+
+        assert await receive_push_title(socket) == "New job: Dimmer"
+        assert await receive_push_title(socket) == "Job completed: Dimmer"
+
+
+async def test_session_without_device_gets_change_but_no_push(
+    live_server: LiveServer,
+    create_client: ClientFactory,
+    events: ProjectEvents,
+    member: User,
+    member_client: AsyncClient,
+) -> None:
+    unregistered_client = await create_client(member)
+    async with (
+        open_ready_socket(live_server, member_client) as registered_socket,
+        open_ready_socket(live_server, unregistered_client) as unregistered_socket,
+    ):
+        await events.create_job()
+
+        await receive_frame_of_type(registered_socket, "push")
+        frames = await drain_frames(unregistered_socket, unregistered_client)
+
+    assert [frame["type"] for frame in frames] == ["change"]
+
+
+async def test_owner_gets_change_frame_without_content(
+    live_server: LiveServer, project: Project, events: ProjectEvents, owner_client: AsyncClient
+) -> None:
+    async with open_ready_socket(live_server, owner_client) as socket:
+        job = await events.create_job()
+
+        frame = await receive_frame(socket)
+
+    assert frame == {"type": "change", "projectId": str(project.id), "jobId": job["id"]}
+
+
+async def test_disabled_member_gets_change_but_no_push(
+    session: AsyncSession,
+    live_server: LiveServer,
+    events: ProjectEvents,
+    membership: Membership,
+    member_client: AsyncClient,
+) -> None:
+    membership.notifications_enabled = False
+    await session.commit()
+    async with open_ready_socket(live_server, member_client) as socket:
+        await events.create_job()
+
+        frames = await drain_frames(socket, member_client)
+
+    assert [frame["type"] for frame in frames] == ["change"]
+
+
+async def test_removed_member_gets_one_change_and_nothing_more(
+    live_server: LiveServer,
+    project: Project,
+    events: ProjectEvents,
+    membership: Membership,
+    owner_client: AsyncClient,
+    member_client: AsyncClient,
+) -> None:
+    async with open_ready_socket(live_server, member_client) as socket:
+        await owner_client.delete(f"/members/{membership.id}")
+        await events.create_job()
+
+        frames = await drain_frames(socket, member_client)
+
+    assert frames == [{"type": "change", "projectId": str(project.id), "jobId": None}]
+
+
+async def test_non_member_gets_no_frame(
+    live_server: LiveServer, events: ProjectEvents, non_member_client: AsyncClient
+) -> None:
+    await register_device(non_member_client)
+    async with open_ready_socket(live_server, non_member_client) as socket:
+        await events.create_job()
+
+        assert await drain_frames(socket, non_member_client) == []
+
+
+async def test_rolled_back_change_sends_no_frame(
+    session: AsyncSession, live_server: LiveServer, project: Project, member_client: AsyncClient
+) -> None:
+    async with open_ready_socket(live_server, member_client) as socket:
+        await publish_change(session, project.id)
+        await session.rollback()
+
+        assert await drain_frames(socket, member_client) == []
+
+
+async def test_payloads_fit_in_notify_limit_with_maximum_member_count(
+    session: AsyncSession,
+    live_server: LiveServer,
+    create_client: ClientFactory,
+    project: Project,
+    events: ProjectEvents,
+    member_client: AsyncClient,
+) -> None:
+    for _ in range(MAX_MEMBER_COUNT - 1):
+        user = await create_user(session)
+        await create_membership(session, project, user)
+        await register_device(await create_client(user))
+    async with open_ready_socket(live_server, member_client) as socket:
+        await events.create_job(title="Dimmer")
+
+        assert await receive_push_title(socket) == "New job: Dimmer"

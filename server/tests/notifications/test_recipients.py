@@ -1,0 +1,165 @@
+"""Who gets each kind in Activity, as a push and by email."""
+
+from uuid import uuid4
+
+import pytest
+from httpx import AsyncClient
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.database import SessionFactory
+from app.members.models import MembershipStatus
+from app.notifications.emails import send_due_emails
+from app.notifications.models import Notification, NotificationKind
+from app.projects.models import Project
+from app.users.models import User
+from tests.notifications.events import ProjectEvents, list_notifications, post_json
+from tests.notifications.expected_titles import ENGLISH_TITLE_BY_KIND
+from tests.notifications.factories import register_device
+from tests.notifications.fakes import RecordingMailer, RecordingPushSender
+from tests.support.app_fixtures import ClientFactory
+from tests.support.factories import create_invite, create_membership, create_user
+
+OWNER = "owner@example.com"
+# An enabled member, and the actor of every kind that a member causes.
+ACTING_MEMBER = "member@example.com"
+ENABLED_MEMBER = "enabled@example.com"
+SETTINGS_OFF_MEMBER = "settings-off@example.com"
+DISABLED_MEMBER = "disabled@example.com"
+INVITED_MEMBER = "invited@example.com"
+REMOVED_MEMBER = "removed@example.com"
+NON_MEMBER = "non-member@example.com"
+
+MEMBERS = {ACTING_MEMBER, ENABLED_MEMBER, SETTINGS_OFF_MEMBER}
+
+RECIPIENTS_BY_KIND = {
+    NotificationKind.JOB_CREATED: MEMBERS,
+    NotificationKind.JOB_COMPLETED: MEMBERS,
+    NotificationKind.JOB_UPDATED: MEMBERS,
+    NotificationKind.JOB_ACCEPTED: {OWNER},
+    NotificationKind.JOB_REJECTED: {OWNER},
+    NotificationKind.COMMENT_ADDED: {OWNER, ENABLED_MEMBER, SETTINGS_OFF_MEMBER},
+    NotificationKind.JOB_LIKED: {OWNER},
+    NotificationKind.ATTACHMENT_ADDED: {OWNER},
+    NotificationKind.BILLING_REQUESTED: MEMBERS,
+    NotificationKind.BILLING_REMINDER: MEMBERS,
+    NotificationKind.BILLING_CANCELLED: MEMBERS,
+    NotificationKind.BILLING_ACCEPTED: {OWNER},
+    NotificationKind.BILLING_MODIFIED: {OWNER},
+    NotificationKind.BILLING_REJECTED: {OWNER},
+    NotificationKind.INVOICE_LINKED: MEMBERS,
+}
+EMAILED_KINDS = [kind for kind in NotificationKind if kind is not NotificationKind.JOB_LIKED]
+
+
+@pytest.fixture(autouse=True)
+async def users_with_devices(
+    session: AsyncSession, create_client: ClientFactory, project: Project, owner: User, member: User
+) -> None:
+    enabled = await create_user(session, email=ENABLED_MEMBER)
+    settings_off = await create_user(
+        session, email=SETTINGS_OFF_MEMBER, notifications_enabled=False
+    )
+    disabled = await create_user(session, email=DISABLED_MEMBER)
+    invited = await create_user(session, email=INVITED_MEMBER)
+    removed = await create_user(session, email=REMOVED_MEMBER)
+    non_member = await create_user(session, email=NON_MEMBER)
+    await create_membership(session, project, enabled)
+    await create_membership(session, project, settings_off)
+    await create_membership(session, project, disabled, notifications_enabled=False)
+    await create_invite(session, project, invited.email)
+    await create_membership(session, project, removed, status=MembershipStatus.REMOVED)
+    for user in (owner, member, enabled, settings_off, disabled, invited, removed, non_member):
+        await register_device(await create_client(user), push_token=user.email)
+
+
+async def list_stored_recipients(session: AsyncSession, kind: NotificationKind) -> list[str]:
+    statement = (
+        select(User.email)
+        .join(Notification, col(Notification.recipient_id) == User.id)
+        .where(Notification.kind == kind)
+    )
+    return sorted(await session.exec(statement))
+
+
+@pytest.mark.parametrize("kind", NotificationKind)
+async def test_kind_is_stored_once_for_each_recipient(
+    session: AsyncSession, events: ProjectEvents, kind: NotificationKind
+) -> None:
+    await events.trigger_kind(kind)
+
+    assert await list_stored_recipients(session, kind) == sorted(RECIPIENTS_BY_KIND[kind])
+
+
+@pytest.mark.parametrize("kind", NotificationKind)
+async def test_kind_is_pushed_to_recipients_with_settings_switch_on(
+    events: ProjectEvents, push_sender: RecordingPushSender, kind: NotificationKind
+) -> None:
+    await events.trigger_kind(kind)
+
+    # Pushes go out in commit order, so those of `kind` precede the sentinel's.
+    await events.create_job(title="Sentinel")
+    await push_sender.wait_for_title("New job: Sentinel")
+    pushed_addresses = [
+        push.device.push_token
+        for push in push_sender.pushes
+        if push.notification.title == ENGLISH_TITLE_BY_KIND[kind]
+    ]
+    assert sorted(pushed_addresses) == sorted(RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_MEMBER})
+
+
+@pytest.mark.parametrize("kind", EMAILED_KINDS)
+async def test_kind_is_emailed_to_recipients_with_settings_switch_on(
+    session_factory: SessionFactory,
+    events: ProjectEvents,
+    mailer: RecordingMailer,
+    kind: NotificationKind,
+) -> None:
+    await events.trigger_kind(kind)
+
+    await send_due_emails(session_factory, mailer, delay_seconds=0)
+
+    addresses = [email.to for email in mailer.emails if ENGLISH_TITLE_BY_KIND[kind] in email.text]
+    assert sorted(addresses) == sorted(RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_MEMBER})
+
+
+async def test_like_is_never_emailed(
+    session_factory: SessionFactory, events: ProjectEvents, mailer: RecordingMailer
+) -> None:
+    await events.like_job()
+
+    await send_due_emails(session_factory, mailer, delay_seconds=0)
+
+    assert OWNER not in [email.to for email in mailer.emails]
+
+
+async def test_comment_by_owner_notifies_members_only(
+    session: AsyncSession, events: ProjectEvents, owner_client: AsyncClient
+) -> None:
+    job = await events.create_job()
+
+    await post_json(owner_client, f"/jobs/{job['id']}/comments", id=str(uuid4()), body="Monday")
+
+    assert await list_stored_recipients(session, NotificationKind.COMMENT_ADDED) == sorted(MEMBERS)
+
+
+async def test_like_by_owner_notifies_nobody(
+    session: AsyncSession, events: ProjectEvents, owner_client: AsyncClient
+) -> None:
+    job = await events.create_job()
+
+    response = await owner_client.put(f"/jobs/{job['id']}/like")
+
+    assert response.status_code == 204
+    assert await list_stored_recipients(session, NotificationKind.JOB_LIKED) == []
+
+
+async def test_like_after_unlike_does_not_notify_again(
+    events: ProjectEvents, owner_client: AsyncClient, member_client: AsyncClient
+) -> None:
+    job = await events.like_job()
+    await member_client.delete(f"/jobs/{job['id']}/like")
+
+    await member_client.put(f"/jobs/{job['id']}/like")
+
+    assert [item["kind"] for item in await list_notifications(owner_client)] == ["job_liked"]
