@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, sizes, spacing, tones } from "@/shared/theme";
@@ -8,15 +9,20 @@ const ICON_SIZE = 23;
 const MAX_LABEL_FONT_SCALE = 1.15;
 
 /** Draws each tab from its `title`, `tabBarIcon` and numeric `tabBarBadge` options. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const isModalOpen = useIsModalOpen();
 
-  function renderTab(route: (typeof state.routes)[number], index: number) {
+  function renderTab(route: (typeof state.routes)[number], index: number): ReactElement {
     const { title = route.name, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
     const isSelected = index === state.index;
     const color = isSelected ? tones.primary.text : colors.onSurfaceVariant;
 
-    function selectTab() {
+    function selectTab(): void {
       const event = navigation.emit({
         type: "tabPress",
         target: route.key,

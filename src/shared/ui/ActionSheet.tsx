@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
@@ -35,10 +35,10 @@ interface ActionSheetProps {
   onClose: () => void;
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
   const isOnline = useIsOnline();
 
-  function renderAction(action: SheetAction, index: number) {
+  function renderAction(action: SheetAction, index: number): ReactElement {
     const isDisabled = action.disabled || (action.requiresConnection && !isOnline);
     const enabledTitleColor = action.destructive ? "error" : "onSurface";
     const icon = action.icon && (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
@@ -42,7 +43,7 @@ export function AppButton({
   requiresConnection = false,
   "aria-label": ariaLabel = label,
   style,
-}: AppButtonProps) {
+}: AppButtonProps): ReactElement {
   const isOnline = useIsOnline();
   const isUnavailable = disabled || (requiresConnection && !isOnline);
   const { text: textColor, fill: backgroundColor } = VARIANT_COLORS[variant];

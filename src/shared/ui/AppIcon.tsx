@@ -1,4 +1,5 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import type { ReactElement } from "react";
 
 import { colors } from "@/shared/theme";
 
@@ -11,6 +12,10 @@ interface AppIconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function AppIcon({ name, size = 22, color = colors.onSurfaceVariant }: AppIconProps) {
+export function AppIcon({
+  name,
+  size = 22,
+  color = colors.onSurfaceVariant,
+}: AppIconProps): ReactElement {
   return <MaterialIcons aria-hidden name={name} size={size} color={color} />;
 }

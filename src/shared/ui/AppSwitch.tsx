@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { colors, radii, sizes } from "@/shared/theme";
@@ -13,7 +14,12 @@ interface AppSwitchProps {
   disabled?: boolean;
 }
 
-export function AppSwitch({ label, checked, onChange, disabled = false }: AppSwitchProps) {
+export function AppSwitch({
+  label,
+  checked,
+  onChange,
+  disabled = false,
+}: AppSwitchProps): ReactElement {
   return (
     <Touchable
       role="switch"

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 
 import {
@@ -30,7 +31,7 @@ export function AppText({
   align,
   style,
   ...textProps
-}: AppTextProps) {
+}: AppTextProps): ReactElement {
   const textColor = tone ? tones[tone].text : colors[color];
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   StyleSheet,
   TextInput,
@@ -43,7 +43,7 @@ export function AppTextInput({
   boxStyle,
   style,
   ...inputProps
-}: AppTextInputProps) {
+}: AppTextInputProps): ReactElement {
   const [text, setText] = useLocalText(value);
   const [isFocused, setIsFocused] = useState(false);
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { ModalLayer } from "./ModalLayer";
@@ -8,7 +9,7 @@ interface BottomSheetProps extends SheetPanelProps {
 }
 
 /** `children` are mounted only while the sheet is visible. */
-export function BottomSheet({ visible, ...panelProps }: BottomSheetProps) {
+export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): ReactElement {
   return (
     <ModalLayer visible={visible} onDismiss={panelProps.onClose} style={styles.layer}>
       <SheetPanel {...panelProps} />

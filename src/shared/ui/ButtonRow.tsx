@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { COMPACT_MAX_FONT_SCALE, spacing } from "@/shared/theme";
@@ -10,7 +10,7 @@ interface ButtonRowProps {
 }
 
 /** Lays buttons out side by side, or stacked when the system font is large. */
-export function ButtonRow({ narrowFirst = false, children }: ButtonRowProps) {
+export function ButtonRow({ narrowFirst = false, children }: ButtonRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
 
   if (fontScale > COMPACT_MAX_FONT_SCALE) {

@@ -1,4 +1,5 @@
 import { parseISO } from "date-fns";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar, enGB, it, registerTranslation } from "react-native-paper-dates";
 
@@ -31,10 +32,10 @@ export function CalendarSheet({
   maxDate,
   onSelect,
   onClose,
-}: CalendarSheetProps) {
+}: CalendarSheetProps): ReactElement {
   const language = useLanguage();
 
-  function selectDate({ date }: { date: Date | undefined }) {
+  function selectDate({ date }: { date: Date | undefined }): void {
     if (date) {
       onClose();
       onSelect(toCalendarDate(date));

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, shadows } from "@/shared/theme";
@@ -10,7 +10,7 @@ interface CardListProps {
 }
 
 /** A card of a few rows with dividers. A long list uses FlashList with `CardListItem`. */
-export function CardList({ children }: CardListProps) {
+export function CardList({ children }: CardListProps): ReactElement {
   const rows = Children.toArray(children);
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
@@ -11,7 +11,7 @@ interface CardListItemProps {
 }
 
 /** Wraps one row of a virtualized list so that consecutive rows look like a single card. */
-export function CardListItem({ isFirst, isLast, children }: CardListItemProps) {
+export function CardListItem({ isFirst, isLast, children }: CardListItemProps): ReactElement {
   return (
     <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider bold style={styles.divider} />}

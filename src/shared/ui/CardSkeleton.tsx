@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, spacing } from "@/shared/theme";
@@ -11,7 +12,7 @@ interface CardSkeletonProps {
   hasPhoto?: boolean;
 }
 
-export function CardSkeleton({ cardCount = 2, hasPhoto = false }: CardSkeletonProps) {
+export function CardSkeleton({ cardCount = 2, hasPhoto = false }: CardSkeletonProps): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: cardCount }, (_, index) => (

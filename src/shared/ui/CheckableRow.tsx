@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { Checkbox } from "./Checkbox";
 import { ListRow, type ListRowProps } from "./ListRow";
 
@@ -15,7 +17,7 @@ export function CheckableRow({
   disabled = false,
   leading,
   ...rowProps
-}: CheckableRowProps) {
+}: CheckableRowProps): ReactElement {
   return (
     <ListRow
       titleColor={locked ? "onSurfaceVariant" : "onSurface"}

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -12,7 +13,7 @@ interface CheckboxProps {
 }
 
 /** The indicator of a `CheckableRow`, which carries the role and handles the press. */
-export function Checkbox({ checked, locked = false }: CheckboxProps) {
+export function Checkbox({ checked, locked = false }: CheckboxProps): ReactElement {
   const progress = useToggleProgress(checked);
   const fillStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

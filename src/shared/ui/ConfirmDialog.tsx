@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -42,12 +42,12 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   children,
-}: ConfirmDialogProps) {
+}: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - insets.top - insets.bottom - 2 * spacing.page;
 
-  function handleDismiss() {
+  function handleDismiss(): void {
     if (!loading) {
       onCancel();
     }

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
@@ -5,7 +6,7 @@ import { useIsOnline } from "@/shared/api/useIsOnline";
 import { AppText } from "./AppText";
 
 /** The reason why a `requiresConnection` control is disabled. Renders nothing while online. */
-export function ConnectionHint() {
+export function ConnectionHint(): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 

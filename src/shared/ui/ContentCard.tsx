@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { colors, radii, shadows, spacing } from "@/shared/theme";
@@ -25,7 +25,7 @@ export function ContentCard({
   "aria-label": ariaLabel,
   style,
   children,
-}: ContentCardProps) {
+}: ContentCardProps): ReactElement {
   const cardStyle = [styles.card, emphasized && styles.emphasized, style];
   const content = (
     <>

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, COMPACT_MAX_FONT_SCALE, radii } from "@/shared/theme";
@@ -13,7 +14,7 @@ interface CountBadgeProps {
 const MAX_DISPLAYED_COUNT = 99;
 
 /** Renders nothing when `count` is 0. */
-export function CountBadge({ count, variant = "primary" }: CountBadgeProps) {
+export function CountBadge({ count, variant = "primary" }: CountBadgeProps): ReactElement | null {
   if (count === 0) {
     return null;
   }

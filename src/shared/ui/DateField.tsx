@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -18,7 +18,12 @@ interface DateFieldProps extends Pick<FieldLayoutProps, "label" | "hint" | "erro
   onChange: (calendarDate: string) => void;
 }
 
-export function DateField({ value, maxDate, onChange, ...layoutProps }: DateFieldProps) {
+export function DateField({
+  value,
+  maxDate,
+  onChange,
+  ...layoutProps
+}: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing, type Tone } from "@/shared/theme";
@@ -27,7 +28,7 @@ export function EmptyState({
   action,
   secondaryAction,
   variant = "card",
-}: EmptyStateProps) {
+}: EmptyStateProps): ReactElement {
   const Container = variant === "card" ? ContentCard : View;
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
@@ -11,7 +12,7 @@ interface ErrorStateProps {
 }
 
 /** Replaces content that failed to load, or that is not cached while offline. */
-export function ErrorState({ onRetry, message, variant = "page" }: ErrorStateProps) {
+export function ErrorState({ onRetry, message, variant = "page" }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 

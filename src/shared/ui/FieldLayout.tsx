@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { spacing } from "@/shared/theme";
@@ -17,7 +17,14 @@ export interface FieldLayoutProps {
 }
 
 /** Puts a label above any form control, and its hint or error below. */
-export function FieldLayout({ label, counter, hint, error, style, children }: FieldLayoutProps) {
+export function FieldLayout({
+  label,
+  counter,
+  hint,
+  error,
+  style,
+  children,
+}: FieldLayoutProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
       <View style={styles.labelRow}>

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { colors, radii, sizes, spacing } from "@/shared/theme";
@@ -19,7 +20,7 @@ export function FilterChips<Value extends string>({
   options,
   value,
   onChange,
-}: FilterChipsProps<Value>) {
+}: FilterChipsProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal

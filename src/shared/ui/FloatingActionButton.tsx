@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,7 +15,11 @@ interface FloatingActionButtonProps {
   onPress: () => void;
 }
 
-export function FloatingActionButton({ icon, label, onPress }: FloatingActionButtonProps) {
+export function FloatingActionButton({
+  icon,
+  label,
+  onPress,
+}: FloatingActionButtonProps): ReactElement {
   const bottom = useSafeAreaInsets().bottom + spacing.page;
   useToastInset(bottom + sizes.fab);
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { colors, radii, shadows, spacing } from "@/shared/theme";
@@ -12,7 +12,7 @@ interface FooterBarProps {
 }
 
 /** The bar at the bottom edge of a screen. Toasts appear above it. */
-export function FooterBar({ style, children }: FooterBarProps) {
+export function FooterBar({ style, children }: FooterBarProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const [height, setHeight] = useState(0);
   useToastInset(height);

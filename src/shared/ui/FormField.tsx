@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -16,7 +17,13 @@ export interface FormFieldProps
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
 
-export function FormField({ hint, error, maxLength, style, ...inputProps }: FormFieldProps) {
+export function FormField({
+  hint,
+  error,
+  maxLength,
+  style,
+  ...inputProps
+}: FormFieldProps): ReactElement {
   const { t } = useTranslation();
   const length = countCodePoints(inputProps.value.trim());
   const isNearLimit = maxLength !== undefined && length >= maxLength * COUNTER_THRESHOLD_RATIO;

@@ -1,4 +1,5 @@
 import { useField } from "formik";
+import type { ReactElement } from "react";
 
 import { FormField, type FormFieldProps } from "./FormField";
 
@@ -10,12 +11,12 @@ interface FormikFieldProps extends Omit<
 }
 
 /** A `FormField` bound to the string field `name` of the enclosing formik context. */
-export function FormikField({ name, ...fieldProps }: FormikFieldProps) {
+export function FormikField({ name, ...fieldProps }: FormikFieldProps): ReactElement {
   const [{ value }, { touched, error, initialValue }, { setValue, setTouched }] =
     useField<string>(name);
 
   // An unchanged field reports its error on submit only, so closing a form shows no error.
-  function handleBlur() {
+  function handleBlur(): void {
     if (value !== initialValue) {
       void setTouched(true);
     }

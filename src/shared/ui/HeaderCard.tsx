@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,7 +20,12 @@ interface HeaderCardProps {
 
 const LEADING_ICONS = { back: "arrow-back", close: "close" } as const;
 
-export function HeaderCard({ title, subtitle, leading = "back", actions }: HeaderCardProps) {
+export function HeaderCard({
+  title,
+  subtitle,
+  leading = "back",
+  actions,
+}: HeaderCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { gradients, radii, spacing } from "@/shared/theme";
@@ -9,7 +9,7 @@ interface HighlightCardProps {
 }
 
 /** A gradient card. Its text uses the colours `onPrimary` and `onPrimaryVariant`. */
-export function HighlightCard({ children }: HighlightCardProps) {
+export function HighlightCard({ children }: HighlightCardProps): ReactElement {
   return (
     <LinearGradient colors={gradients.highlight} start={[0, 0]} end={[1, 1]} style={styles.card}>
       {children}

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import {
@@ -36,7 +37,7 @@ export function IconButton({
   loading = false,
   disabled = false,
   style,
-}: IconButtonProps) {
+}: IconButtonProps): ReactElement {
   const iconColor = tone ? tones[tone].text : colors[color];
   const backgroundColor = tone ? tones[tone].fill : colors.transparent;
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, tones, type Tone } from "@/shared/theme";
@@ -21,7 +22,7 @@ export function InitialsAvatar({
   tone = getAvatarTone(name),
   shape = "circle",
   size = shape === "circle" ? sizes.avatar : sizes.iconBox,
-}: InitialsAvatarProps) {
+}: InitialsAvatarProps): ReactElement {
   const borderRadius = shape === "circle" ? radii.pill : radii.box;
   const fontSize = Math.round(size * FONT_SIZE_RATIO);
 

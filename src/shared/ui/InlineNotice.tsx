@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, tones, type Tone } from "@/shared/theme";
@@ -16,7 +16,12 @@ interface InlineNoticeProps {
   action?: ReactNode;
 }
 
-export function InlineNotice({ message, tone = "neutral", icon, action }: InlineNoticeProps) {
+export function InlineNotice({
+  message,
+  tone = "neutral",
+  icon,
+  action,
+}: InlineNoticeProps): ReactElement {
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].fill }]}>
       {icon && <AppIcon name={icon} size={18} color={tones[tone].text} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type AccessibilityProps } from "react-native";
 
 import { colors, spacing, type ColorName, type TextVariant } from "@/shared/theme";
@@ -43,7 +43,7 @@ export function ListRow({
   onPress,
   children,
   ...touchableProps
-}: ListRowProps) {
+}: ListRowProps): ReactElement {
   const content = (
     <>
       {leading}

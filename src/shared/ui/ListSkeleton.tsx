@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { CardList } from "./CardList";
 import { Skeleton } from "./Skeleton";
 import { SkeletonRow } from "./SkeletonRow";
@@ -6,7 +8,7 @@ interface ListSkeletonProps {
   rowCount?: number;
 }
 
-export function ListSkeleton({ rowCount = 6 }: ListSkeletonProps) {
+export function ListSkeleton({ rowCount = 6 }: ListSkeletonProps): ReactElement {
   return (
     <Skeleton>
       <CardList>

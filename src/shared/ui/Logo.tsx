@@ -1,4 +1,4 @@
-import { useId } from "react";
+import { useId, type ReactElement } from "react";
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
 import { colors, gradients, sizes } from "@/shared/theme";
@@ -10,7 +10,7 @@ interface LogoProps {
 const RECEIPT_PATH =
   "M164 104h184a28 28 0 0 1 28 28v268a8 8 0 0 1-12.4 6.7L336 388l-35.6 23.7a8 8 0 0 1-8.8 0L256 388l-35.6 23.7a8 8 0 0 1-8.8 0L176 388l-27.6 18.7A8 8 0 0 1 136 400V132a28 28 0 0 1 28-28z";
 
-export function Logo({ size = sizes.iconBox }: LogoProps) {
+export function Logo({ size = sizes.iconBox }: LogoProps): ReactElement {
   const gradientId = useId();
   const [startColor, endColor] = gradients.logo;
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useLayoutEffect, type ReactNode } from "react";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Modal, Portal } from "react-native-paper";
@@ -19,7 +19,12 @@ interface ModalLayerProps {
 }
 
 /** The base of sheets and dialogs. The portal mounts on opening, so the newest layer is on top. */
-export function ModalLayer({ visible, onDismiss, style, children }: ModalLayerProps) {
+export function ModalLayer({
+  visible,
+  onDismiss,
+  style,
+  children,
+}: ModalLayerProps): ReactElement | null {
   const { t } = useTranslation();
   const isScreenFocused = useIsFocused();
   const isOpen = visible && isScreenFocused;

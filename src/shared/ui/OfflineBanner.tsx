@@ -1,4 +1,5 @@
 import { isToday } from "date-fns";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,7 +14,7 @@ interface OfflineBannerProps {
 }
 
 /** Renders nothing while online. */
-export function OfflineBanner({ lastUpdatedAt }: OfflineBannerProps) {
+export function OfflineBanner({ lastUpdatedAt }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const isOnline = useIsOnline();

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/shared/theme";
@@ -8,7 +8,7 @@ interface PageSectionProps {
 }
 
 /** Applies the page margins to fixed content of a plain `Screen`, such as a search field. */
-export function PageSection({ children }: PageSectionProps) {
+export function PageSection({ children }: PageSectionProps): ReactElement {
   return <View style={styles.section}>{children}</View>;
 }
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii } from "@/shared/theme";
@@ -9,7 +10,7 @@ interface ProgressBarProps {
   label: string;
 }
 
-export function ProgressBar({ progress, label }: ProgressBarProps) {
+export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement {
   const percentage = Math.round(progress * 100);
 
   return (

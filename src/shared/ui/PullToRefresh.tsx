@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
@@ -10,11 +10,11 @@ interface PullToRefreshProps extends Pick<RefreshControlProps, "style" | "childr
 }
 
 /** A `refreshControl` whose spinner shows for a pull only, never for a background refetch. */
-export function PullToRefresh({ onRefresh, ...scrollViewProps }: PullToRefreshProps) {
+export function PullToRefresh({ onRefresh, ...scrollViewProps }: PullToRefreshProps): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isOnline = useIsOnline();
 
-  function handleRefresh() {
+  function handleRefresh(): void {
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
   }

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "@/shared/theme";
@@ -10,7 +11,7 @@ interface QuotedTextProps {
 }
 
 /** A user's own words, such as the reason of a rejection. */
-export function QuotedText({ text, numberOfLines }: QuotedTextProps) {
+export function QuotedText({ text, numberOfLines }: QuotedTextProps): ReactElement {
   return (
     <View style={styles.box}>
       <AppText variant="bodySmall" numberOfLines={numberOfLines}>{`“${text}”`}</AppText>

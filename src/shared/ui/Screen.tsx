@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   KeyboardAvoidingView,
@@ -46,7 +46,7 @@ export function Screen({
   onRefresh,
   scrollRef,
   children,
-}: ScreenProps) {
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const contentStyle = useListContentStyle();
   const isModalOpen = useIsModalOpen();

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -8,7 +9,12 @@ import { IconButton } from "./IconButton";
 
 type SearchFieldProps = Pick<AppTextInputProps, "label" | "value" | "onChangeText" | "autoFocus">;
 
-export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { sizes, spacing } from "@/shared/theme";
@@ -16,7 +16,7 @@ interface SectionHeaderProps {
 
 const TOP_MARGIN = 6;
 
-export function SectionHeader({ title, action, inList = false }: SectionHeaderProps) {
+export function SectionHeader({ title, action, inList = false }: SectionHeaderProps): ReactElement {
   return (
     <SplitRow end={action} style={[styles.header, inList ? styles.inList : styles.betweenGaps]}>
       <AppText role="heading" variant="heading">

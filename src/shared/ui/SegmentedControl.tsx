@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, COMPACT_MAX_FONT_SCALE, radii, shadows, spacing } from "@/shared/theme";
@@ -19,7 +20,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -28,6 +29,7 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             role="radio"
+            aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}

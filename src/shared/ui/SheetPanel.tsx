@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
@@ -25,7 +25,13 @@ export interface SheetPanelProps {
 const SLIDE_DISTANCE = 160;
 
 /** The visible part of a `BottomSheet`. It grows with the keyboard until it fills the screen. */
-export function SheetPanel({ title, subtitle, onClose, footer, children }: SheetPanelProps) {
+export function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  children,
+}: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - spacing.gap;
   const bottomPadding = useBottomPadding();

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, {
@@ -19,7 +19,7 @@ const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.6;
 const INFINITE_REPETITIONS = -1;
 
-export function Skeleton({ children }: SkeletonProps) {
+export function Skeleton({ children }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

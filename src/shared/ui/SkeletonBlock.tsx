@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View, type DimensionValue } from "react-native";
 
 import { colors, radii } from "@/shared/theme";
@@ -12,6 +13,6 @@ export function SkeletonBlock({
   width = "100%",
   height = 14,
   borderRadius = radii.box,
-}: SkeletonBlockProps) {
+}: SkeletonBlockProps): ReactElement {
   return <View style={{ width, height, borderRadius, backgroundColor: colors.skeleton }} />;
 }

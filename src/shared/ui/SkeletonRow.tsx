@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "@/shared/theme";
@@ -5,7 +6,7 @@ import { sizes, spacing } from "@/shared/theme";
 import { SkeletonBlock } from "./SkeletonBlock";
 
 /** The shape of a `ListRow`, for use inside a `Skeleton`. */
-export function SkeletonRow() {
+export function SkeletonRow(): ReactElement {
   return (
     <View style={styles.row}>
       <SkeletonBlock width={sizes.iconBox} height={sizes.iconBox} />

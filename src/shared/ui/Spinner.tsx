@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
@@ -7,7 +8,7 @@ interface SpinnerProps {
   color?: string;
 }
 
-export function Spinner({ color = colors.primary }: SpinnerProps) {
+export function Spinner({ color = colors.primary }: SpinnerProps): ReactElement {
   const { t } = useTranslation();
 
   return <ActivityIndicator aria-label={t("ui.loading")} color={color} />;

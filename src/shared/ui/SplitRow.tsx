@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { spacing } from "@/shared/theme";
@@ -12,7 +12,7 @@ interface SplitRowProps {
 
 const MIN_START_WIDTH = 108;
 
-export function SplitRow({ end, style, children }: SplitRowProps) {
+export function SplitRow({ end, style, children }: SplitRowProps): ReactElement {
   return (
     <View style={[styles.row, style]}>
       <View style={styles.start}>{children}</View>

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { interpolateColor, useAnimatedStyle } from "react-native-reanimated";
 
@@ -17,7 +18,7 @@ const THUMB_SIZE = 22;
 const CHECKED_THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 /** The track and thumb of `AppSwitch` and `SwitchRow`, which carry the role and handle the press. */
-export function SwitchIndicator({ checked, disabled }: SwitchIndicatorProps) {
+export function SwitchIndicator({ checked, disabled }: SwitchIndicatorProps): ReactElement {
   const progress = useToggleProgress(checked);
   const trackStyle = useAnimatedStyle(() => ({
     backgroundColor: interpolateColor(progress.get(), [0, 1], TRACK_COLORS),

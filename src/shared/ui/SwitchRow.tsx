@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { ListRow, type ListRowProps } from "./ListRow";
 import { SwitchIndicator } from "./SwitchIndicator";
 
@@ -7,7 +9,12 @@ interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "lead
 }
 
 /** A row that is one switch, named by its `title`. */
-export function SwitchRow({ checked, onChange, disabled = false, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({
+  checked,
+  onChange,
+  disabled = false,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}

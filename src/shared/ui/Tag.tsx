@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, tones, type Tone } from "@/shared/theme";
@@ -11,7 +12,7 @@ interface TagProps {
   icon?: IconName;
 }
 
-export function Tag({ label, tone = "neutral", icon }: TagProps) {
+export function Tag({ label, tone = "neutral", icon }: TagProps): ReactElement {
   return (
     <View style={styles.container}>
       <View style={[styles.tag, { backgroundColor: tones[tone].fill }]}>

@@ -1,11 +1,11 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 interface TagRowProps {
   children: ReactNode;
 }
 
-export function TagRow({ children }: TagRowProps) {
+export function TagRow({ children }: TagRowProps): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
@@ -26,7 +27,7 @@ export function TextButton({
   requiresConnection = false,
   "aria-label": ariaLabel = label,
   style,
-}: TextButtonProps) {
+}: TextButtonProps): ReactElement {
   const isOnline = useIsOnline();
   const isUnavailable = disabled || (requiresConnection && !isOnline);
 

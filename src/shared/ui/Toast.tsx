@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -16,7 +16,7 @@ const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
 /** Shows the toast of `showToast`: above the bottom bars, or at the top while a modal is open. */
-export function Toast() {
+export function Toast(): ReactElement | null {
   const toast = useCurrentToast();
   const isModalOpen = useIsModalOpen();
   const safeAreaInsets = useSafeAreaInsets();

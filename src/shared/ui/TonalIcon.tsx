@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, tones, type Tone } from "@/shared/theme";
@@ -19,7 +20,7 @@ export function TonalIcon({
   tone = "primary",
   size = sizes.iconBox,
   shape = "square",
-}: TonalIconProps) {
+}: TonalIconProps): ReactElement {
   const borderRadius = shape === "circle" ? radii.pill : size * CORNER_RADIUS_RATIO;
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { AccessibilityProps, StyleProp, ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
@@ -12,7 +12,12 @@ interface TouchableProps extends AccessibilityProps {
 }
 
 /** The base of every control: a role, and press feedback clipped to the `borderRadius` of `style`. */
-export function Touchable({ role = "button", onPress, children, ...rippleProps }: TouchableProps) {
+export function Touchable({
+  role = "button",
+  onPress,
+  children,
+  ...rippleProps
+}: TouchableProps): ReactElement {
   return (
     <TouchableRipple
       {...rippleProps}

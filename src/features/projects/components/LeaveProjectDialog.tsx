@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ProjectRead } from "@/shared/api/schema.generated";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { ConfirmDialog, showToast } from "@/shared/ui";
+
+import { useLeaveProjectMutation } from "../api/projectMutations";
+
+interface LeaveProjectDialogProps {
+  project: ProjectRead;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function LeaveProjectDialog({
+  project,
+  visible,
+  onClose,
+}: LeaveProjectDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const leaveMutation = useLeaveProjectMutation(project.id);
+
+  function returnToHome(): void {
+    showToast({ message: t("projects.leave.done") });
+    navigation.popTo("Tabs", { screen: "Home" });
+  }
+
+  return (
+    <ConfirmDialog
+      visible={visible}
+      icon="logout"
+      title={t("projects.leave.title")}
+      message={t("projects.leave.message", { ownerName: project.owner.displayName })}
+      confirmLabel={t("projects.leave.confirm")}
+      destructive
+      loading={leaveMutation.isPending}
+      requiresConnection
+      onConfirm={() => leaveMutation.mutate(undefined, { onSuccess: returnToHome })}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ProjectRead } from "@/shared/api/schema.generated";
+import { ActionSheet, InitialsAvatar, type SheetAction } from "@/shared/ui";
+
+interface ProjectPickerSheetProps {
+  visible: boolean;
+  title: string;
+  projects: ProjectRead[];
+  /** Returns the line below a project's name. By default it names the other party. */
+  getDescription?: (project: ProjectRead) => string | undefined;
+  /** Makes the sheet a filter: it marks the selected project and offers "All projects". */
+  filter?: { selectedProjectId: string | undefined; onClear: () => void };
+  onSelect: (project: ProjectRead) => void;
+  onClose: () => void;
+}
+
+function getOtherPartyName(project: ProjectRead): string | undefined {
+  return project.role === "customer"
+    ? project.owner.displayName
+    : (project.customerCompany ?? undefined);
+}
+
+export function ProjectPickerSheet({
+  projects,
+  getDescription = getOtherPartyName,
+  filter,
+  onSelect,
+  ...sheetProps
+}: ProjectPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  const actions: SheetAction[] = projects.map((project) => ({
+    label: project.name,
+    description: getDescription(project),
+    leading: <InitialsAvatar name={project.name} shape="square" />,
+    selected: filter && project.id === filter.selectedProjectId,
+    onPress: () => onSelect(project),
+  }));
+
+  if (filter) {
+    actions.unshift({
+      label: t("projects.allProjects"),
+      icon: "folder-open",
+      selected: filter.selectedProjectId === undefined,
+      onPress: filter.onClear,
+    });
+  }
+
+  return <ActionSheet {...sheetProps} actions={actions} />;
+}

@@ -1,0 +1,17 @@
+import type { ProjectRead } from "@/shared/api/schema.generated";
+
+type CountField = "pendingJobCount" | "pendingRequestCount" | "approvedRequestCount";
+
+export function sumCounts(projects: ProjectRead[], field: CountField): number {
+  return projects.reduce((total, project) => total + project[field], 0);
+}
+
+/** Counts the requests that the user is to invoice as the provider or to answer as a customer. */
+export function countWaitingRequests(projects: ProjectRead[]): number {
+  const ownProjects = projects.filter((project) => project.role === "provider");
+  const sharedProjects = projects.filter((project) => project.role === "customer");
+  return (
+    sumCounts(ownProjects, "approvedRequestCount") +
+    sumCounts(sharedProjects, "pendingRequestCount")
+  );
+}

@@ -1,0 +1,26 @@
+import type { ProjectRead, Role } from "@/shared/api/schema.generated";
+import { createPersistedUserStore } from "@/shared/session/userStores";
+
+import { useProjectsQuery } from "./api/projectQueries";
+
+const useRoleStore = createPersistedUserStore<{ selectedRole: Role }>("role", {
+  selectedRole: "provider",
+});
+
+export function selectRole(selectedRole: Role): void {
+  useRoleStore.setState({ selectedRole });
+}
+
+export function hasRole(projects: ProjectRead[], role: Role): boolean {
+  return projects.some((project) => project.role === role);
+}
+
+/** Returns the role that Home and Invoicing show. The selection applies only with both roles. */
+export function useActiveRole(): Role {
+  const { data: projects = [] } = useProjectsQuery();
+  const selectedRole = useRoleStore((state) => state.selectedRole);
+
+  if (!hasRole(projects, "customer")) return "provider";
+  if (!hasRole(projects, "provider")) return "customer";
+  return selectedRole;
+}
