@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from app.billing.schemas import (
     BillingRequestApproval,
+    BillingRequestCancellation,
     BillingRequestCreate,
     BillingRequestRejection,
 )
@@ -43,7 +44,9 @@ async def seed_request(context: SeedContext, project: SeededProject, request: De
         await _answer_request(context, project, body.id, request.answer)
     if request.cancelled_at is not None:
         async with context.open_session_at(request.cancelled_at) as session:
-            await cancel_billing_request(session, project.owner, body.id)
+            await cancel_billing_request(
+                session, project.owner, body.id, BillingRequestCancellation()
+            )
 
 
 async def seed_invoice(context: SeedContext, project: SeededProject, invoice: DemoInvoice) -> None:
