@@ -1,0 +1,16 @@
+import { createPersistedUserStore } from "@/shared/session/userStores";
+
+/** The composer's text by job id. */
+const useDraftStore = createPersistedUserStore<Record<string, string | undefined>>(
+  "commentDrafts",
+  {},
+);
+
+export function useCommentDraft(jobId: string): string {
+  return useDraftStore((drafts) => drafts[jobId] ?? "");
+}
+
+export function setCommentDraft(jobId: string, text: string): void {
+  // JSON omits undefined, so an empty draft takes no storage.
+  useDraftStore.setState({ [jobId]: text || undefined });
+}

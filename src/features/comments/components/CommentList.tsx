@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { loadNextPage } from "@/shared/api/pagination";
+import type { CommentRead, JobRead } from "@/shared/api/schema.generated";
+import { listQueuedComments, useQueueStore } from "@/shared/offline/queueStore";
+import { useCurrentUser } from "@/shared/session/useSession";
+import { AppText, ConnectionHint, ContentCard, Tag, TextButton } from "@/shared/ui";
+
+import { CommentBubble } from "./CommentBubble";
+import { CommentsFallback } from "./CommentsFallback";
+import { DeleteCommentDialog } from "./DeleteCommentDialog";
+import { FailedCommentActions } from "./FailedCommentActions";
+import { SentComment } from "./SentComment";
+import { useCommentsQuery } from "../api/commentQueries";
+
+interface CommentListProps {
+  job: JobRead;
+}
+
+/** The Comments card: sent comments oldest first, then the user's failed and pending ones. */
+export function CommentList({ job }: CommentListProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const query = useCommentsQuery(job.id);
+  const queue = useQueueStore();
+  const [commentToDelete, setCommentToDelete] = useState<CommentRead | null>(null);
+
+  const sentComments = [...(query.data ?? [])].reverse();
+  const sentCommentIds = new Set(sentComments.map(({ id }) => id));
+  // A comment whose response was lost is both on the server and in the queue.
+  const pendingComments = listQueuedComments(queue.pendingItems, job.id).filter(
+    ({ id }) => !sentCommentIds.has(id),
+  );
+  const failedComments = queue.failedComments.filter(({ jobId }) => jobId === job.id);
+  const hasUnloadedComments = !query.data && job.commentCount > 0;
+  const visibleCount = sentComments.length + pendingComments.length + failedComments.length;
+  const isUserOwner = job.role === "provider";
+
+  return (
+    <ContentCard title={t("comments.title")}>
+      {hasUnloadedComments && <CommentsFallback query={query} />}
+      {!hasUnloadedComments && visibleCount === 0 && (
+        <AppText color="onSurfaceVariant">{t("comments.empty")}</AppText>
+      )}
+      {query.hasNextPage && (
+        <>
+          <TextButton
+            inline
+            requiresConnection
+            icon="expand-less"
+            label={t("comments.showEarlier")}
+            loading={query.isFetchingNextPage}
+            onPress={() => void loadNextPage(query)}
+          />
+          <ConnectionHint />
+        </>
+      )}
+      {sentComments.map((comment) => (
+        <SentComment
+          key={comment.id}
+          comment={comment}
+          ownerId={job.owner.id}
+          onDelete={setCommentToDelete}
+        />
+      ))}
+      {failedComments.map((comment) => (
+        <CommentBubble
+          key={comment.id}
+          author={user}
+          isAuthorOwner={isUserOwner}
+          body={comment.body}
+          status={<Tag tone="error" icon="error-outline" label={t("comments.failed.tag")} />}
+        >
+          <FailedCommentActions comment={comment} />
+        </CommentBubble>
+      ))}
+      {pendingComments.map((comment) => (
+        <CommentBubble
+          key={comment.id}
+          author={user}
+          isAuthorOwner={isUserOwner}
+          body={comment.body}
+          status={<Tag tone="warning" icon="schedule" label={t("comments.pending")} />}
+        />
+      ))}
+      {commentToDelete && (
+        <DeleteCommentDialog comment={commentToDelete} onClose={() => setCommentToDelete(null)} />
+      )}
+    </ContentCard>
+  );
+}

@@ -1,0 +1,62 @@
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from "react-native-reanimated";
+
+import type { JobRead } from "@/shared/api/schema.generated";
+import { enqueueLike, findQueuedLike, useQueueStore } from "@/shared/offline/queueStore";
+import { colors, TRANSITION_DURATION_MS } from "@/shared/theme";
+import { AppIcon } from "@/shared/ui";
+
+import { applyLike } from "../likeState";
+import { CounterButton } from "./CounterButton";
+
+interface LikeButtonProps {
+  job: JobRead;
+}
+
+const LIKE_PEAK_SCALE = 1.35;
+const UNLIKE_PEAK_SCALE = 0.8;
+
+export function LikeButton({ job }: LikeButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const queuedLike = useQueueStore((state) => findQueuedLike(state.pendingItems, job.id));
+  const { likedByMe, likeCount } = queuedLike ? applyLike(job, queuedLike.isLiked) : job;
+  const heartScale = useSharedValue(1);
+  const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: heartScale.get() }] }));
+
+  // The press starts the transition, so that a recycled list cell does not replay it.
+  function toggleLike(): void {
+    enqueueLike(job.id, !likedByMe);
+    void impactAsync(ImpactFeedbackStyle.Light);
+    const peakScale = likedByMe ? UNLIKE_PEAK_SCALE : LIKE_PEAK_SCALE;
+    heartScale.set(
+      withSequence(
+        withTiming(peakScale, { duration: TRANSITION_DURATION_MS / 2 }),
+        withTiming(1, { duration: TRANSITION_DURATION_MS }),
+      ),
+    );
+  }
+
+  return (
+    <CounterButton
+      label={t(likedByMe ? "comments.unlike" : "comments.like", { count: likeCount })}
+      icon={
+        <Animated.View style={heartStyle}>
+          {likedByMe ? (
+            <AppIcon name="favorite" color={colors.liked} />
+          ) : (
+            <AppIcon name="favorite-border" />
+          )}
+        </Animated.View>
+      }
+      count={likeCount}
+      onPress={toggleLike}
+    />
+  );
+}
