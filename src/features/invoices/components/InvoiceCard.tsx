@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { InvoiceRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { spacing } from "@/shared/theme";
+import { AppText, ContentCard, SplitRow, TonalIcon } from "@/shared/ui";
+
+interface InvoiceCardProps {
+  invoice: InvoiceRead;
+}
+
+const MAX_VISIBLE_JOB_COUNT = 3;
+
+export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate, formatDay } = useFormatters();
+  const navigation = useRootNavigation();
+  const totalAmount = formatAmount(invoice.totalAmount);
+  const hiddenJobCount = invoice.jobs.length - MAX_VISIBLE_JOB_COUNT;
+
+  return (
+    <ContentCard
+      aria-label={t("invoices.list.cardLabel", {
+        number: invoice.externalNumber,
+        projectName: invoice.projectName,
+        date: formatDate(invoice.invoiceDate),
+        amount: totalAmount,
+      })}
+      onPress={() => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })}
+    >
+      <View style={styles.header}>
+        <TonalIcon icon="receipt-long" tone="primary" />
+        <SplitRow end={<AppText variant="bodyBold">{totalAmount}</AppText>} style={styles.fill}>
+          <AppText variant="bodyBold">{invoice.externalNumber}</AppText>
+          <AppText variant="caption">{`${invoice.projectName} · ${formatDay(invoice.invoiceDate)}`}</AppText>
+        </SplitRow>
+      </View>
+      <View style={styles.jobs}>
+        {invoice.jobs.slice(0, MAX_VISIBLE_JOB_COUNT).map((job) => (
+          <View key={job.id} style={styles.job}>
+            <AppText variant="bodySmall" numberOfLines={1} style={styles.fill}>
+              {job.title}
+            </AppText>
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {job.amount === null ? t("common.noAmount") : formatAmount(job.amount)}
+            </AppText>
+          </View>
+        ))}
+        {hiddenJobCount > 0 && (
+          <AppText variant="caption">
+            {t("invoices.list.moreJobs", { count: hiddenJobCount })}
+          </AppText>
+        )}
+      </View>
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  jobs: { gap: 6 },
+  job: { flexDirection: "row", gap: spacing.gap },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import { FormikProvider } from "formik";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/shared/theme";
+import { DateField, FormField, FormikField } from "@/shared/ui";
+
+import {
+  type InvoiceForm,
+  MAX_INVOICE_NOTE_LENGTH,
+  MAX_INVOICE_NUMBER_LENGTH,
+} from "../useInvoiceForm";
+
+interface InvoiceFormFieldsProps {
+  form: InvoiceForm;
+  numberHint?: string;
+}
+
+const MIN_FIELD_WIDTH = 150;
+
+export function InvoiceFormFields({ form, numberHint }: InvoiceFormFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formik, numberError } = form;
+
+  return (
+    <FormikProvider value={formik}>
+      <View style={styles.row}>
+        <FormField
+          label={t("invoices.form.number")}
+          value={formik.values.externalNumber}
+          hint={numberHint}
+          error={numberError}
+          maxLength={MAX_INVOICE_NUMBER_LENGTH}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="done"
+          onChangeText={(text) => void formik.setFieldValue("externalNumber", text)}
+          style={styles.field}
+        />
+        <DateField
+          label={t("invoices.form.date")}
+          value={formik.values.invoiceDate}
+          onChange={(calendarDate) => void formik.setFieldValue("invoiceDate", calendarDate)}
+          style={styles.field}
+        />
+      </View>
+      <FormikField
+        name="note"
+        label={t("invoices.form.note")}
+        placeholder={t("invoices.form.notePlaceholder")}
+        maxLength={MAX_INVOICE_NOTE_LENGTH}
+        returnKeyType="done"
+      />
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH },
+});

@@ -1,0 +1,107 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+
+import type { InvoiceRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { spacing } from "@/shared/theme";
+import {
+  AppText,
+  CardList,
+  ContentCard,
+  ListRow,
+  SectionHeader,
+  SplitRow,
+  TextButton,
+  TonalIcon,
+} from "@/shared/ui";
+import { sumAmounts } from "@/shared/utils/amounts";
+
+import { useCopyLines } from "../useCopyLines";
+
+interface InvoiceSummaryProps {
+  invoice: InvoiceRead;
+}
+
+/** Everything above the jobs on an invoice's screen. */
+export function InvoiceSummary({ invoice }: InvoiceSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const copyLines = useCopyLines();
+  const { billingRequestId, jobs, note } = invoice;
+
+  return (
+    <View style={styles.summary}>
+      <InvoiceTotalCard invoice={invoice} />
+      {note ? (
+        <ContentCard style={styles.noteCard}>
+          <AppText variant="label">{t("invoices.detail.note")}</AppText>
+          <AppText selectable>{note}</AppText>
+        </ContentCard>
+      ) : null}
+      {billingRequestId ? (
+        <CardList>
+          <ListRow
+            chevron
+            leading={<TonalIcon icon="fact-check" tone="success" />}
+            title={t("invoices.detail.request")}
+            subtitle={t("invoices.detail.requestHint")}
+            onPress={() => navigation.navigate("BillingRequest", { billingRequestId })}
+          />
+        </CardList>
+      ) : null}
+      <SectionHeader
+        title={t("common.jobCount", { count: jobs.length })}
+        action={
+          invoice.role === "provider" && (
+            <TextButton
+              inline
+              icon="content-copy"
+              label={t("invoices.copy.action")}
+              onPress={() => void copyLines(jobs)}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+function InvoiceTotalCard({ invoice }: InvoiceSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate } = useFormatters();
+  const { missingAmountCount } = sumAmounts(invoice.jobs);
+
+  return (
+    <ContentCard>
+      <View style={styles.header}>
+        <TonalIcon icon="receipt-long" tone="primary" size={48} />
+        <View style={styles.titles}>
+          <AppText selectable variant="title">
+            {invoice.externalNumber}
+          </AppText>
+          <AppText variant="caption">{formatDate(invoice.invoiceDate)}</AppText>
+        </View>
+      </View>
+      <Divider bold />
+      <SplitRow end={<AppText variant="figure">{formatAmount(invoice.totalAmount)}</AppText>}>
+        <AppText variant="bodyStrong">{t("invoices.detail.total")}</AppText>
+        <AppText variant="caption">{t("common.beforeVat")}</AppText>
+        {missingAmountCount > 0 && (
+          <AppText variant="caption">
+            {t("invoices.withoutAmount", { count: missingAmountCount })}
+          </AppText>
+        )}
+      </SplitRow>
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.gap, paddingBottom: spacing.gap },
+  noteCard: { gap: spacing.tiny },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  titles: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { InlineNotice, TextButton } from "@/shared/ui";
+import { sumAmounts } from "@/shared/utils/amounts";
+
+import type { InvoiceLine } from "../invoiceLines";
+import { useCopyLines } from "../useCopyLines";
+
+interface SelectedJobsSummaryProps {
+  jobs: readonly InvoiceLine[];
+}
+
+export function SelectedJobsSummary({ jobs }: SelectedJobsSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatCents } = useFormatters();
+  const copyLines = useCopyLines();
+  const { totalCents, missingAmountCount } = sumAmounts(jobs);
+
+  const summaryParts = [t("common.jobCount", { count: jobs.length }), formatCents(totalCents)];
+  if (missingAmountCount > 0) {
+    summaryParts.push(t("invoices.withoutAmount", { count: missingAmountCount }));
+  }
+
+  return (
+    <InlineNotice
+      message={summaryParts.join(" · ")}
+      action={
+        <TextButton inline label={t("invoices.copy.action")} onPress={() => void copyLines(jobs)} />
+      }
+    />
+  );
+}

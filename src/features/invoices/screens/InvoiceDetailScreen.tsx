@@ -1,0 +1,70 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { QueryFallback } from "@/shared/api/QueryFallback";
+import type { RootScreenProps } from "@/shared/navigation/routes";
+import {
+  CardListItem,
+  CardSkeleton,
+  HeaderCard,
+  PullToRefresh,
+  Screen,
+  useListContentStyle,
+} from "@/shared/ui";
+
+import { useInvoiceQuery } from "../api/invoiceQueries";
+import { InvoiceActions } from "../components/InvoiceActions";
+import { InvoiceJobRow } from "../components/InvoiceJobRow";
+import { InvoiceSummary } from "../components/InvoiceSummary";
+
+export function InvoiceDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<"InvoiceDetail">): ReactElement {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle();
+  const query = useInvoiceQuery(route.params.invoiceId);
+  const invoice = query.data;
+  const header = <HeaderCard title={t("invoices.detail.title")} subtitle={invoice?.projectName} />;
+
+  if (!invoice) {
+    return (
+      <Screen header={header}>
+        <QueryFallback
+          query={query}
+          skeleton={<CardSkeleton />}
+          notFoundTitle={t("invoices.detail.notFoundTitle")}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      body="plain"
+      lastUpdatedAt={query.dataUpdatedAt}
+      footer={
+        invoice.role === "provider" && (
+          <InvoiceActions invoice={invoice} onUnlinked={navigation.goBack} />
+        )
+      }
+    >
+      <FlashList
+        data={invoice.jobs}
+        keyExtractor={(job) => job.id}
+        ListHeaderComponent={<InvoiceSummary invoice={invoice} />}
+        renderItem={({ item: job, index }) => (
+          <CardListItem isFirst={index === 0} isLast={index === invoice.jobs.length - 1}>
+            <InvoiceJobRow job={job} />
+          </CardListItem>
+        )}
+        // A correction can add the note above the jobs, which must not scroll the number away.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        contentContainerStyle={contentStyle}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useProjectQuery } from "@/features/projects/api/projectQueries";
+import { QueryFallback } from "@/shared/api/QueryFallback";
+import type { RootScreenProps } from "@/shared/navigation/routes";
+import { CardSkeleton, HeaderCard, Screen } from "@/shared/ui";
+
+import { ExportInvoicesButton } from "../components/ExportInvoicesButton";
+import { InvoiceList } from "../components/InvoiceList";
+
+export function ProjectInvoicesScreen({
+  route,
+  navigation,
+}: RootScreenProps<"ProjectInvoices">): ReactElement {
+  const { projectId } = route.params;
+  const { t } = useTranslation();
+  const projectQuery = useProjectQuery(projectId);
+  const project = projectQuery.data;
+
+  if (!project) {
+    return (
+      <Screen header={<HeaderCard title={t("invoices.title")} />}>
+        <QueryFallback query={projectQuery} skeleton={<CardSkeleton cardCount={3} />} />
+      </Screen>
+    );
+  }
+
+  const isProvider = project.role === "provider";
+  const chooseJobsAction = {
+    label: t("invoices.list.chooseJobs"),
+    onPress: () => navigation.navigate("InvoicingChecklist", { projectId }),
+  };
+
+  return (
+    <Screen
+      header={
+        <HeaderCard
+          title={t("invoices.title")}
+          subtitle={project.name}
+          actions={isProvider && <ExportInvoicesButton projectId={projectId} />}
+        />
+      }
+      body="plain"
+    >
+      <InvoiceList
+        filters={{ projectId, role: project.role }}
+        emptyAction={isProvider ? chooseJobsAction : undefined}
+      />
+    </Screen>
+  );
+}

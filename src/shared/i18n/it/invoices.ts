@@ -1,0 +1,74 @@
+import type { invoices as english } from "../en/invoices";
+
+export const invoices: typeof english = {
+  title: "Fatture",
+  withoutAmount_one: "{{count}} senza importo",
+  withoutAmount_other: "{{count}} senza importo",
+  list: {
+    cardLabel: "Fattura {{number}}, {{projectName}}, {{date}}, {{amount}}",
+    moreJobs_one: "e un altro lavoro",
+    moreJobs_other: "e altri {{count}} lavori",
+    emptyTitle: "Ancora nessuna fattura",
+    emptyMessage: {
+      provider: "Emetti la fattura con il tuo gestionale, poi collega qui il suo numero ai lavori.",
+      customer: "Qui trovi le fatture, con i loro lavori, appena il tuo fornitore le collega.",
+    },
+    chooseJobs: "Scegli i lavori da fatturare",
+  },
+  form: {
+    number: "Numero fattura",
+    numberRequired: "Scrivi il numero della fattura.",
+    lastNumber: "Ultima collegata: {{number}}",
+    date: "Data fattura",
+    note: "Nota, solo per te (facoltativa)",
+    notePlaceholder: "Ad esempio: scade a 30 giorni",
+  },
+  link: {
+    title: "Collega fattura",
+    subtitle: "Emetti la fattura con il tuo gestionale, poi scrivi qui il numero.",
+    submit_one: "Segna {{count}} lavoro come fatturato",
+    submit_other: "Segna {{count}} lavori come fatturati",
+    done: "Fattura {{number}} collegata",
+  },
+  detail: {
+    title: "Fattura",
+    notFoundTitle: "La fattura è stata scollegata",
+    total: "Totale",
+    note: "Nota, solo per te",
+    request: "Richiesta di fatturazione",
+    requestHint: "Vedi cosa è stato approvato",
+    jobDone: "Completato {{day}}",
+  },
+  correct: {
+    action: "Correggi",
+    title: "Correggi la fattura",
+    subtitle: "Nel tuo gestionale non cambia nulla.",
+    submit: "Salva le modifiche",
+    done: "Fattura corretta",
+  },
+  unlink: {
+    action: "Scollega",
+    title: "Scollegare la fattura {{number}}?",
+    message_one:
+      "Il lavoro torna da fatturare e un benestare già dato resta valido. La fattura rimane nel tuo gestionale.",
+    message_other:
+      "I suoi {{count}} lavori tornano da fatturare e un benestare già dato resta valido. La fattura rimane nel tuo gestionale.",
+    confirm: "Scollega la fattura",
+    done: "Fattura {{number}} scollegata",
+  },
+  copy: {
+    action: "Copia righe",
+    total: "Totale IVA esclusa",
+    done_one: "{{count}} riga copiata",
+    done_other: "{{count}} righe copiate",
+  },
+  export: {
+    title: "Esporta le fatture",
+    subtitle:
+      "Un file CSV per Excel o per il commercialista, con una riga per ogni lavoro fatturato.",
+    thisYear: "Quest’anno",
+    lastYear: "L’anno scorso",
+    allYears: "Tutti gli anni",
+    fileName: "fatture",
+  },
+};
