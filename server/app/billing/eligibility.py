@@ -1,0 +1,70 @@
+"""Which jobs of a project can go into a billing request or an invoice."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.billing.models import BillingRequest
+from app.billing.schemas import UninvoicedJobRead
+from app.errors import ApiError, ErrorCode
+from app.jobs.billing_status import BillingStatus, derive_billing_status
+from app.jobs.models import Job
+from app.projects.access import authorize_project
+from app.projects.models import Role
+from app.users.models import User
+
+_SELECT_UNINVOICED_JOBS = (
+    select(Job, col(BillingRequest.state))
+    .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
+    .where(
+        col(Job.project_id) == bindparam("project_id"),
+        col(Job.done_at).is_not(None),
+        col(Job.invoice_id).is_(None),
+    )
+    .order_by(col(Job.done_at).desc(), col(Job.id).desc())
+    .execution_options(populate_existing=True)
+)
+
+
+async def list_uninvoiced_jobs(
+    session: AsyncSession, user: User, project_id: UUID
+) -> list[UninvoicedJobRead]:
+    """List a project's done, uninvoiced jobs, latest first. Raises `forbidden` for a member."""
+    await authorize_project(session, user, project_id, Role.PROVIDER)
+    rows = await session.exec(_SELECT_UNINVOICED_JOBS, params={"project_id": project_id})
+    return [
+        UninvoicedJobRead.model_validate(
+            job.model_dump() | {"billing_status": derive_billing_status(job, request_state)}
+        )
+        for job, request_state in rows
+    ]
+
+
+async def load_billable_jobs(
+    session: AsyncSession,
+    project_id: UUID,
+    job_ids: set[UUID],
+    allowed_statuses: Collection[BillingStatus],
+) -> list[Job]:
+    """Load the jobs of `job_ids`. The caller must hold the project lock.
+
+    Raises `job_not_eligible` unless each is a job of the project in one of `allowed_statuses`.
+    """
+    statement = _SELECT_UNINVOICED_JOBS.where(col(Job.id).in_(job_ids))
+    rows = await session.exec(statement, params={"project_id": project_id})
+    jobs = [
+        job
+        for job, request_state in rows
+        if derive_billing_status(job, request_state) in allowed_statuses
+    ]
+    refused_job_ids = job_ids - {job.id for job in jobs}
+    if refused_job_ids:
+        message = (
+            f"job_id={min(refused_job_ids)} is not a job of project_id={project_id} "
+            f"with billing_status={' or '.join(allowed_statuses)}"
+        )
+        raise ApiError(ErrorCode.JOB_NOT_ELIGIBLE, message)
+    return jobs

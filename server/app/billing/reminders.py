@@ -1,0 +1,90 @@
+"""Manual and automatic reminders of pending billing requests."""
+
+from datetime import timedelta
+from math import ceil
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.billing.access import lock_billing_request, require_state
+from app.billing.models import BillingRequest, BillingRequestState
+from app.billing.queries import read_authorized_request
+from app.billing.schemas import BillingRequestRead
+from app.clock import get_current_time
+from app.database import SessionFactory
+from app.errors import RateLimitError
+from app.notifications.models import NotificationKind
+from app.notifications.publishing import create_notifications, publish_change
+from app.projects.models import Project, Role
+from app.users.models import User
+
+REMINDER_INTERVAL_HOURS = 24
+AUTOMATIC_REMINDER_DELAY_DAYS = 3
+
+
+async def remind_billing_request(
+    session: AsyncSession, user: User, request_id: UUID
+) -> BillingRequestRead:
+    """Notify the members of a request again.
+
+    Raises `invalid_state` unless the request is pending, and `rate_limited` within
+    REMINDER_INTERVAL_HOURS of the previous reminder, manual or automatic.
+    """
+    request = await lock_billing_request(session, user, request_id, Role.PROVIDER)
+    require_state(request, [BillingRequestState.PENDING])
+    _check_reminder_interval(request)
+    await _send_reminder(session, request, actor_id=user.id)
+    return await read_authorized_request(session, user, request.id)
+
+
+async def send_automatic_reminders(session_factory: SessionFactory) -> None:
+    """Remind once of each request pending for AUTOMATIC_REMINDER_DELAY_DAYS with no reminder."""
+    async with session_factory() as session:
+        while request := await _claim_due_request(session):
+            await _send_reminder(session, request, actor_id=None)
+            await session.commit()
+
+
+async def _claim_due_request(session: AsyncSession) -> BillingRequest | None:
+    latest_created_at = get_current_time() - timedelta(days=AUTOMATIC_REMINDER_DELAY_DAYS)
+    # The lock covers the joined project row too, which orders the reminder with other writes.
+    statement = (
+        select(BillingRequest)
+        .join(Project, col(Project.id) == BillingRequest.project_id)
+        .where(
+            col(BillingRequest.state) == BillingRequestState.PENDING,
+            col(BillingRequest.reminded_at).is_(None),
+            col(BillingRequest.created_at) <= latest_created_at,
+        )
+        .limit(1)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    return (await session.exec(statement)).first()
+
+
+def _check_reminder_interval(request: BillingRequest) -> None:
+    if request.reminded_at is None:
+        return
+    next_reminder_at = request.reminded_at + timedelta(hours=REMINDER_INTERVAL_HOURS)
+    remaining_seconds = ceil((next_reminder_at - get_current_time()).total_seconds())
+    if remaining_seconds > 0:
+        message = (
+            f"billing_request_id={request.id} has reminded_at={request.reminded_at.isoformat()}, "
+            f"within REMINDER_INTERVAL_HOURS={REMINDER_INTERVAL_HOURS}"
+        )
+        raise RateLimitError(message, remaining_seconds)
+
+
+async def _send_reminder(
+    session: AsyncSession, request: BillingRequest, actor_id: UUID | None
+) -> None:
+    request.reminded_at = get_current_time()
+    await create_notifications(
+        session,
+        NotificationKind.BILLING_REMINDER,
+        project_id=request.project_id,
+        actor_id=actor_id,
+        billing_request_id=request.id,
+    )
+    await publish_change(session, request.project_id)

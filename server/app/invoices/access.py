@@ -1,0 +1,28 @@
+"""Loading an invoice for a write."""
+
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.invoices.models import Invoice
+from app.projects.access import build_not_found_error, lock_project
+from app.projects.models import Role
+from app.users.models import User
+
+
+def select_invoice_project_id(invoice_id: UUID) -> ScalarSelect[UUID]:
+    return select(col(Invoice.project_id)).where(col(Invoice.id) == invoice_id).scalar_subquery()
+
+
+async def lock_invoice(session: AsyncSession, user: User, invoice_id: UUID) -> Invoice:
+    """Lock the invoice's project as its owner, then read the invoice.
+
+    Raises like `lock_project`, and `not_found` if the invoice was unlinked during the wait.
+    """
+    await lock_project(session, user, select_invoice_project_id(invoice_id), Role.PROVIDER)
+    invoice = await session.get(Invoice, invoice_id, populate_existing=True)
+    if invoice is None:
+        raise build_not_found_error()
+    return invoice

@@ -1,0 +1,137 @@
+"""Linking, correcting and unlinking invoices."""
+
+from collections.abc import Iterable
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import extract, func
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.billing.eligibility import load_billable_jobs
+from app.billing.service import mark_request_invoiced, restore_request_approval
+from app.database import insert_if_absent
+from app.errors import ApiError, ErrorCode
+from app.invoices.access import lock_invoice
+from app.invoices.models import Invoice
+from app.invoices.queries import read_authorized_invoice
+from app.invoices.schemas import InvoiceCreate, InvoiceRead, InvoiceUpdate
+from app.jobs.billing_status import BillingStatus
+from app.jobs.models import Job, JobEvent, JobEventKind
+from app.notifications.models import NotificationKind
+from app.notifications.publishing import create_notifications, publish_change
+from app.projects.access import lock_project
+from app.projects.models import Role
+from app.users.models import User
+
+LINKABLE_STATUSES = (BillingStatus.ELIGIBLE, BillingStatus.APPROVED)
+
+
+async def link_invoice(
+    session: AsyncSession, user: User, project_id: UUID, body: InvoiceCreate
+) -> InvoiceRead:
+    """Mark jobs as invoiced, and close the requests that approved any of them.
+
+    A retry with a stored `body.id` returns the stored invoice.
+    Raises `id_conflict`, `job_not_eligible` or `duplicate_invoice_number`.
+    """
+    await lock_project(session, user, project_id, Role.PROVIDER)
+    stored_invoice = await session.get(Invoice, body.id)
+    if stored_invoice is not None:
+        if stored_invoice.project_id != project_id:
+            raise _build_id_conflict_error(body.id, project_id)
+        return await read_authorized_invoice(session, user, body.id)
+
+    jobs = await load_billable_jobs(session, project_id, body.job_ids, LINKABLE_STATUSES)
+    request_ids = _collect_request_ids(jobs)
+    invoice = Invoice(
+        id=body.id,
+        project_id=project_id,
+        external_number=body.external_number,
+        invoice_date=body.invoice_date,
+        note=body.note,
+        billing_request_id=request_ids[0] if len(request_ids) == 1 else None,
+    )
+    await _require_unused_number(session, invoice, body.external_number, body.invoice_date)
+    # The project lock does not stop a transaction in another project from taking the id.
+    if not await insert_if_absent(session, invoice):
+        raise _build_id_conflict_error(body.id, project_id)
+
+    for job in jobs:
+        job.invoice_id = invoice.id
+        job.increment_version()
+        session.add(_build_invoice_event(job, user, JobEventKind.INVOICED, invoice))
+    for request_id in request_ids:
+        await mark_request_invoiced(session, request_id, body.job_ids)
+    await create_notifications(
+        session,
+        NotificationKind.INVOICE_LINKED,
+        project_id=project_id,
+        actor_id=user.id,
+        invoice_id=invoice.id,
+    )
+    await publish_change(session, project_id)
+    return await read_authorized_invoice(session, user, invoice.id)
+
+
+async def update_invoice(
+    session: AsyncSession, user: User, invoice_id: UUID, body: InvoiceUpdate
+) -> InvoiceRead:
+    """Correct an invoice's number, date or note. Raises `duplicate_invoice_number`."""
+    invoice = await lock_invoice(session, user, invoice_id)
+    external_number = body.external_number or invoice.external_number
+    invoice_date = body.invoice_date or invoice.invoice_date
+    await _require_unused_number(session, invoice, external_number, invoice_date)
+    invoice.sqlmodel_update(body.model_dump(exclude_unset=True))
+    await publish_change(session, invoice.project_id)
+    return await read_authorized_invoice(session, user, invoice.id)
+
+
+async def unlink_invoice(session: AsyncSession, user: User, invoice_id: UUID) -> None:
+    """Delete an invoice. Its jobs return to approved where a request held them, else to eligible.
+
+    Raises like `lock_invoice`.
+    """
+    invoice = await lock_invoice(session, user, invoice_id)
+    jobs = (await session.exec(select(Job).where(col(Job.invoice_id) == invoice.id))).all()
+    for job in jobs:
+        job.invoice_id = None
+        job.increment_version()
+        session.add(_build_invoice_event(job, user, JobEventKind.INVOICE_UNLINKED, invoice))
+    for request_id in _collect_request_ids(jobs):
+        await restore_request_approval(session, request_id)
+    await session.delete(invoice)
+    await publish_change(session, invoice.project_id)
+
+
+async def _require_unused_number(
+    session: AsyncSession, invoice: Invoice, external_number: str, invoice_date: date
+) -> None:
+    statement = select(col(Invoice.id)).where(
+        col(Invoice.project_id) == invoice.project_id,
+        col(Invoice.id) != invoice.id,
+        func.lower(Invoice.external_number) == func.lower(external_number),
+        extract("year", col(Invoice.invoice_date)) == invoice_date.year,
+    )
+    conflicting_id = (await session.exec(statement)).first()
+    if conflicting_id is not None:
+        message = (
+            f"external_number={external_number!r} is used by invoice_id={conflicting_id} "
+            f"in year={invoice_date.year}"
+        )
+        raise ApiError(ErrorCode.DUPLICATE_INVOICE_NUMBER, message)
+
+
+def _collect_request_ids(jobs: Iterable[Job]) -> list[UUID]:
+    return list({job.billing_request_id for job in jobs if job.billing_request_id is not None})
+
+
+def _build_invoice_event(job: Job, actor: User, kind: JobEventKind, invoice: Invoice) -> JobEvent:
+    return JobEvent(
+        job_id=job.id, actor_id=actor.id, kind=kind, invoice_number=invoice.external_number
+    )
+
+
+def _build_id_conflict_error(invoice_id: UUID, project_id: UUID) -> ApiError:
+    message = f"id={invoice_id} belongs to an invoice outside project_id={project_id}"
+    return ApiError(ErrorCode.ID_CONFLICT, message)

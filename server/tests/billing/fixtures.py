@@ -1,0 +1,27 @@
+"""Fixtures that the billing and invoice tests share."""
+
+import pytest
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.jobs.models import Job
+from app.projects.models import Project
+from tests.billing.calls import Json
+from tests.billing.factories import BillingFactory, create_three_done_jobs
+
+
+@pytest.fixture
+def billing_factory(
+    session: AsyncSession, project: Project, owner_client: AsyncClient, member_client: AsyncClient
+) -> BillingFactory:
+    return BillingFactory(session, project, owner_client, member_client)
+
+
+@pytest.fixture
+async def done_jobs(session: AsyncSession, project: Project) -> list[Job]:
+    return await create_three_done_jobs(session, project)
+
+
+@pytest.fixture
+async def pending_request(billing_factory: BillingFactory, done_jobs: list[Job]) -> Json:
+    return await billing_factory.create_request(done_jobs)

@@ -1,0 +1,142 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+import time_machine
+from httpx import AsyncClient
+
+from app.billing.reminders import send_automatic_reminders
+from app.clock import get_current_time
+from app.database import SessionFactory
+from app.jobs.models import Job
+from tests.billing.calls import (
+    Json,
+    fetch_notification_kinds,
+    post_rejection,
+    post_reminder,
+)
+from tests.billing.factories import BillingFactory
+from tests.support.assertions import assert_error
+
+
+async def count_reminders(client: AsyncClient) -> int:
+    return (await fetch_notification_kinds(client)).count("billing_reminder")
+
+
+def advance_clock(duration: timedelta) -> time_machine.travel:
+    return time_machine.travel(get_current_time() + duration)
+
+
+async def test_remind_notifies_members(
+    owner_client: AsyncClient, member_client: AsyncClient, pending_request: Json
+) -> None:
+    response = await post_reminder(owner_client, pending_request)
+
+    assert response.json()["remindedAt"] is not None
+    assert await count_reminders(member_client) == 1
+
+
+async def test_remind_returns_429_within_24_hours(
+    owner_client: AsyncClient, pending_request: Json
+) -> None:
+    await post_reminder(owner_client, pending_request)
+
+    with advance_clock(timedelta(hours=23)):
+        response = await post_reminder(owner_client, pending_request)
+
+    assert_error(response, 429, "rate_limited")
+    assert int(response.headers["Retry-After"]) == pytest.approx(3600, abs=60)
+
+
+async def test_remind_notifies_again_after_24_hours(
+    owner_client: AsyncClient, member_client: AsyncClient, pending_request: Json
+) -> None:
+    await post_reminder(owner_client, pending_request)
+
+    with advance_clock(timedelta(hours=24)):
+        await post_reminder(owner_client, pending_request)
+
+    assert await count_reminders(member_client) == 2
+
+
+@pytest.mark.parametrize("state", ["accepted", "modified", "rejected", "cancelled", "invoiced"])
+async def test_remind_returns_409_unless_pending(
+    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job], state: str
+) -> None:
+    request = await billing_factory.create_request(done_jobs, state)
+
+    response = await post_reminder(owner_client, request)
+
+    assert_error(response, 409, "invalid_state")
+
+
+async def test_remind_returns_403_for_member(
+    member_client: AsyncClient, pending_request: Json
+) -> None:
+    response = await post_reminder(member_client, pending_request)
+
+    assert_error(response, 403, "forbidden")
+
+
+@pytest.mark.usefixtures("pending_request")
+@pytest.mark.parametrize(("age_hours", "expected_count"), [(71, 0), (72, 1)])
+async def test_automatic_reminder_is_due_after_3_days(
+    session_factory: SessionFactory, member_client: AsyncClient, age_hours: int, expected_count: int
+) -> None:
+    with advance_clock(timedelta(hours=age_hours)):
+        await send_automatic_reminders(session_factory)
+
+    assert await count_reminders(member_client) == expected_count
+
+
+@pytest.mark.usefixtures("pending_request")
+async def test_automatic_reminder_is_not_repeated(
+    session_factory: SessionFactory, member_client: AsyncClient
+) -> None:
+    with advance_clock(timedelta(days=3)):
+        await send_automatic_reminders(session_factory)
+
+    with advance_clock(timedelta(days=10)):
+        await send_automatic_reminders(session_factory)
+
+    assert await count_reminders(member_client) == 1
+
+
+async def test_automatic_reminder_skips_manually_reminded_request(
+    session_factory: SessionFactory,
+    owner_client: AsyncClient,
+    member_client: AsyncClient,
+    pending_request: Json,
+) -> None:
+    await post_reminder(owner_client, pending_request)
+
+    with advance_clock(timedelta(days=4)):
+        await send_automatic_reminders(session_factory)
+
+    assert await count_reminders(member_client) == 1
+
+
+async def test_automatic_reminder_skips_answered_request(
+    session_factory: SessionFactory, member_client: AsyncClient, pending_request: Json
+) -> None:
+    await post_rejection(member_client, pending_request)
+
+    with advance_clock(timedelta(days=4)):
+        await send_automatic_reminders(session_factory)
+
+    assert await count_reminders(member_client) == 0
+
+
+async def test_concurrent_workers_send_one_automatic_reminder_per_request(
+    session_factory: SessionFactory,
+    billing_factory: BillingFactory,
+    member_client: AsyncClient,
+    done_jobs: list[Job],
+) -> None:
+    for job in done_jobs:
+        await billing_factory.create_request([job])
+
+    with advance_clock(timedelta(days=4)):
+        await asyncio.gather(*(send_automatic_reminders(session_factory) for _ in range(4)))
+
+    assert await count_reminders(member_client) == len(done_jobs)

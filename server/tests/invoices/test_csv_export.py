@@ -1,0 +1,197 @@
+import csv
+from codecs import BOM_UTF8
+from datetime import UTC, datetime
+from decimal import Decimal
+from io import StringIO
+
+import pytest
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.jobs.models import Job
+from app.projects.models import Project
+from app.users.models import User
+from tests.billing.calls import post_invoice
+from tests.billing.factories import BillingFactory
+from tests.jobs.factories import create_done_job
+from tests.support.app_fixtures import ClientFactory
+from tests.support.assertions import assert_error, assert_invalid_field
+from tests.support.factories import (
+    create_project,
+    create_user,
+)
+
+
+async def fetch_export(client: AsyncClient, **params: object) -> str:
+    response = await client.get("/invoices/export", params=params)
+    return response.raise_for_status().content.decode("utf-8-sig")
+
+
+async def fetch_english_rows(client: AsyncClient, **params: object) -> list[dict[str, str]]:
+    return list(csv.DictReader(StringIO(await fetch_export(client, **params))))
+
+
+async def test_export_is_utf8_csv_with_bom(owner_client: AsyncClient) -> None:
+    response = await owner_client.get("/invoices/export")
+
+    assert response.headers["Content-Type"] == "text/csv; charset=utf-8"
+    assert response.content.startswith(BOM_UTF8)
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_text"),
+    [
+        (
+            "en",
+            "Invoice number,Invoice date,Project,Company,Job,Completion date,Amount\r\n"
+            "2025/041,2025-06-30,Bakery,Forno Srl,Unità esterna,2025-06-20,1234.50\r\n",
+        ),
+        (
+            "it",
+            "Numero fattura;Data fattura;Progetto;Azienda;Lavoro;Data di completamento;Importo\r\n"
+            "2025/041;2025-06-30;Bakery;Forno Srl;Unità esterna;2025-06-20;1234,50\r\n",
+        ),
+    ],
+    ids=["en", "it"],
+)
+async def test_export_uses_format_of_user_language(
+    session: AsyncSession, create_client: ClientFactory, language: str, expected_text: str
+) -> None:
+    user = await create_user(session, language=language)
+    client = await create_client(user)
+    project = await create_project(session, user, name="Bakery", customer_company="Forno Srl")
+    job = await create_done_job(
+        session,
+        project,
+        title="Unità esterna",
+        amount=Decimal("1234.5"),
+        done_at=datetime(2025, 6, 20, tzinfo=UTC),
+    )
+    await post_invoice(client, project, [job])
+
+    assert await fetch_export(client) == expected_text
+
+
+async def test_export_has_one_row_per_invoiced_job_oldest_first(
+    owner_client: AsyncClient, project: Project, done_jobs: list[Job]
+) -> None:
+    await post_invoice(owner_client, project, done_jobs[:2])
+
+    rows = await fetch_english_rows(owner_client)
+
+    assert [row["Job"] for row in rows] == ["Three worktop sockets", "Kitchen pendant lights"]
+
+
+@pytest.mark.parametrize("formula", ["=1+1", "+39 02", "-2+3", "@SUM(A1)"])
+async def test_export_escapes_formula_in_every_text_column(
+    session: AsyncSession, owner_client: AsyncClient, owner: User, formula: str
+) -> None:
+    project = await create_project(session, owner, name=formula, customer_company=formula)
+    job = await create_done_job(session, project, title=formula)
+    await post_invoice(owner_client, project, [job], externalNumber=formula)
+
+    [row] = await fetch_english_rows(owner_client)
+
+    text_cells = [row["Invoice number"], row["Project"], row["Company"], row["Job"]]
+    assert text_cells == [f"'{formula}"] * 4
+
+
+async def test_export_quotes_delimiters_and_line_breaks(
+    session: AsyncSession, owner_client: AsyncClient, project: Project
+) -> None:
+    title = 'Cable 3", grey\n=1+1'
+    await post_invoice(
+        owner_client, project, [await create_done_job(session, project, title=title)]
+    )
+
+    [row] = await fetch_english_rows(owner_client)
+
+    assert row["Job"] == title
+
+
+@pytest.mark.parametrize(("amount", "expected_cell"), [(None, ""), (Decimal(0), "0.00")])
+async def test_export_distinguishes_missing_amount_from_zero(
+    session: AsyncSession,
+    owner_client: AsyncClient,
+    project: Project,
+    amount: Decimal | None,
+    expected_cell: str,
+) -> None:
+    job = await create_done_job(session, project, amount=amount)
+    await post_invoice(owner_client, project, [job])
+
+    [row] = await fetch_english_rows(owner_client)
+
+    assert row["Amount"] == expected_cell
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "expected_date"),
+    [("Europe/Rome", "2027-01-01"), ("America/Los_Angeles", "2026-12-31")],
+)
+async def test_export_applies_time_zone_to_completion_date_only(
+    session: AsyncSession,
+    owner_client: AsyncClient,
+    project: Project,
+    time_zone: str,
+    expected_date: str,
+) -> None:
+    job = await create_done_job(
+        session, project, done_at=datetime(2026, 12, 31, 23, 30, tzinfo=UTC)
+    )
+    await post_invoice(owner_client, project, [job], invoiceDate="2027-01-01")
+
+    [row] = await fetch_english_rows(owner_client, timeZone=time_zone)
+
+    assert (row["Invoice date"], row["Completion date"]) == ("2027-01-01", expected_date)
+
+
+async def test_export_filters_by_year(
+    owner_client: AsyncClient, project: Project, done_jobs: list[Job]
+) -> None:
+    await post_invoice(owner_client, project, done_jobs[:1], invoiceDate="2025-12-31")
+    await post_invoice(owner_client, project, done_jobs[1:], invoiceDate="2026-01-01")
+
+    rows = await fetch_english_rows(owner_client, year=2025)
+
+    assert [row["Invoice date"] for row in rows] == ["2025-12-31"]
+
+
+async def test_export_filters_by_project(
+    session: AsyncSession,
+    owner_client: AsyncClient,
+    owner: User,
+    project: Project,
+    done_jobs: list[Job],
+) -> None:
+    await post_invoice(owner_client, project, done_jobs)
+    other_project = await create_project(session, owner)
+
+    assert await fetch_english_rows(owner_client, projectId=other_project.id) == []
+
+
+async def test_export_excludes_projects_of_other_owners(
+    billing_factory: BillingFactory, member_client: AsyncClient, done_jobs: list[Job]
+) -> None:
+    await billing_factory.create_invoice(done_jobs)
+
+    assert await fetch_english_rows(member_client) == []
+
+
+async def test_export_of_project_returns_403_for_member(
+    member_client: AsyncClient, project: Project
+) -> None:
+    response = await member_client.get("/invoices/export", params={"projectId": project.id})
+
+    assert_error(response, 403, "forbidden")
+
+
+@pytest.mark.parametrize(
+    ("name", "value"), [("timeZone", "Europe/Nowhere"), ("timeZone", "Europe"), ("year", "0")]
+)
+async def test_export_returns_422_for_invalid_parameter(
+    owner_client: AsyncClient, name: str, value: str
+) -> None:
+    response = await owner_client.get("/invoices/export", params={name: value})
+
+    assert_invalid_field(response, name)
