@@ -1,0 +1,38 @@
+import type { ErrorCode } from "./schema.generated";
+
+/** The server's codes, plus `network_error` for a call that timed out or got no response. */
+export type ApiErrorCode = ErrorCode | "network_error";
+
+const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
+  "network_error",
+  "internal_error",
+  "database_unavailable",
+  "mail_unavailable",
+  "storage_unavailable",
+];
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly retryAfterSeconds: number | null;
+
+  constructor(code: ApiErrorCode, message: string, retryAfterSeconds: number | null = null) {
+    super(message);
+    this.name = "ApiError";
+    this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Whether the same call can succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, ...TRANSIENT_ERROR_CODES);
+}
+
+/** Whether the resource was deleted or the user lost access to it. */
+export function isGoneError(error: unknown): boolean {
+  return hasErrorCode(error, "not_found", "membership_removed");
+}

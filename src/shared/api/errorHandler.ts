@@ -1,0 +1,74 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+import { i18n } from "@/shared/i18n/i18n";
+import { showToast } from "@/shared/ui/toastStore";
+
+import { ApiError, hasErrorCode, isGoneError, isTransientError } from "./ApiError";
+import { getErrorMessage } from "./getErrorMessage";
+
+export interface ErrorHandlerOptions {
+  /** Aborted when the session ends. Errors after that are discarded. */
+  signal?: AbortSignal;
+  onUnauthenticated?: () => void;
+  onUnexpectedError: (error: unknown) => void;
+}
+
+export interface FailedCall {
+  error: unknown;
+  /** True when the screen renders this error itself, so no toast is needed. */
+  isShownByScreen: boolean;
+  retry: () => void;
+}
+
+/**
+ * Removes the cached data of a project that the user lost. The keys of jobs, comments and
+ * requests do not name their project, so this removes every query that no screen is showing.
+ */
+export function removeInactiveQueries(queryClient: QueryClient): void {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+}
+
+function isStaleDataError(error: unknown): boolean {
+  return (
+    isGoneError(error) ||
+    hasErrorCode(
+      error,
+      "version_conflict",
+      "invalid_state",
+      "job_locked",
+      "job_not_eligible",
+      "no_active_member",
+      "project_archived",
+    )
+  );
+}
+
+/** The one handler for every failed query and mutation. */
+export function handleFailedCall(
+  queryClient: QueryClient,
+  options: ErrorHandlerOptions,
+  { error, isShownByScreen, retry }: FailedCall,
+): void {
+  if (options.signal?.aborted) return;
+  if (!(error instanceof ApiError)) options.onUnexpectedError(error);
+
+  if (hasErrorCode(error, "unauthenticated")) {
+    options.onUnauthenticated?.();
+    return;
+  }
+  if (hasErrorCode(error, "membership_removed")) removeInactiveQueries(queryClient);
+  if (isStaleDataError(error)) {
+    // Refetching a query that is gone would fail again and re-enter this handler without end.
+    void queryClient.invalidateQueries(
+      { predicate: (query) => !isGoneError(query.state.error) },
+      { cancelRefetch: false },
+    );
+  }
+
+  if (isShownByScreen) return;
+  const retryAction = { label: i18n.t("common.retry"), onPress: retry };
+  showToast({
+    message: getErrorMessage(error),
+    action: isTransientError(error) ? retryAction : undefined,
+  });
+}

@@ -1,0 +1,74 @@
+import { MutationCache, noop, QueryCache, QueryClient } from "@tanstack/react-query";
+
+import { dismissToast } from "@/shared/ui/toastStore";
+
+import { type ApiErrorCode, hasErrorCode, isGoneError, isTransientError } from "./ApiError";
+import { type ErrorHandlerOptions, handleFailedCall } from "./errorHandler";
+import type { AppQueryKey } from "./queryKeys";
+
+// Change frames invalidate queries, so a screen that mounts need not refetch recent data.
+const STALE_TIME_MS = 30_000;
+const QUERY_RETRY_COUNT = 1;
+const QUERY_RETRY_DELAY_MS = 300;
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    queryKey: AppQueryKey;
+    mutationMeta: {
+      /** Codes that the screen shows itself, for example under a field. */
+      handledErrorCodes?: ApiErrorCode[];
+      /** By default a successful mutation invalidates every query. */
+      skipInvalidation?: boolean;
+    };
+  }
+}
+
+export function createQueryClient(options: ErrorHandlerOptions): QueryClient {
+  const queryCache = new QueryCache({
+    onError: (error, query) => {
+      if (isGoneError(error)) query.setState({ data: undefined });
+      handleFailedCall(queryClient, options, {
+        error,
+        isShownByScreen: query.state.data === undefined,
+        retry: () => void queryClient.refetchQueries({ type: "active" }),
+      });
+    },
+  });
+
+  const mutationCache = new MutationCache({
+    // A Retry toast that outlived a newer submission would send outdated input.
+    onMutate: (_variables, mutation) => {
+      if (!mutation.meta?.skipInvalidation) dismissToast();
+    },
+    onSuccess: (_data, _variables, _onMutateResult, mutation) => {
+      if (!mutation.meta?.skipInvalidation) void queryClient.invalidateQueries();
+    },
+    onError: (error, variables, _onMutateResult, mutation) => {
+      handleFailedCall(queryClient, options, {
+        error,
+        isShownByScreen: hasErrorCode(error, ...(mutation.meta?.handledErrorCodes ?? [])),
+        // A failed retry reaches this callback again, so its rejection needs no handling.
+        retry: () => void mutation.execute(variables).catch(noop),
+      });
+    },
+  });
+
+  const queryClient: QueryClient = new QueryClient({
+    queryCache,
+    mutationCache,
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // Visited screens stay readable offline. The persister bounds what survives a restart.
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount < QUERY_RETRY_COUNT && isTransientError(error),
+        retryDelay: QUERY_RETRY_DELAY_MS,
+        refetchOnWindowFocus: "always",
+        refetchOnReconnect: "always",
+      },
+      // Offline, a mutation fails at once instead of waiting for a connection.
+      mutations: { networkMode: "always" },
+    },
+  });
+  return queryClient;
+}

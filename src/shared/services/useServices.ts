@@ -1,0 +1,11 @@
+import { createContext } from "react";
+
+import { useRequiredContext } from "@/shared/utils/useRequiredContext";
+
+import type { AppServices } from "./AppServices";
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  return useRequiredContext(ServicesContext, "ServicesContext");
+}

@@ -1,0 +1,96 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Image } from "expo-image";
+import { getLocales } from "expo-localization";
+import { create } from "zustand";
+
+import type { UserRead } from "@/shared/api/schema.generated";
+import { i18n } from "@/shared/i18n/i18n";
+import { toSupportedLanguage } from "@/shared/i18n/language";
+import type { TokenStore } from "@/shared/services/AppServices";
+import { dismissToast, showToast } from "@/shared/ui/toastStore";
+
+import { QUERY_CACHE_STORAGE_KEY } from "./storageKeys";
+import { clearUserStores, createPersistedUserStore, restoreUserStores } from "./userStores";
+
+export interface Session {
+  token: string;
+  /** Aborted when the session ends, which cancels its running calls. */
+  signal: AbortSignal;
+}
+
+interface SessionState {
+  session: Session | null;
+  abortController: AbortController | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({
+  session: null,
+  abortController: null,
+}));
+
+/** The user whose data is on this phone. It outlives an expired token, but not a sign-out. */
+export const useProfileStore = createPersistedUserStore<{ user: UserRead | null }>("profile", {
+  user: null,
+});
+
+export function setCurrentUser(user: UserRead): void {
+  useProfileStore.setState({ user });
+  if (i18n.language !== user.language) void i18n.changeLanguage(user.language);
+}
+
+function openSession(token: string): void {
+  const abortController = new AbortController();
+  useSessionStore.setState({ session: { token, signal: abortController.signal }, abortController });
+}
+
+/** Forgets the session in memory and cancels its calls. Stored data is left alone. */
+export function closeSession(): void {
+  useSessionStore.getState().abortController?.abort();
+  useSessionStore.setState({ session: null, abortController: null });
+}
+
+/** Loads the stored session at app start. Needs no connection. */
+export async function restoreSession(tokenStore: TokenStore): Promise<void> {
+  const [token] = await Promise.all([tokenStore.readToken(), restoreUserStores()]);
+  const { user } = useProfileStore.getState();
+  await i18n.changeLanguage(user?.language ?? toSupportedLanguage(getLocales()[0].languageCode));
+  // The iOS keychain survives a reinstall and the profile does not, so both must be present.
+  if (token && user) openSession(token);
+}
+
+export async function startSession(
+  tokenStore: TokenStore,
+  token: string,
+  user: UserRead,
+): Promise<void> {
+  const isSameUser = useProfileStore.getState().user?.id === user.id;
+  if (!isSameUser) await clearUserStores();
+  await tokenStore.writeToken(token);
+  dismissToast();
+  setCurrentUser(user);
+  openSession(token);
+}
+
+async function deleteTokenAndCaches(tokenStore: TokenStore): Promise<void> {
+  await Promise.all([
+    tokenStore.deleteToken(),
+    AsyncStorage.removeItem(QUERY_CACHE_STORAGE_KEY),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+}
+
+/** Handles a token that the server refused. Drafts and the offline queue wait for the same user. */
+export async function expireSession(tokenStore: TokenStore): Promise<void> {
+  if (!useSessionStore.getState().session) return;
+  closeSession();
+  showToast({ message: i18n.t("errors.codes.unauthenticated") });
+  await deleteTokenAndCaches(tokenStore);
+}
+
+/** Removes all of the user's data from this phone. */
+export async function endSession(tokenStore: TokenStore): Promise<void> {
+  closeSession();
+  dismissToast();
+  await Promise.all([deleteTokenAndCaches(tokenStore), clearUserStores()]);
+}

@@ -1,0 +1,24 @@
+import { i18n } from "@/shared/i18n/i18n";
+
+import { buildEmailSchema, buildRequiredTextSchema } from "./validation";
+
+const t = i18n.getFixedT("en");
+
+it.each([
+  ["😀😀😀", true],
+  ["  abc  ", true],
+  ["abcd", false],
+  ["   ", false],
+])("a required text of at most 3 code points: %j is valid=%s", (text, isValid) => {
+  expect(buildRequiredTextSchema(t, 3, "Required").safeParse(text).success).toBe(isValid);
+});
+
+it.each([
+  ["d'angelo+work@example.co.uk", true],
+  ["info@caffè.it", true],
+  ["mario@example", false],
+  ["mario@example,com", false],
+  ["mario rossi@example.com", false],
+])("the email address %j is valid=%s", (email, isValid) => {
+  expect(buildEmailSchema(t).safeParse(email).success).toBe(isValid);
+});
