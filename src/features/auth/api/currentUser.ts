@@ -1,0 +1,42 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { unwrapResponse } from "@/shared/api/client";
+import { queryKeys } from "@/shared/api/queryKeys";
+import type { UserRead, UserUpdate } from "@/shared/api/schema.generated";
+import { useApiClient } from "@/shared/api/useApiClient";
+import { setCurrentUser } from "@/shared/session/sessionStore";
+
+/** Copies each fetched or saved profile into the session, which stores it for the next start. */
+export function useCurrentUserSync(): void {
+  const api = useApiClient();
+  const {
+    data: user,
+    isFetchedAfterMount,
+    isSuccess,
+  } = useQuery({
+    queryKey: queryKeys.currentUser(),
+    queryFn: () => unwrapResponse(api.GET("/me")),
+  });
+
+  useEffect(() => {
+    if (isSuccess && isFetchedAfterMount) setCurrentUser(user);
+  }, [user, isFetchedAfterMount, isSuccess]);
+}
+
+export function useUpdateUserMutation(): UseMutationResult<UserRead, Error, UserUpdate> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => unwrapResponse(api.PATCH("/me", { body })),
+    onSuccess: (user) => {
+      queryClient.setQueryData(queryKeys.currentUser(), user);
+      setCurrentUser(user);
+    },
+  });
+}

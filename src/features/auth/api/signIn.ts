@@ -1,0 +1,29 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+
+import { unwrapResponse } from "@/shared/api/client";
+import type { SessionCreate, SessionRead } from "@/shared/api/schema.generated";
+import { useApiClient } from "@/shared/api/useApiClient";
+import { useLanguage } from "@/shared/i18n/useLanguage";
+import { useServices } from "@/shared/services/useServices";
+import { startSession } from "@/shared/session/sessionStore";
+
+/** Emails a sign-in code. The form shows `validation_failed` under its email field. */
+export function useSendCodeMutation(): UseMutationResult<void, Error, string> {
+  const api = useApiClient();
+  const language = useLanguage();
+  return useMutation({
+    mutationFn: (email) => unwrapResponse(api.POST("/auth/code", { body: { email, language } })),
+    meta: { handledErrorCodes: ["validation_failed"] },
+  });
+}
+
+/** Exchanges a code for a session. The form shows `invalid_code`. */
+export function useVerifyCodeMutation(): UseMutationResult<SessionRead, Error, SessionCreate> {
+  const api = useApiClient();
+  const { tokenStore } = useServices();
+  return useMutation({
+    mutationFn: (body) => unwrapResponse(api.POST("/auth/verify", { body })),
+    onSuccess: ({ token, user }) => startSession(tokenStore, token, user),
+    meta: { handledErrorCodes: ["invalid_code"] },
+  });
+}

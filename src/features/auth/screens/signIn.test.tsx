@@ -1,0 +1,181 @@
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { getLocales } from "expo-localization";
+import { HttpResponse } from "msw";
+
+import { buildUser } from "@test/factories";
+import { renderApp } from "@test/renderApp";
+import { buildErrorResponse, http, server } from "@test/server";
+import { mockSignIn, submitCode, submitEmail } from "@test/signIn";
+
+beforeEach(() => mockSignIn(buildUser()));
+
+function recordCodeRequests() {
+  const requestBodies: unknown[] = [];
+  server.use(
+    http.post("/auth/code", async ({ request, response }) => {
+      requestBodies.push(await request.json());
+      return response(204).empty();
+    }),
+  );
+  return requestBodies;
+}
+
+function failNextCodeRequest(failure: Response) {
+  server.use(http.post("/auth/code", ({ response }) => response.untyped(failure), { once: true }));
+}
+
+describe("email", () => {
+  it("is trimmed and lowercased before it is sent", async () => {
+    const requestBodies = recordCodeRequests();
+    await renderApp({ user: null });
+
+    await submitEmail(" Mario.Rossi@Example.com ");
+
+    expect(await screen.findByText("Check your email")).toBeOnTheScreen();
+    expect(requestBodies).toEqual([{ email: "mario.rossi@example.com", language: "en" }]);
+  });
+
+  it("is refused without a domain", async () => {
+    await renderApp({ user: null });
+
+    await submitEmail("mario@");
+
+    expect(await screen.findByText(/^Enter an email address/)).toBeOnTheScreen();
+  });
+
+  it("is marked invalid when the server refuses it", async () => {
+    failNextCodeRequest(buildErrorResponse(422, "validation_failed"));
+    await renderApp({ user: null });
+
+    await submitEmail("mario@example.invalid");
+
+    expect(await screen.findByText(/^Enter an email address/)).toBeOnTheScreen();
+  });
+
+  it("is kept when the server is unreachable", async () => {
+    failNextCodeRequest(HttpResponse.error());
+    await renderApp({ user: null });
+
+    await submitEmail("mario@example.com");
+
+    expect(await screen.findByText("We couldn’t reach the server.")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue("mario@example.com");
+  });
+
+  it("is sent again by the toast's Retry", async () => {
+    failNextCodeRequest(HttpResponse.error());
+    await renderApp({ user: null });
+    await submitEmail("mario@example.com");
+
+    await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+
+    expect(await screen.findByText("Check your email")).toBeOnTheScreen();
+  });
+
+  it("gets the waiting time when rate limited", async () => {
+    failNextCodeRequest(buildErrorResponse(429, "rate_limited", { "Retry-After": "810" }));
+    await renderApp({ user: null });
+
+    await submitEmail("mario@example.com");
+
+    expect(
+      await screen.findByText("Too many attempts. Try again in 14 minutes."),
+    ).toBeOnTheScreen();
+  });
+
+  it("is asked for in Italian on an Italian phone", async () => {
+    jest.mocked(getLocales).mockReturnValueOnce([{ ...getLocales()[0], languageCode: "it" }]);
+
+    await renderApp({ user: null });
+
+    expect(await screen.findByRole("button", { name: "Inviami un codice" })).toBeOnTheScreen();
+  });
+});
+
+describe("code", () => {
+  async function openCodeScreen() {
+    const services = await renderApp({ user: null });
+    await submitEmail("mario@example.com");
+    await screen.findByText("Check your email");
+    return services;
+  }
+
+  it("signs in as soon as it is complete", async () => {
+    const services = await openCodeScreen();
+
+    await submitCode("482 913");
+
+    expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+    expect(await services.tokenStore.readToken()).toBe(`token-of-${buildUser().id}`);
+  });
+
+  it("shows the server's refusal", async () => {
+    server.use(
+      http.post("/auth/verify", ({ response }) =>
+        response.untyped(buildErrorResponse(401, "invalid_code")),
+      ),
+    );
+    await openCodeScreen();
+
+    await submitCode("000000");
+
+    expect(await screen.findByText("Invalid or expired code")).toBeOnTheScreen();
+  });
+
+  it("is refused while incomplete", async () => {
+    await openCodeScreen();
+    fireEvent.changeText(screen.getByLabelText("6-digit code"), "482");
+
+    await userEvent.press(screen.getByRole("button", { name: "Sign in" }));
+
+    expect(screen.getByText("Enter all 6 digits")).toBeOnTheScreen();
+  });
+
+  it("cannot be sent again during the countdown", async () => {
+    await openCodeScreen();
+
+    expect(screen.getByText(/^Send again in 0:\d\d$/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Send again" })).not.toBeOnTheScreen();
+  });
+
+  it("can be sent again after the countdown", async () => {
+    await openCodeScreen();
+    const requestBodies = recordCodeRequests();
+    const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 31_000);
+    const resendButton = await screen.findByRole("button", { name: "Send again" });
+    clock.mockRestore();
+
+    await userEvent.press(resendButton);
+
+    expect(await screen.findByText("We sent you a new code.")).toBeOnTheScreen();
+    expect(requestBodies).toHaveLength(1);
+  });
+
+  it("leads back to the entered email", async () => {
+    await openCodeScreen();
+
+    await userEvent.press(screen.getByRole("button", { name: "Change email" }));
+
+    expect(await screen.findByLabelText("Email")).toHaveDisplayValue("mario@example.com");
+  });
+});
+
+describe("display name", () => {
+  it("is required", async () => {
+    await renderApp({ user: buildUser({ isProfileComplete: false }) });
+
+    await userEvent.press(await screen.findByRole("button", { name: "Continue" }));
+
+    expect(await screen.findByText("Enter your name.")).toBeOnTheScreen();
+  });
+
+  it("leads to Home once saved", async () => {
+    server.use(http.patch("/me", ({ response }) => response(200).json(buildUser())));
+    await renderApp({ user: buildUser({ isProfileComplete: false }) });
+    await userEvent.paste(await screen.findByLabelText("Display name"), "Marco Ferri");
+
+    await userEvent.press(screen.getByRole("button", { name: "Continue" }));
+
+    expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+  });
+});

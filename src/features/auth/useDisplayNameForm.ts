@@ -1,0 +1,32 @@
+import { type FormikProps, useFormik } from "formik";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { toFormikValidate } from "zod-formik-adapter";
+
+import { buildRequiredTextSchema } from "@/shared/utils/validation";
+
+import { useUpdateUserMutation } from "./api/currentUser";
+
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+
+export interface DisplayNameForm {
+  formik: FormikProps<{ displayName: string }>;
+  isSaving: boolean;
+}
+
+export function useDisplayNameForm(initialName: string, onSaved?: () => void): DisplayNameForm {
+  const { t } = useTranslation();
+  const updateUserMutation = useUpdateUserMutation();
+  const schema = z.object({
+    displayName: buildRequiredTextSchema(t, MAX_DISPLAY_NAME_LENGTH, t("auth.displayNameRequired")),
+  });
+
+  const formik = useFormik({
+    initialValues: { displayName: initialName },
+    enableReinitialize: true,
+    validate: toFormikValidate(schema),
+    onSubmit: (values) => updateUserMutation.mutate(schema.parse(values), { onSuccess: onSaved }),
+  });
+
+  return { formik, isSaving: updateUserMutation.isPending };
+}

@@ -1,0 +1,25 @@
+import type { auth as english } from "../en/auth";
+
+export const auth: typeof english = {
+  tagline: "Condividi i lavori mentre li fai.\nFattura con il benestare del cliente.",
+  signIn: "Accedi",
+  email: "Email",
+  emailPlaceholder: "nome@esempio.it",
+  sendCode: "Inviami un codice",
+  noPassword: "Niente password. Ti mandiamo un codice di 6 cifre via email.",
+  checkEmail: "Controlla l’email",
+  codeSentTo: "Abbiamo inviato un codice a",
+  code: "Codice di 6 cifre",
+  incompleteCode: "Inserisci tutte le 6 cifre",
+  changeEmail: "Cambia email",
+  sendAgain: "Invia di nuovo",
+  sendAgainIn: "Reinvia tra {{countdown}}",
+  codeSentAgain: "Ti abbiamo inviato un nuovo codice.",
+  welcome: "Ti diamo il benvenuto",
+  nameExplanation: "Come ti chiamano le persone con cui lavori?",
+  displayName: "Nome visualizzato",
+  displayNamePlaceholder: "Il tuo nome o la tua ditta",
+  displayNameRequired: "Scrivi il tuo nome.",
+  continue: "Continua",
+  useAnotherEmail: "Usa un’altra email",
+};
