@@ -1,0 +1,39 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+// Date tests depend on the device's time zone.
+process.env.TZ = "Europe/Rome";
+
+// Prefixes of the packages that ship untranspiled code.
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "@react-navigation",
+  "standard-navigation",
+  "expo",
+  "@expo",
+  "@sentry/react-native",
+  "@shopify/flash-list",
+  "@open-draft",
+  "color",
+  "openapi-msw",
+  "react-error-boundary",
+  "rettime",
+  "until-async",
+];
+
+module.exports = {
+  preset: "jest-expo",
+  roots: ["<rootDir>/src", "<rootDir>/dev"],
+  resolver: "react-native-worklets/jest/resolver",
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@(dev|test)/(.*)$": "<rootDir>/$1/$2",
+  },
+  transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  setupFilesAfterEnv: ["<rootDir>/test/mockNativeModules.ts", "<rootDir>/test/setup.ts"],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,32 @@
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+
+import type { UserRead } from "@/shared/api/schema.generated";
+
+import { http, server } from "./server";
+
+/** Makes the server accept any code for `user`, with the token `token-of-<user id>`. */
+export function mockSignIn(user: UserRead) {
+  server.use(
+    http.post("/auth/code", ({ response }) => response(204).empty()),
+    http.post("/auth/verify", ({ response }) =>
+      response(200).json({ token: `token-of-${user.id}`, user }),
+    ),
+  );
+}
+
+export async function submitEmail(email: string) {
+  await userEvent.paste(await screen.findByLabelText("Email"), email);
+  await userEvent.press(screen.getByRole("button", { name: "Send me a code" }));
+}
+
+export async function submitCode(code: string) {
+  fireEvent.changeText(await screen.findByLabelText("6-digit code"), code);
+}
+
+/** Goes from the sign-in screen to Home. */
+export async function signInAs(user: UserRead) {
+  mockSignIn(user);
+  await submitEmail(user.email);
+  await submitCode("482913");
+  await screen.findByRole("tab", { name: "Home", includeHiddenElements: true });
+}
