@@ -1,0 +1,39 @@
+import type { AppServices, ConnectivityMonitor, FileSharer } from "@/shared/services/AppServices";
+
+import { browserTokenStore } from "./browserTokenStore";
+import { createPreviewNotificationServices } from "./createPreviewNotificationServices";
+import { createPreviewMediaServices } from "./media/createPreviewMediaServices";
+
+// `navigator.onLine` is false on a host with only a loopback interface, so only events count.
+const browserConnectivityMonitor: ConnectivityMonitor = {
+  subscribe(listener) {
+    const subscription = new AbortController();
+    window.addEventListener("online", () => listener(true), { signal: subscription.signal });
+    window.addEventListener("offline", () => listener(false), { signal: subscription.signal });
+    listener(true);
+    return () => subscription.abort();
+  },
+};
+
+const downloadFileSharer: FileSharer = {
+  async shareFile({ fileName, mimeType, content }) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    link.download = fileName;
+    link.click();
+  },
+};
+
+/** Stand-ins for the services that a browser lacks. */
+export function createPreviewServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    tokenStore: browserTokenStore,
+    connectivityMonitor: browserConnectivityMonitor,
+    crashReporter: { reportError: console.error },
+    fileSharer: downloadFileSharer,
+    systemSettings: { openAppSettings: async () => console.info("openAppSettings was called") },
+    ...createPreviewMediaServices(),
+    ...createPreviewNotificationServices(apiUrl),
+  };
+}

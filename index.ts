@@ -1,0 +1,5 @@
+import { registerApp } from "@/app/registerApp";
+import { createDeviceServices } from "@/platform/createDeviceServices";
+import { readAppConfig } from "@/shared/config/appConfig";
+
+registerApp(createDeviceServices(readAppConfig()));
