@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { useBannerNotification } from "../useBannerNotification";
+import { useFirstPermissionPrompt } from "../useFirstPermissionPrompt";
+import { useLiveUpdates } from "../useLiveUpdates";
+import { useLocalNotifications } from "../useLocalNotifications";
+import { useOpenNotification } from "../useOpenNotification";
+import { usePushRegistration } from "../usePushRegistration";
+import { NotificationBanner } from "./NotificationBanner";
+
+/** Runs pushes and live updates for the session, and draws the banner above every screen. */
+export function NotificationHost(): ReactElement | null {
+  usePushRegistration();
+  useLiveUpdates();
+  useLocalNotifications();
+  useFirstPermissionPrompt();
+  const { notification, dismissBanner } = useBannerNotification();
+  const openNotification = useOpenNotification();
+
+  if (!notification) return null;
+
+  return (
+    <NotificationBanner
+      key={notification.id}
+      notification={notification}
+      onDismiss={dismissBanner}
+      onPress={() => {
+        dismissBanner();
+        openNotification(notification);
+      }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { RootStackParamList } from "@/shared/navigation/routes";
+import type { NotificationTarget } from "@/shared/services/notifications";
+
+type TargetRoute =
+  | { name: "JobDetail"; params: RootStackParamList["JobDetail"] }
+  | { name: "BillingRequest"; params: RootStackParamList["BillingRequest"] }
+  | { name: "InvoiceDetail"; params: RootStackParamList["InvoiceDetail"] };
+
+interface CurrentRoute {
+  name: string;
+  params?: Omit<NotificationTarget, "id">;
+}
+
+export function getTargetRoute(target: NotificationTarget): TargetRoute | null {
+  const { jobId, billingRequestId, invoiceId } = target;
+  if (jobId) return { name: "JobDetail", params: { jobId } };
+  if (billingRequestId) return { name: "BillingRequest", params: { billingRequestId } };
+  if (invoiceId) return { name: "InvoiceDetail", params: { invoiceId } };
+  return null;
+}
+
+export function isTargetOpen(target: NotificationTarget, route: CurrentRoute | undefined): boolean {
+  switch (route?.name) {
+    case "JobDetail":
+      return route.params?.jobId === target.jobId;
+    case "BillingRequest":
+      return route.params?.billingRequestId === target.billingRequestId;
+    case "InvoiceDetail":
+      return route.params?.invoiceId === target.invoiceId;
+    default:
+      return false;
+  }
+}

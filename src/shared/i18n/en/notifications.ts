@@ -1,0 +1,20 @@
+export const notifications = {
+  unreadCount_one: "{{count}} unread",
+  unreadCount_other: "{{count}} unread",
+  allRead: "You’re up to date",
+  unread: "Unread",
+  today: "Today",
+  earlier: "Earlier",
+  markAllRead: "Mark all as read",
+  markedAllRead: "All marked as read",
+  emptyTitle: "No activity yet",
+  emptyMessage: "New jobs, answers, comments and invoicing requests will appear here.",
+  emptyAction: "Go to your projects",
+  dismissBanner: "Dismiss notification",
+  channelName: "Jobs and invoicing",
+  permission: {
+    undetermined: "Get notified when you’re not in the app.",
+    allow: "Allow",
+    denied: "Notifications are blocked on this phone. You’ll still get emails.",
+  },
+};
