@@ -1,0 +1,94 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import {
+  attachFromLibrary,
+  buildAttachments,
+  buildPickedMedia,
+  MEGABYTE,
+  serveJobAttachments,
+  waitForAbort,
+} from "@test/attachments";
+import { buildJob } from "@test/factories";
+import { renderApp, setOnline } from "@test/renderApp";
+
+async function openJob(attachmentCount = 0) {
+  const job = buildJob({ attachments: buildAttachments(attachmentCount) });
+  const calls = serveJobAttachments(job);
+  const services = await renderApp({ path: `/jobs/${job.id}` });
+  const attachButton = await screen.findByRole("button", { name: "Add a photo or video" });
+  return { calls, services, attachButton };
+}
+
+it.each([
+  ["Take a photo", "camera"],
+  ["Record a video", "videoCamera"],
+  ["Choose from library", "library"],
+])("opens the picker for %s with the remaining count", async (label, source) => {
+  const { services, attachButton } = await openJob(3);
+  await userEvent.press(attachButton);
+
+  await userEvent.press(await screen.findByText(label));
+
+  expect(services.mediaPicker.pickMedia).toHaveBeenCalledWith(source, 7);
+});
+
+it("refuses an oversized video before any call", async () => {
+  const { services, calls } = await openJob();
+
+  await attachFromLibrary(services, [
+    buildPickedMedia({ mime: "video/mp4", sizeBytes: 30 * MEGABYTE }),
+  ]);
+
+  expect(await screen.findByText("This video is 30 MB. The limit is 25 MB.")).toBeOnTheScreen();
+  expect(calls.createdIds).toEqual([]);
+});
+
+it("counts a running upload toward the limit of ten", async () => {
+  const { services, attachButton } = await openJob(9);
+  services.fileUploader.uploadFile.mockImplementation(waitForAbort);
+  await attachFromLibrary(services, [buildPickedMedia()]);
+
+  await userEvent.press(attachButton);
+
+  expect(await screen.findByText("A job can have at most 10 photos and videos.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Take a photo" })).toBeDisabled();
+});
+
+it("disables the sources while offline", async () => {
+  const { services, attachButton } = await openJob();
+  await setOnline(services, false);
+
+  await userEvent.press(attachButton);
+
+  expect(await screen.findByRole("button", { name: "Take a photo" })).toBeDisabled();
+});
+
+it("explains a denied permission instead of opening the picker", async () => {
+  const { services } = await openJob();
+  services.mediaPicker.requestPermission.mockResolvedValue(false);
+
+  await attachFromLibrary(services, []);
+
+  expect(await screen.findByText("Allow photo access")).toBeOnTheScreen();
+  expect(services.mediaPicker.pickMedia).not.toHaveBeenCalled();
+});
+
+it("opens the phone's settings from the denied permission", async () => {
+  const { services } = await openJob();
+  services.mediaPicker.requestPermission.mockResolvedValue(false);
+  await attachFromLibrary(services, []);
+
+  await userEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
+
+  expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+it("says so when the camera fails to open", async () => {
+  const { services, attachButton } = await openJob();
+  services.mediaPicker.pickMedia.mockRejectedValue(new Error("No camera activity"));
+  await userEvent.press(attachButton);
+
+  await userEvent.press(await screen.findByRole("button", { name: "Take a photo" }));
+
+  expect(await screen.findByText("We couldn’t open the camera.")).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { JobRead } from "@/shared/api/schema.generated";
+import { useIsOnline } from "@/shared/api/useIsOnline";
+import type { MediaSource } from "@/shared/services/media";
+import { ActionSheet, IconButton, type IconName, type SheetAction, showToast } from "@/shared/ui";
+
+import { useUploadActions } from "../api/useUploadActions";
+import { MAX_ATTACHMENT_MEGABYTES, MAX_ATTACHMENTS_PER_JOB } from "../mediaRules";
+import { useJobUploads } from "../uploadStore";
+import { useMediaPicker } from "../useMediaPicker";
+import { PermissionDialog } from "./PermissionDialog";
+
+interface AttachButtonProps {
+  job: JobRead;
+  /** Lets the screen scroll to `JobUploads`. */
+  onUploadsStarted?: () => void;
+}
+
+export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const uploads = useJobUploads(job);
+  const { startUploads } = useUploadActions();
+  const { pickMedia, activeSource, deniedSource, dismissDenial } = useMediaPicker();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const remainingCount = MAX_ATTACHMENTS_PER_JOB - job.attachments.length - uploads.length;
+  const isAtLimit = remainingCount <= 0;
+
+  async function attachMedia(source: MediaSource): Promise<void> {
+    const { acceptedFiles, refusalMessage } = await pickMedia(source, remainingCount);
+    if (refusalMessage) showToast({ message: refusalMessage });
+    if (acceptedFiles.length === 0) return;
+    startUploads(job.id, acceptedFiles);
+    onUploadsStarted?.();
+  }
+
+  function buildAction(source: MediaSource, icon: IconName, description?: string): SheetAction {
+    return {
+      label: t(`attachments.sources.${source}`),
+      icon,
+      description,
+      disabled: isAtLimit,
+      requiresConnection: true,
+      onPress: () => void attachMedia(source),
+    };
+  }
+
+  const videoHint = t("attachments.videoHint", { megabytes: MAX_ATTACHMENT_MEGABYTES });
+
+  return (
+    <>
+      <IconButton
+        icon="add-a-photo"
+        label={t("attachments.add")}
+        color={isOnline ? "primary" : "inactive"}
+        loading={activeSource !== null}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ActionSheet
+        visible={isSheetOpen}
+        title={t("attachments.add")}
+        subtitle={isAtLimit ? t("errors.codes.attachment_limit_reached") : undefined}
+        actions={[
+          buildAction("camera", "photo-camera"),
+          buildAction("videoCamera", "videocam", videoHint),
+          buildAction("library", "photo-library"),
+        ]}
+        onClose={() => setIsSheetOpen(false)}
+      />
+      {deniedSource && <PermissionDialog deniedSource={deniedSource} onClose={dismissDenial} />}
+    </>
+  );
+}

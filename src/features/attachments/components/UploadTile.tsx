@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, spacing } from "@/shared/theme";
+import { AppIcon, ProgressBar } from "@/shared/ui";
+
+import { useUploadActions } from "../api/useUploadActions";
+import { getMediaKind } from "../mediaRules";
+import type { Upload } from "../uploadStore";
+import { MediaTile } from "./MediaTile";
+import { PickedMediaPreview } from "./PickedMediaPreview";
+
+interface UploadTileProps {
+  upload: Upload;
+  /** Starts at 1. */
+  position: number;
+}
+
+export function UploadTile({ upload, position }: UploadTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { cancelUpload } = useUploadActions();
+  const kind = getMediaKind(upload.media);
+
+  return (
+    <MediaTile
+      removeLabel={t(`attachments.${kind}.remove`, { position })}
+      onRemove={() => cancelUpload(upload)}
+    >
+      <PickedMediaPreview media={upload.media} />
+      {upload.error ? (
+        <View style={[StyleSheet.absoluteFill, styles.failure]}>
+          <View style={styles.failureBadge}>
+            <AppIcon name="priority-high" size={14} color={colors.onPrimary} />
+          </View>
+        </View>
+      ) : (
+        <View style={styles.progress}>
+          <ProgressBar
+            progress={upload.progress}
+            label={t(`attachments.${kind}.progress`, { position })}
+          />
+        </View>
+      )}
+    </MediaTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: {
+    alignItems: "flex-start",
+    justifyContent: "flex-end",
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colors.error,
+    borderRadius: radii.box,
+  },
+  failureBadge: { padding: spacing.tiny, borderRadius: radii.pill, backgroundColor: colors.error },
+  progress: {
+    position: "absolute",
+    right: 6,
+    bottom: 6,
+    left: 6,
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { AttachmentRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { colors, COMPACT_MAX_FONT_SCALE, sizes, spacing } from "@/shared/theme";
+import { AppText, IconButton } from "@/shared/ui";
+
+import { getMediaKind } from "../../mediaRules";
+
+export const VIEWER_HEADER_HEIGHT = 64;
+
+interface ViewerHeaderProps {
+  title: string;
+  attachment: AttachmentRead;
+  canDelete: boolean;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function ViewerHeader({
+  title,
+  attachment,
+  canDelete,
+  onDelete,
+  onClose,
+}: ViewerHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="close"
+        label={t("ui.close")}
+        color="inverseOnSurface"
+        onPress={onClose}
+        style={styles.button}
+      />
+      <View style={[styles.titles, !canDelete && styles.titlesWithoutButton]}>
+        <AppText
+          aria-live="polite"
+          variant="heading"
+          color="inverseOnSurface"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        <AppText variant="caption" color="inactive" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatDate(attachment.createdAt)} · {formatTime(attachment.createdAt)}
+        </AppText>
+      </View>
+      {canDelete && (
+        <IconButton
+          icon="delete-outline"
+          label={t(`attachments.${getMediaKind(attachment)}.delete`)}
+          color="inverseOnSurface"
+          onPress={onDelete}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    height: VIEWER_HEADER_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: spacing.page,
+  },
+  button: { backgroundColor: colors.bodyText },
+  titles: { flex: 1, alignItems: "center" },
+  titlesWithoutButton: { marginRight: sizes.touchTarget },
+});

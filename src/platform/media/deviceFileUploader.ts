@@ -1,0 +1,19 @@
+import { File, UploadType } from "expo-file-system";
+
+import type { FileUploader } from "@/shared/services/media";
+
+export const deviceFileUploader: FileUploader = {
+  uploadFile({ media, destination, signal, onProgress }) {
+    return new File(media.uri).upload(destination.uri, {
+      httpMethod: "PUT",
+      uploadType: UploadType.MULTIPART,
+      // Android defaults to the file's name, although the documented default is "file".
+      fieldName: "file",
+      mimeType: media.mime,
+      headers: destination.headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) =>
+        onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
+    });
+  },
+};

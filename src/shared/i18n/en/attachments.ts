@@ -1,0 +1,56 @@
+export const attachments = {
+  fieldLabel: "Photos and videos",
+  counter: "{{position}} of {{total}}",
+  add: "Add a photo or video",
+  hiddenCount: "+{{count}}",
+  size: "{{megabytes}} MB",
+  sources: {
+    camera: "Take a photo",
+    videoCamera: "Record a video",
+    library: "Choose from library",
+  },
+  videoHint: "A short clip, up to {{megabytes}} MB",
+  photo: {
+    label: "Photo {{position}} of {{total}}",
+    remove: "Remove photo {{position}}",
+    progress: "Upload of photo {{position}}",
+    tooLarge: "This photo is {{megabytes}} MB. The limit is {{maxMegabytes}} MB.",
+    delete: "Delete photo",
+    deleteTitle: "Delete this photo?",
+    deleted: "Photo deleted",
+    loadFailed: "We couldn’t load this photo",
+  },
+  video: {
+    label: "Video {{position}} of {{total}}",
+    remove: "Remove video {{position}}",
+    progress: "Upload of video {{position}}",
+    tooLarge: "This video is {{megabytes}} MB. The limit is {{maxMegabytes}} MB.",
+    delete: "Delete video",
+    deleteTitle: "Delete this video?",
+    deleted: "Video deleted",
+    loadFailed: "We couldn’t play this video",
+  },
+  deleteMessage: "It disappears from the job for everyone. You can’t undo this.",
+  refusals: {
+    unsupportedFormat: "This format isn’t supported. Try a JPEG photo or an MP4 video.",
+    unreadable: "We couldn’t open a file that you chose. Try another one.",
+    cameraFailed: "We couldn’t open the camera.",
+  },
+  permission: {
+    cameraTitle: "Allow camera access",
+    cameraMessage:
+      "Benestare needs the camera to take photos and videos of a job. Turn it on in Settings. Everything else keeps working.",
+    libraryTitle: "Allow photo access",
+    libraryMessage:
+      "Benestare needs your photo library to attach photos and videos. Turn it on in Settings. Everything else keeps working.",
+    dismiss: "Not now",
+  },
+  uploads: {
+    running_one: "Uploading {{count}} file…",
+    running_other: "Uploading {{count}} files…",
+    failed_one: "{{count}} file wasn’t uploaded",
+    failed_other: "{{count}} files weren’t uploaded",
+    failedToast: "An upload failed. You’ll find it on the job.",
+    retry: "Retry upload",
+  },
+};

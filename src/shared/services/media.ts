@@ -1,0 +1,57 @@
+/** "camera" takes a photo; where the system camera has a mode switch, it can also record. */
+export type MediaSource = "camera" | "videoCamera" | "library";
+
+/** A file on the phone. It is JSON-serializable, so a draft can store it. */
+export interface PickedMedia {
+  uri: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+export interface PickResult {
+  /** Empty when the user cancels. */
+  files: PickedMedia[];
+  /** The number of selected files that could not be read or decoded. */
+  unreadableCount: number;
+}
+
+export interface MediaPicker {
+  /** Returns whether access is granted, prompting the user if the system still allows it. */
+  requestPermission: (source: MediaSource) => Promise<boolean>;
+  /** Not every system picker enforces `maxCount`. */
+  pickMedia: (source: MediaSource, maxCount: number) => Promise<PickResult>;
+}
+
+export interface RemoteFile {
+  uri: string;
+  headers: Record<string, string>;
+}
+
+export interface UploadRequest {
+  media: PickedMedia;
+  destination: RemoteFile;
+  signal: AbortSignal;
+  /** Receives the sent fraction, from 0 to 1. */
+  onProgress: (progress: number) => void;
+}
+
+export interface UploadResponse {
+  status: number;
+  body: string;
+}
+
+export interface FileUploader {
+  /** PUTs the multipart field "file". Resolves for every status; rejects without a response. */
+  uploadFile: (request: UploadRequest) => Promise<UploadResponse>;
+}
+
+export interface VideoSourceResolver {
+  /** Returns the source from which the platform's player can read `video`. */
+  resolveSource: (video: RemoteFile) => Promise<RemoteFile>;
+}
+
+export interface MediaServices {
+  mediaPicker: MediaPicker;
+  fileUploader: FileUploader;
+  videoSourceResolver: VideoSourceResolver;
+}

@@ -1,0 +1,24 @@
+import type {
+  MediaServices,
+  MediaSource,
+  PickResult,
+  RemoteFile,
+  UploadRequest,
+} from "@/shared/services/media";
+
+/** By default permission is granted, the user cancels the picker, and an upload succeeds. */
+export function createFakeMediaServices() {
+  return {
+    mediaPicker: {
+      requestPermission: jest.fn(async (_source: MediaSource): Promise<boolean> => true),
+      pickMedia: jest.fn(async (_source: MediaSource, _maxCount: number): Promise<PickResult> => ({
+        files: [],
+        unreadableCount: 0,
+      })),
+    },
+    fileUploader: {
+      uploadFile: jest.fn(async (_request: UploadRequest) => ({ status: 204, body: "" })),
+    },
+    videoSourceResolver: { resolveSource: jest.fn(async (video: RemoteFile) => video) },
+  } satisfies MediaServices;
+}
