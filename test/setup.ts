@@ -1,8 +1,8 @@
 import { clearInterval, clearTimeout, setInterval, setTimeout } from "node:timers";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, timeoutManager } from "@tanstack/react-query";
-import { act, cleanup, configure } from "@testing-library/react-native";
+import { timeoutManager } from "@tanstack/react-query";
+import { cleanup, configure } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import { i18n } from "@/shared/i18n/i18n";
@@ -14,8 +14,10 @@ import { server } from "./server";
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// Query results arrive outside React's event handlers.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// Responses and timers update the app outside `act`, and tests wait for them with `findBy`.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 // Cache timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

@@ -33,6 +33,8 @@ export function useUpdateUserMutation(): UseMutationResult<UserRead, Error, User
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
+    // Mutations of one scope run in order, so the last change wins.
+    scope: { id: "currentUser" },
     mutationFn: (body) => unwrapResponse(api.PATCH("/me", { body })),
     onSuccess: (user) => {
       queryClient.setQueryData(queryKeys.currentUser(), user);

@@ -21,6 +21,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
 
   const formik = useFormik({
     initialValues: { email: expiredSessionEmail ?? "" },
+    enableReinitialize: true,
     validate: toFormikValidate(schema),
     onSubmit: (values, { setFieldError }) => {
       if (sendCodeMutation.isPending) return;
