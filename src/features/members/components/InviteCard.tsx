@@ -1,0 +1,47 @@
+import { FormikProvider } from "formik";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { MemberRead } from "@/shared/api/schema.generated";
+import { AppButton, ConnectionHint, ContentCard, FormikField } from "@/shared/ui";
+
+import { useInviteForm } from "../useInviteForm";
+
+interface InviteCardProps {
+  projectId: string;
+  members: MemberRead[];
+}
+
+export function InviteCard({ projectId, members }: InviteCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formik, isSending } = useInviteForm(projectId, members);
+
+  return (
+    <ContentCard>
+      <FormikProvider value={formik}>
+        <FormikField
+          name="email"
+          label={t("members.invite.label")}
+          placeholder={t("members.invite.placeholder")}
+          hint={t("members.invite.hint")}
+          icon="mail-outline"
+          inputMode="email"
+          // Autofill would offer the user's own address.
+          autoComplete="off"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={formik.submitForm}
+        />
+      </FormikProvider>
+      <AppButton
+        compact
+        requiresConnection
+        label={t("members.invite.send")}
+        loading={isSending}
+        onPress={formik.submitForm}
+      />
+      <ConnectionHint />
+    </ContentCard>
+  );
+}
