@@ -1,0 +1,43 @@
+import type { settings as english } from "../en/settings";
+
+export const settings: typeof english = {
+  changeName: "Cambia il tuo nome",
+  displayNameExplanation: "È il nome che vedono le persone nei tuoi progetti.",
+  displayNameSaved: "Nome salvato",
+  language: "Lingua",
+  languageExplanation: "Per l’app, le notifiche e le email.",
+  notifications: "Notifiche",
+  notificationsOn: "Sul telefono e via email",
+  notificationsOff: "Solo in Attività",
+  connectionRequired: "Per cambiare queste impostazioni ti serve una connessione.",
+  version: "Benestare {{version}}",
+  signOut: {
+    action: "Esci",
+    title: "Vuoi uscire?",
+    message: "I progetti restano nel tuo account. Le bozze vengono tolte da questo telefono.",
+    queuedItems_one: "{{count}} commento o “Mi piace” non è stato inviato e andrà perso.",
+    queuedItems_other:
+      "{{count}} tra commenti e “Mi piace” non sono stati inviati e andranno persi.",
+    uploads_one: "{{count}} allegato non è stato caricato e non sarà aggiunto.",
+    uploads_other: "{{count}} allegati non sono stati caricati e non saranno aggiunti.",
+    confirmWithLoss: "Esci comunque",
+  },
+  deletion: {
+    action: "Elimina account",
+    description: "Cancella i tuoi progetti e ti toglie dagli altri",
+    title: "Eliminare l’account?",
+    message: "Non potrai tornare indietro. Elimineremo:",
+    projectCount_one: "{{count}} progetto",
+    projectCount_other: "{{count}} progetti",
+    ownProjects: "{{projects}} con {{jobs}}",
+    ownProjectsDetail: "Con richieste e fatture collegate, anche per i clienti",
+    memberships_one: "L’accesso a {{count}} progetto",
+    memberships_other: "L’accesso a {{count}} progetti",
+    membershipsDetail: "Le tue risposte restano, come “Utente eliminato”",
+    profile: "Il tuo profilo",
+    profileDetail: "Con commenti, “Mi piace”, foto e video",
+    countsFailed: "Non riusciamo a contare i tuoi progetti.",
+    confirm: "Elimina il mio account",
+    done: "Il tuo account è stato eliminato.",
+  },
+};
