@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { JobRead } from "@/shared/api/schema.generated";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { AppButton, InlineNotice } from "@/shared/ui";
+
+import type { LockReason } from "../jobRules";
+
+interface JobLockNoticeProps {
+  job: JobRead;
+  lockReason: LockReason;
+}
+
+/** Names the request or invoice that holds `job`, and opens it. */
+export function JobLockNotice({ job, lockReason }: JobLockNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { role, invoiceId, invoiceNumber, billingRequestId } = job;
+
+  function openInvoiceOrRequest(): void {
+    if (invoiceId) navigation.navigate("InvoiceDetail", { invoiceId });
+    else if (billingRequestId) navigation.navigate("BillingRequest", { billingRequestId });
+  }
+
+  return (
+    <>
+      <InlineNotice
+        icon={role === "provider" ? "lock" : "info-outline"}
+        message={t(`jobs.lock.${lockReason}.${role}`, { invoiceNumber })}
+      />
+      <AppButton
+        compact
+        variant="tonal"
+        label={t(`jobs.lock.${lockReason}.action`)}
+        onPress={openInvoiceOrRequest}
+      />
+    </>
+  );
+}

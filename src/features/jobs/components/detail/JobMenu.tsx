@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { JobRead } from "@/shared/api/schema.generated";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { ActionSheet, ConfirmDialog, IconButton, showToast } from "@/shared/ui";
+
+import { useDeleteJobMutation } from "../../api/jobMutations";
+import { getLockReason } from "../../jobRules";
+
+interface JobMenuProps {
+  job: JobRead;
+}
+
+export function JobMenu({ job }: JobMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const deleteMutation = useDeleteJobMutation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const lockReason = getLockReason(job);
+  const lockedActionProps = lockReason && {
+    disabled: true,
+    description: t(`jobs.lock.${lockReason}.remedy`),
+  };
+
+  function deleteJob(): void {
+    deleteMutation.mutate(job.id, {
+      onSuccess: () => {
+        navigation.goBack();
+        showToast({ message: t("jobs.detail.deleted") });
+      },
+      onSettled: () => setIsConfirmingDelete(false),
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="more-vert"
+        label={t("jobs.detail.actions")}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        visible={isMenuOpen}
+        title={t("jobs.detail.actions")}
+        actions={[
+          {
+            ...lockedActionProps,
+            icon: "edit",
+            label: t("jobs.detail.edit"),
+            onPress: () =>
+              navigation.navigate("JobEditor", { projectId: job.projectId, jobId: job.id }),
+          },
+          {
+            ...lockedActionProps,
+            icon: "delete-outline",
+            label: t("jobs.detail.delete"),
+            destructive: true,
+            requiresConnection: true,
+            onPress: () => setIsConfirmingDelete(true),
+          },
+        ]}
+        onClose={() => setIsMenuOpen(false)}
+      />
+      <ConfirmDialog
+        destructive
+        requiresConnection
+        visible={isConfirmingDelete}
+        icon="delete-outline"
+        title={t("jobs.detail.deleteTitle")}
+        message={t("jobs.detail.deleteMessage", { title: job.title })}
+        confirmLabel={t("common.delete")}
+        loading={deleteMutation.isPending}
+        onConfirm={deleteJob}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { JobRead } from "@/shared/api/schema.generated";
+import { AppText, ContentCard } from "@/shared/ui";
+
+import { JobSummary } from "../JobSummary";
+import { JobTags } from "../post/JobTags";
+
+interface ConflictCardProps {
+  latestJob: JobRead;
+}
+
+export function ConflictCard({ latestJob }: ConflictCardProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ContentCard emphasized title={t("errors.codes.version_conflict")}>
+      <AppText role="alert" variant="bodySmall">
+        {t("jobs.editor.conflictMessage")}
+      </AppText>
+      <JobSummary job={latestJob}>
+        {latestJob.description !== "" && (
+          <AppText selectable variant="bodySmall">
+            {latestJob.description}
+          </AppText>
+        )}
+      </JobSummary>
+      <JobTags job={latestJob} />
+    </ContentCard>
+  );
+}

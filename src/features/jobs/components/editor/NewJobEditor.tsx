@@ -1,0 +1,109 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMembersQuery } from "@/features/members/api/memberQueries";
+import { useProjectQuery } from "@/features/projects/api/projectQueries";
+import { useLanguage } from "@/shared/i18n/useLanguage";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { CardList, HeaderCard, Screen, showToast, SwitchRow } from "@/shared/ui";
+
+import { findListedJobs } from "../../api/jobCache";
+import type { NewJob } from "../../api/jobCalls";
+import { usePublishJobMutation } from "../../api/jobMutations";
+import type { JobFormBase } from "../../jobDrafts";
+import { EMPTY_JOB_FORM_VALUES, type JobFormValues, toJobContent } from "../../jobForm";
+import { useJobForm } from "../../useJobForm";
+import { ArchivedNotice } from "../ArchivedNotice";
+import { DraftNotice } from "./DraftNotice";
+import { EditorFooter } from "./EditorFooter";
+import { JobFields } from "./JobFields";
+
+interface NewJobEditorProps {
+  projectId: string;
+}
+
+// The id is kept in the draft, so a retry after a restart cannot publish the job twice.
+function createBase(): JobFormBase {
+  return { jobId: randomUUID(), version: 0, values: EMPTY_JOB_FORM_VALUES };
+}
+
+function useRecipientHint(projectId: string): string | null {
+  const { t } = useTranslation();
+  const { data: members } = useMembersQuery(projectId);
+  if (!members) return null;
+
+  const recipients = members.filter(
+    (member) => member.status === "active" && member.notificationsEnabled,
+  );
+  if (recipients.length === 0) return t("jobs.editor.noRecipients");
+  return t("jobs.editor.recipientCount", { count: recipients.length });
+}
+
+export function NewJobEditor({ projectId }: NewJobEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useRootNavigation();
+  const queryClient = useQueryClient();
+  const { data: project } = useProjectQuery(projectId);
+  const recipientHint = useRecipientHint(projectId);
+  const publishMutation = usePublishJobMutation();
+  const { formik, base, isDraftRestored, discardDraft } = useJobForm({
+    draftKey: projectId,
+    createBase,
+    onSubmit: publishJob,
+  });
+  // A draft outlives a publication whose response was lost.
+  const isAlreadyPublished = isDraftRestored && findListedJobs(queryClient, base.jobId).length > 0;
+
+  function publishJob(values: JobFormValues, { jobId }: JobFormBase): void {
+    const status = values.isAlreadyDone ? "done" : "todo";
+    const newJob: NewJob = {
+      id: jobId,
+      projectId,
+      status,
+      content: toJobContent(values, language),
+    };
+    publishMutation.mutate({ newJob, files: values.files }, { onSuccess: closeEditor });
+  }
+
+  function closeEditor(): void {
+    navigation.goBack();
+    showToast({ message: t("jobs.editor.published") });
+  }
+
+  return (
+    <Screen
+      header={<HeaderCard leading="close" title={t("jobs.newJob")} subtitle={project?.name} />}
+      footer={
+        <EditorFooter
+          hint={recipientHint}
+          label={t("jobs.editor.publish")}
+          loading={publishMutation.isPending}
+          disabled={project?.archived === true}
+          onPress={formik.handleSubmit}
+        />
+      }
+    >
+      {project && <ArchivedNotice project={project} />}
+      {isDraftRestored && (
+        <DraftNotice
+          message={t(
+            isAlreadyPublished ? "jobs.editor.draftAlreadyPublished" : "jobs.editor.draftRestored",
+          )}
+          onDiscard={discardDraft}
+        />
+      )}
+      <JobFields formik={formik} />
+      <CardList>
+        <SwitchRow
+          title={t("jobs.editor.alreadyDone")}
+          subtitle={t("jobs.editor.alreadyDoneHint")}
+          checked={formik.values.isAlreadyDone}
+          onChange={(isChecked) => void formik.setFieldValue("isAlreadyDone", isChecked)}
+        />
+      </CardList>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+
+import { loadNextPage } from "@/shared/api/pagination";
+import { QueryFallback } from "@/shared/api/QueryFallback";
+import type { JobRead } from "@/shared/api/schema.generated";
+import { spacing } from "@/shared/theme";
+import { CardSkeleton, PullToRefresh, useListContentStyle } from "@/shared/ui";
+import { parseDate } from "@/shared/utils/dates";
+
+import type { JobsQuery } from "../../api/jobQueries";
+import { NextPageSpinner } from "../NextPageSpinner";
+import { JobCard } from "./JobCard";
+
+interface FeedListProps {
+  query: JobsQuery;
+  header: ReactElement;
+  emptyState: ReactElement;
+  hasFab: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+// FlashList holds its first visible item still when the data changes. With the header as an item,
+// a new post appears in view at the top of the feed, and moves nothing for a reader further down.
+const HEADER_ITEM = "header";
+
+type FeedItem = typeof HEADER_ITEM | JobRead;
+
+export function FeedList({
+  query,
+  header,
+  emptyState,
+  hasFab,
+  onRefresh,
+}: FeedListProps): ReactElement {
+  const contentStyle = useListContentStyle({ hasFab });
+  const [openedAt] = useState(() => new Date());
+  const jobs = query.data;
+  const items = useMemo((): FeedItem[] => [HEADER_ITEM, ...(jobs ?? [])], [jobs]);
+
+  function renderItem({ item }: { item: FeedItem }): ReactElement {
+    if (item === HEADER_ITEM) return header;
+    const isNewPost = parseDate(item.createdAt) > openedAt;
+    // Only a new post has a key: it remounts the recycled cell, which starts the transition.
+    return (
+      <Animated.View
+        key={isNewPost ? item.id : undefined}
+        entering={isNewPost ? FadeIn : undefined}
+        style={styles.section}
+      >
+        <JobCard job={item} />
+      </Animated.View>
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!jobs) return <QueryFallback query={query} skeleton={<CardSkeleton hasPhoto />} />;
+    if (jobs.length === 0) return emptyState;
+    return query.isFetchingNextPage ? <NextPageSpinner /> : null;
+  }
+
+  return (
+    <FlashList
+      testID="feed"
+      data={items}
+      keyExtractor={(item) => (item === HEADER_ITEM ? item : item.id)}
+      getItemType={(item) => (item === HEADER_ITEM ? item : "job")}
+      renderItem={renderItem}
+      ListFooterComponent={renderFooter()}
+      ListFooterComponentStyle={styles.section}
+      onEndReached={() => void loadNextPage(query)}
+      onEndReachedThreshold={2}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.gap },
+});

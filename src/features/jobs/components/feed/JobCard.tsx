@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { AttachmentGrid } from "@/features/attachments/components/AttachmentGrid";
+import { JobUploads } from "@/features/attachments/components/JobUploads";
+import type { JobRead } from "@/shared/api/schema.generated";
+import { radii, spacing } from "@/shared/theme";
+import { AppText, ContentCard, Touchable } from "@/shared/ui";
+
+import { useOpenJob } from "../../useOpenJob";
+import { JobByline } from "../post/JobByline";
+import { JobFooter } from "../post/JobFooter";
+import { JobTags } from "../post/JobTags";
+
+interface JobCardProps {
+  job: JobRead;
+}
+
+export const JobCard = memo(function JobCard({ job }: JobCardProps): ReactElement {
+  const openJob = useOpenJob();
+
+  // The whole card opens the job. Screen readers get the inner button, as buttons cannot nest.
+  return (
+    <Pressable accessible={false} onPress={() => openJob({ jobId: job.id })}>
+      <ContentCard>
+        <Touchable onPress={() => openJob({ jobId: job.id })} style={styles.summary}>
+          <JobByline job={job} />
+          <View style={styles.text}>
+            <AppText variant="heading">{job.title}</AppText>
+            {job.description !== "" && (
+              <AppText color="bodyText" numberOfLines={4}>
+                {job.description}
+              </AppText>
+            )}
+          </View>
+        </Touchable>
+        <AttachmentGrid job={job} variant="feed" />
+        <JobUploads job={job} />
+        <JobTags job={job} />
+        <JobFooter
+          job={job}
+          onCommentPress={() => openJob({ jobId: job.id, focusComposer: true })}
+        />
+      </ContentCard>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The margin cancels the padding, which only widens the press feedback.
+  summary: {
+    gap: spacing.gap,
+    margin: -spacing.small,
+    padding: spacing.small,
+    borderRadius: radii.box,
+  },
+  text: { gap: 2 },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useProjectsQuery } from "@/features/projects/api/projectQueries";
+import type { TotalsRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import type { JobListKind } from "@/shared/navigation/routes";
+import { HeaderCard } from "@/shared/ui";
+
+interface JobListHeaderProps {
+  kind: JobListKind;
+  projectId?: string;
+  totals?: TotalsRead;
+}
+
+export function JobListHeader({ kind, projectId, totals }: JobListHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { data: projects } = useProjectsQuery();
+
+  function getSubtitle(): string | undefined {
+    if (projectId) return projects?.find(({ id }) => id === projectId)?.name;
+    if (kind === "search" || kind === "awaitingAnswer" || !totals) return t("projects.allProjects");
+    const jobCount = t("common.jobCount", { count: totals[`${kind}Count`] });
+    return kind === "uninvoiced"
+      ? `${jobCount} · ${formatAmount(totals.uninvoicedAmount)}`
+      : jobCount;
+  }
+
+  return <HeaderCard title={t(`jobs.list.titles.${kind}`)} subtitle={getSubtitle()} />;
+}

@@ -1,0 +1,87 @@
+import { type ReactElement, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { type TextInput, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+
+import { AttachButton } from "@/features/attachments/components/AttachButton";
+import { CommentComposer } from "@/features/comments/components/CommentComposer";
+import { CommentList } from "@/features/comments/components/CommentList";
+import { FailedCommentCards } from "@/features/comments/components/FailedCommentCards";
+import { useMarkNotificationsRead } from "@/features/notifications/api/useMarkNotificationsRead";
+import { QueryFallback } from "@/shared/api/QueryFallback";
+import type { RootScreenProps } from "@/shared/navigation/routes";
+import { CardSkeleton, HeaderCard, Screen } from "@/shared/ui";
+
+import { useJobQuery } from "../api/jobQueries";
+import { useRefreshProject } from "../api/useRefreshProject";
+import { AnswerPrompt } from "../components/detail/AnswerPrompt";
+import { JobHistory } from "../components/detail/JobHistory";
+import { JobMenu } from "../components/detail/JobMenu";
+import { JobPost } from "../components/detail/JobPost";
+import { useCommentScroll } from "../useCommentScroll";
+
+export function JobDetailScreen({ route }: RootScreenProps<"JobDetail">): ReactElement {
+  const { jobId, focusComposer = false } = route.params;
+  const { t } = useTranslation();
+  const query = useJobQuery(jobId);
+  const refreshProject = useRefreshProject();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const composerRef = useRef<TextInput>(null);
+  const { scrollToComments, handleCommentsLayout } = useCommentScroll(scrollRef, focusComposer);
+  useMarkNotificationsRead({ jobId });
+  const job = query.data;
+
+  if (!job) {
+    return (
+      <Screen header={<HeaderCard title={t("jobs.detail.title")} />}>
+        <FailedCommentCards jobId={jobId} />
+        <QueryFallback
+          query={query}
+          skeleton={<CardSkeleton hasPhoto cardCount={1} />}
+          notFoundTitle={t("jobs.detail.deletedTitle")}
+        />
+      </Screen>
+    );
+  }
+
+  function startComment(): void {
+    composerRef.current?.focus();
+    scrollToComments();
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      lastUpdatedAt={query.dataUpdatedAt}
+      onRefresh={() => refreshProject({ projectId: job.projectId, jobId })}
+      header={
+        <HeaderCard
+          title={t("jobs.detail.title")}
+          subtitle={job.projectName}
+          actions={job.role === "provider" && <JobMenu key={jobId} job={job} />}
+        />
+      }
+      footer={
+        <CommentComposer
+          job={job}
+          inputRef={composerRef}
+          autoFocus={focusComposer}
+          leading={
+            <AttachButton
+              job={job}
+              onUploadsStarted={() => scrollRef.current?.scrollTo({ y: 0 })}
+            />
+          }
+          onSent={scrollToComments}
+        />
+      }
+    >
+      <JobPost job={job} onCommentPress={startComment} />
+      {job.role === "customer" && <AnswerPrompt key={jobId} job={job} />}
+      <JobHistory jobId={jobId} />
+      <View onLayout={handleCommentsLayout}>
+        <CommentList job={job} />
+      </View>
+    </Screen>
+  );
+}

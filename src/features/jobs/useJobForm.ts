@@ -1,0 +1,71 @@
+import { type FormikProps, useFormik } from "formik";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { toFormikValidate } from "zod-formik-adapter";
+
+import { useLanguage } from "@/shared/i18n/useLanguage";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { dismissToast, showToast } from "@/shared/ui";
+
+import { deleteJobDraft, type JobFormBase, readJobDraft, saveJobDraft } from "./jobDrafts";
+import { buildJobSchema, type JobFormValues, rebaseFormValues } from "./jobForm";
+
+interface JobFormOptions {
+  draftKey: string;
+  /** Called when there is no draft, and when the draft is discarded. */
+  createBase: () => JobFormBase;
+  onSubmit: (values: JobFormValues, base: JobFormBase) => void;
+}
+
+interface JobForm {
+  formik: FormikProps<JobFormValues>;
+  base: JobFormBase;
+  isDraftRestored: boolean;
+  discardDraft: () => void;
+  /** Continues from `latestBase` and keeps what was typed. */
+  rebaseForm: (latestBase: JobFormBase) => void;
+}
+
+/** The editor's form state, stored as a draft for as long as it differs from its base. */
+export function useJobForm({ draftKey, createBase, onSubmit }: JobFormOptions): JobForm {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useRootNavigation();
+  const [restoredDraft, setRestoredDraft] = useState(() => readJobDraft(draftKey));
+  const [base, setBase] = useState(() => restoredDraft?.base ?? createBase());
+  const formik = useFormik({
+    initialValues: restoredDraft?.values ?? base.values,
+    validate: toFormikValidate(buildJobSchema(t, language)),
+    onSubmit: (submittedValues) => onSubmit(submittedValues, base),
+  });
+  const { values } = formik;
+
+  useEffect(() => {
+    const isUnchanged = JSON.stringify(values) === JSON.stringify(base.values);
+    if (isUnchanged) deleteJobDraft(draftKey);
+    else saveJobDraft(draftKey, { base, values });
+  }, [draftKey, base, values]);
+
+  // The Retry in the toast of a failed save would send the earlier values.
+  useEffect(() => dismissToast(), [values]);
+
+  useEffect(() => {
+    return navigation.addListener("beforeRemove", () => {
+      if (readJobDraft(draftKey)) showToast({ message: t("jobs.editor.draftSaved") });
+    });
+  }, [navigation, draftKey, t]);
+
+  function discardDraft(): void {
+    const newBase = createBase();
+    setBase(newBase);
+    setRestoredDraft(undefined);
+    formik.resetForm({ values: newBase.values });
+  }
+
+  function rebaseForm(latestBase: JobFormBase): void {
+    setBase(latestBase);
+    void formik.setValues((typed) => rebaseFormValues(typed, base.values, latestBase.values));
+  }
+
+  return { formik, base, isDraftRestored: restoredDraft !== undefined, discardDraft, rebaseForm };
+}
