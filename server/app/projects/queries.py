@@ -25,6 +25,7 @@ _JOB_COUNTS = (
 _UNINVOICED_JOB_COUNTS = (
     select(
         func.count().filter(~_IS_DONE).label("todo_count"),
+        func.count().filter(_IS_DONE).label("done_count"),
         func.count().filter(col(Job.acceptance) == JobAcceptance.PENDING).label("pending_count"),
         func.coalesce(func.sum(Job.amount).filter(_IS_DONE), 0).label("done_amount"),
     )
@@ -52,6 +53,7 @@ _SELECT_PROJECTS: Select[*tuple[Any, ...]] = (
         col(User.display_name).label("owner_name"),
         _JOB_COUNTS.c.job_count,
         (_JOB_COUNTS.c.job_count - _UNINVOICED_JOB_COUNTS.c.todo_count).label("done_count"),
+        _UNINVOICED_JOB_COUNTS.c.done_count.label("uninvoiced_count"),
         _UNINVOICED_JOB_COUNTS.c.done_amount.label("uninvoiced_amount"),
         _UNINVOICED_JOB_COUNTS.c.pending_count.label("pending_job_count"),
         _REQUEST_COUNTS.c.pending_count.label("pending_request_count"),

@@ -36,6 +36,7 @@ class ProjectRead(ApiModel):
     role: Role
     job_count: int
     done_count: int
+    uninvoiced_count: int
     uninvoiced_amount: Amount
     pending_job_count: int
     pending_request_count: int

@@ -31,6 +31,7 @@ async def test_create_project_returns_empty_project_with_provider_role(
         "role": "provider",
         "jobCount": 0,
         "doneCount": 0,
+        "uninvoicedCount": 0,
         "uninvoicedAmount": "0.00",
         "pendingJobCount": 0,
         "pendingRequestCount": 0,
