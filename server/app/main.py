@@ -1,13 +1,12 @@
 """The production entry point: `uvicorn app.main:app`."""
 
-import logging
-
 from app.attachments.storage import DiskFileStorage
 from app.config import Settings, load_settings
 from app.factory import create_app
+from app.logs import configure_logging
 from app.mail.smtp import SmtpMailer
 
-logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+configure_logging()
 
 settings = load_settings(Settings)
 app = create_app(

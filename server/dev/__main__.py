@@ -17,6 +17,7 @@ from app.config import Settings
 from app.factory import create_app
 from app.mail.smtp import SmtpMailer
 from dev.databases import DatabaseSetupError
+from dev.demo_data.users import LUCA, MARCO
 from dev.inbox import serve_inbox
 from dev.seeding import seed_database_if_empty
 from dev.settings import prepare_persistent_settings, prepare_temporary_settings
@@ -62,6 +63,7 @@ def run_dev_server(arguments: Namespace) -> None:
         else:
             settings = prepare_persistent_settings(arguments.smtp_port)
             asyncio.run(seed_database_if_empty(settings))
+            print(f"Demo accounts: {MARCO.email} (provider), {LUCA.email} (customer)")
 
         print(f"API: http://localhost:{arguments.api_port}")
         print(f"Sign-in codes and emails: http://localhost:{arguments.inbox_port}", flush=True)

@@ -1,10 +1,13 @@
 """Adds the demo data to a development database once."""
 
+import logging
+
 from sqlmodel import delete, select
 
 from app.attachments.storage import DiskFileStorage
 from app.config import Settings
 from app.database import SessionFactory, create_database_engine, create_session_factory
+from app.members.invites import logger as invite_logger
 from app.users.models import User
 from dev.demo_data.seed import seed_demo_data
 
@@ -26,6 +29,8 @@ async def _has_users(session_factory: SessionFactory) -> bool:
 
 
 async def _seed_all_or_nothing(session_factory: SessionFactory, settings: Settings) -> None:
+    # The demo data includes a failed invite, whose warning would look like a start-up error.
+    invite_logger.setLevel(logging.ERROR)
     try:
         await seed_demo_data(session_factory, settings, DiskFileStorage(settings.media_directory))
     except BaseException:
@@ -33,3 +38,5 @@ async def _seed_all_or_nothing(session_factory: SessionFactory, settings: Settin
         async with session_factory.begin() as session:
             await session.exec(delete(User))
         raise
+    finally:
+        invite_logger.setLevel(logging.NOTSET)

@@ -46,7 +46,7 @@ async def send_sign_in_code(
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     values = SignInCode(
         email=body.email,
-        code_hash=_hash_code(settings, body.email, code),
+        code_hash=hash_code(settings, body.email, code),
         language=body.language,
         expires_at=get_current_time() + timedelta(minutes=CODE_TTL_MINUTES),
     ).model_dump()
@@ -74,7 +74,7 @@ async def verify_sign_in_code(
     stored_code = await session.get(SignInCode, body.email, with_for_update=True)
     if stored_code is None or not _is_code_usable(stored_code):
         raise _build_invalid_code_error()
-    code_hash = _hash_code(settings, body.email, body.code)
+    code_hash = hash_code(settings, body.email, body.code)
     if not secrets.compare_digest(code_hash, stored_code.code_hash):
         stored_code.failed_attempt_count += 1
         # Raising rolls the transaction back, so the attempt is committed first.
@@ -95,7 +95,7 @@ async def revoke_session(session: AsyncSession, authentication: Authentication) 
     await publish_session_end(session, authentication.user.id, session_token_id)
 
 
-def _hash_code(settings: Settings, email: str, code: str) -> str:
+def hash_code(settings: Settings, email: str, code: str) -> str:
     return compute_keyed_hash(settings, "sign_in_code", email, code)
 
 

@@ -72,22 +72,23 @@ def file_storage() -> InMemoryFileStorage:
 @pytest.fixture
 def app(
     shared_app: FastAPI,
+    settings: Settings,
     file_storage: InMemoryFileStorage,
     session_factory: SessionFactory,  # noqa: ARG001 (this fixture empties the database)
 ) -> FastAPI:
+    """The shared application with new services. A test may assign others to `app.state`."""
     shared_app.state.file_storage = file_storage
+    shared_app.state.mailer = SmtpMailer(settings)
     return shared_app
 
 
 @pytest.fixture
-def unavailable_smtp(
-    app: FastAPI, settings: Settings, monkeypatch: pytest.MonkeyPatch
-) -> Iterator[None]:
+def unavailable_smtp(app: FastAPI, settings: Settings) -> Iterator[None]:
     """Point the application's mailer at a reserved port that refuses connections."""
     with socket.socket() as reserved_socket:
         reserved_socket.bind((LOOPBACK_HOST, 0))
         smtp_settings = settings.model_copy(update={"smtp_port": reserved_socket.getsockname()[1]})
-        monkeypatch.setattr(app.state, "mailer", SmtpMailer(smtp_settings))
+        app.state.mailer = SmtpMailer(smtp_settings)
         yield
 
 

@@ -1,12 +1,12 @@
 """Helpers that reset and inspect the test database."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
 from fastapi import FastAPI
 from sqlalchemy import ColumnElement, event
 from sqlalchemy.ext.asyncio import AsyncEngine
-from sqlmodel import SQLModel, delete, func, select
+from sqlmodel import SQLModel, delete, func, select, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import SignInCode
@@ -37,6 +37,11 @@ async def dump_all_rows(session: AsyncSession) -> dict[str, list[str]]:
     return rows_by_table
 
 
+async def is_blocking_another_transaction(session: AsyncSession) -> bool:
+    statement = text("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    return (await session.exec(statement)).first() is not None
+
+
 @contextmanager
 def record_statements(app: FastAPI) -> Iterator[list[str]]:
     """Collect the SQL statements that `app` executes inside the block."""
@@ -45,9 +50,18 @@ def record_statements(app: FastAPI) -> Iterator[list[str]]:
     def append_statement(statement: str, **_arguments: object) -> None:
         statements.append(statement)
 
-    sync_engine = app.state.engine.sync_engine
-    event.listen(sync_engine, "before_cursor_execute", append_statement, named=True)
-    try:
+    with listen_to_engine(app, "before_cursor_execute", append_statement):
         yield statements
+
+
+@contextmanager
+def listen_to_engine(
+    app: FastAPI, event_name: str, listener: Callable[..., None]
+) -> Iterator[None]:
+    """Call `listener` with keyword arguments on each SQLAlchemy `event_name` inside the block."""
+    sync_engine = app.state.engine.sync_engine
+    event.listen(sync_engine, event_name, listener, named=True)
+    try:
+        yield
     finally:
-        event.remove(sync_engine, "before_cursor_execute", append_statement)
+        event.remove(sync_engine, event_name, listener)

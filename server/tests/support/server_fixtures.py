@@ -1,4 +1,4 @@
-"""A real uvicorn server on the test's event loop, for WebSockets and the lifespan."""
+"""Real uvicorn servers: one on the event loop of the tests, and one in its own processes."""
 
 import asyncio
 import socket
@@ -17,6 +17,7 @@ from app.mail.smtp import SmtpMailer
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.support.network import LOOPBACK_HOST
 from tests.support.polling import wait_until
+from tests.support.server_process import ServerProcess, run_server_process
 
 
 @dataclass(frozen=True)
@@ -41,6 +42,8 @@ async def serve_app(app: FastAPI) -> AsyncIterator[LiveServer]:
         return server.started
 
     with socket.create_server((LOOPBACK_HOST, 0)) as server_socket:
+        # asyncio leaves Nagle's algorithm on for this socket, which adds 40 ms to each call.
+        server_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         serve_task = asyncio.create_task(server.serve([server_socket]))
         try:
             await wait_until(has_started)
@@ -59,4 +62,13 @@ async def live_server(
     """A second worker on the database of the `app` fixture."""
     app = create_app(settings, file_storage=file_storage, mailer=SmtpMailer(settings))
     async with serve_app(app) as server:
+        yield server
+
+
+@pytest.fixture(scope="module")
+async def server_process(
+    settings: Settings, tmp_path_factory: pytest.TempPathFactory
+) -> AsyncIterator[ServerProcess]:
+    """Two production workers. The scope keeps their schedulers away from other modules' rows."""
+    async with run_server_process(settings, tmp_path_factory.mktemp("logs")) as server:
         yield server

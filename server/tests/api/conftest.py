@@ -1,0 +1,43 @@
+import pytest
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.attachments.storage import FileStorage
+from app.config import Settings
+from app.projects.models import Project
+from app.users.models import User
+from tests.api.policies import Caller, Clients
+from tests.api.scenario import PROJECT_ID, PROJECT_NAME, build_sign_in_code, populate_project
+from tests.support.app_fixtures import ClientFactory
+from tests.support.factories import create_membership, create_project
+
+
+@pytest.fixture
+async def project(session: AsyncSession, owner: User) -> Project:
+    return await create_project(session, owner, id=PROJECT_ID, name=PROJECT_NAME)
+
+
+@pytest.fixture
+async def clients(
+    session: AsyncSession,
+    settings: Settings,
+    file_storage: FileStorage,
+    create_client: ClientFactory,
+    anonymous_client: AsyncClient,
+    owner: User,
+    member: User,
+    removed_member: User,
+    non_member: User,
+) -> Clients:
+    """Store the scenario, and return a client for each caller."""
+    session.add(build_sign_in_code(settings))
+    await populate_project(session, file_storage, owner, member, removed_member)
+    # Membership of another project of the same owner must grant nothing in this one.
+    await create_membership(session, await create_project(session, owner), non_member)
+    return {
+        Caller.OWNER: await create_client(owner),
+        Caller.MEMBER: await create_client(member),
+        Caller.REMOVED_MEMBER: await create_client(removed_member),
+        Caller.NON_MEMBER: await create_client(non_member),
+        Caller.ANONYMOUS: anonymous_client,
+    }

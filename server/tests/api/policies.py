@@ -1,0 +1,26 @@
+"""Who may call an operation: each policy maps a caller to its expected error code, or to None."""
+
+from enum import StrEnum
+
+from httpx import AsyncClient
+
+
+class Caller(StrEnum):
+    OWNER = "owner"
+    MEMBER = "member"
+    REMOVED_MEMBER = "removed_member"
+    NON_MEMBER = "non_member"
+    ANONYMOUS = "anonymous"
+
+
+Clients = dict[Caller, AsyncClient]
+Policy = dict[Caller, str | None]
+
+ANYONE: Policy = dict.fromkeys(Caller)
+ANY_USER: Policy = ANYONE | {Caller.ANONYMOUS: "unauthenticated"}
+PARTICIPANT: Policy = ANY_USER | {
+    Caller.REMOVED_MEMBER: "membership_removed",
+    Caller.NON_MEMBER: "not_found",
+}
+OWNER: Policy = PARTICIPANT | {Caller.MEMBER: "forbidden"}
+MEMBER: Policy = PARTICIPANT | {Caller.OWNER: "forbidden"}

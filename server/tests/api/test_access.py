@@ -1,0 +1,85 @@
+"""Calls every operation as owner, member, removed member, non-member and anonymous caller."""
+
+from dataclasses import replace
+
+import pytest
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tests.api.call import METHOD_AND_PATH_BY_OPERATION_ID, Call
+from tests.api.calls import CALLS, PERIOD_STARTS
+from tests.api.policies import ANY_USER, ANYONE, Caller, Clients
+from tests.api.scenario import INVOICE_NOTE, PROJECT_NAME, UNUSED_ID
+from tests.support.database import dump_all_rows
+
+AUTHORIZED_CALLS = [(call, caller) for call in CALLS for caller in call.authorized_callers]
+RESTRICTED_CALLS = [call for call in CALLS if call.policy != ANYONE]
+CALLS_WITH_PATH_ID = [call for call in CALLS if call.path_id is not None]
+PROJECT_READS = [
+    call
+    for call in RESTRICTED_CALLS
+    if call.method == "GET" and call.operation_id not in ("get_profile", "get_totals")
+]
+CROSS_PROJECT_LISTS = [call for call in PROJECT_READS if call.policy == ANY_USER]
+
+
+def test_every_operation_has_an_access_policy() -> None:
+    assert {call.operation_id for call in CALLS} == set(METHOD_AND_PATH_BY_OPERATION_ID)
+
+
+@pytest.mark.parametrize(("call", "caller"), AUTHORIZED_CALLS, ids=str)
+async def test_authorized_caller_succeeds(clients: Clients, call: Call, caller: Caller) -> None:
+    response = await call.send_request(clients[caller])
+
+    assert response.is_success, response.text
+
+
+@pytest.mark.parametrize("call", RESTRICTED_CALLS, ids=str)
+async def test_unauthorized_callers_are_refused_without_side_effects(
+    clients: Clients, session: AsyncSession, call: Call
+) -> None:
+    expected_codes = {caller: code for caller, code in call.policy.items() if code is not None}
+    original_rows = await dump_all_rows(session)
+
+    responses = {caller: await call.send_request(clients[caller]) for caller in expected_codes}
+
+    codes = {caller: response.json()["code"] for caller, response in responses.items()}
+    assert codes == expected_codes
+    assert await dump_all_rows(session) == original_rows
+
+
+@pytest.mark.parametrize("call", CALLS_WITH_PATH_ID, ids=str)
+async def test_hidden_resource_is_indistinguishable_from_missing_one(
+    clients: Clients, call: Call
+) -> None:
+    client = clients[Caller.NON_MEMBER]
+
+    hidden = await call.send_request(client)
+    missing = await replace(call, path_id=UNUSED_ID).send_request(client)
+
+    assert hidden.json() == missing.json()
+
+
+@pytest.mark.parametrize("call", CROSS_PROJECT_LISTS, ids=str)
+async def test_cross_project_list_hides_project_from_non_participants(
+    clients: Clients, call: Call
+) -> None:
+    texts = {caller: (await call.send_request(client)).text for caller, client in clients.items()}
+
+    assert PROJECT_NAME in texts[Caller.OWNER]
+    assert PROJECT_NAME not in texts[Caller.REMOVED_MEMBER]
+    assert PROJECT_NAME not in texts[Caller.NON_MEMBER]
+
+
+@pytest.mark.parametrize("caller", [Caller.MEMBER, Caller.REMOVED_MEMBER, Caller.NON_MEMBER])
+async def test_totals_omit_projects_of_other_owners(clients: Clients, caller: Caller) -> None:
+    response = await clients[caller].get("/totals", params=PERIOD_STARTS)
+
+    assert set(response.json().values()) == {0, "0.00"}
+
+
+@pytest.mark.parametrize("call", PROJECT_READS, ids=str)
+async def test_member_reads_no_email_address_or_invoice_note(clients: Clients, call: Call) -> None:
+    response = await call.send_request(clients[Caller.MEMBER])
+
+    assert "@example.com" not in response.text
+    assert INVOICE_NOTE not in response.text

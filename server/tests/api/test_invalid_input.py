@@ -1,0 +1,137 @@
+"""Replaces one field of each valid request with values that commonly cause a 500."""
+
+from base64 import urlsafe_b64encode
+from collections.abc import AsyncIterator
+from dataclasses import replace
+
+import pytest
+from httpx import AsyncClient
+
+from tests.api.call import Call
+from tests.api.calls import CALLS
+from tests.api.policies import Caller, Clients
+from tests.api.scenario import TODO_JOB_ID, UNUSED_ID
+from tests.support.assertions import assert_error, assert_invalid_field
+
+CALLS_WITH_BODY = [call for call in CALLS if call.body]
+CALLS_WITH_FIELDS = [call for call in CALLS if call.body or call.query]
+JSON_HEADERS = {"Content-Type": "application/json"}
+EXTREME_VALUES = [
+    None,
+    True,
+    -1,
+    2**63,
+    1e308,
+    float("nan"),
+    "",
+    "x" * 5000,
+    "0001-01-01T00:00:00+14:00",
+    "9999-12-31T23:59:59-14:00",
+    "0001-01-01",
+    "9999-12-31",
+    [[]],
+    {"key": "value"},
+]
+PAGED_PATHS = [
+    "/jobs",
+    f"/jobs/{TODO_JOB_ID}/comments",
+    "/billing-requests",
+    "/invoices",
+    "/notifications",
+]
+MALFORMED_CURSORS = [
+    "",
+    "è",
+    "not base64",
+    urlsafe_b64encode(b"[]").decode(),
+    urlsafe_b64encode(f'["0001-01-01T00:00:00+14:00", "{UNUSED_ID}"]'.encode()).decode(),
+]
+
+
+def vary_each_field(call: Call, value: object) -> dict[str, Call]:
+    """Return, by field name, a copy of `call` in which that field has `value`."""
+    if call.body:
+        return {name: replace(call, body=call.body | {name: value}) for name in call.body}
+    return {name: replace(call, query=call.query | {name: value}) for name in call.query}
+
+
+@pytest.mark.parametrize("call", CALLS_WITH_FIELDS, ids=str)
+async def test_null_character_in_any_field_returns_422(clients: Clients, call: Call) -> None:
+    client = clients[call.authorized_callers[0]]
+
+    for name, invalid_call in vary_each_field(call, "a\x00b").items():
+        assert_invalid_field(await invalid_call.send_request(client), name)
+
+
+@pytest.mark.parametrize("call", CALLS_WITH_BODY, ids=str)
+async def test_lone_surrogate_in_any_field_returns_422(clients: Clients, call: Call) -> None:
+    client = clients[call.authorized_callers[0]]
+
+    for name, invalid_call in vary_each_field(call, "a\ud800b").items():
+        assert_invalid_field(await invalid_call.send_request(client), name)
+
+
+@pytest.mark.parametrize("call", CALLS_WITH_FIELDS, ids=str)
+async def test_extreme_value_in_any_field_causes_no_server_error(
+    clients: Clients, call: Call
+) -> None:
+    client = clients[call.authorized_callers[0]]
+
+    for value in EXTREME_VALUES:
+        for name, extreme_call in vary_each_field(call, value).items():
+            response = await extreme_call.send_request(client)
+            assert not response.is_server_error, f"{name}={value!r}"
+
+
+@pytest.mark.parametrize("path", PAGED_PATHS)
+async def test_malformed_cursor_returns_422(clients: Clients, path: str) -> None:
+    for cursor in MALFORMED_CURSORS:
+        response = await clients[Caller.OWNER].get(path, params={"cursor": cursor})
+        assert_invalid_field(response, "cursor")
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(b"{", id="truncated"),
+        pytest.param(b"[]", id="not_an_object"),
+        pytest.param(b'{"jobId": "\xff"}', id="invalid_utf8"),
+        pytest.param(b'{"\\ud800": 1}', id="surrogate_in_field_name"),
+        pytest.param(b"[" * 100_000, id="deeply_nested"),
+        pytest.param(b"9" * 5000, id="oversized_integer"),
+    ],
+)
+async def test_malformed_json_returns_422(owner_client: AsyncClient, content: bytes) -> None:
+    response = await owner_client.post("/notifications/read", content=content, headers=JSON_HEADERS)
+
+    assert_error(response, 422, "validation_failed")
+
+
+@pytest.mark.parametrize(
+    ("size_bytes", "expected_status"), [(1024 * 1024, 200), (1024 * 1024 + 1, 413)]
+)
+async def test_json_body_is_limited_to_1_mib(
+    owner_client: AsyncClient, size_bytes: int, expected_status: int
+) -> None:
+    content = b"{}".ljust(size_bytes)
+
+    response = await owner_client.patch("/me", content=content, headers=JSON_HEADERS)
+
+    assert response.status_code == expected_status
+
+
+async def test_body_limit_applies_without_content_length(owner_client: AsyncClient) -> None:
+    async def stream_body() -> AsyncIterator[bytes]:
+        yield b"{}".ljust(1024 * 1024 + 1)
+
+    response = await owner_client.patch("/me", content=stream_body(), headers=JSON_HEADERS)
+
+    assert response.status_code == 413
+
+
+async def test_unknown_path_returns_error_body(anonymous_client: AsyncClient) -> None:
+    assert_error(await anonymous_client.get("/unknown"), 404, "not_found")
+
+
+async def test_unsupported_method_returns_error_body(anonymous_client: AsyncClient) -> None:
+    assert_error(await anonymous_client.delete("/health"), 405, "method_not_allowed")

@@ -1,0 +1,200 @@
+import asyncio
+
+import pytest
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.auth.models import SignInCode
+from app.auth.service import hash_code
+from app.config import Settings
+from app.mail.mailer import Email
+from app.users.models import User
+from tests.auth.sign_in import (
+    EMAIL,
+    INCORRECT_CODE,
+    post_code_request,
+    request_code,
+    sign_in,
+    verify_code,
+)
+from tests.support.assertions import assert_error, assert_invalid_field
+from tests.support.clock import advance_clock
+from tests.support.database import count_rows
+
+
+@pytest.fixture
+async def code(anonymous_client: AsyncClient, sent_emails: list[Email]) -> str:
+    return await request_code(anonymous_client, sent_emails)
+
+
+async def test_code_request_emails_normalized_address(
+    anonymous_client: AsyncClient, sent_emails: list[Email]
+) -> None:
+    response = await post_code_request(anonymous_client, " Mario.Rossi@Example.com ")
+
+    assert response.status_code == 204
+    assert [email.to for email in sent_emails] == ["mario.rossi@example.com"]
+
+
+async def test_code_request_response_is_identical_for_existing_and_unknown_account(
+    anonymous_client: AsyncClient, owner: User
+) -> None:
+    existing = await post_code_request(anonymous_client, owner.email)
+    unknown = await post_code_request(anonymous_client, EMAIL)
+
+    assert existing.status_code == unknown.status_code
+    assert (existing.headers, existing.content) == (unknown.headers, unknown.content)
+
+
+async def test_code_request_creates_no_account(
+    anonymous_client: AsyncClient, session: AsyncSession
+) -> None:
+    await post_code_request(anonymous_client)
+
+    assert await count_rows(session, User) == 0
+
+
+async def test_code_request_stores_keyed_hash(
+    session: AsyncSession, settings: Settings, code: str
+) -> None:
+    stored_code = await session.get_one(SignInCode, EMAIL)
+
+    assert stored_code.code_hash == hash_code(settings, EMAIL, code)
+    assert code not in stored_code.model_dump().values()
+
+
+@pytest.mark.parametrize(
+    "email", ["", "mario", "mario@", "a@example.com, b@example.com", "a@example.com\r\nBcc: b"]
+)
+async def test_code_request_returns_422_for_invalid_address(
+    anonymous_client: AsyncClient, email: str
+) -> None:
+    assert_invalid_field(await post_code_request(anonymous_client, email), "email")
+
+
+@pytest.mark.usefixtures("unavailable_smtp")
+async def test_code_request_returns_503_when_smtp_fails(anonymous_client: AsyncClient) -> None:
+    assert_error(await post_code_request(anonymous_client), 503, "mail_unavailable")
+
+
+async def test_verify_returns_token_of_the_user(anonymous_client: AsyncClient, code: str) -> None:
+    body = (await verify_code(anonymous_client, code)).json()
+
+    headers = {"Authorization": f"Bearer {body['token']}"}
+    assert (await anonymous_client.get("/me", headers=headers)).json() == body["user"]
+
+
+async def test_verify_creates_incomplete_profile_named_after_address(
+    anonymous_client: AsyncClient, code: str
+) -> None:
+    user = (await verify_code(anonymous_client, code)).json()["user"]
+
+    assert (user["displayName"], user["isProfileComplete"]) == ("mario.rossi", False)
+
+
+async def test_verify_truncates_initial_display_name(
+    anonymous_client: AsyncClient, sent_emails: list[Email]
+) -> None:
+    response = await sign_in(anonymous_client, sent_emails, f"{'a' * 64}@example.com")
+
+    assert response.json()["user"]["displayName"] == "a" * 60
+
+
+async def test_new_account_takes_language_of_code_request(
+    anonymous_client: AsyncClient, sent_emails: list[Email]
+) -> None:
+    response = await sign_in(anonymous_client, sent_emails, language="it")
+
+    assert response.json()["user"]["language"] == "it"
+
+
+async def test_existing_account_keeps_its_language(
+    anonymous_client: AsyncClient, sent_emails: list[Email], owner: User
+) -> None:
+    response = await sign_in(anonymous_client, sent_emails, owner.email, language="it")
+
+    assert response.json()["user"]["language"] == "en"
+
+
+async def test_verify_finds_account_ignoring_case_and_whitespace(
+    anonymous_client: AsyncClient, sent_emails: list[Email], owner: User
+) -> None:
+    response = await sign_in(anonymous_client, sent_emails, f" {owner.email.upper()} ")
+
+    assert response.json()["user"]["id"] == str(owner.id)
+
+
+async def test_verify_accepts_code_with_spaces(anonymous_client: AsyncClient, code: str) -> None:
+    response = await verify_code(anonymous_client, f" {code[:3]} {code[3:]} ")
+
+    assert response.status_code == 200
+
+
+@pytest.mark.usefixtures("code")
+async def test_verify_rejects_incorrect_code(anonymous_client: AsyncClient) -> None:
+    assert_error(await verify_code(anonymous_client, INCORRECT_CODE), 401, "invalid_code")
+
+
+async def test_verify_rejects_code_of_another_address(
+    anonymous_client: AsyncClient, code: str
+) -> None:
+    response = await verify_code(anonymous_client, code, "other@example.com")
+
+    assert_error(response, 401, "invalid_code")
+
+
+async def test_verify_rejects_used_code(anonymous_client: AsyncClient, code: str) -> None:
+    await verify_code(anonymous_client, code)
+
+    assert_error(await verify_code(anonymous_client, code), 401, "invalid_code")
+
+
+async def test_verify_accepts_one_of_concurrent_uses(
+    anonymous_client: AsyncClient, code: str
+) -> None:
+    responses = await asyncio.gather(*(verify_code(anonymous_client, code) for _ in range(3)))
+
+    assert sorted(response.status_code for response in responses) == [200, 401, 401]
+
+
+async def test_verify_rejects_code_replaced_by_newer_one(
+    anonymous_client: AsyncClient, code: str
+) -> None:
+    await post_code_request(anonymous_client)
+
+    assert_error(await verify_code(anonymous_client, code), 401, "invalid_code")
+
+
+@pytest.mark.parametrize(("age_minutes", "expected_status"), [(9, 200), (10, 401)])
+async def test_code_expires_after_10_minutes(
+    anonymous_client: AsyncClient, code: str, age_minutes: int, expected_status: int
+) -> None:
+    with advance_clock(minutes=age_minutes):
+        response = await verify_code(anonymous_client, code)
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(("failed_attempt_count", "expected_status"), [(4, 200), (5, 401)])
+async def test_code_is_void_after_5_concurrent_failed_attempts(
+    anonymous_client: AsyncClient, code: str, failed_attempt_count: int, expected_status: int
+) -> None:
+    await asyncio.gather(
+        *(verify_code(anonymous_client, INCORRECT_CODE) for _ in range(failed_attempt_count))
+    )
+
+    response = await verify_code(anonymous_client, code)
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.usefixtures("code")
+async def test_new_code_resets_failed_attempt_count(
+    anonymous_client: AsyncClient, sent_emails: list[Email]
+) -> None:
+    for _ in range(5):
+        await verify_code(anonymous_client, INCORRECT_CODE)
+
+    response = await sign_in(anonymous_client, sent_emails)
+
+    assert response.status_code == 200

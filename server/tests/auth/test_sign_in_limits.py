@@ -1,0 +1,84 @@
+import pytest
+from fastapi import FastAPI
+from httpx import ASGITransport, AsyncClient
+
+from app.mail.mailer import Email
+from tests.auth.sign_in import post_code_request, request_code, verify_code
+from tests.support.assertions import assert_error
+from tests.support.clock import advance_clock
+
+
+async def request_codes(client: AsyncClient, count: int) -> None:
+    for _ in range(count):
+        (await post_code_request(client)).raise_for_status()
+
+
+@pytest.fixture
+async def exhausted_ip_limit(anonymous_client: AsyncClient) -> None:
+    for index in range(30):
+        (await post_code_request(anonymous_client, f"{index}@example.com")).raise_for_status()
+
+
+async def test_sixth_code_in_15_minutes_returns_429(anonymous_client: AsyncClient) -> None:
+    await request_codes(anonymous_client, 5)
+
+    with advance_clock(minutes=5):
+        response = await post_code_request(anonymous_client)
+
+    assert_error(response, 429, "rate_limited")
+    assert 9 * 60 < int(response.headers["Retry-After"]) <= 10 * 60
+
+
+async def test_address_limit_ends_after_15_minutes(anonymous_client: AsyncClient) -> None:
+    await request_codes(anonymous_client, 5)
+
+    with advance_clock(minutes=15):
+        response = await post_code_request(anonymous_client)
+
+    assert response.status_code == 204
+
+
+async def test_address_limit_does_not_affect_other_addresses(anonymous_client: AsyncClient) -> None:
+    await request_codes(anonymous_client, 5)
+
+    response = await post_code_request(anonymous_client, "other@example.com")
+
+    assert response.status_code == 204
+
+
+async def test_refused_request_keeps_newest_code_valid(
+    anonymous_client: AsyncClient, sent_emails: list[Email]
+) -> None:
+    await request_codes(anonymous_client, 4)
+    code = await request_code(anonymous_client, sent_emails)
+
+    await post_code_request(anonymous_client)
+
+    assert (await verify_code(anonymous_client, code)).status_code == 200
+
+
+async def test_21st_code_in_a_day_returns_429(anonymous_client: AsyncClient) -> None:
+    for hours in range(4):
+        with advance_clock(hours=hours):
+            await request_codes(anonymous_client, 5)
+
+    with advance_clock(hours=23):
+        response = await post_code_request(anonymous_client)
+
+    assert_error(response, 429, "rate_limited")
+    assert 59 * 60 < int(response.headers["Retry-After"]) <= 60 * 60
+
+
+@pytest.mark.usefixtures("exhausted_ip_limit")
+async def test_31st_code_from_one_ip_returns_429(anonymous_client: AsyncClient) -> None:
+    assert_error(await post_code_request(anonymous_client), 429, "rate_limited")
+
+
+@pytest.mark.usefixtures("exhausted_ip_limit")
+async def test_ip_limit_does_not_affect_other_ips(app: FastAPI) -> None:
+    transport = ASGITransport(app, client=("127.0.0.2", 50000))
+    client = AsyncClient(transport=transport, base_url="http://testserver")
+
+    response = await post_code_request(client)
+
+    assert response.status_code == 204

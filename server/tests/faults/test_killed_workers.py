@@ -1,0 +1,75 @@
+import asyncio
+import os
+import signal
+from contextlib import suppress
+from uuid import UUID, uuid4
+
+import pytest
+from httpx import AsyncClient, TransportError
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.jobs.models import Job, JobEvent
+from app.notifications.models import Notification
+from app.projects.models import Project
+from tests.support.polling import wait_until
+from tests.support.server_process import ServerProcess
+
+WRITER_COUNT = 8
+WRITES_PER_PHASE = 20
+
+
+class JobWriter:
+    """Publishes jobs until stopped, and records the ids that the server acknowledged."""
+
+    def __init__(self, client: AsyncClient, project: Project) -> None:
+        self.acknowledged_ids: set[UUID] = set()
+        self.is_stopped = False
+        self._client = client
+        self._path = f"/projects/{project.id}/jobs"
+
+    async def publish_jobs(self) -> None:
+        while not self.is_stopped:
+            job_id = uuid4()
+            with suppress(TransportError):
+                body = {"id": str(job_id), "title": "Replace the fuse box"}
+                (await self._client.post(self._path, json=body)).raise_for_status()
+                self.acknowledged_ids.add(job_id)
+
+    async def wait_for_more_writes(self) -> None:
+        expected_count = len(self.acknowledged_ids) + WRITES_PER_PHASE
+
+        async def has_expected_count() -> bool:
+            return len(self.acknowledged_ids) >= expected_count
+
+        await wait_until(has_expected_count, timeout_seconds=120)
+
+
+async def kill_workers_during_writes(server: ServerProcess, writer: JobWriter) -> None:
+    """Kill every worker, and keep writing until uvicorn's replacements have served more writes."""
+    async with asyncio.TaskGroup() as task_group:
+        for _ in range(WRITER_COUNT):
+            task_group.create_task(writer.publish_jobs())
+        await writer.wait_for_more_writes()
+        for pid in server.list_worker_pids():
+            os.kill(pid, signal.SIGKILL)
+        await writer.wait_for_more_writes()
+        writer.is_stopped = True
+
+
+@pytest.mark.usefixtures("member")
+async def test_writes_stay_durable_and_atomic_when_workers_are_killed(
+    server_process: ServerProcess,
+    owner_client: AsyncClient,
+    session: AsyncSession,
+    project: Project,
+) -> None:
+    async with server_process.connect_client(owner_client) as client:
+        writer = JobWriter(client, project)
+        await kill_workers_during_writes(server_process, writer)
+
+    stored_ids = set(await session.exec(select(Job.id)))
+    assert len(server_process.list_worker_pids()) > 2
+    assert writer.acknowledged_ids <= stored_ids
+    assert set(await session.exec(select(JobEvent.job_id))) == stored_ids
+    assert set(await session.exec(select(Notification.job_id))) == stored_ids

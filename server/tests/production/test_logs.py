@@ -1,0 +1,39 @@
+from uuid import uuid4
+
+from httpx import AsyncClient
+
+from app.mail.mailer import Email
+from app.projects.models import Project
+from app.users.models import User
+from tests.auth.sign_in import request_code, verify_code
+from tests.support.server_process import ServerProcess
+
+JOB_TEXT = "Strongroom"
+
+
+async def send_job_text(client: AsyncClient, project: Project) -> None:
+    """Send JOB_TEXT in a job, a comment, a refused request and a search."""
+    job = {"id": str(uuid4()), "title": JOB_TEXT, "description": JOB_TEXT}
+    comment = {"id": str(uuid4()), "body": JOB_TEXT}
+    (await client.post(f"/projects/{project.id}/jobs", json=job)).raise_for_status()
+    (await client.post(f"/jobs/{job['id']}/comments", json=comment)).raise_for_status()
+    await client.post(f"/projects/{project.id}/jobs", json=job | {"amount": JOB_TEXT})
+    (await client.get("/jobs", params={"query": JOB_TEXT})).raise_for_status()
+
+
+async def test_log_holds_no_code_token_address_or_job_text(
+    server_process: ServerProcess,
+    anonymous_client: AsyncClient,
+    sent_emails: list[Email],
+    owner: User,
+    project: Project,
+) -> None:
+    async with server_process.connect_client(anonymous_client) as client:
+        code = await request_code(client, sent_emails, owner.email)
+        token = (await verify_code(client, code, owner.email)).json()["token"]
+        client.headers["Authorization"] = f"Bearer {token}"
+        await send_job_text(client, project)
+
+    log = server_process.read_log()
+    assert "GET /jobs" in log
+    assert [value for value in (code, token, owner.email, JOB_TEXT) if value in log] == []

@@ -1,0 +1,60 @@
+import pytest
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tests.support.app_fixtures import ClientFactory
+from tests.support.assertions import assert_invalid_field
+from tests.support.factories import create_user
+
+
+@pytest.mark.parametrize(
+    "changes", [{"displayName": "Marco B."}, {"language": "it"}, {"notificationsEnabled": False}]
+)
+async def test_update_profile_changes_only_sent_field(
+    owner_client: AsyncClient, changes: dict[str, object]
+) -> None:
+    original_profile = (await owner_client.get("/me")).json()
+
+    await owner_client.patch("/me", json=changes)
+
+    assert (await owner_client.get("/me")).json() == original_profile | changes
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_is_complete"),
+    [({"displayName": "Mario"}, True), ({"language": "it"}, False)],
+)
+async def test_only_display_name_completes_profile(
+    session: AsyncSession,
+    create_client: ClientFactory,
+    changes: dict[str, object],
+    expected_is_complete: bool,
+) -> None:
+    client = await create_client(await create_user(session, is_profile_complete=False))
+
+    response = await client.patch("/me", json=changes)
+
+    assert response.json()["isProfileComplete"] is expected_is_complete
+
+
+async def test_update_profile_ignores_email(owner_client: AsyncClient) -> None:
+    response = await owner_client.patch("/me", json={"email": "other@example.com"})
+
+    assert response.json()["email"] == "owner@example.com"
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"),
+    [
+        ("displayName", " "),
+        ("displayName", "x" * 61),
+        ("displayName", None),
+        ("language", "fr"),
+        ("language", None),
+        ("notificationsEnabled", None),
+    ],
+)
+async def test_update_profile_returns_422_for_invalid_field(
+    owner_client: AsyncClient, field_name: str, value: str | None
+) -> None:
+    assert_invalid_field(await owner_client.patch("/me", json={field_name: value}), field_name)
