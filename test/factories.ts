@@ -59,6 +59,7 @@ export function buildProject(overrides: Partial<ProjectRead> = {}): ProjectRead 
     role: "provider",
     jobCount: 0,
     doneCount: 0,
+    uninvoicedCount: 0,
     uninvoicedAmount: "0.00",
     pendingJobCount: 0,
     pendingRequestCount: 0,
