@@ -3,7 +3,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, sizes, spacing, tones } from "@/shared/theme";
-import { AppText, CountBadge, FooterBar, Touchable, useIsModalOpen } from "@/shared/ui";
+import {
+  AppText,
+  CountBadge,
+  FooterBar,
+  Touchable,
+  useIsCompactLayout,
+  useIsModalOpen,
+} from "@/shared/ui";
 
 const ICON_SIZE = 23;
 const MAX_LABEL_FONT_SCALE = 1.15;
@@ -16,6 +23,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const isModalOpen = useIsModalOpen();
+  const isCompactLayout = useIsCompactLayout();
 
   function renderTab(route: (typeof state.routes)[number], index: number): ReactElement {
     const { title = route.name, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
@@ -40,7 +48,11 @@ export function TabBar({
         aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
         aria-selected={isSelected}
         onPress={selectTab}
-        style={[styles.tab, isSelected && styles.selectedTab]}
+        style={[
+          styles.tab,
+          isCompactLayout ? styles.labelWidth : styles.equalWidth,
+          isSelected && styles.selectedTab,
+        ]}
       >
         {tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
         <AppText
@@ -71,18 +83,17 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: 10, paddingTop: 10 },
   tabs: { flexDirection: "row" },
   tab: {
-    // A tab with a long label takes width from the others instead of truncating it.
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: "19%",
     minHeight: sizes.button,
     alignItems: "center",
     justifyContent: "center",
     gap: 1,
-    padding: spacing.tiny,
+    paddingVertical: spacing.tiny,
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
+  equalWidth: { flex: 1 },
+  // A tab with a long label takes width from the others instead of truncating it.
+  labelWidth: { flexGrow: 1, flexShrink: 1, minWidth: "19%" },
   selectedTab: { backgroundColor: tones.primary.fill },
   badge: { position: "absolute", top: 1, left: "50%", marginLeft: 3 },
 });

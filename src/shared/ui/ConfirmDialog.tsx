@@ -18,6 +18,7 @@ interface ConfirmDialogProps {
   message: string;
   icon?: IconName;
   confirmLabel: string;
+  confirmDisabled?: boolean;
   cancelLabel?: string;
   destructive?: boolean;
   /** Shows a spinner in the confirm button and prevents dismissal. */
@@ -34,6 +35,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  confirmDisabled = false,
   cancelLabel,
   destructive = false,
   icon = destructive ? "warning-amber" : "help-outline",
@@ -74,6 +76,7 @@ export function ConfirmDialog({
               label={confirmLabel}
               variant={destructive ? "dangerSolid" : "primary"}
               loading={loading}
+              disabled={confirmDisabled}
               requiresConnection={requiresConnection}
               onPress={onConfirm}
             />

@@ -54,4 +54,5 @@ export { Toast } from "./Toast";
 export { dismissToast, showToast } from "./toastStore";
 export { TonalIcon } from "./TonalIcon";
 export { Touchable } from "./Touchable";
+export { useIsCompactLayout } from "./useIsCompactLayout";
 export { useListContentStyle } from "./useListContentStyle";

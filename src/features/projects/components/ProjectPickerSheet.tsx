@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { ActionSheet, InitialsAvatar, type SheetAction } from "@/shared/ui";
 
+import { getOtherPartyName } from "../getOtherPartyName";
+
 interface ProjectPickerSheetProps {
   visible: boolean;
   title: string;
@@ -14,12 +16,6 @@ interface ProjectPickerSheetProps {
   filter?: { selectedProjectId: string | undefined; onClear: () => void };
   onSelect: (project: ProjectRead) => void;
   onClose: () => void;
-}
-
-function getOtherPartyName(project: ProjectRead): string | undefined {
-  return project.role === "customer"
-    ? project.owner.displayName
-    : (project.customerCompany ?? undefined);
 }
 
 export function ProjectPickerSheet({

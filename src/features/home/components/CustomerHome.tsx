@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { FailedCommentCards } from "@/features/comments/components/FailedCommentCards";
+import { RoleSwitch } from "@/features/projects/components/RoleSwitch";
+import type { ProjectRead } from "@/shared/api/schema.generated";
+import { spacing } from "@/shared/theme";
+import { CardList, ListRow, PullToRefresh, SectionHeader, TonalIcon } from "@/shared/ui";
+
+import { ProjectList } from "./ProjectList";
+import { WaitingItems } from "./WaitingItems";
+
+interface CustomerHomeProps {
+  projects: ProjectRead[];
+  hasOwnProjects: boolean;
+  onCreateProject: () => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function CustomerHome({
+  projects,
+  hasOwnProjects,
+  onCreateProject,
+  onRefresh,
+}: CustomerHomeProps): ReactElement {
+  const { t } = useTranslation();
+
+  const ownProjectCard = (
+    <View style={styles.footer}>
+      <CardList>
+        <ListRow
+          leading={<TonalIcon icon="create-new-folder" />}
+          title={t("home.projects.startOwnTitle")}
+          subtitle={t("home.projects.startOwnMessage")}
+          chevron
+          onPress={onCreateProject}
+        />
+      </CardList>
+    </View>
+  );
+
+  return (
+    <ProjectList
+      projects={projects}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <RoleSwitch />
+          <FailedCommentCards />
+          <WaitingItems projects={projects} />
+          <SectionHeader title={t("home.projects.title")} />
+        </View>
+      }
+      ListFooterComponent={hasOwnProjects ? null : ownProjectCard}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.gap, paddingBottom: spacing.gap },
+  footer: { paddingTop: spacing.gap },
+});

@@ -1,0 +1,110 @@
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+
+import { buildProject, buildTotals } from "@test/factories";
+import { mockProjects } from "@test/mockProjects";
+import { renderApp } from "@test/renderApp";
+import { buildErrorResponse, http, server } from "@test/server";
+
+describe("totals", () => {
+  const tiles = [
+    { title: "Done, not invoiced", value: "9 jobs, €3,465.00" },
+    { title: "High priority", value: "2" },
+    { title: "To do", value: "6" },
+    { title: "Done today", value: "1" },
+    { title: "Done this week", value: "3" },
+    { title: "Done this month", value: "4" },
+    { title: "Done this year", value: "5" },
+  ];
+
+  it.each(tiles)("opens the job list from the tile '$title: $value'", async ({ title, value }) => {
+    const totals = buildTotals({
+      uninvoicedCount: 9,
+      uninvoicedAmount: "3465.00",
+      highPriorityCount: 2,
+      todoCount: 6,
+      doneTodayCount: 1,
+      doneWeekCount: 3,
+      doneMonthCount: 4,
+      doneYearCount: 5,
+    });
+    server.use(http.get("/totals", ({ response }) => response(200).json(totals)));
+    await renderApp();
+
+    await userEvent.press(await screen.findByRole("button", { name: `${title}: ${value}` }));
+
+    expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
+  });
+
+  it("still lists the projects when the totals fail to load", async () => {
+    mockProjects(buildProject({ name: "Bakery refit" }));
+    server.use(
+      http.get("/totals", ({ response }) =>
+        response.untyped(buildErrorResponse(500, "internal_error")),
+      ),
+    );
+
+    await renderApp();
+
+    expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+    expect(screen.getByText("Bakery refit")).toBeOnTheScreen();
+  });
+});
+
+describe("projects", () => {
+  it("asks a new account to create one", async () => {
+    await renderApp();
+
+    expect(await screen.findByText("Create your first project")).toBeOnTheScreen();
+  });
+
+  it("shows the progress and the uninvoiced amount", async () => {
+    mockProjects(buildProject({ jobCount: 12, doneCount: 9, uninvoicedAmount: "2005.00" }));
+
+    await renderApp();
+
+    expect(await screen.findByText("Studio Conti · 9 of 12 done")).toBeOnTheScreen();
+    expect(screen.getByText("€2,005.00")).toBeOnTheScreen();
+  });
+
+  it("sums the open requests of all projects", async () => {
+    mockProjects(
+      buildProject({ approvedRequestCount: 1, pendingRequestCount: 1 }),
+      buildProject({ approvedRequestCount: 1 }),
+    );
+
+    await renderApp();
+
+    expect(await screen.findByText("2 ready to invoice · 1 waiting")).toBeOnTheScreen();
+  });
+
+  it("collapses archived projects", async () => {
+    mockProjects(buildProject({ name: "Old warehouse", archived: true }));
+
+    await renderApp();
+
+    expect(await screen.findByRole("button", { name: "Archived" })).toBeCollapsed();
+    expect(screen.queryByText("Old warehouse")).not.toBeOnTheScreen();
+  });
+
+  it("expands archived projects on a press", async () => {
+    mockProjects(buildProject({ name: "Old warehouse", archived: true }));
+    await renderApp();
+
+    await userEvent.press(await screen.findByRole("button", { name: "Archived" }));
+
+    expect(await screen.findByText("Old warehouse")).toBeOnTheScreen();
+  });
+
+  it("finds one of 50 projects by name", async () => {
+    mockProjects(
+      ...Array.from({ length: 50 }, (_, index) => buildProject({ name: `Site ${index}` })),
+    );
+    await renderApp();
+    await userEvent.press(await screen.findByLabelText("Search projects"));
+
+    fireEvent.changeText(screen.getByRole("searchbox"), "49");
+
+    expect(await screen.findByText("Site 49")).toBeOnTheScreen();
+    expect(screen.queryByText("Site 0")).not.toBeOnTheScreen();
+  });
+});

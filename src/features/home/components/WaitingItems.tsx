@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useBillingRequestsQuery } from "@/features/billing/api/billingQueries";
+import { PendingRequestCard } from "@/features/billing/components/PendingRequestCard";
+import { useJobsQuery } from "@/features/jobs/api/jobQueries";
+import { JobRow } from "@/features/jobs/components/JobRow";
+import { sumCounts } from "@/features/projects/projectCounts";
+import type { JobRead, ProjectRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { CardList, ErrorState, ListRow, ListSkeleton, SectionHeader, TonalIcon } from "@/shared/ui";
+
+interface WaitingItemsProps {
+  /** The projects in which the user is a customer. */
+  projects: ProjectRead[];
+}
+
+const MAX_JOB_ROW_COUNT = 3;
+
+export function WaitingItems({ projects }: WaitingItemsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const navigation = useRootNavigation();
+  const requestsQuery = useBillingRequestsQuery({ role: "customer", state: ["pending"] });
+  const jobsQuery = useJobsQuery({ role: "customer", acceptance: "pending", invoiced: false });
+
+  const activeProjects = projects.filter((project) => !project.archived);
+  const jobCount = sumCounts(activeProjects, "pendingJobCount");
+  const waitingCount = jobCount + sumCounts(projects, "pendingRequestCount");
+
+  function refetchItems(): void {
+    void requestsQuery.refetch();
+    void jobsQuery.refetch();
+  }
+
+  function formatJobSubtitle({ amount }: JobRead): string {
+    const label = t("home.waiting.jobToAccept");
+    return amount === null ? label : `${label} · ${formatAmount(amount)}`;
+  }
+
+  if (waitingCount === 0) {
+    return (
+      <CardList>
+        <ListRow
+          leading={<TonalIcon icon="done-all" tone="success" />}
+          title={t("home.waiting.noneTitle")}
+          subtitle={t("home.waiting.noneMessage")}
+        />
+      </CardList>
+    );
+  }
+  if (requestsQuery.isLoading || jobsQuery.isLoading) return <ListSkeleton rowCount={2} />;
+  if (!requestsQuery.data || !jobsQuery.data)
+    return <ErrorState variant="card" onRetry={refetchItems} />;
+
+  return (
+    <>
+      <SectionHeader title={t("home.waiting.title", { count: waitingCount })} />
+      {requestsQuery.data.map((request) => (
+        <PendingRequestCard key={request.id} request={request} />
+      ))}
+      {jobsQuery.data.length > 0 && (
+        <CardList>
+          {jobsQuery.data.slice(0, MAX_JOB_ROW_COUNT).map((job) => (
+            <JobRow key={job.id} job={job} subtitle={formatJobSubtitle(job)} />
+          ))}
+          {jobCount > MAX_JOB_ROW_COUNT && (
+            <ListRow
+              title={t("home.waiting.allJobs", { count: jobCount })}
+              titleVariant="label"
+              titleColor="primary"
+              chevron
+              onPress={() => navigation.navigate("JobList", { kind: "awaitingAnswer" })}
+            />
+          )}
+        </CardList>
+      )}
+    </>
+  );
+}

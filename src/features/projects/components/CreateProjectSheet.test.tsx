@@ -1,0 +1,109 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { HttpResponse } from "msw";
+
+import type { ProjectCreate } from "@/shared/api/schema.generated";
+import { buildProject } from "@test/factories";
+import { mockProjects } from "@test/mockProjects";
+import { renderApp, setOnline } from "@test/renderApp";
+import { http, server } from "@test/server";
+
+const storedProject = buildProject({ name: "Bakery refit", customerCompany: null });
+
+function recordCreateRequests({ lostResponseCount = 0 } = {}) {
+  const requestBodies: ProjectCreate[] = [];
+  server.use(
+    http.post("/projects", async ({ request, response }) => {
+      requestBodies.push(await request.json());
+      mockProjects(storedProject);
+      const isResponseLost = requestBodies.length <= lostResponseCount;
+      return isResponseLost
+        ? response.untyped(HttpResponse.error())
+        : response(201).json(storedProject);
+    }),
+  );
+  return requestBodies;
+}
+
+async function renderEditor() {
+  const services = await renderApp();
+  await userEvent.press(await screen.findByRole("button", { name: "New project" }));
+  return services;
+}
+
+async function submitName(name: string) {
+  await userEvent.paste(screen.getByLabelText("Project name"), name);
+  await userEvent.press(screen.getByRole("button", { name: "Create project" }));
+}
+
+it("saves the trimmed name and opens the feed", async () => {
+  const requestBodies = recordCreateRequests();
+  await renderEditor();
+
+  await submitName(" Bakery refit ");
+
+  expect(await screen.findByRole("heading", { name: "Bakery refit" })).toBeOnTheScreen();
+  expect(requestBodies).toEqual([
+    { id: expect.any(String), name: "Bakery refit", customerCompany: null },
+  ]);
+});
+
+it.each([
+  { name: "   ", expectedError: "Give the project a name." },
+  { name: "a".repeat(81), expectedError: "Use at most 80 characters." },
+])("refuses an invalid name with $expectedError", async ({ name, expectedError }) => {
+  await renderEditor();
+
+  await submitName(name);
+
+  expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+});
+
+it("reuses the project id after a lost response", async () => {
+  const requestBodies = recordCreateRequests({ lostResponseCount: 1 });
+  await renderEditor();
+  await submitName("Bakery refit");
+  await screen.findByRole("button", { name: "Retry" });
+
+  await userEvent.press(
+    await screen.findByRole("button", { name: "Create project", disabled: false }),
+  );
+
+  expect(await screen.findByText("Project created")).toBeOnTheScreen();
+  expect(requestBodies[1]).toEqual(requestBodies[0]);
+});
+
+it("saves the difference when the server returns an earlier attempt", async () => {
+  recordCreateRequests();
+  const updateBodies: unknown[] = [];
+  server.use(
+    http.patch("/projects/{project_id}", async ({ request, response }) => {
+      updateBodies.push(await request.json());
+      return response(200).json(storedProject);
+    }),
+  );
+  await renderEditor();
+
+  await submitName("Bakery rewiring");
+
+  expect(await screen.findByText("Project created")).toBeOnTheScreen();
+  expect(updateBodies).toEqual([{ name: "Bakery rewiring", customerCompany: null }]);
+});
+
+it("keeps the typed name after closing", async () => {
+  await renderEditor();
+  await userEvent.paste(screen.getByLabelText("Project name"), "Bakery");
+  await userEvent.press(screen.getByRole("button", { name: "Close" }));
+
+  await userEvent.press(screen.getByRole("button", { name: "New project" }));
+
+  expect(screen.getByLabelText("Project name")).toHaveDisplayValue("Bakery");
+});
+
+it("needs a connection", async () => {
+  const services = await renderEditor();
+
+  await setOnline(services, false);
+
+  expect(screen.getByRole("button", { name: "Create project" })).toBeDisabled();
+  expect(screen.getByText("You need a connection to do this.")).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import type { home as english } from "../en/home";
+
+export const home: typeof english = {
+  greeting: "Ciao, {{name}}",
+  searchJobs: "Cerca lavori",
+  totals: {
+    uninvoiced: "Completati, da fatturare",
+    jobUnit_one: "lavoro",
+    jobUnit_other: "lavori",
+    highPriority: "Priorità alta",
+    todo: "Da fare",
+    done: "Lavori completati",
+    doneToday: "Completati oggi",
+    doneWeek: "Completati questa settimana",
+    doneMonth: "Completati questo mese",
+    doneYear: "Completati quest’anno",
+  },
+  periods: { doneToday: "Oggi", doneWeek: "Settimana", doneMonth: "Mese", doneYear: "Anno" },
+  requests: {
+    title: "Richieste di fatturazione",
+    approved: "{{count}} da fatturare",
+    pending: "{{count}} in attesa",
+    none: "Nessuna richiesta aperta",
+  },
+  projects: {
+    title: "Progetti",
+    create: "Nuovo progetto",
+    progress_one: "{{doneCount}} su {{count}} completato",
+    progress_other: "{{doneCount}} su {{count}} completati",
+    noJobs: "Nessun lavoro",
+    toInvoice: "da fatturare",
+    waiting: "{{count}} in attesa",
+    archived: "Archiviati",
+    count_one: "{{count}} progetto",
+    count_other: "{{count}} progetti",
+    search: "Cerca progetti",
+    noResultsTitle: "Nessun progetto trovato",
+    noResultsMessage: "Prova con un’altra parte del nome del progetto o dell’azienda.",
+    emptyTitle: "Crea il tuo primo progetto",
+    emptyMessage:
+      "Invita il cliente, pubblica ogni lavoro e chiedi il benestare prima di fatturare.",
+    startOwnTitle: "Crea un progetto tuo",
+    startOwnMessage: "Condividi i tuoi lavori con i clienti",
+  },
+  waiting: {
+    title: "{{count}} in attesa di risposta",
+    jobToAccept: "Da accettare",
+    allJobs: "Vedi tutti i lavori da accettare ({{count}})",
+    noneTitle: "Sei in pari",
+    noneMessage: "Non c’è nulla a cui rispondere",
+  },
+};
