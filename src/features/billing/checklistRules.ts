@@ -1,0 +1,31 @@
+import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
+
+export const MAX_BILLED_JOB_COUNT = 500;
+
+export function isSelectable(job: UninvoicedJobRead): boolean {
+  return job.billingStatus !== "requested";
+}
+
+/** A job that the customer rejected can be billed, but only when it is checked by hand. */
+export function isIncludedInSelectAll(job: UninvoicedJobRead): boolean {
+  return isSelectable(job) && job.acceptance !== "rejected";
+}
+
+export function canAskPermission(job: UninvoicedJobRead): boolean {
+  return job.billingStatus === "eligible";
+}
+
+/** Counts the approved jobs that lose their approval when an invoice covers `selectedJobs`. */
+export function countOmittedApprovedJobs(
+  jobs: readonly UninvoicedJobRead[],
+  selectedJobs: readonly UninvoicedJobRead[],
+): number {
+  const selectedIds = new Set(selectedJobs.map((job) => job.id));
+  const closedRequestIds = new Set(selectedJobs.map((job) => job.billingRequestId));
+  return jobs.filter(
+    (job) =>
+      job.billingStatus === "approved" &&
+      closedRequestIds.has(job.billingRequestId) &&
+      !selectedIds.has(job.id),
+  ).length;
+}

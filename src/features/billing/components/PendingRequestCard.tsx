@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { BillingRequestRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { colors, spacing } from "@/shared/theme";
+import { AppButton, AppIcon, AppText, HighlightCard, useIsCompactLayout } from "@/shared/ui";
+
+import { describeMissingAmounts, joinCaptionParts } from "../captions";
+
+interface PendingRequestCardProps {
+  request: BillingRequestRead;
+}
+
+/** A request that waits for the signed-in customer's answer. */
+export function PendingRequestCard({ request }: PendingRequestCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const navigation = useRootNavigation();
+  const isCompact = useIsCompactLayout();
+
+  return (
+    <HighlightCard>
+      <View>
+        <View style={styles.header}>
+          <AppText variant="captionStrong" color="onPrimaryVariant" style={styles.caption}>
+            {joinCaptionParts(
+              t("billing.request.title"),
+              t("common.jobCount", { count: request.lines.length }),
+              describeMissingAmounts(t, request.lines),
+            )}
+          </AppText>
+          <AppIcon name="fact-check" color={colors.accent} />
+        </View>
+        <AppText variant={isCompact ? "display" : "figureLarge"} color="onPrimary">
+          {formatAmount(request.requestedAmount)}
+        </AppText>
+        <AppText variant="caption" color="onPrimaryVariant" numberOfLines={2}>
+          {joinCaptionParts(request.owner.displayName, request.projectName)}
+        </AppText>
+      </View>
+      <AppButton
+        compact
+        variant="tonal"
+        label={t("billing.request.review")}
+        onPress={() => navigation.navigate("BillingRequest", { billingRequestId: request.id })}
+      />
+    </HighlightCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  caption: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import {
+  AppButton,
+  ButtonRow,
+  ConnectionHint,
+  FooterBar,
+  InlineNotice,
+  TextButton,
+} from "@/shared/ui";
+
+import { canAskPermission } from "../../checklistRules";
+import { SumRow } from "../SumRow";
+
+interface ChecklistFooterProps {
+  selectedJobs: UninvoicedJobRead[];
+  onLinkInvoice: () => void;
+  onAskPermission: () => void;
+}
+
+export function ChecklistFooter({
+  selectedJobs,
+  onLinkInvoice,
+  onAskPermission,
+}: ChecklistFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const hasEligibleJob = selectedJobs.some(canAskPermission);
+  const approvedRequestId = hasEligibleJob ? null : selectedJobs[0]?.billingRequestId;
+
+  return (
+    <FooterBar>
+      {approvedRequestId ? (
+        <InlineNotice
+          message={t("billing.checklist.approvedReason")}
+          action={
+            <TextButton
+              inline
+              label={t("billing.viewRequest")}
+              onPress={() =>
+                navigation.navigate("BillingRequest", { billingRequestId: approvedRequestId })
+              }
+            />
+          }
+        />
+      ) : null}
+      <SumRow
+        title={t("billing.checklist.selectedCount", { count: selectedJobs.length })}
+        jobs={selectedJobs}
+      />
+      <ButtonRow>
+        <AppButton
+          requiresConnection
+          variant={approvedRequestId ? "primary" : "tonal"}
+          label={t("billing.linkInvoice")}
+          disabled={selectedJobs.length === 0}
+          onPress={onLinkInvoice}
+        />
+        <AppButton
+          requiresConnection
+          variant={approvedRequestId ? "tonal" : "primary"}
+          label={t("billing.ask.action")}
+          disabled={!hasEligibleJob}
+          onPress={onAskPermission}
+        />
+      </ButtonRow>
+      <ConnectionHint />
+    </FooterBar>
+  );
+}

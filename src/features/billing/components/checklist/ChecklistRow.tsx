@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { CheckableRow, Tag, TagRow } from "@/shared/ui";
+
+import { AmountText } from "../AmountText";
+
+interface ChecklistRowProps {
+  job: UninvoicedJobRead;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+}
+
+export function ChecklistRow({ job, checked, onChange }: ChecklistRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayPhrase } = useFormatters();
+  const isApproved = job.billingStatus === "approved";
+  const isRejected = job.acceptance === "rejected";
+
+  return (
+    <CheckableRow
+      checked={checked}
+      title={job.title}
+      subtitle={t("billing.jobDone", { day: formatDayPhrase(job.doneAt) })}
+      value={<AmountText amount={job.amount} />}
+      onChange={onChange}
+    >
+      {(isApproved || isRejected) && (
+        <TagRow>
+          {isApproved && (
+            <Tag tone="primary" icon="done-all" label={t("billing.checklist.approvedTag")} />
+          )}
+          {isRejected && <Tag tone="error" label={t("billing.checklist.rejectedTag")} />}
+        </TagRow>
+      )}
+    </CheckableRow>
+  );
+}

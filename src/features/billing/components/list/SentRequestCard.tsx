@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { BillingRequestRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { spacing } from "@/shared/theme";
+import { ConnectionHint, ContentCard, TextButton } from "@/shared/ui";
+
+import { RequestCardHeader } from "./RequestCardHeader";
+import { useRemindRequestMutation } from "../../api/billingMutations";
+import { describeMissingAmounts, joinCaptionParts } from "../../captions";
+import { AmountText } from "../AmountText";
+import { CancelRequestDialog } from "../CancelRequestDialog";
+import { RequestStateTag } from "../RequestStateTag";
+
+interface SentRequestCardProps {
+  request: BillingRequestRead;
+}
+
+/** A pending request of the signed-in provider. */
+export function SentRequestCard({ request }: SentRequestCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayPhrase } = useFormatters();
+  const remindMutation = useRemindRequestMutation(request.id);
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  const caption = joinCaptionParts(
+    t("common.jobCount", { count: request.lines.length }),
+    describeMissingAmounts(t, request.lines),
+    t("billing.list.sent", { day: formatDayPhrase(request.createdAt) }),
+    request.remindedAt && t("billing.list.reminded", { day: formatDayPhrase(request.remindedAt) }),
+  );
+
+  return (
+    <ContentCard>
+      <RequestCardHeader
+        request={request}
+        caption={caption}
+        end={<AmountText amount={request.requestedAmount} />}
+      />
+      <View style={styles.footer}>
+        <RequestStateTag state={request.state} />
+        <View style={styles.buttons}>
+          <TextButton
+            requiresConnection
+            color="onSurfaceVariant"
+            label={t("billing.cancel.action")}
+            onPress={() => setIsCancelling(true)}
+          />
+          <TextButton
+            requiresConnection
+            label={t("billing.remind.action")}
+            loading={remindMutation.isPending}
+            onPress={remindMutation.mutate}
+          />
+        </View>
+      </View>
+      <ConnectionHint />
+      <CancelRequestDialog
+        visible={isCancelling}
+        request={request}
+        onClose={() => setIsCancelling(false)}
+      />
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.gap },
+  buttons: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: spacing.large,
+    marginVertical: -spacing.gap,
+  },
+});

@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { BillingRequestRead } from "@/shared/api/schema.generated";
+import { AppButton, ButtonRow, ConnectionHint } from "@/shared/ui";
+
+import { useRemindRequestMutation } from "../../api/billingMutations";
+import { CancelRequestDialog } from "../CancelRequestDialog";
+
+interface PendingRequestButtonsProps {
+  request: BillingRequestRead;
+}
+
+export function PendingRequestButtons({ request }: PendingRequestButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const remindMutation = useRemindRequestMutation(request.id);
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  return (
+    <>
+      <ButtonRow>
+        <AppButton
+          requiresConnection
+          variant="danger"
+          label={t("billing.cancel.action")}
+          onPress={() => setIsCancelling(true)}
+        />
+        <AppButton
+          requiresConnection
+          icon="notifications-none"
+          label={t("billing.remind.action")}
+          loading={remindMutation.isPending}
+          onPress={remindMutation.mutate}
+        />
+      </ButtonRow>
+      <ConnectionHint />
+      <CancelRequestDialog
+        visible={isCancelling}
+        request={request}
+        onClose={() => setIsCancelling(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { type ComponentProps, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useProjectsQuery } from "@/features/projects/api/projectQueries";
+import type { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
+import type { ProjectRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import type { AppButton } from "@/shared/ui";
+
+import { joinCaptionParts } from "./captions";
+
+interface ChooseJobsControls {
+  buttonProps: ComponentProps<typeof AppButton>;
+  pickerProps: ComponentProps<typeof ProjectPickerSheet>;
+}
+
+function hasUninvoicedWork(project: ProjectRead): boolean {
+  return project.role === "provider" && !project.archived && project.uninvoicedCount > 0;
+}
+
+/** Opens the checklist. Without `projectId`, it asks only when several projects have work. */
+export function useChooseJobs(projectId?: string): ChooseJobsControls {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const navigation = useRootNavigation();
+  const { data: allProjects = [] } = useProjectsQuery();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  const projects = allProjects.filter(hasUninvoicedWork);
+  const onlyProject = projects.length === 1 ? projects[0] : undefined;
+  const targetProjectId = projectId ?? onlyProject?.id;
+
+  function chooseJobs(): void {
+    if (targetProjectId === undefined) {
+      setIsPickerVisible(true);
+    } else {
+      navigation.navigate("InvoicingChecklist", { projectId: targetProjectId });
+    }
+  }
+
+  return {
+    buttonProps: {
+      icon: "checklist",
+      label: t("billing.chooseJobs.action"),
+      disabled: projectId === undefined && projects.length === 0,
+      onPress: chooseJobs,
+    },
+    pickerProps: {
+      visible: isPickerVisible,
+      title: t("billing.chooseJobs.pickerTitle"),
+      projects,
+      getDescription: (project) =>
+        joinCaptionParts(
+          t("common.jobCount", { count: project.uninvoicedCount }),
+          formatAmount(project.uninvoicedAmount),
+        ),
+      onSelect: (project) => navigation.navigate("InvoicingChecklist", { projectId: project.id }),
+      onClose: () => setIsPickerVisible(false),
+    },
+  };
+}
