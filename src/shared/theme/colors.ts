@@ -35,6 +35,8 @@ export const tones = {
   error: { text: colors.error, fill: "#fee2e2" },
   info: { text: "#1d4ed8", fill: "#dbeafe" },
   neutral: { text: colors.bodyText, fill: "#eef2fb" },
+  /** The neutral tone for the page background, on which the neutral fill is invisible. */
+  neutralStrong: { text: colors.bodyText, fill: colors.surfaceVariant },
   solid: { text: colors.onPrimary, fill: colors.primary },
 } as const;
 

@@ -15,6 +15,7 @@ export const typography = {
   display: { fontFamily: extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   figure: { fontFamily: extraBold, fontSize: 23, lineHeight: 28, letterSpacing: -0.3 },
   title: { fontFamily: extraBold, fontSize: 19, lineHeight: 24, letterSpacing: -0.3 },
+  titleCompact: { fontFamily: extraBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.3 },
   heading: { fontFamily: bold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 21 },

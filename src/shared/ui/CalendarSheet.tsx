@@ -1,10 +1,11 @@
 import { parseISO } from "date-fns";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { Calendar, enGB, it, registerTranslation } from "react-native-paper-dates";
 
 import { useLanguage } from "@/shared/i18n/useLanguage";
-import { spacing } from "@/shared/theme";
+import { colors, paperTheme, spacing } from "@/shared/theme";
 import { toCalendarDate } from "@/shared/utils/dates";
 
 import { BottomSheet } from "./BottomSheet";
@@ -24,6 +25,12 @@ interface CalendarSheetProps {
 }
 
 const SIX_WEEK_CALENDAR_HEIGHT = 428;
+
+// The calendar draws the month in onSurfaceVariant at 70% opacity, which has too little contrast.
+const CALENDAR_THEME = {
+  ...paperTheme,
+  colors: { ...paperTheme.colors, onSurfaceVariant: colors.onSurface },
+};
 
 export function CalendarSheet({
   visible,
@@ -45,14 +52,16 @@ export function CalendarSheet({
   return (
     <BottomSheet visible={visible} title={title} onClose={onClose}>
       <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={language}
-          startWeekOnMonday
-          date={parseISO(value)}
-          validRange={{ endDate: maxDate ? parseISO(maxDate) : undefined }}
-          onChange={selectDate}
-        />
+        <ThemeProvider theme={CALENDAR_THEME}>
+          <Calendar
+            mode="single"
+            locale={language}
+            startWeekOnMonday
+            date={parseISO(value)}
+            validRange={{ endDate: maxDate ? parseISO(maxDate) : undefined }}
+            onChange={selectDate}
+          />
+        </ThemeProvider>
       </View>
     </BottomSheet>
   );

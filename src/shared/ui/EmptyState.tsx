@@ -30,11 +30,12 @@ export function EmptyState({
   variant = "card",
 }: EmptyStateProps): ReactElement {
   const Container = variant === "card" ? ContentCard : View;
+  const iconTone = variant === "page" && tone === "neutral" ? "neutralStrong" : tone;
 
   return (
     <Container style={styles[variant]}>
       <View style={styles.icon}>
-        <TonalIcon icon={icon} tone={tone} size={64} />
+        <TonalIcon icon={icon} tone={iconTone} size={64} />
       </View>
       <View style={styles.text}>
         <AppText role="heading" variant="title" align="center">

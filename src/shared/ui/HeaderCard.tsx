@@ -8,6 +8,7 @@ import { colors, COMPACT_MAX_FONT_SCALE, radii, shadows, spacing } from "@/share
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Logo } from "./Logo";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 interface HeaderCardProps {
   title: string;
@@ -28,6 +29,7 @@ export function HeaderCard({
 }: HeaderCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <View style={styles.card}>
@@ -44,7 +46,7 @@ export function HeaderCard({
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant="title"
+          variant={isCompactLayout ? "titleCompact" : "title"}
           numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >

@@ -18,6 +18,7 @@ export interface ListRowProps extends Pick<
   /** Truncates the title after this many lines. By default the whole title shows. */
   titleLineCount?: number;
   subtitle?: string | null;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** An amount or tag beside the text. It moves below the text when the row is narrow. */
   value?: ReactNode;
@@ -36,6 +37,7 @@ export function ListRow({
   titleColor,
   titleLineCount,
   subtitle,
+  subtitleLineCount = 3,
   leading,
   value,
   trailing,
@@ -52,7 +54,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" numberOfLines={3}>
+          <AppText variant="caption" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         ) : null}

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "@/shared/theme";
 
 import { AppText } from "./AppText";
-import { SplitRow } from "./SplitRow";
 
 interface SectionHeaderProps {
   title: string;
@@ -18,16 +17,26 @@ const TOP_MARGIN = 6;
 
 export function SectionHeader({ title, action, inList = false }: SectionHeaderProps): ReactElement {
   return (
-    <SplitRow end={action} style={[styles.header, inList ? styles.inList : styles.betweenGaps]}>
-      <AppText role="heading" variant="heading">
+    <View style={[styles.header, inList ? styles.inList : styles.betweenGaps]}>
+      <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
-    </SplitRow>
+      {action}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.tiny },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    columnGap: spacing.small,
+    paddingHorizontal: spacing.tiny,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   inList: { marginTop: TOP_MARGIN },
   betweenGaps: { marginTop: TOP_MARGIN - spacing.gap, marginBottom: -spacing.gap },
 });

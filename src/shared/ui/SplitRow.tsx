@@ -10,7 +10,7 @@ interface SplitRowProps {
   children: ReactNode;
 }
 
-const MIN_START_WIDTH = 108;
+const MIN_START_WIDTH = 118;
 
 export function SplitRow({ end, style, children }: SplitRowProps): ReactElement {
   return (

@@ -30,11 +30,10 @@ export function ProjectRow({ project }: ProjectRowProps): ReactElement {
   const { jobCount, doneCount, uninvoicedAmount } = project;
 
   const progressText =
-    jobCount > 0
-      ? t("home.projects.progress", { doneCount, count: jobCount })
-      : t("home.projects.noJobs");
+    jobCount > 0 ? t("home.projects.progress", { doneCount, jobCount }) : t("home.projects.noJobs");
   const waitingCount = countItemsToAnswer(project);
   const hasAmountToInvoice = project.role === "provider" && toCents(uninvoicedAmount) > 0;
+  const hasValue = hasAmountToInvoice || waitingCount > 0;
 
   return (
     <ListRow
@@ -47,21 +46,25 @@ export function ProjectRow({ project }: ProjectRowProps): ReactElement {
       }
       title={project.name}
       titleLineCount={2}
-      subtitle={[getOtherPartyName(project), progressText].filter(Boolean).join(" · ")}
+      subtitle={[getOtherPartyName(project), progressText]
+        .filter(Boolean)
+        .join(isCompactLayout ? "\n" : " · ")}
+      subtitleLineCount={4}
       value={
-        <>
-          {waitingCount > 0 && (
-            <Tag tone="warning" label={t("home.projects.waiting", { count: waitingCount })} />
-          )}
-          {hasAmountToInvoice && (
-            <View style={isCompactLayout ? styles.amountLine : styles.amountColumn}>
-              <AppText variant="bodyBold">{formatAmount(uninvoicedAmount)}</AppText>
-              <AppText variant="caption">{t("home.projects.toInvoice")}</AppText>
-            </View>
-          )}
-        </>
+        hasValue && (
+          <View style={isCompactLayout ? styles.valueLine : styles.valueColumn}>
+            {hasAmountToInvoice ? (
+              <>
+                <AppText variant="bodyBold">{formatAmount(uninvoicedAmount)}</AppText>
+                <AppText variant="caption">{t("home.projects.toInvoice")}</AppText>
+              </>
+            ) : (
+              <Tag tone="warning" label={t("home.projects.waiting", { count: waitingCount })} />
+            )}
+          </View>
+        )
       }
-      chevron={waitingCount === 0 && !hasAmountToInvoice}
+      chevron={!hasValue}
       onPress={() => navigation.navigate("ProjectFeed", { projectId: project.id })}
     >
       {jobCount > 0 && (
@@ -75,8 +78,8 @@ export function ProjectRow({ project }: ProjectRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  amountColumn: { alignItems: "flex-end" },
-  amountLine: {
+  valueColumn: { alignItems: "flex-end" },
+  valueLine: {
     width: "100%",
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, spacing } from "@/shared/theme";
+import { sizes, spacing } from "@/shared/theme";
 import { ContentCard, Skeleton, SkeletonBlock } from "@/shared/ui";
 
 export function TotalsSkeleton(): ReactElement {
@@ -24,7 +24,7 @@ export function TotalsSkeleton(): ReactElement {
       </View>
       <ContentCard>
         <SkeletonBlock width="30%" />
-        <SkeletonBlock height={54} borderRadius={radii.box} />
+        <SkeletonBlock height={54} />
       </ContentCard>
     </Skeleton>
   );

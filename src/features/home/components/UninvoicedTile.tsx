@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { colors, radii, spacing } from "@/shared/theme";
-import { AppIcon, AppText, HighlightCard, Touchable } from "@/shared/ui";
+import { AppIcon, AppText, HighlightCard, Touchable, useIsCompactLayout } from "@/shared/ui";
 
 interface UninvoicedTileProps {
   jobCount: number;
@@ -15,8 +15,15 @@ interface UninvoicedTileProps {
 export function UninvoicedTile({ jobCount, amount, onPress }: UninvoicedTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
+  const isCompactLayout = useIsCompactLayout();
   const title = t("home.totals.uninvoiced");
   const jobUnit = t("home.totals.jobUnit", { count: jobCount });
+  const titleText = (
+    <AppText variant="captionStrong" color="onPrimaryVariant" style={styles.title}>
+      {title}
+    </AppText>
+  );
+  const chevron = <AppIcon name="chevron-right" color={colors.onPrimary} />;
 
   return (
     <Touchable
@@ -25,12 +32,16 @@ export function UninvoicedTile({ jobCount, amount, onPress }: UninvoicedTileProp
       style={styles.tile}
     >
       <HighlightCard>
+        {isCompactLayout && (
+          <View style={styles.compactHeader}>
+            {titleText}
+            {chevron}
+          </View>
+        )}
         <View style={styles.row}>
           <View style={styles.figures}>
             <View>
-              <AppText variant="captionStrong" color="onPrimaryVariant">
-                {title}
-              </AppText>
+              {!isCompactLayout && titleText}
               <View style={styles.count}>
                 <AppText variant="figureLarge" color="onPrimary">
                   {jobCount}
@@ -44,7 +55,7 @@ export function UninvoicedTile({ jobCount, amount, onPress }: UninvoicedTileProp
               {formatAmount(amount)}
             </AppText>
           </View>
-          <AppIcon name="chevron-right" color={colors.onPrimary} />
+          {!isCompactLayout && chevron}
         </View>
       </HighlightCard>
     </Touchable>
@@ -53,6 +64,13 @@ export function UninvoicedTile({ jobCount, amount, onPress }: UninvoicedTileProp
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radii.highlight },
+  compactHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginBottom: -spacing.gap,
+  },
+  title: { flexShrink: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
   figures: {
     flex: 1,

@@ -23,8 +23,7 @@ export const home = {
   projects: {
     title: "Projects",
     create: "New project",
-    progress_one: "{{doneCount}} of {{count}} done",
-    progress_other: "{{doneCount}} of {{count}} done",
+    progress: "{{doneCount}} of {{jobCount}} done",
     noJobs: "No jobs yet",
     toInvoice: "to invoice",
     waiting: "{{count}} waiting",

@@ -25,8 +25,7 @@ export const home: typeof english = {
   projects: {
     title: "Progetti",
     create: "Nuovo progetto",
-    progress_one: "{{doneCount}} su {{count}} completato",
-    progress_other: "{{doneCount}} su {{count}} completati",
+    progress: "Fatti {{doneCount}} su {{jobCount}}",
     noJobs: "Nessun lavoro",
     toInvoice: "da fatturare",
     waiting: "{{count}} in attesa",
