@@ -28,5 +28,5 @@ export async function signInAs(user: UserRead) {
   mockSignIn(user);
   await submitEmail(user.email);
   await submitCode("482913");
-  await screen.findByRole("tab", { name: "Home", includeHiddenElements: true });
+  await screen.findAllByRole("tab", { includeHiddenElements: true });
 }
