@@ -7,4 +7,5 @@ pytest_plugins = [
     "tests.support.app_fixtures",
     "tests.support.participant_fixtures",
     "tests.support.server_fixtures",
+    "tests.billing.fixtures",
 ]

@@ -1,6 +1,5 @@
 """The application under test, its services, and in-process HTTP clients."""
 
-import socket
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
 
 import pytest
@@ -17,7 +16,7 @@ from app.users.models import User
 from dev.smtp_catcher import SmtpCatcher
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.support.factories import create_token
-from tests.support.network import LOOPBACK_HOST, find_free_port
+from tests.support.network import LOOPBACK_HOST, find_free_port, reserve_closed_port
 
 ClientFactory = Callable[[User], Awaitable[AsyncClient]]
 
@@ -85,9 +84,8 @@ def app(
 @pytest.fixture
 def unavailable_smtp(app: FastAPI, settings: Settings) -> Iterator[None]:
     """Point the application's mailer at a reserved port that refuses connections."""
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind((LOOPBACK_HOST, 0))
-        smtp_settings = settings.model_copy(update={"smtp_port": reserved_socket.getsockname()[1]})
+    with reserve_closed_port() as port:
+        smtp_settings = settings.model_copy(update={"smtp_port": port})
         app.state.mailer = SmtpMailer(smtp_settings)
         yield
 
