@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { MemberRead } from "@/shared/api/schema.generated";
-import { AppText, CardList, ConnectionHint, EmptyState, SectionHeader } from "@/shared/ui";
+import { useIsOnline } from "@/shared/api/useIsOnline";
+import { AppText, CardList, EmptyState, SectionHeader } from "@/shared/ui";
 
 import { getMemberDisplayStatus } from "../memberDisplay";
 import { MemberRow } from "./MemberRow";
@@ -13,6 +14,7 @@ interface MemberListProps {
 
 export function MemberList({ members }: MemberListProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const hasDisabledMember = members.some((member) => getMemberDisplayStatus(member) === "disabled");
 
   if (members.length === 0) {
@@ -40,7 +42,11 @@ export function MemberList({ members }: MemberListProps): ReactElement {
           <MemberRow key={member.id} member={member} />
         ))}
       </CardList>
-      <ConnectionHint />
+      {!isOnline && (
+        <AppText variant="caption" align="center">
+          {t("members.connectionRequired")}
+        </AppText>
+      )}
       {hasDisabledMember && (
         <AppText variant="caption" align="center">
           {t("members.disabledExplanation")}

@@ -28,6 +28,7 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
       title={getMemberName(member)}
       titleLineCount={3}
       subtitle={member.user ? member.email : undefined}
+      subtitleLineCount={1}
       leading={!isCompactLayout && <MemberAvatar member={member} />}
       trailing={
         <View style={styles.controls}>

@@ -21,6 +21,7 @@ export function DisplayNameRow(): ReactElement {
         chevron
         title={t("auth.displayName")}
         subtitle={displayName}
+        subtitleLineCount={1}
         leading={<TonalIcon icon="edit" tone="neutral" />}
         onPress={() => setIsSheetOpen(true)}
       />

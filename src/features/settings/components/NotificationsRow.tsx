@@ -12,10 +12,13 @@ export function NotificationsRow(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const { requestPermission } = useNotificationPermission();
+  const { permission, requestPermission } = useNotificationPermission();
   const updateUserMutation = useUpdateUserMutation();
   const pendingUpdate = updateUserMutation.isPending ? updateUserMutation.variables : {};
   const isEnabled = pendingUpdate.notificationsEnabled ?? user.notificationsEnabled;
+  const enabledSubtitle = t(
+    permission === "granted" ? "settings.notificationsOn" : "settings.notificationsEmailOnly",
+  );
 
   function setNotificationsEnabled(notificationsEnabled: boolean): void {
     updateUserMutation.mutate({ notificationsEnabled });
@@ -25,7 +28,7 @@ export function NotificationsRow(): ReactElement {
   return (
     <SwitchRow
       title={t("settings.notifications")}
-      subtitle={t(isEnabled ? "settings.notificationsOn" : "settings.notificationsOff")}
+      subtitle={isEnabled ? enabledSubtitle : t("settings.notificationsOff")}
       leading={<TonalIcon icon="notifications-none" tone="neutral" />}
       checked={isEnabled}
       disabled={!isOnline}

@@ -6,7 +6,8 @@ export const members: typeof english = {
   memberCount_other: "{{count}} membri",
   notifications: "Notifiche",
   notificationsFor: "Notifiche per {{name}}",
-  disabledExplanation: "I membri disattivati leggono e rispondono, ma non ricevono notifiche.",
+  disabledExplanation: "I membri disattivati mantengono l’accesso, ma non ricevono notifiche.",
+  connectionRequired: "Per gestire i membri ti serve una connessione.",
   optionsFor: "Opzioni per {{name}}",
   emptyTitle: "Ancora nessun membro",
   emptyMessage:

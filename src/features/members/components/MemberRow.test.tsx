@@ -1,0 +1,204 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import type { MemberRead } from "@/shared/api/schema.generated";
+import { createDeferred } from "@test/createDeferred";
+import {
+  ACTIVE_MEMBER,
+  FAILED_INVITE_MEMBER,
+  INVITED_MEMBER,
+  mockMembers,
+  renderMembersScreen,
+  selectMemberAction,
+} from "@test/members";
+import { buildErrorResponse, http, server } from "@test/server";
+
+describe("notification switch", () => {
+  function recordUpdates() {
+    const requestBodies: unknown[] = [];
+    server.use(
+      http.patch("/members/{member_id}", async ({ request, response }) => {
+        const body = await request.json();
+        const updatedMember = { ...ACTIVE_MEMBER, ...body };
+        requestBodies.push(body);
+        mockMembers(updatedMember);
+        return response(200).json(updatedMember);
+      }),
+    );
+    return requestBodies;
+  }
+
+  function getSwitch() {
+    return screen.getByRole("switch", { name: "Notifications for Giulia Conti" });
+  }
+
+  it("disables an active member", async () => {
+    const requestBodies = recordUpdates();
+    await renderMembersScreen(ACTIVE_MEMBER);
+
+    await userEvent.press(getSwitch());
+
+    expect(await screen.findByText("Disabled")).toBeOnTheScreen();
+    expect(requestBodies).toEqual([{ notificationsEnabled: false }]);
+  });
+
+  it("moves before the server responds", async () => {
+    server.use(http.patch("/members/{member_id}", () => createDeferred().promise));
+    await renderMembersScreen(ACTIVE_MEMBER);
+
+    await userEvent.press(getSwitch());
+
+    await waitFor(() => expect(getSwitch()).not.toBeChecked());
+  });
+
+  it("moves back after a server error", async () => {
+    server.use(
+      http.patch("/members/{member_id}", ({ response }) =>
+        response.untyped(buildErrorResponse(500, "internal_error")),
+      ),
+    );
+    await renderMembersScreen(ACTIVE_MEMBER);
+
+    await userEvent.press(getSwitch());
+
+    expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
+    await waitFor(() => expect(getSwitch()).toBeChecked());
+  });
+
+  it("stores two taps in order when the first call is slow", async () => {
+    const requestBodies = recordUpdates();
+    const firstCallDelay = createDeferred();
+    server.use(http.patch("/members/{member_id}", () => firstCallDelay.promise, { once: true }));
+    await renderMembersScreen(ACTIVE_MEMBER);
+    await userEvent.press(getSwitch());
+    await userEvent.press(await screen.findByRole("switch", { checked: false }));
+    await screen.findByRole("switch", { checked: true });
+
+    firstCallDelay.resolve();
+
+    await waitFor(() =>
+      expect(requestBodies).toEqual([
+        { notificationsEnabled: false },
+        { notificationsEnabled: true },
+      ]),
+    );
+  });
+});
+
+describe("sending an invite again", () => {
+  function mockResend(updatedMember: MemberRead) {
+    server.use(
+      http.post("/members/{member_id}/resend-invite", ({ response }) => {
+        mockMembers(updatedMember);
+        return response(200).json(updatedMember);
+      }),
+    );
+  }
+
+  function failResend(failure: Response) {
+    server.use(
+      http.post("/members/{member_id}/resend-invite", ({ response }) => response.untyped(failure)),
+    );
+  }
+
+  it("turns a failed invite into a sent one", async () => {
+    mockResend(INVITED_MEMBER);
+    await renderMembersScreen(FAILED_INVITE_MEMBER);
+
+    await userEvent.press(screen.getByRole("button", { name: /^Retry the invite/ }));
+
+    expect(await screen.findByText("Invited")).toBeOnTheScreen();
+  });
+
+  it("reports that the email failed again", async () => {
+    mockResend(FAILED_INVITE_MEMBER);
+    await renderMembersScreen(FAILED_INVITE_MEMBER);
+
+    await userEvent.press(screen.getByRole("button", { name: /^Retry the invite/ }));
+
+    expect(await screen.findByText("We couldn’t send the invite email.")).toBeOnTheScreen();
+  });
+
+  it("works from the menu of an invited member", async () => {
+    mockResend(INVITED_MEMBER);
+    await renderMembersScreen(INVITED_MEMBER);
+
+    await selectMemberAction("office@example.com", "Send invite again");
+
+    expect(await screen.findByText("Invite sent")).toBeOnTheScreen();
+  });
+
+  it("is not offered for an active member", async () => {
+    await renderMembersScreen(ACTIVE_MEMBER);
+
+    await userEvent.press(screen.getByRole("button", { name: "Options for Giulia Conti" }));
+
+    expect(await screen.findByText("Remove from project")).toBeOnTheScreen();
+    expect(screen.queryByText("Send invite again")).not.toBeOnTheScreen();
+  });
+
+  it("names the daily limit", async () => {
+    failResend(buildErrorResponse(429, "rate_limited"));
+    await renderMembersScreen(INVITED_MEMBER);
+
+    await selectMemberAction("office@example.com", "Send invite again");
+
+    expect(await screen.findByText(/^You can send at most 100 invites a day/)).toBeOnTheScreen();
+  });
+
+  it("reloads a member who has joined meanwhile", async () => {
+    failResend(buildErrorResponse(409, "invalid_state"));
+    await renderMembersScreen(INVITED_MEMBER);
+    mockMembers({ ...ACTIVE_MEMBER, id: INVITED_MEMBER.id });
+
+    await selectMemberAction("office@example.com", "Send invite again");
+
+    expect(await screen.findByText("Active")).toBeOnTheScreen();
+  });
+});
+
+describe("removal", () => {
+  function recordRemovals() {
+    const removedIds: string[] = [];
+    server.use(
+      http.delete("/members/{member_id}", ({ params, response }) => {
+        removedIds.push(params.member_id);
+        mockMembers();
+        return response(204).empty();
+      }),
+    );
+    return removedIds;
+  }
+
+  it("removes an active member once confirmed", async () => {
+    const removedIds = recordRemovals();
+    await renderMembersScreen(ACTIVE_MEMBER);
+    await selectMemberAction("Giulia Conti", "Remove from project");
+
+    await userEvent.press(await screen.findByRole("button", { name: "Remove member" }));
+
+    expect(await screen.findByText("No members yet")).toBeOnTheScreen();
+    expect(removedIds).toEqual([ACTIVE_MEMBER.id]);
+  });
+
+  it("withdraws an invite once confirmed", async () => {
+    const removedIds = recordRemovals();
+    await renderMembersScreen(INVITED_MEMBER);
+    await selectMemberAction("office@example.com", "Withdraw invite");
+
+    await userEvent.press(await screen.findByRole("button", { name: "Withdraw invite" }));
+
+    expect(await screen.findByText("Invite withdrawn")).toBeOnTheScreen();
+    expect(removedIds).toEqual([INVITED_MEMBER.id]);
+  });
+
+  it("keeps the member when cancelled", async () => {
+    const removedIds = recordRemovals();
+    await renderMembersScreen(ACTIVE_MEMBER);
+    await selectMemberAction("Giulia Conti", "Remove from project");
+
+    await userEvent.press(await screen.findByRole("button", { name: "Cancel" }));
+
+    expect(await screen.findByText("Giulia Conti")).toBeOnTheScreen();
+    expect(removedIds).toEqual([]);
+  });
+});

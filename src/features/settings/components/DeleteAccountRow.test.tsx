@@ -1,0 +1,130 @@
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { setCommentDraft } from "@/features/comments/commentDrafts";
+import { createDeferred } from "@test/createDeferred";
+import { buildJob, buildProject, buildUser } from "@test/factories";
+import { mockProjects } from "@test/mockProjects";
+import { readStorage } from "@test/readStorage";
+import { renderApp, SESSION_TOKEN, setOnline } from "@test/renderApp";
+import { buildErrorResponse, http, server } from "@test/server";
+
+beforeEach(() => server.use(http.delete("/me", ({ response }) => response(204).empty())));
+
+async function openDeletionDialog() {
+  const services = await renderApp({ path: "/settings" });
+  await userEvent.press(await screen.findByRole("button", { name: /^Delete account/ }));
+  await screen.findByRole("heading", { name: "Delete your account?" });
+  return services;
+}
+
+function getConfirmButton() {
+  return screen.getByRole("button", { name: "Delete my account" });
+}
+
+async function confirmDeletion() {
+  await waitFor(() => expect(getConfirmButton()).toBeEnabled());
+  await userEvent.press(getConfirmButton());
+}
+
+describe("confirmation", () => {
+  it("states the project and job counts", async () => {
+    mockProjects(buildProject({ jobCount: 12 }), buildProject({ jobCount: 5 }));
+
+    await openDeletionDialog();
+
+    expect(await screen.findByText("2 projects with 17 jobs")).toBeOnTheScreen();
+  });
+
+  it("states only the memberships of a customer", async () => {
+    mockProjects(buildProject({ role: "customer", jobCount: 9 }));
+
+    await openDeletionDialog();
+
+    expect(await screen.findByText("Your membership of 1 project")).toBeOnTheScreen();
+    expect(screen.queryByText(/with \d+ jobs/)).not.toBeOnTheScreen();
+  });
+
+  it("is disabled until the counts have loaded", async () => {
+    server.use(http.get("/projects", () => createDeferred().promise));
+
+    await openDeletionDialog();
+
+    expect(getConfirmButton()).toBeDisabled();
+  });
+
+  it("loads the counts on Retry after a server error", async () => {
+    server.use(
+      http.get("/projects", ({ response }) =>
+        response.untyped(buildErrorResponse(500, "internal_error")),
+      ),
+    );
+    await openDeletionDialog();
+    const retryButton = await screen.findByRole("button", { name: "Retry" });
+    mockProjects(buildProject({ jobCount: 1 }));
+
+    await userEvent.press(retryButton);
+
+    expect(await screen.findByText("1 project with 1 job")).toBeOnTheScreen();
+  });
+
+  it("needs a connection", async () => {
+    const services = await openDeletionDialog();
+    await screen.findByText("Your profile");
+
+    await setOnline(services, false);
+
+    expect(getConfirmButton()).toBeDisabled();
+    expect(screen.getByText("You need a connection to do this.")).toBeOnTheScreen();
+  });
+});
+
+describe("deletion", () => {
+  it("leads to sign-in", async () => {
+    const services = await openDeletionDialog();
+
+    await confirmDeletion();
+
+    expect(await screen.findByText("Your account was deleted.")).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+    expect(await services.tokenStore.readToken()).toBeNull();
+  });
+
+  it("removes the user's drafts from the phone", async () => {
+    setCommentDraft(buildJob().id, "Half a sentence");
+    await openDeletionDialog();
+
+    await confirmDeletion();
+
+    await screen.findByText("Your account was deleted.");
+    expect(await readStorage()).not.toContain("Half a sentence");
+  });
+
+  it("removes the user's address when the socket closes before the response", async () => {
+    const responseDelay = createDeferred();
+    server.use(http.delete("/me", () => responseDelay.promise));
+    const services = await openDeletionDialog();
+    await confirmDeletion();
+    await act(async () => services.pushGateway.fireMessage({ type: "unauthenticated" }));
+    await screen.findByRole("heading", { name: "Sign in" });
+
+    responseDelay.resolve();
+
+    await screen.findByText("Your account was deleted.");
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue("");
+    expect(await readStorage()).not.toContain(buildUser().email);
+  });
+
+  it("keeps the session after a server error", async () => {
+    server.use(
+      http.delete("/me", ({ response }) =>
+        response.untyped(buildErrorResponse(500, "internal_error")),
+      ),
+    );
+    const services = await openDeletionDialog();
+
+    await confirmDeletion();
+
+    expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
+    expect(await services.tokenStore.readToken()).toBe(SESSION_TOKEN);
+  });
+});

@@ -1,0 +1,222 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import type { UserRead } from "@/shared/api/schema.generated";
+import * as appConfig from "@/shared/config/appConfig";
+import type { NotificationPermission } from "@/shared/services/notifications";
+import { useProfileStore } from "@/shared/session/sessionStore";
+import { createDeferred } from "@test/createDeferred";
+import { buildUser } from "@test/factories";
+import { createFakeServices } from "@test/fakes/createFakeServices";
+import { renderApp, restartApp, setOnline } from "@test/renderApp";
+import { buildErrorResponse, http, server } from "@test/server";
+
+function recordProfileUpdates() {
+  const requestBodies: unknown[] = [];
+  server.use(
+    http.patch("/me", async ({ request, response }) => {
+      const body = await request.json();
+      requestBodies.push(body);
+      return response(200).json(buildUser(body));
+    }),
+  );
+  return requestBodies;
+}
+
+function failProfileUpdates() {
+  server.use(
+    http.patch("/me", ({ response }) =>
+      response.untyped(buildErrorResponse(500, "internal_error")),
+    ),
+  );
+}
+
+function suspendProfileUpdates() {
+  server.use(http.patch("/me", () => createDeferred().promise));
+}
+
+it("shows who is signed in", async () => {
+  await renderApp({ path: "/settings", user: buildUser({ email: "marco@example.com" }) });
+
+  expect(await screen.findByRole("heading", { name: "Marco Ferri" })).toBeOnTheScreen();
+  expect(screen.getByText("marco@example.com")).toBeOnTheScreen();
+});
+
+it("shows the app's version", async () => {
+  jest.spyOn(appConfig, "getAppVersion").mockReturnValue("1.2.3");
+
+  await renderApp({ path: "/settings" });
+
+  expect(await screen.findByText("Benestare 1.2.3")).toBeOnTheScreen();
+});
+
+describe("display name", () => {
+  async function submitDisplayName(displayName: string) {
+    await userEvent.press(await screen.findByRole("button", { name: /^Display name/ }));
+    await userEvent.paste(await screen.findByLabelText("Display name"), displayName);
+    await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  }
+
+  it("is saved trimmed", async () => {
+    const requestBodies = recordProfileUpdates();
+    await renderApp({ path: "/settings" });
+
+    await submitDisplayName(" Ferri Impianti ");
+
+    expect(await screen.findByRole("heading", { name: "Ferri Impianti" })).toBeOnTheScreen();
+    expect(requestBodies).toEqual([{ displayName: "Ferri Impianti" }]);
+  });
+
+  it.each([
+    ["blank", "  ", "Enter your name."],
+    ["too long", "a".repeat(61), "Use at most 60 characters."],
+  ])("is refused when %s", async (_description, displayName, expectedMessage) => {
+    await renderApp({ path: "/settings" });
+
+    await submitDisplayName(displayName);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it("stays in the form after a server error", async () => {
+    failProfileUpdates();
+    await renderApp({ path: "/settings" });
+
+    await submitDisplayName("Ferri Impianti");
+
+    expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Display name")).toHaveDisplayValue("Ferri Impianti");
+  });
+});
+
+describe("language", () => {
+  async function openLanguageSheet() {
+    await userEvent.press(await screen.findByRole("button", { name: /^Language/ }));
+  }
+
+  async function selectItalian() {
+    await openLanguageSheet();
+    await userEvent.press(await screen.findByRole("radio", { name: "Italiano" }));
+  }
+
+  it("applies before the server responds", async () => {
+    suspendProfileUpdates();
+    await renderApp({ path: "/settings" });
+
+    await selectItalian();
+
+    expect(await screen.findByRole("tab", { name: "Impostazioni" })).toBeOnTheScreen();
+  });
+
+  it("is saved in the account", async () => {
+    const requestBodies = recordProfileUpdates();
+    await renderApp({ path: "/settings" });
+
+    await selectItalian();
+
+    await waitFor(() => expect(requestBodies).toEqual([{ language: "it" }]));
+  });
+
+  it("is kept after an offline restart", async () => {
+    recordProfileUpdates();
+    const services = await renderApp({ path: "/settings" });
+    await selectItalian();
+    await waitFor(() => expect(useProfileStore.getState().user?.language).toBe("it"));
+    await setOnline(services, false);
+
+    await restartApp(services);
+
+    expect(await screen.findByRole("tab", { name: "Impostazioni" })).toBeOnTheScreen();
+  });
+
+  it("reverts after a server error, which it reports in the selected language", async () => {
+    failProfileUpdates();
+    await renderApp({ path: "/settings" });
+
+    await selectItalian();
+
+    expect(await screen.findByText(/^Qualcosa è andato storto/)).toBeOnTheScreen();
+    expect(await screen.findByRole("tab", { name: "Settings" })).toBeOnTheScreen();
+  });
+
+  it("needs a connection", async () => {
+    await renderApp({ path: "/settings", isOnline: false });
+
+    await openLanguageSheet();
+
+    expect(await screen.findByRole("radio", { name: "Italiano" })).toBeDisabled();
+  });
+});
+
+describe("notification switch", () => {
+  function findSwitch() {
+    return screen.findByRole("switch", { name: "Notifications" });
+  }
+
+  function renderWithPermission(permission: NotificationPermission, user: UserRead = buildUser()) {
+    const services = createFakeServices();
+    services.notificationPresenter.permission = permission;
+    return renderApp({ path: "/settings", user, services });
+  }
+
+  it("is saved in the account", async () => {
+    const requestBodies = recordProfileUpdates();
+    await renderApp({ path: "/settings" });
+
+    await userEvent.press(await findSwitch());
+
+    await waitFor(() => expect(requestBodies).toEqual([{ notificationsEnabled: false }]));
+  });
+
+  it("moves before the server responds", async () => {
+    suspendProfileUpdates();
+    await renderApp({ path: "/settings" });
+
+    await userEvent.press(await findSwitch());
+
+    expect(await screen.findByRole("switch", { checked: false })).toBeOnTheScreen();
+  });
+
+  it("moves back after a server error", async () => {
+    failProfileUpdates();
+    await renderApp({ path: "/settings" });
+
+    await userEvent.press(await findSwitch());
+
+    expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
+    expect(await screen.findByRole("switch", { checked: true })).toBeOnTheScreen();
+  });
+
+  it("needs a connection", async () => {
+    await renderApp({ path: "/settings", isOnline: false });
+
+    expect(await findSwitch()).toBeDisabled();
+    expect(screen.getByText("You need a connection to change these settings.")).toBeOnTheScreen();
+  });
+
+  it("asks for the phone's permission when turned on", async () => {
+    recordProfileUpdates();
+    const services = await renderWithPermission(
+      "undetermined",
+      buildUser({ notificationsEnabled: false }),
+    );
+
+    await userEvent.press(await findSwitch());
+
+    expect(await screen.findByRole("switch", { checked: true })).toBeOnTheScreen();
+    expect(services.notificationPresenter.promptCount).toBe(1);
+  });
+
+  it("promises only emails when the permission is denied", async () => {
+    await renderWithPermission("denied");
+
+    expect(await screen.findByText("By email only")).toBeOnTheScreen();
+  });
+
+  it("leads to the phone's settings when the permission is denied", async () => {
+    const services = await renderWithPermission("denied");
+
+    await userEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
+
+    expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,40 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import type { MemberRead } from "@/shared/api/schema.generated";
+
+import { buildMember, buildProject } from "./factories";
+import { mockProjects } from "./mockProjects";
+import { renderApp } from "./renderApp";
+import { http, server } from "./server";
+
+export const PROJECT = buildProject();
+export const MEMBERS_PATH = `/projects/${PROJECT.id}/members`;
+
+export const ACTIVE_MEMBER = buildMember({ projectId: PROJECT.id, email: "giulia@example.com" });
+export const INVITED_MEMBER = buildMember({
+  projectId: PROJECT.id,
+  email: "office@example.com",
+  user: null,
+  status: "invited",
+});
+export const FAILED_INVITE_MEMBER = { ...INVITED_MEMBER, inviteFailed: true };
+
+export function mockMembers(...members: MemberRead[]) {
+  server.use(
+    http.get("/projects/{project_id}/members", ({ response }) => response(200).json(members)),
+  );
+}
+
+/** Opens the Members screen of `PROJECT` and waits until `members` have loaded. */
+export async function renderMembersScreen(...members: MemberRead[]) {
+  mockProjects(PROJECT);
+  mockMembers(...members);
+  const services = await renderApp({ path: MEMBERS_PATH });
+  await screen.findByLabelText("Invite a customer");
+  return services;
+}
+
+export async function selectMemberAction(memberName: string, actionName: string) {
+  await userEvent.press(screen.getByRole("button", { name: `Options for ${memberName}` }));
+  await userEvent.press(await screen.findByRole("button", { name: actionName }));
+}
