@@ -61,6 +61,13 @@ def _convert_to_utc(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
+def _normalize_email(email: str) -> str:
+    # "=?" starts an RFC 2047 encoded word, which mail software decodes to another address.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email.lower()
+
+
 def _reject_null(value: object) -> object:
     if value is None:
         raise ValueError("field may be omitted but must not be null")
@@ -77,7 +84,7 @@ Reason = Annotated[
     Annotated[Text, StringConstraints(max_length=MAX_REASON_LENGTH)] | None, EMPTY_AS_NULL
 ]
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_email)]
 
 # An amount or a sum in a response.
 Amount = Annotated[Decimal, PlainSerializer(_format_amount, when_used="json")]

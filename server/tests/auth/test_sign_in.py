@@ -64,12 +64,32 @@ async def test_code_request_stores_keyed_hash(
 
 
 @pytest.mark.parametrize(
-    "email", ["", "mario", "mario@", "a@example.com, b@example.com", "a@example.com\r\nBcc: b"]
+    "email",
+    [
+        "",
+        "mario",
+        "mario@",
+        "a@example.com, b@example.com",
+        "a@example.com\r\nBcc: b",
+        "=?utf-8?q?a=0d=0ab?=@example.com",
+    ],
 )
 async def test_code_request_returns_422_for_invalid_address(
     anonymous_client: AsyncClient, email: str
 ) -> None:
     assert_invalid_field(await post_code_request(anonymous_client, email), "email")
+
+
+@pytest.mark.parametrize(
+    "email",
+    ["o'neil+work@example.com", "niccolò@example.com", "mario@caffè.example.com"],
+)
+async def test_code_request_delivers_to_unusual_valid_address(
+    anonymous_client: AsyncClient, sent_emails: list[Email], email: str
+) -> None:
+    await post_code_request(anonymous_client, email)
+
+    assert [sent_email.to for sent_email in sent_emails] == [email]
 
 
 @pytest.mark.usefixtures("unavailable_smtp")
