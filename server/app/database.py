@@ -13,6 +13,9 @@ from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
+# The longest wait for a pooled connection before a 503. A failed connect does not wake the pool's
+# waiters, so during an outage it also applies to a burst at a worker that has never connected.
+POOL_TIMEOUT_SECONDS = 15
 CONNECT_TIMEOUT_SECONDS = 3
 TCP_USER_TIMEOUT_MS = 5000
 
@@ -28,6 +31,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         build_driver_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         # Statement parameters hold users' text, which must stay out of logged exceptions.
         hide_parameters=True,

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.storage import FileStorage
 from app.config import Settings
+from app.database import POOL_TIMEOUT_SECONDS
 from app.factory import create_app
 from app.jobs.models import Job
 from app.mail.smtp import SmtpMailer
@@ -25,7 +26,7 @@ from tests.support.database import count_rows, listen_to_engine
 from tests.support.server_fixtures import LiveServer, serve_app
 
 JOB_TITLE = "Replace the fuse box"
-MAX_REFUSAL_SECONDS = 3
+MAX_REFUSAL_SECONDS = POOL_TIMEOUT_SECONDS / 2
 
 
 @pytest.fixture
