@@ -1,6 +1,7 @@
 import { type FormikProps, useFormik } from "formik";
-import { useEffect, useState } from "react";
+import { type RefObject, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { toFormikValidate } from "zod-formik-adapter";
 
 import { useLanguage } from "@/shared/i18n/useLanguage";
@@ -17,10 +18,18 @@ interface JobFormOptions {
   onSubmit: (values: JobFormValues, base: JobFormBase) => void;
 }
 
+export type JobInputRefs = Record<
+  "titleRef" | "descriptionRef" | "amountRef",
+  RefObject<TextInput | null>
+>;
+
 interface JobForm {
   formik: FormikProps<JobFormValues>;
+  inputRefs: JobInputRefs;
   base: JobFormBase;
   isDraftRestored: boolean;
+  /** Submits, or focuses the first invalid field, which may be scrolled out of view. */
+  submitForm: () => Promise<void>;
   discardDraft: () => void;
   /** Continues from `latestBase` and keeps what was typed. */
   rebaseForm: (latestBase: JobFormBase) => void;
@@ -39,6 +48,9 @@ export function useJobForm({ draftKey, createBase, onSubmit }: JobFormOptions): 
     onSubmit: (submittedValues) => onSubmit(submittedValues, base),
   });
   const { values } = formik;
+  const titleRef = useRef<TextInput>(null);
+  const descriptionRef = useRef<TextInput>(null);
+  const amountRef = useRef<TextInput>(null);
 
   useEffect(() => {
     const isUnchanged = JSON.stringify(values) === JSON.stringify(base.values);
@@ -55,6 +67,14 @@ export function useJobForm({ draftKey, createBase, onSubmit }: JobFormOptions): 
     });
   }, [navigation, draftKey, t]);
 
+  async function submitForm(): Promise<void> {
+    const errors = await formik.validateForm();
+    if (errors.title) titleRef.current?.focus();
+    else if (errors.description) descriptionRef.current?.focus();
+    else if (errors.amountText) amountRef.current?.focus();
+    await formik.submitForm();
+  }
+
   function discardDraft(): void {
     const newBase = createBase();
     setBase(newBase);
@@ -67,5 +87,13 @@ export function useJobForm({ draftKey, createBase, onSubmit }: JobFormOptions): 
     void formik.setValues((typed) => rebaseFormValues(typed, base.values, latestBase.values));
   }
 
-  return { formik, base, isDraftRestored: restoredDraft !== undefined, discardDraft, rebaseForm };
+  return {
+    formik,
+    inputRefs: { titleRef, descriptionRef, amountRef },
+    base,
+    isDraftRestored: restoredDraft !== undefined,
+    submitForm,
+    discardDraft,
+    rebaseForm,
+  };
 }

@@ -28,6 +28,7 @@ export const jobs = {
     emptyWithoutMembers: "Invite your customer, then post the first job for them to follow.",
     emptyWithMembers: "Post the first job, and your customers can follow it from here.",
     emptyForCustomer: "Each job that {{name}} posts will appear here.",
+    emptyArchived: "No job was posted before the project was archived.",
     inviteCustomer: "Invite a customer",
     postFirstJob: "Post the first job",
     noResultsTitle: "Nothing under this filter",
@@ -110,7 +111,7 @@ export const jobs = {
     conflictMessage:
       "We kept what you typed. Compare it with the job as it is now, then save again.",
     acceptanceResetHints: {
-      accepted: "A new title, description or amount must be accepted again.",
+      accepted: "A new text or amount must be accepted again.",
       rejected: "Your customer will be asked to answer again.",
     },
   },

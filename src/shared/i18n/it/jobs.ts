@@ -35,6 +35,7 @@ export const jobs: typeof english = {
     emptyWithoutMembers: "Invita il tuo cliente, poi pubblica il primo lavoro da fargli seguire.",
     emptyWithMembers: "Pubblica il primo lavoro: i tuoi clienti lo seguiranno da qui.",
     emptyForCustomer: "Qui vedrai ogni lavoro pubblicato da {{name}}.",
+    emptyArchived: "Il progetto è stato archiviato senza lavori.",
     inviteCustomer: "Invita un cliente",
     postFirstJob: "Pubblica il primo lavoro",
     noResultsTitle: "Niente con questo filtro",
@@ -120,8 +121,8 @@ export const jobs: typeof english = {
     conflictMessage:
       "Quello che hai scritto è ancora qui. Confrontalo con il lavoro com’è adesso, poi salva di nuovo.",
     acceptanceResetHints: {
-      accepted: "Se cambi titolo, descrizione o importo, va accettato di nuovo.",
-      rejected: "Al cliente verrà chiesta una nuova risposta.",
+      accepted: "Se cambi testo o importo, va riaccettato.",
+      rejected: "Il cliente dovrà rispondere di nuovo.",
     },
   },
   detail: {

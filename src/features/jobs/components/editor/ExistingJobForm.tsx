@@ -37,7 +37,7 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const updateMutation = useUpdateJobMutation();
   const [conflictingJob, setConflictingJob] = useState<JobRead | null>(null);
-  const { formik, isDraftRestored, discardDraft, rebaseForm } = useJobForm({
+  const { formik, inputRefs, isDraftRestored, submitForm, discardDraft, rebaseForm } = useJobForm({
     draftKey: job.id,
     createBase: () => buildBase(job, language),
     onSubmit: saveJob,
@@ -85,7 +85,7 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
           label={t("jobs.editor.save")}
           loading={updateMutation.isPending}
           disabled={lockReason !== null}
-          onPress={formik.handleSubmit}
+          onPress={() => void submitForm()}
         />
       }
     >
@@ -98,7 +98,7 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
       {isDraftRestored && (
         <DraftNotice message={t("jobs.editor.draftRestored")} onDiscard={discardDraft} />
       )}
-      <JobFields formik={formik} job={job} />
+      <JobFields formik={formik} inputRefs={inputRefs} job={job} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { type FormikProps, FormikProvider } from "formik";
-import { type ReactElement, useRef } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MediaField } from "@/features/attachments/components/MediaField";
 import type { JobRead } from "@/shared/api/schema.generated";
@@ -9,9 +9,11 @@ import { spacing } from "@/shared/theme";
 import { ContentCard, FieldLayout, FormikField, SegmentedControl } from "@/shared/ui";
 
 import { type JobFormValues, MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from "../../jobForm";
+import type { JobInputRefs } from "../../useJobForm";
 
 interface JobFieldsProps {
   formik: FormikProps<JobFormValues>;
+  inputRefs: JobInputRefs;
   /** The job being edited. */
   job?: JobRead;
 }
@@ -19,15 +21,16 @@ interface JobFieldsProps {
 const PRIORITIES = ["normal", "high"] as const;
 const MIN_COLUMN_WIDTH = 150;
 
-export function JobFields({ formik, job }: JobFieldsProps): ReactElement {
+export function JobFields({ formik, inputRefs, job }: JobFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const descriptionRef = useRef<TextInput>(null);
+  const { titleRef, descriptionRef, amountRef } = inputRefs;
   const { values, setFieldValue } = formik;
 
   return (
     <FormikProvider value={formik}>
       <ContentCard>
         <FormikField
+          ref={titleRef}
           name="title"
           label={t("jobs.editor.title")}
           placeholder={t("jobs.editor.titlePlaceholder")}
@@ -55,6 +58,7 @@ export function JobFields({ formik, job }: JobFieldsProps): ReactElement {
             />
           </FieldLayout>
           <FormikField
+            ref={amountRef}
             name="amountText"
             label={t("jobs.editor.amount")}
             placeholder={t("jobs.editor.amountPlaceholder")}

@@ -49,7 +49,7 @@ export function NewJobEditor({ projectId }: NewJobEditorProps): ReactElement {
   const { data: project } = useProjectQuery(projectId);
   const recipientHint = useRecipientHint(projectId);
   const publishMutation = usePublishJobMutation();
-  const { formik, base, isDraftRestored, discardDraft } = useJobForm({
+  const { formik, inputRefs, base, isDraftRestored, submitForm, discardDraft } = useJobForm({
     draftKey: projectId,
     createBase,
     onSubmit: publishJob,
@@ -82,7 +82,7 @@ export function NewJobEditor({ projectId }: NewJobEditorProps): ReactElement {
           label={t("jobs.editor.publish")}
           loading={publishMutation.isPending}
           disabled={project?.archived === true}
-          onPress={formik.handleSubmit}
+          onPress={() => void submitForm()}
         />
       }
     >
@@ -95,7 +95,7 @@ export function NewJobEditor({ projectId }: NewJobEditorProps): ReactElement {
           onDiscard={discardDraft}
         />
       )}
-      <JobFields formik={formik} />
+      <JobFields formik={formik} inputRefs={inputRefs} />
       <CardList>
         <SwitchRow
           title={t("jobs.editor.alreadyDone")}

@@ -26,6 +26,16 @@ export function EmptyFeed({ project, isFiltered, onClearFilter }: EmptyFeedProps
       />
     );
   }
+  if (project.archived) {
+    return (
+      <EmptyState
+        icon="archive"
+        tone="neutral"
+        title={t("jobs.feed.emptyTitle")}
+        message={t("jobs.feed.emptyArchived")}
+      />
+    );
+  }
   if (project.role === "provider") return <FirstJobPrompt projectId={project.id} />;
   return (
     <EmptyState

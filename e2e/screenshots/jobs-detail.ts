@@ -1,0 +1,122 @@
+import { answerJob, deleteJob } from "@/features/jobs/api/jobCalls";
+
+import {
+  approveBillingRequest,
+  createAccount,
+  createBillingRequest,
+  createComment,
+  createInvoice,
+  createJob,
+  createProject,
+  inviteMember,
+  uploadPhoto,
+} from "../support/api";
+import { captureScreen } from "../support/captureScreen";
+import { expect, getVisibleText, test } from "../support/fixtures";
+import { updateJob } from "../support/jobs";
+import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestTexts";
+
+const LONGEST_TITLE =
+  "Sostituzione completa del quadro elettrico generale con interruttori magnetotermici differenziali e scaricatori di linea";
+
+test("job detail of a customer", async ({ openApp, provider, customer, project, t }) => {
+  const job = await createJob(provider, project, {
+    priority: "high",
+    description: "The old one has no safety switch. New 20-way panel, every circuit labelled.",
+  });
+  await uploadPhoto(provider, job, "breaker-panel.jpg");
+  await uploadPhoto(provider, job, "wall-sockets.jpg");
+  const page = await openApp(customer, `/jobs/${job.id}`);
+  await expect(page.getByText(t("jobs.answer.question"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-customer");
+
+  await page.getByRole("button", { name: t("jobs.answer.accept.action"), exact: true }).click();
+  await captureScreen(page, "jobs-detail-accept");
+
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: t("ui.close") })
+    .click();
+  await page.getByRole("button", { name: t("jobs.answer.reject.action"), exact: true }).click();
+  await page.getByLabel(t("jobs.answer.reject.reason")).fill("Not needed");
+  await captureScreen(page, "jobs-detail-reject");
+
+  await page.getByRole("button", { name: t("jobs.answer.reject.confirm") }).click();
+  await expect(page.getByText(t("jobs.detail.rejectReason"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-rejected");
+
+  await deleteJob(provider.api, job.id);
+  await expect(page.getByText(t("jobs.detail.deletedTitle"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-deleted");
+});
+
+test("job detail of the provider", async ({ openApp, provider, customer, project, t }) => {
+  const job = await createJob(provider, project, {
+    title: "Bathroom extractor fan",
+    amount: "190.00",
+  });
+  const rejectedJob = await answerJob(customer.api, job, "reject", "Is there a cheaper model?");
+  const editedJob = await updateJob(provider, rejectedJob, { amount: "140.00" });
+  await answerJob(customer.api, editedJob, "accept", "");
+  await createComment(customer, job, "Could you come on Monday?");
+  const page = await openApp(provider, `/jobs/${job.id}`);
+  const menuButton = page.getByRole("button", { name: t("jobs.detail.actions") });
+  const closeButton = page.getByRole("dialog").getByRole("button", { name: t("ui.close") });
+  await expect(page.getByText(t("jobs.history.byCurrentUser.edited"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-provider");
+
+  await page.context().setOffline(true);
+  await captureScreen(page, "jobs-detail-offline");
+  await page.context().setOffline(false);
+
+  await menuButton.click();
+  await page.getByRole("button", { name: t("jobs.detail.delete") }).click();
+  await captureScreen(page, "jobs-detail-delete");
+  await page.getByRole("button", { name: t("common.cancel") }).click();
+
+  await page.getByRole("button", { name: t("jobs.detail.markDoneEarlier") }).click();
+  await captureScreen(page, "jobs-detail-earlier-day");
+  await closeButton.click();
+
+  await page.getByRole("button", { name: t("jobs.detail.markDone") }).click();
+  await expect(page.getByRole("button", { name: t("jobs.detail.reopen") })).toBeVisible();
+  await captureScreen(page, "jobs-detail-done");
+
+  const request = await createBillingRequest(provider, project, [job]);
+  await expect(getVisibleText(page, t("jobs.tags.requested"))).toBeVisible();
+  await menuButton.click();
+  await captureScreen(page, "jobs-detail-requested");
+  await closeButton.click();
+
+  await approveBillingRequest(customer, request, [job]);
+  await expect(getVisibleText(page, t("jobs.tags.approved"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-approved");
+
+  await createInvoice(provider, project, [job]);
+  await expect(page.getByText(t("jobs.lock.invoiced.action"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-invoiced");
+});
+
+test("job with the longest texts and amount", async ({ openApp, customer, t }) => {
+  const provider = await createAccount(LONGEST_DISPLAY_NAME);
+  const project = await createProject(provider, { name: LONGEST_PROJECT_NAME });
+  await inviteMember(provider, project, customer.user.email);
+  await createJob(provider, project, {
+    title: LONGEST_TITLE,
+    description: `${LONGEST_TITLE}. `.repeat(32),
+    priority: "high",
+    amount: "99999999.99",
+  });
+
+  const page = await openApp(customer, `/projects/${project.id}`);
+  await expect(getVisibleText(page, LONGEST_TITLE)).toBeVisible();
+  await captureScreen(page, "jobs-longest-feed");
+
+  await page.getByRole("button", { name: t("jobs.search") }).click();
+  await expect(getVisibleText(page, LONGEST_TITLE)).toBeVisible();
+  await captureScreen(page, "jobs-longest-list");
+
+  await getVisibleText(page, LONGEST_TITLE).click();
+  await page.getByText(t("jobs.answer.question")).scrollIntoViewIfNeeded();
+  await captureScreen(page, "jobs-longest-detail");
+});

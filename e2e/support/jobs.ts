@@ -1,0 +1,14 @@
+// Changes jobs through the real API.
+import { unwrapResponse } from "@/shared/api/client";
+import type { JobRead, JobUpdate } from "@/shared/api/schema.generated";
+
+import type { Account } from "./api";
+
+export function updateJob(provider: Account, job: JobRead, fields: Partial<JobUpdate>) {
+  return unwrapResponse(
+    provider.api.PATCH("/jobs/{job_id}", {
+      params: { path: { job_id: job.id } },
+      body: { version: job.version, ...fields },
+    }),
+  );
+}

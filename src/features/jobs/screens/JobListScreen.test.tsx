@@ -1,0 +1,108 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { buildJob, buildProject, buildTotals } from "@test/factories";
+import { fillField, mockJob, mockJobList, pressButton } from "@test/jobs";
+import { mockProjects } from "@test/mockProjects";
+import { renderApp, setOnline } from "@test/renderApp";
+import { http, server } from "@test/server";
+
+import { getPeriodStarts } from "../periodStarts";
+
+const { dayStart, weekStart, monthStart, yearStart } = getPeriodStarts(Date.now());
+
+describe("list behind a tile", () => {
+  it.each([
+    ["highPriority", { role: "provider", status: "todo", priority: "high" }],
+    ["todo", { role: "provider", status: "todo" }],
+    ["uninvoiced", { role: "provider", status: "done", invoiced: "false" }],
+    ["doneToday", { role: "provider", status: "done", doneSince: dayStart }],
+    ["doneWeek", { role: "provider", status: "done", doneSince: weekStart }],
+    ["doneMonth", { role: "provider", status: "done", doneSince: monthStart }],
+    ["doneYear", { role: "provider", status: "done", doneSince: yearStart }],
+    ["awaitingAnswer", { role: "customer", acceptance: "pending", invoiced: "false" }],
+  ])("%s requests its filters", async (kind, expectedQuery) => {
+    const queries = mockJobList([]);
+
+    await renderApp({ path: `/job-list/${kind}` });
+
+    await waitFor(() => expect(queries).toEqual([expectedQuery]));
+  });
+
+  it("shows the count and sum of its tile", async () => {
+    const totals = buildTotals({ uninvoicedCount: 9, uninvoicedAmount: "3465.00" });
+    server.use(http.get("/totals", ({ response }) => response(200).json(totals)));
+
+    await renderApp({ path: "/job-list/uninvoiced" });
+
+    expect(await screen.findByText("9 jobs · €3,465.00")).toBeOnTheScreen();
+  });
+
+  it("leads from uninvoiced jobs to the checklist", async () => {
+    mockJobList([buildJob()]);
+
+    await renderApp({ path: "/job-list/uninvoiced" });
+
+    expect(await screen.findByRole("button", { name: "Choose jobs to invoice" })).toBeOnTheScreen();
+  });
+
+  it("opens the job of a row", async () => {
+    const job = buildJob();
+    mockJobList([job]);
+    mockJob(job);
+    await renderApp({ path: "/job-list/todo" });
+
+    await pressButton(new RegExp(job.title));
+
+    expect(await screen.findByRole("heading", { name: job.title })).toBeOnTheScreen();
+  });
+
+  it("explains an empty list", async () => {
+    await renderApp({ path: "/job-list/todo" });
+
+    expect(await screen.findByText("Nothing left to do")).toBeOnTheScreen();
+  });
+});
+
+describe("search", () => {
+  it("requests the trimmed text across projects", async () => {
+    const queries = mockJobList([buildJob()]);
+    await renderApp({ path: "/job-list/search" });
+
+    await fillField("Search jobs", " 50% unità ");
+
+    await waitFor(() => expect(queries).toContainEqual({ query: "50% unità" }));
+  });
+
+  it("stays within the project whose feed opened it", async () => {
+    const project = buildProject();
+    mockProjects(project);
+    const queries = mockJobList([]);
+    await renderApp({ path: `/projects/${project.id}` });
+    await pressButton("Search jobs");
+
+    await fillField("Search jobs", "fuse");
+
+    await waitFor(() => expect(queries).toContainEqual({ projectId: project.id, query: "fuse" }));
+  });
+
+  it("names the text that matched nothing", async () => {
+    await renderApp({ path: "/job-list/search" });
+
+    await fillField("Search jobs", "boiler");
+
+    expect(await screen.findByText("No title or description contains “boiler”.")).toBeOnTheScreen();
+  });
+
+  it("does not show earlier results for a search made offline", async () => {
+    const job = buildJob();
+    mockJobList([job]);
+    const services = await renderApp({ path: "/job-list/search" });
+    await screen.findByText(job.title);
+    await setOnline(services, false);
+
+    await fillField("Search jobs", "boiler");
+
+    expect(await screen.findByText("No connection")).toBeOnTheScreen();
+    expect(screen.queryByText(job.title)).toBeNull();
+  });
+});

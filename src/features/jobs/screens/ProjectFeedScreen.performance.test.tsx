@@ -1,0 +1,89 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+
+import { QUERY_CACHE_STORAGE_KEY } from "@/shared/session/storageKeys";
+import { buildJob, buildProject } from "@test/factories";
+import { mockJobList, pressButton } from "@test/jobs";
+import { mockProjects } from "@test/mockProjects";
+import { firePushMessage, renderRegisteredApp } from "@test/notifications";
+import { restartApp, setOnline } from "@test/renderApp";
+import { http, server } from "@test/server";
+
+import * as jobByline from "../components/post/JobByline";
+
+// The height that the FlashList mock gives every item.
+const ITEM_HEIGHT = 100;
+const MAX_MOUNTED_CARD_COUNT = 30;
+
+const project = buildProject();
+const feedPath = `/projects/${project.id}`;
+
+// Node parses responses outside Jest's realm, and TanStack Query reuses only same-realm objects.
+beforeAll(() => {
+  jest.spyOn(Response.prototype, "json").mockImplementation(async function (this: Response) {
+    return JSON.parse(await this.text());
+  });
+});
+
+beforeEach(() => mockProjects(project));
+
+it("shows a visited feed from the cache after a cold start", async () => {
+  const job = buildJob();
+  mockJobList([job]);
+  const services = await renderRegisteredApp({ path: feedPath });
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(QUERY_CACHE_STORAGE_KEY)).toContain(job.title),
+  );
+  await setOnline(services, false);
+
+  await restartApp(services, feedPath);
+
+  expect(await screen.findByText(job.title)).toBeOnTheScreen();
+});
+
+it("opens a job from its feed data, with no request", async () => {
+  const job = buildJob();
+  mockJobList([job]);
+  const services = await renderRegisteredApp({ path: feedPath });
+  await screen.findByText(job.title);
+  await setOnline(services, false);
+
+  await pressButton(new RegExp(job.title));
+
+  expect(screen.getByRole("heading", { name: job.title })).toBeOnTheScreen();
+});
+
+it("re-renders only the liked card", async () => {
+  const likedJob = buildJob({ title: "Liked job", likeCount: 4 });
+  const otherJob = buildJob({ title: "Other job" });
+  mockJobList([likedJob, otherJob]);
+  server.use(http.put("/jobs/{job_id}/like", ({ response }) => response(204).empty()));
+  // Each render of a card renders its byline.
+  const bylineSpy = jest.spyOn(jobByline, "JobByline");
+  const services = await renderRegisteredApp({ path: feedPath });
+  await screen.findByText(otherJob.title);
+  bylineSpy.mockClear();
+
+  await pressButton(/4 likes/);
+  mockJobList([{ ...likedJob, likedByMe: true, likeCount: 6 }, otherJob]);
+  await firePushMessage(services, { type: "change", projectId: project.id, jobId: likedJob.id });
+  await screen.findByRole("button", { name: /6 likes/ });
+
+  const renderedTitles = new Set(bylineSpy.mock.calls.map(([{ job }]) => job.title));
+  expect(renderedTitles).toEqual(new Set([likedJob.title]));
+});
+
+it("mounts a bounded number of cards at the end of 2,000 posts", async () => {
+  mockJobList(Array.from({ length: 2000 }, (_, index) => buildJob({ title: `Socket ${index}` })));
+  await renderRegisteredApp({ path: feedPath });
+  await screen.findByText("Socket 0");
+
+  for (const index of [500, 1000, 1500, 1995]) {
+    await fireEventAsync.scroll(screen.getByTestId("feed"), {
+      nativeEvent: { contentOffset: { x: 0, y: index * ITEM_HEIGHT } },
+    });
+  }
+
+  expect(await screen.findByText("Socket 1999")).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Socket \d+$/).length).toBeLessThan(MAX_MOUNTED_CARD_COUNT);
+});

@@ -1,0 +1,67 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { HttpResponse } from "msw";
+
+import type { JobRead } from "@/shared/api/schema.generated";
+
+import { buildPage } from "./factories";
+import { http, server } from "./server";
+
+/** A job that the call stores and returns, or the response that refuses the call. */
+type WriteResult = JobRead | Response;
+
+export function mockJob(job: JobRead) {
+  server.use(http.get("/jobs/{job_id}", ({ response }) => response(200).json(job)));
+}
+
+/** Serves `jobs` as every list's only page, and returns the query parameters of each request. */
+export function mockJobList(jobs: JobRead[]) {
+  const queries: Record<string, string>[] = [];
+  server.use(
+    http.get("/jobs", ({ request, response }) => {
+      queries.push(Object.fromEntries(new URL(request.url).searchParams));
+      return response(200).json(buildPage(jobs));
+    }),
+  );
+  return queries;
+}
+
+/** Answers successive job writes with `results`, and returns the requests as they arrive. */
+export function mockJobWrites(...results: WriteResult[]) {
+  const requests: { path: string; body: Record<string, unknown> }[] = [];
+
+  async function resolveWrite(request: Request) {
+    const result = results[requests.length];
+    requests.push({ path: new URL(request.url).pathname, body: await request.json() });
+    if (!result) throw new Error(`Write number ${requests.length} has no result`);
+    if (result instanceof Response) return result;
+    mockJob(result);
+    return HttpResponse.json(result);
+  }
+
+  const postPaths = [
+    "/projects/{project_id}/jobs",
+    "/jobs/{job_id}/complete",
+    "/jobs/{job_id}/reopen",
+    "/jobs/{job_id}/accept",
+    "/jobs/{job_id}/reject",
+  ] as const;
+  server.use(
+    http.patch("/jobs/{job_id}", async ({ request, response }) =>
+      response.untyped(await resolveWrite(request)),
+    ),
+    ...postPaths.map((path) =>
+      http.post(path, async ({ request, response }) =>
+        response.untyped(await resolveWrite(request)),
+      ),
+    ),
+  );
+  return requests;
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
