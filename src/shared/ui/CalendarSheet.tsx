@@ -1,13 +1,14 @@
 import { parseISO } from "date-fns";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { ThemeProvider } from "react-native-paper";
+import { PaperProvider } from "react-native-paper";
 import { Calendar, enGB, it, registerTranslation } from "react-native-paper-dates";
 
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { colors, paperTheme, spacing } from "@/shared/theme";
 import { toCalendarDate } from "@/shared/utils/dates";
 
+import { AppIcon, type IconName } from "./AppIcon";
 import { BottomSheet } from "./BottomSheet";
 
 registerTranslation("en", enGB);
@@ -32,6 +33,27 @@ const CALENDAR_THEME = {
   colors: { ...paperTheme.colors, onSurfaceVariant: colors.onSurface },
 };
 
+/** The MaterialIcons equivalent of each icon name that the calendar passes to Paper. */
+const CALENDAR_ICONS: Record<string, IconName> = {
+  "chevron-left": "chevron-left",
+  "chevron-right": "chevron-right",
+  "menu-down": "arrow-drop-down",
+  "menu-up": "arrow-drop-up",
+};
+
+function renderCalendarIcon({
+  name,
+  size,
+}: {
+  name: string;
+  size: number;
+}): ReactElement | undefined {
+  const iconName = CALENDAR_ICONS[name];
+  return iconName && <AppIcon name={iconName} size={size} color={colors.primary} />;
+}
+
+const CALENDAR_SETTINGS = { icon: renderCalendarIcon };
+
 export function CalendarSheet({
   visible,
   title,
@@ -52,7 +74,7 @@ export function CalendarSheet({
   return (
     <BottomSheet visible={visible} title={title} onClose={onClose}>
       <View style={styles.calendar}>
-        <ThemeProvider theme={CALENDAR_THEME}>
+        <PaperProvider theme={CALENDAR_THEME} settings={CALENDAR_SETTINGS}>
           <Calendar
             mode="single"
             locale={language}
@@ -61,7 +83,7 @@ export function CalendarSheet({
             validRange={{ endDate: maxDate ? parseISO(maxDate) : undefined }}
             onChange={selectDate}
           />
-        </ThemeProvider>
+        </PaperProvider>
       </View>
     </BottomSheet>
   );

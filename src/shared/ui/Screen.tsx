@@ -8,6 +8,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsOnline } from "@/shared/api/useIsOnline";
 import { colors, sizes, spacing } from "@/shared/theme";
 
 import { useIsModalOpen } from "./modalStore";
@@ -50,6 +51,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const contentStyle = useListContentStyle();
   const isModalOpen = useIsModalOpen();
+  const isOnline = useIsOnline();
+  const hasTopSection = header !== undefined || !isOnline;
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the system navigation area, so it may cover the footer's padding for it.
   const footerOverlap = useBottomPadding() - spacing.gap;
@@ -62,10 +65,12 @@ export function Screen({
       keyboardVerticalOffset={-footerOverlap}
       style={[styles.screen, { paddingTop: Math.max(insets.top, spacing.small) }]}
     >
-      <PageSection>
-        {header}
-        <OfflineBanner lastUpdatedAt={lastUpdatedAt} />
-      </PageSection>
+      {hasTopSection && (
+        <PageSection>
+          {header}
+          <OfflineBanner lastUpdatedAt={lastUpdatedAt} />
+        </PageSection>
+      )}
       {body === "plain" ? (
         <View style={styles.plainBody}>{children}</View>
       ) : (

@@ -33,8 +33,14 @@ export function CountTile({ label, jobCount, icon, tone, onPress }: CountTilePro
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexDirection: "row", alignItems: "center", padding: 13 },
+  tile: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    padding: 13,
+    paddingRight: spacing.tiny,
+  },
   equalWidth: { flexBasis: 0 },
-  contentWidth: { gap: spacing.small, paddingRight: spacing.tiny },
+  contentWidth: { gap: spacing.small },
   count: { marginVertical: -2 },
 });

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.box,
     backgroundColor: colors.background,
   },
-  equalWidth: { flexBasis: 0 },
+  equalWidth: { flexBasis: 0, paddingHorizontal: 0 },
 });

@@ -5,7 +5,7 @@ export const projects = {
   archived: "Archived",
   editor: {
     createTitle: "New project",
-    createSubtitle: "A project holds the jobs for one customer or site.",
+    createSubtitle: "It holds the jobs for one customer or site.",
     editTitle: "Edit project",
     name: "Project name",
     namePlaceholder: "For example: Via Roma flat",

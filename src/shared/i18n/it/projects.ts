@@ -7,7 +7,7 @@ export const projects: typeof english = {
   archived: "Archiviato",
   editor: {
     createTitle: "Nuovo progetto",
-    createSubtitle: "Un progetto raccoglie i lavori per un cliente o un cantiere.",
+    createSubtitle: "Raccoglie i lavori per un cliente o un cantiere.",
     editTitle: "Modifica progetto",
     name: "Nome del progetto",
     namePlaceholder: "Ad esempio: casa di via Roma",
