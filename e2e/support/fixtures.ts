@@ -74,4 +74,8 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
+export function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).tap();
+}
+
 export { expect };

@@ -37,7 +37,7 @@ export const errors = {
   rateLimitedFor: "Too many attempts. Try again in {{duration}}.",
   removedMessage: "You can’t see this project any more. Ask its owner to invite you again.",
   notFoundTitle: "No longer available",
-  notFoundMessage: "Its owner has deleted it.",
+  notFoundMessage: "There is nothing left to see here.",
   crashTitle: "Something went wrong",
   crashMessage: "Benestare ran into a problem. Your jobs and drafts are safe.",
   restart: "Start again",

@@ -35,7 +35,7 @@ export const errors: typeof english = {
   rateLimitedFor: "Troppi tentativi. Riprova tra {{duration}}.",
   removedMessage: "Non puoi più vedere questo progetto. Chiedi al titolare di invitarti di nuovo.",
   notFoundTitle: "Non più disponibile",
-  notFoundMessage: "Il titolare lo ha eliminato.",
+  notFoundMessage: "Qui non c’è più niente da vedere.",
   crashTitle: "Qualcosa è andato storto",
   crashMessage: "Benestare ha avuto un problema. I tuoi lavori e le bozze sono al sicuro.",
   restart: "Ricomincia",
