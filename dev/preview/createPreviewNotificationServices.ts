@@ -11,6 +11,7 @@ export function createPreviewNotificationServices(apiUrl: string): NotificationS
   const permission = new URLSearchParams(window.location.search).get("notificationPermission");
   if (permission === "denied" || permission === "undetermined") {
     notificationPresenter.permission = permission;
+    notificationPresenter.promptResult = permission;
   }
 
   return {

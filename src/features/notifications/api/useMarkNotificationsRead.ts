@@ -30,9 +30,10 @@ export function useMarkNotificationsRead(resource: ScreenResource): void {
   const isOnline = useIsOnline();
   const mayHaveUnread = activity !== undefined && getMaxUnreadCount(activity, resource) > 0;
   const shouldMarkRead = mayHaveUnread && isFocused && isForeground && isOnline;
+  const newestId = activity?.notifications[0]?.id;
 
-  // `activity` is a dependency so that a notification that arrives during the call is marked too.
+  // `newestId` is a dependency so that a notification that arrives during the call is marked too.
   useEffect(() => {
     if (shouldMarkRead) markRead({ jobId, billingRequestId });
-  }, [shouldMarkRead, activity, markRead, jobId, billingRequestId]);
+  }, [shouldMarkRead, newestId, markRead, jobId, billingRequestId]);
 }

@@ -12,7 +12,7 @@ import { AppText, IconButton, Touchable } from "@/shared/ui";
 import { formatPreview } from "../formatPreview";
 import { NotificationIcon } from "./NotificationIcon";
 
-export const BANNER_DURATION_MS = 5000;
+const BANNER_DURATION_MS = 5000;
 
 interface NotificationBannerProps {
   notification: NotificationRead;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { NotificationRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { colors, radii } from "@/shared/theme";
-import { ListRow } from "@/shared/ui";
+import { AppText, ListRow } from "@/shared/ui";
 
 import { formatPreview } from "../formatPreview";
 import { NotificationIcon } from "./NotificationIcon";
@@ -19,7 +19,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const isUnread = notification.readAt === null;
-  const subtitle = `${formatPreview(notification)} · ${formatTimeAgo(notification.createdAt)}`;
+  const source = `${notification.projectName} · ${formatTimeAgo(notification.createdAt)}`;
+  const subtitle = notification.quote ? formatPreview(notification) : source;
   const label = `${notification.title}, ${subtitle}`;
 
   return (
@@ -33,7 +34,9 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       trailing={isUnread && <View style={styles.unreadDot} />}
       aria-label={isUnread ? `${t("notifications.unread")}: ${label}` : label}
       onPress={onPress}
-    />
+    >
+      {notification.quote ? <AppText variant="caption">{source}</AppText> : null}
+    </ListRow>
   );
 }
 

@@ -1,0 +1,73 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { buildBillingRequest, buildJob } from "@test/factories";
+import {
+  buildNotification,
+  firePushMessage,
+  mockNotifications,
+  recordReadCalls,
+  renderRegisteredApp,
+  setAppState,
+} from "@test/notifications";
+import { http, server } from "@test/server";
+
+const job = buildJob();
+const request = buildBillingRequest();
+
+beforeEach(() => {
+  server.use(
+    http.get("/jobs/{job_id}", ({ response }) => response(200).json(job)),
+    http.get("/billing-requests/{request_id}", ({ response }) => response(200).json(request)),
+  );
+});
+
+test.each([
+  { screenName: "job", path: `/jobs/${job.id}`, filter: { jobId: job.id } },
+  {
+    screenName: "request",
+    path: `/billing-requests/${request.id}`,
+    filter: { billingRequestId: request.id },
+  },
+])("opening a $screenName marks its notifications read", async ({ path, filter }) => {
+  mockNotifications([buildNotification(filter)]);
+  const readCalls = recordReadCalls();
+
+  await renderRegisteredApp({ path });
+
+  await waitFor(() => expect(readCalls).toEqual([filter]));
+});
+
+test("opening a job marks it when unread notifications lie beyond the loaded pages", async () => {
+  mockNotifications([buildNotification()], 30);
+  const readCalls = recordReadCalls();
+
+  await renderRegisteredApp({ path: `/jobs/${job.id}` });
+
+  await waitFor(() => expect(readCalls).toEqual([{ jobId: job.id }]));
+});
+
+test("a notification that arrives for the open job is marked read", async () => {
+  const readCalls = recordReadCalls();
+  const services = await renderRegisteredApp({ path: `/jobs/${job.id}` });
+  await screen.findByText(job.title);
+  const notification = buildNotification({ jobId: job.id });
+  mockNotifications([notification]);
+
+  await firePushMessage(services, { type: "push", notification });
+
+  await waitFor(() => expect(readCalls).toEqual([{ jobId: job.id }]));
+});
+
+test("a notification for the open job stays unread while the app is in the background", async () => {
+  const readCalls = recordReadCalls();
+  const services = await renderRegisteredApp({ path: `/jobs/${job.id}` });
+  await screen.findByText(job.title);
+  await setAppState("background");
+  const notification = buildNotification({ jobId: job.id });
+  mockNotifications([notification]);
+
+  await firePushMessage(services, { type: "push", notification });
+
+  await screen.findByLabelText("Activity, 1", { includeHiddenElements: true });
+  expect(readCalls).toEqual([]);
+});
