@@ -71,24 +71,24 @@ export function ConfirmDialog({
             </AppText>
           </View>
           {children}
-          <View style={styles.group}>
-            <AppButton
-              label={confirmLabel}
-              variant={destructive ? "dangerSolid" : "primary"}
-              loading={loading}
-              disabled={confirmDisabled}
-              requiresConnection={requiresConnection}
-              onPress={onConfirm}
-            />
-            {requiresConnection && <ConnectionHint />}
-            <AppButton
-              label={cancelLabel ?? t("ui.cancel")}
-              variant="neutral"
-              disabled={loading}
-              onPress={onCancel}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          <AppButton
+            label={confirmLabel}
+            variant={destructive ? "dangerSolid" : "primary"}
+            loading={loading}
+            disabled={confirmDisabled}
+            requiresConnection={requiresConnection}
+            onPress={onConfirm}
+          />
+          {requiresConnection && <ConnectionHint />}
+          <AppButton
+            label={cancelLabel ?? t("ui.cancel")}
+            variant="neutral"
+            disabled={loading}
+            onPress={onCancel}
+          />
+        </View>
       </View>
     </ModalLayer>
   );
@@ -97,7 +97,8 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   layer: { paddingHorizontal: spacing.large },
   dialog: { overflow: "hidden", borderRadius: radii.bar, backgroundColor: colors.surface },
-  content: { gap: spacing.page, padding: 20 },
+  content: { gap: spacing.page, paddingHorizontal: 20, paddingTop: 20 },
+  buttons: { gap: spacing.small, padding: 20, paddingTop: spacing.page },
   icon: { alignItems: "center", paddingTop: spacing.tiny },
   group: { gap: spacing.small },
 });

@@ -12,6 +12,7 @@ import { useIsCompactLayout } from "./useIsCompactLayout";
 
 interface HeaderCardProps {
   title: string;
+  titleLineCount?: number;
   subtitle?: string | null;
   /** Tabs show the logo, pushed screens a back button, and editors a close button. */
   leading?: "back" | "close" | "logo";
@@ -23,6 +24,7 @@ const LEADING_ICONS = { back: "arrow-back", close: "close" } as const;
 
 export function HeaderCard({
   title,
+  titleLineCount = 2,
   subtitle,
   leading = "back",
   actions,
@@ -47,7 +49,7 @@ export function HeaderCard({
         <AppText
           role="heading"
           variant={isCompactLayout ? "titleCompact" : "title"}
-          numberOfLines={2}
+          numberOfLines={titleLineCount}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {title}

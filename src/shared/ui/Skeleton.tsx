@@ -16,7 +16,7 @@ interface SkeletonProps {
 }
 
 const PULSE_DURATION_MS = 800;
-const PULSE_MIN_OPACITY = 0.6;
+const PULSE_MIN_OPACITY = 0.7;
 const INFINITE_REPETITIONS = -1;
 
 export function Skeleton({ children }: SkeletonProps): ReactElement {
