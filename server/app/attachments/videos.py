@@ -9,8 +9,11 @@ from av.container import InputContainer
 from PIL import Image
 
 from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS
-from app.attachments.limits import check_pixel_count
+from app.attachments.limits import MAX_PIXEL_COUNT, check_pixel_count
 from app.errors import ApiError, ErrorCode
+
+# Opening a video decodes frames, which can be larger than its header declares.
+DECODER_OPTIONS = {"max_pixels": str(MAX_PIXEL_COUNT)}
 
 
 def decode_first_frame(source: IO[bytes], ffmpeg_format: str) -> Image.Image:
@@ -64,7 +67,7 @@ def _open_video(source: IO[bytes], ffmpeg_format: str) -> Iterator[InputContaine
     source.seek(0)
     try:
         # With `format` named, FFmpeg cannot pick a demuxer that opens other files or URLs.
-        with av.open(source, "r", format=ffmpeg_format) as container:
+        with av.open(source, "r", format=ffmpeg_format, options=DECODER_OPTIONS) as container:
             video_streams = container.streams.video
             if not video_streams or not _has_known_codec(video_streams[0]):
                 raise _build_undecodable_error(ffmpeg_format)
