@@ -38,7 +38,11 @@ for (const total of [1, 2, 3, 4, 10]) {
 
 test("media field", async ({ provider, project, openApp, t }) => {
   const page = await openApp(provider, `/projects/${project.id}/job-editor`);
-  await chooseFromLibrary(page, t, listPhotoPaths(2));
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, t("attachments.sources.library")).click();
+  await captureScreen(page, "attachments-field-preparing");
+
+  await (await fileChooser).setFiles(listPhotoPaths(2));
   await captureScreen(page, "attachments-field");
 
   await chooseFromLibrary(page, t, VIDEO_PATH);

@@ -8,8 +8,8 @@ import { type CheckedSelection, checkSelection } from "./mediaRules";
 
 interface MediaPickerControls {
   pickMedia: (source: MediaSource, maxCount: number) => Promise<CheckedSelection>;
-  /** The source whose picker is open or whose files are being converted. */
-  activeSource: MediaSource | null;
+  /** True while the picker is open or its files are being converted. */
+  isPicking: boolean;
   /** The source whose permission was denied, until `dismissDenial` is called. */
   deniedSource: MediaSource | null;
   dismissDenial: () => void;
@@ -18,11 +18,11 @@ interface MediaPickerControls {
 export function useMediaPicker(): MediaPickerControls {
   const { t } = useTranslation();
   const { mediaPicker, crashReporter } = useServices();
-  const [activeSource, setActiveSource] = useState<MediaSource | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
   const [deniedSource, setDeniedSource] = useState<MediaSource | null>(null);
 
   async function pickMedia(source: MediaSource, maxCount: number): Promise<CheckedSelection> {
-    setActiveSource(source);
+    setIsPicking(true);
     try {
       const isGranted = await mediaPicker.requestPermission(source);
       if (!isGranted) {
@@ -35,9 +35,9 @@ export function useMediaPicker(): MediaPickerControls {
       const reason = source === "library" ? "unreadable" : "cameraFailed";
       return { acceptedFiles: [], refusalMessage: t(`attachments.refusals.${reason}`) };
     } finally {
-      setActiveSource(null);
+      setIsPicking(false);
     }
   }
 
-  return { pickMedia, activeSource, deniedSource, dismissDenial: () => setDeniedSource(null) };
+  return { pickMedia, isPicking, deniedSource, dismissDenial: () => setDeniedSource(null) };
 }

@@ -23,7 +23,7 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
   const isOnline = useIsOnline();
   const uploads = useJobUploads(job);
   const { startUploads } = useUploadActions();
-  const { pickMedia, activeSource, deniedSource, dismissDenial } = useMediaPicker();
+  const { pickMedia, isPicking, deniedSource, dismissDenial } = useMediaPicker();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const remainingCount = MAX_ATTACHMENTS_PER_JOB - job.attachments.length - uploads.length;
   const isAtLimit = remainingCount <= 0;
@@ -55,7 +55,7 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
         icon="add-a-photo"
         label={t("attachments.add")}
         color={isOnline ? "primary" : "inactive"}
-        loading={activeSource !== null}
+        loading={isPicking}
         onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet

@@ -47,6 +47,15 @@ it("counts chosen files without uploading them", async () => {
   expect(calls.createdIds).toEqual([]);
 });
 
+it("blocks the form while the picked files are converted", async () => {
+  const { services } = await openNewJobEditor();
+  services.mediaPicker.pickMedia.mockReturnValue(new Promise(() => undefined));
+
+  await userEvent.press(await screen.findByRole("button", { name: "Take a photo" }));
+
+  expect(await screen.findByText("Preparing files…")).toBeOnTheScreen();
+});
+
 it("removes a chosen file", async () => {
   const { services } = await openNewJobEditor();
   await chooseFiles(services, [buildPickedMedia(), buildPickedMedia({ mime: "video/mp4" })]);

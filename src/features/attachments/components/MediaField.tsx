@@ -16,6 +16,7 @@ import { MEDIA_TILE_SIZE, MediaTile } from "./MediaTile";
 import { PermissionDialog } from "./PermissionDialog";
 import { PickedMediaPreview } from "./PickedMediaPreview";
 import { PlayBadge } from "./PlayBadge";
+import { PreparingOverlay } from "./PreparingOverlay";
 import { ThumbnailImage } from "./ThumbnailImage";
 
 const SOURCE_BUTTONS = [
@@ -34,7 +35,7 @@ interface MediaFieldProps {
 export function MediaField({ value, onChange, job }: MediaFieldProps): ReactElement {
   const { t } = useTranslation();
   const uploads = useJobUploads(job);
-  const { pickMedia, activeSource, deniedSource, dismissDenial } = useMediaPicker();
+  const { pickMedia, isPicking, deniedSource, dismissDenial } = useMediaPicker();
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
   const [attachmentToDelete, setAttachmentToDelete] = useState<AttachmentRead | null>(null);
   const attachments = job?.attachments ?? [];
@@ -89,14 +90,13 @@ export function MediaField({ value, onChange, job }: MediaFieldProps): ReactElem
               icon={icon}
               tone="primary"
               label={t(`attachments.sources.${source}`)}
-              loading={activeSource === source}
-              disabled={activeSource !== null && activeSource !== source}
               onPress={() => void addFiles(source)}
               style={styles.sourceButton}
             />
           ))}
       </View>
       {job && <JobUploads job={job} />}
+      {isPicking && <PreparingOverlay />}
       {deniedSource && <PermissionDialog deniedSource={deniedSource} onClose={dismissDenial} />}
       {attachmentToDelete && (
         <DeleteAttachmentDialog

@@ -49,7 +49,6 @@ export function UploadTile({ upload, position }: UploadTileProps): ReactElement 
 const styles = StyleSheet.create({
   failure: {
     alignItems: "flex-start",
-    justifyContent: "flex-end",
     padding: 2,
     borderWidth: 2,
     borderColor: colors.error,

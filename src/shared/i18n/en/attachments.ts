@@ -2,6 +2,7 @@ export const attachments = {
   fieldLabel: "Photos and videos",
   counter: "{{position}} of {{total}}",
   add: "Add a photo or video",
+  preparing: "Preparing files…",
   hiddenCount: "+{{count}}",
   size: "{{megabytes}} MB",
   sources: {

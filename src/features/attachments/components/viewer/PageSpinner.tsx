@@ -16,5 +16,5 @@ export function PageSpinner(): ReactElement {
 
 const styles = StyleSheet.create({
   overlay: { alignItems: "center", justifyContent: "center" },
-  badge: { padding: spacing.gap, borderRadius: radii.pill, backgroundColor: colors.scrim },
+  badge: { padding: spacing.gap, borderRadius: radii.pill, backgroundColor: colors.inverseSurface },
 });
