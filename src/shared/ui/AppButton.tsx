@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radii.button,
   },
-  compact: { minHeight: sizes.touchTarget, borderRadius: radii.box },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 6, borderRadius: radii.box },
   unavailable: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { spacing } from "@/shared/theme";
 
@@ -13,9 +19,11 @@ interface SplitRowProps {
 const MIN_START_WIDTH = 118;
 
 export function SplitRow({ end, style, children }: SplitRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={[styles.row, style]}>
-      <View style={styles.start}>{children}</View>
+      <View style={[styles.start, { flexBasis: MIN_START_WIDTH * fontScale }]}>{children}</View>
       {end}
     </View>
   );
@@ -30,5 +38,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.gap,
     rowGap: spacing.tiny,
   },
-  start: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_START_WIDTH },
+  start: { flexGrow: 1, flexShrink: 1 },
 });

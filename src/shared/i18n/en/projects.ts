@@ -2,7 +2,6 @@ export const projects = {
   roleSwitch: "Role",
   roles: { provider: "My work", customer: "Shared with me" },
   allProjects: "All projects",
-  archived: "Archived",
   editor: {
     createTitle: "New project",
     createSubtitle: "It holds the jobs for one customer or site.",

@@ -4,7 +4,6 @@ export const projects: typeof english = {
   roleSwitch: "Ruolo",
   roles: { provider: "I miei lavori", customer: "Come cliente" },
   allProjects: "Tutti i progetti",
-  archived: "Archiviato",
   editor: {
     createTitle: "Nuovo progetto",
     createSubtitle: "Raccoglie i lavori per un cliente o un cantiere.",
