@@ -1,12 +1,10 @@
-"""Measures a worker process that runs the production entry point."""
+"""Measures the production entry point with a single worker, which receives every upload."""
 
 import asyncio
-import os
 import socket
 import sys
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
-from pathlib import Path
 
 import psutil
 import pytest
@@ -15,14 +13,14 @@ from httpx import AsyncClient
 from app.attachments.limits import MAX_ATTACHMENT_BYTES
 from app.config import Settings
 from app.jobs.models import Job
+from dev.databases import SERVER_DIRECTORY
 from tests.attachments.factories import upload_attachment
 from tests.attachments.sample_media import build_large_video
 from tests.support.network import LOOPBACK_HOST
+from tests.support.server_process import REQUEST_TIMEOUT_SECONDS, build_environment
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
 MAX_WORKER_MEMORY_BYTES = 250_000_000
 SAMPLE_INTERVAL_SECONDS = 0.005
-REQUEST_TIMEOUT_SECONDS = 120
 
 
 @dataclass(frozen=True)
@@ -32,22 +30,14 @@ class Worker:
 
 
 @pytest.fixture
-async def worker(settings: Settings, tmp_path: Path) -> AsyncIterator[Worker]:
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "MEDIA_DIRECTORY": str(tmp_path),
-        "SMTP_HOST": settings.smtp_host,
-        "SMTP_PORT": str(settings.smtp_port),
-        "MAIL_FROM": settings.mail_from,
-    }
+async def worker(settings: Settings) -> AsyncIterator[Worker]:
     # The socket already listens, so requests wait in its backlog while the worker starts.
     with socket.create_server((LOOPBACK_HOST, 0)) as server_socket:
         file_descriptor = server_socket.fileno()
         process = await asyncio.create_subprocess_exec(
             *(sys.executable, "-m", "uvicorn", "app.main:app", "--fd", str(file_descriptor)),
             cwd=SERVER_DIRECTORY,
-            env=os.environ | environment,
+            env=build_environment(settings),
             pass_fds=[file_descriptor],
         )
         port = server_socket.getsockname()[1]
