@@ -1,4 +1,4 @@
-import { createJob } from "./support/api";
+import { createComment, createJob } from "./support/api";
 import { expect, getVisibleText, test } from "./support/fixtures";
 import { updateJob } from "./support/jobs";
 
@@ -145,5 +145,38 @@ test.describe("a new post in an open feed", () => {
     await expect.poll(getFeedHeight).toBeGreaterThan(initialHeight);
 
     await expect(getVisibleText(page, OLDEST_TITLE)).toBeInViewport();
+  });
+});
+
+test.describe("a job with a long conversation", () => {
+  const COMMENT_COUNT = 12;
+
+  test.beforeEach(async ({ provider, customer, project }) => {
+    const job = await createJob(provider, project);
+    for (let commentNumber = 1; commentNumber <= COMMENT_COUNT; commentNumber += 1) {
+      await createComment(customer, job, `Question ${commentNumber}`);
+    }
+  });
+
+  test("opens at its last comment from the feed's comment button", async ({
+    openApp,
+    provider,
+    project,
+  }) => {
+    const page = await openApp(provider, `/projects/${project.id}`);
+
+    await page.getByRole("button", { name: `${COMMENT_COUNT} comments` }).click();
+
+    await expect(getVisibleText(page, `Question ${COMMENT_COUNT}`)).toBeInViewport();
+  });
+
+  test("scrolls to a comment that was just sent", async ({ openApp, provider, project, t }) => {
+    const page = await openApp(provider, `/projects/${project.id}`);
+    await page.getByRole("button", { name: "Replace the fuse box" }).click();
+    await page.getByRole("textbox", { name: "Write a comment" }).fill("Monday at 9");
+
+    await page.getByRole("button", { name: t("comments.send") }).click();
+
+    await expect(getVisibleText(page, "Monday at 9")).toBeInViewport();
   });
 });

@@ -7,6 +7,7 @@ import { sizes } from "@/shared/theme";
 import { ListRow, TonalIcon } from "@/shared/ui";
 
 import { useOpenJob } from "../useOpenJob";
+import { useRerenderEveryMinute } from "../useRerenderEveryMinute";
 import { JobAmount } from "./JobAmount";
 
 interface JobRowProps {
@@ -26,6 +27,7 @@ function renderLeading(job: JobRead): ReactElement {
 export const JobRow = memo(function JobRow({ job, subtitle }: JobRowProps): ReactElement {
   const { formatDay } = useFormatters();
   const openJob = useOpenJob();
+  useRerenderEveryMinute();
   const hasCustomSubtitle = subtitle !== undefined;
 
   return (

@@ -43,6 +43,7 @@ export function ProjectFeedScreen({
   const header = (
     <HeaderCard
       title={project.name}
+      titleLineCount={1}
       subtitle={isProvider ? project.customerCompany : project.owner.displayName}
       actions={
         <>

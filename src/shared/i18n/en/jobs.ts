@@ -131,7 +131,7 @@ export const jobs = {
     delete: "Delete job",
     deleteTitle: "Delete this job?",
     deleteMessage:
-      "“{{title}}” goes for everyone, with its history, comments and photos. This can’t be undone.",
+      "“{{title}}” will be deleted for everyone, with its history, comments and photos. This can’t be undone.",
     deleted: "Job deleted",
   },
   answer: {

@@ -29,7 +29,7 @@ export const jobs: typeof english = {
       all: "Tutti",
       todo: "Da fare",
       done: "Completati",
-      awaitingAnswer: "In attesa di risposta",
+      awaitingAnswer: "In attesa",
     },
     emptyTitle: "Ancora nessun lavoro",
     emptyWithoutMembers: "Invita il tuo cliente, poi pubblica il primo lavoro da fargli seguire.",

@@ -8,6 +8,7 @@ import { radii, spacing } from "@/shared/theme";
 import { AppText, ContentCard, Touchable } from "@/shared/ui";
 
 import { useOpenJob } from "../../useOpenJob";
+import { useRerenderEveryMinute } from "../../useRerenderEveryMinute";
 import { JobByline } from "../post/JobByline";
 import { JobFooter } from "../post/JobFooter";
 import { JobTags } from "../post/JobTags";
@@ -18,6 +19,7 @@ interface JobCardProps {
 
 export const JobCard = memo(function JobCard({ job }: JobCardProps): ReactElement {
   const openJob = useOpenJob();
+  useRerenderEveryMinute();
 
   // The whole card opens the job. Screen readers get the inner button, as buttons cannot nest.
   return (
