@@ -21,20 +21,20 @@ export function ReadyRequestButtons({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const copyLines = useCopyLines();
-  const hasIcons = !useIsCompactLayout();
+  const isNarrow = useIsCompactLayout();
 
   return (
-    <ButtonRow>
+    <ButtonRow narrowFirst={isNarrow}>
       <AppButton
         compact={compact}
         variant="tonal"
-        icon={hasIcons ? "content-copy" : undefined}
+        icon={isNarrow ? undefined : "content-copy"}
         label={t("invoices.copy.action")}
         onPress={() => void copyLines(getIncludedLines(request))}
       />
       <AppButton
         compact={compact}
-        icon={hasIcons ? "link" : undefined}
+        icon={isNarrow ? undefined : "link"}
         label={t("billing.linkInvoice")}
         onPress={() =>
           navigation.push("InvoicingChecklist", {

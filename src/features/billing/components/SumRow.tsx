@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { AppText, SplitRow, useIsCompactLayout } from "@/shared/ui";
@@ -18,19 +19,24 @@ export function SumRow({ title, jobs, note = null }: SumRowProps): ReactElement 
   const { t } = useTranslation();
   const { formatCents } = useFormatters();
   const isCompact = useIsCompactLayout();
+  const caption = (
+    <AppText variant="caption">
+      {joinCaptionParts(t("common.beforeVat"), describeMissingAmounts(t, jobs), note)}
+    </AppText>
+  );
+  const total = (
+    <AppText aria-live="polite" variant={isCompact ? "title" : "figure"}>
+      {formatCents(sumAmounts(jobs).totalCents)}
+    </AppText>
+  );
 
   return (
-    <SplitRow
-      end={
-        <AppText aria-live="polite" variant={isCompact ? "title" : "figure"}>
-          {formatCents(sumAmounts(jobs).totalCents)}
-        </AppText>
-      }
-    >
-      <AppText variant="bodyStrong">{title}</AppText>
-      <AppText variant="caption">
-        {joinCaptionParts(t("common.beforeVat"), describeMissingAmounts(t, jobs), note)}
-      </AppText>
-    </SplitRow>
+    <View>
+      <SplitRow end={total}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {!isCompact && caption}
+      </SplitRow>
+      {isCompact && caption}
+    </View>
   );
 }

@@ -35,6 +35,12 @@ export function BillingRequestScreen({ route }: RootScreenProps<"BillingRequest"
   const RequestView = canAnswer ? RequestAnswerView : RequestDetailView;
   // A notification can replace the route's id, and the key then resets the form and dialogs.
   return (
-    <RequestView key={request.id} header={header} request={request} onRefresh={query.refetch} />
+    <RequestView
+      key={request.id}
+      header={header}
+      request={request}
+      lastUpdatedAt={query.dataUpdatedAt}
+      onRefresh={query.refetch}
+    />
   );
 }

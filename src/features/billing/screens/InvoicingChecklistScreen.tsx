@@ -55,7 +55,8 @@ export function InvoicingChecklistScreen({
 
   const { selectedJobs } = selection;
   const omittedCount = countOmittedApprovedJobs(jobs, selectedJobs);
-  const footer = jobs.length > 0 && (
+  const hasJobs = jobs.length > 0;
+  const footer = hasJobs && (
     <ChecklistFooter
       selectedJobs={selectedJobs}
       onLinkInvoice={() => setOverlay("linkInvoice")}
@@ -63,22 +64,30 @@ export function InvoicingChecklistScreen({
     />
   );
 
+  // The overlays sit outside Screen, whose body remounts when the last job is invoiced.
   return (
-    <Screen body="plain" header={header} footer={footer} lastUpdatedAt={jobsQuery.dataUpdatedAt}>
-      {jobs.length > 0 ? (
-        <JobChecklist jobs={jobs} selection={selection} onRefresh={jobsQuery.refetch} />
-      ) : (
-        <EmptyState
-          variant="page"
-          icon="checklist"
-          title={t("billing.checklist.emptyTitle")}
-          message={t("billing.checklist.emptyMessage")}
-          action={{
-            label: t("billing.checklist.openProject"),
-            onPress: () => navigation.popTo("ProjectFeed", { projectId }),
-          }}
-        />
-      )}
+    <>
+      <Screen
+        body={hasJobs ? "plain" : "scroll"}
+        header={header}
+        footer={footer}
+        lastUpdatedAt={jobsQuery.dataUpdatedAt}
+      >
+        {hasJobs ? (
+          <JobChecklist jobs={jobs} selection={selection} onRefresh={jobsQuery.refetch} />
+        ) : (
+          <EmptyState
+            variant="page"
+            icon="checklist"
+            title={t("billing.checklist.emptyTitle")}
+            message={t("billing.checklist.emptyMessage")}
+            action={{
+              label: t("billing.checklist.openProject"),
+              onPress: () => navigation.popTo("ProjectFeed", { projectId }),
+            }}
+          />
+        )}
+      </Screen>
       <AskPermissionDialog
         visible={overlay === "askPermission"}
         projectId={projectId}
@@ -96,6 +105,6 @@ export function InvoicingChecklistScreen({
         onLinked={handleInvoiceLinked}
         onClose={closeOverlay}
       />
-    </Screen>
+    </>
   );
 }

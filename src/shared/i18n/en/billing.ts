@@ -95,6 +95,7 @@ export const billing = {
     hint_one: "Accept it, or reject it if you would rather have it billed later.",
     hint_other: "Uncheck any job that you would rather have billed later.",
     reason: "Reason (optional)",
+    reasonPlaceholder: "For example: please bill the rest next month",
     noneChecked: "Check at least one job, or reject the request.",
     accepted: {
       action: "Accept all",
@@ -120,9 +121,9 @@ export const billing = {
   cancel: {
     action: "Cancel request",
     title: "Cancel this request?",
-    pendingMessage: "Your customer can no longer answer it, and its jobs are unlocked.",
+    pendingMessage: "Your customer won’t be able to answer it, and its jobs will be unlocked.",
     approvedMessage:
-      "Its jobs are unlocked and lose their approval. The request still shows what was approved.",
+      "Its jobs will be unlocked and lose their approval. The request will still show what was approved.",
     keep: "Keep request",
     done: "Request cancelled. Its jobs are unlocked.",
   },

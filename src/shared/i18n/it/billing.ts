@@ -98,6 +98,7 @@ export const billing: typeof english.billing = {
     hint_one: "Accetta, oppure rifiuta se preferisci che sia fatturato più avanti.",
     hint_other: "Togli la spunta ai lavori che preferisci far fatturare più avanti.",
     reason: "Motivo (facoltativo)",
+    reasonPlaceholder: "Ad esempio: fattura il resto il mese prossimo",
     noneChecked: "Spunta almeno un lavoro, oppure rifiuta la richiesta.",
     accepted: {
       action: "Accetta tutto",

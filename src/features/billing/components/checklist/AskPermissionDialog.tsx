@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMembersQuery } from "@/features/members/api/memberQueries";
@@ -37,6 +37,11 @@ export function AskPermissionDialog({
   const jobs = selectedJobs.filter(canAskPermission);
   const approvedCount = selectedJobs.length - jobs.length;
   const rejectedCount = jobs.filter((job) => job.acceptance === "rejected").length;
+
+  // A refetch can take the last job away, for example after a stored call lost its response.
+  useEffect(() => {
+    if (visible && jobs.length === 0) onClose();
+  }, [visible, jobs.length, onClose]);
 
   function sendRequest(): void {
     const jobIds = jobs.map((job) => job.id);

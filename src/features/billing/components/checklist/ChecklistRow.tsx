@@ -23,6 +23,7 @@ export function ChecklistRow({ job, checked, onChange }: ChecklistRowProps): Rea
     <CheckableRow
       checked={checked}
       title={job.title}
+      titleLineCount={4}
       subtitle={t("billing.jobDone", { day: formatDayPhrase(job.doneAt) })}
       value={<AmountText amount={job.amount} />}
       onChange={onChange}

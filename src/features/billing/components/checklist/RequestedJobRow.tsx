@@ -31,6 +31,7 @@ export function RequestedJobRow({ job, billingRequestId }: RequestedJobRowProps)
     <ListRow
       leading={<TonalIcon icon="lock" tone="neutral" size={24} />}
       title={job.title}
+      titleLineCount={4}
       titleColor="onSurfaceVariant"
       value={<AmountText amount={job.amount} variant="muted" />}
       onPress={showLockReason}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
@@ -27,10 +28,12 @@ export function EarlierRequestCard({ request }: EarlierRequestCardProps): ReactE
     <ContentCard
       onPress={() => navigation.navigate("BillingRequest", { billingRequestId: request.id })}
     >
-      <SplitRow end={<RequestStateTag state={request.state} />}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {request.projectName}
-        </AppText>
+      <View>
+        <SplitRow end={<RequestStateTag state={request.state} />}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {request.projectName}
+          </AppText>
+        </SplitRow>
         <AppText variant="caption">
           {joinCaptionParts(
             t("common.jobCount", { count: lines.length }),
@@ -39,7 +42,7 @@ export function EarlierRequestCard({ request }: EarlierRequestCardProps): ReactE
             formatDay(request.createdAt),
           )}
         </AppText>
-      </SplitRow>
+      </View>
       {rejectionReason ? <QuotedText text={rejectionReason} numberOfLines={2} /> : null}
     </ContentCard>
   );

@@ -78,6 +78,7 @@ export function AnswerForm({ request, onRefresh }: AnswerFormProps): ReactElemen
             multiline
             name="reason"
             label={t("billing.answer.reason")}
+            placeholder={t("billing.answer.reasonPlaceholder")}
             maxLength={MAX_REASON_LENGTH}
           />
         </ContentCard>

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
-import { AppButton, ButtonRow, ConnectionHint } from "@/shared/ui";
+import { AppButton, ButtonRow, ConnectionHint, useIsCompactLayout } from "@/shared/ui";
 
 import { useRemindRequestMutation } from "../../api/billingMutations";
 import { CancelRequestDialog } from "../CancelRequestDialog";
@@ -13,12 +13,13 @@ interface PendingRequestButtonsProps {
 
 export function PendingRequestButtons({ request }: PendingRequestButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const remindMutation = useRemindRequestMutation(request.id);
   const [isCancelling, setIsCancelling] = useState(false);
 
   return (
     <>
-      <ButtonRow>
+      <ButtonRow narrowFirst={isCompact}>
         <AppButton
           requiresConnection
           variant="danger"

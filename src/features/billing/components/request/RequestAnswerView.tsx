@@ -13,6 +13,7 @@ import { useAnswerForm } from "../../useAnswerForm";
 interface RequestAnswerViewProps {
   header: ReactElement;
   request: BillingRequestRead;
+  lastUpdatedAt: number;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -20,6 +21,7 @@ interface RequestAnswerViewProps {
 export function RequestAnswerView({
   header,
   request,
+  lastUpdatedAt,
   onRefresh,
 }: RequestAnswerViewProps): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +63,7 @@ export function RequestAnswerView({
   );
 
   return (
-    <Screen body="plain" header={header} footer={footer}>
+    <Screen body="plain" header={header} footer={footer} lastUpdatedAt={lastUpdatedAt}>
       <FormikProvider value={formik}>
         <AnswerForm request={request} onRefresh={onRefresh} />
       </FormikProvider>

@@ -14,6 +14,7 @@ import { getIncludedLines, getLineOutcome, isReadyToInvoice } from "../../reques
 interface RequestDetailViewProps {
   header: ReactElement;
   request: BillingRequestRead;
+  lastUpdatedAt: number;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -21,6 +22,7 @@ interface RequestDetailViewProps {
 export function RequestDetailView({
   header,
   request,
+  lastUpdatedAt,
   onRefresh,
 }: RequestDetailViewProps): ReactElement {
   const contentStyle = useListContentStyle();
@@ -45,7 +47,7 @@ export function RequestDetailView({
   );
 
   return (
-    <Screen body="plain" header={header} footer={footer}>
+    <Screen body="plain" header={header} footer={footer} lastUpdatedAt={lastUpdatedAt}>
       <FlashList
         data={request.lines}
         keyExtractor={(line) => line.jobId}

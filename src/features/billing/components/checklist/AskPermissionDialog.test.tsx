@@ -1,0 +1,124 @@
+import { screen } from "@testing-library/react-native";
+
+import type {
+  BillingRequestCreate,
+  MemberRead,
+  UninvoicedJobRead,
+} from "@/shared/api/schema.generated";
+import { buildUninvoicedJob, pressButton, renderChecklist, toggleJob } from "@test/billing";
+import { buildBillingRequest, buildMember } from "@test/factories";
+import { buildErrorResponse, http, server } from "@test/server";
+
+const SERVER_ERROR = "Something went wrong on our side.";
+
+const lights = buildUninvoicedJob({ title: "Lights" });
+const sockets = buildUninvoicedJob({ title: "Sockets" });
+
+/** Returns the bodies that the server receives. Its first `failureCount` answers are 503. */
+function mockCreateRequest({ failureCount = 0 } = {}) {
+  const bodies: BillingRequestCreate[] = [];
+  server.use(
+    http.post("/projects/{project_id}/billing-requests", async ({ request, response }) => {
+      bodies.push(await request.json());
+      return bodies.length <= failureCount
+        ? response.untyped(buildErrorResponse(503, "database_unavailable"))
+        : response(201).json(buildBillingRequest());
+    }),
+  );
+  return bodies;
+}
+
+async function openDialog(jobs: UninvoicedJobRead[], members?: MemberRead[]) {
+  await renderChecklist(jobs, { members });
+  await pressButton("Select all");
+  await pressButton("Ask permission");
+}
+
+it("sends the checked jobs after the confirmation", async () => {
+  const bodies = mockCreateRequest();
+  await openDialog([lights, sockets]);
+
+  await pressButton("Send request");
+
+  expect(await screen.findByText("Request sent")).toBeOnTheScreen();
+  expect(bodies).toEqual([{ id: expect.any(String), jobIds: [lights.id, sockets.id] }]);
+});
+
+it("leaves approved jobs out of the request", async () => {
+  const bodies = mockCreateRequest();
+  await openDialog([
+    lights,
+    { ...sockets, billingStatus: "approved", billingRequestId: buildBillingRequest().id },
+  ]);
+  await screen.findByText("1 job is already approved, so it is left out.");
+
+  await pressButton("Send request");
+
+  await screen.findByText("Request sent");
+  expect(bodies[0]?.jobIds).toEqual([lights.id]);
+});
+
+it("warns about a job that the customer rejected", async () => {
+  await renderChecklist([{ ...lights, acceptance: "rejected" }]);
+  await toggleJob("Lights");
+
+  await pressButton("Ask permission");
+
+  expect(await screen.findByText("Includes 1 job that the customer rejected.")).toBeOnTheScreen();
+});
+
+it("warns when every member is disabled", async () => {
+  await openDialog([lights], [buildMember({ notificationsEnabled: false })]);
+
+  expect(await screen.findByText(/nobody will be alerted/)).toBeOnTheScreen();
+});
+
+it("offers an invite instead of a request when no member is active", async () => {
+  await openDialog([lights], [buildMember({ status: "invited", user: null })]);
+
+  expect(await screen.findByRole("button", { name: "Invite a customer" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Send request" })).not.toBeOnTheScreen();
+});
+
+it("reuses the id when the same jobs are sent again after a failure", async () => {
+  const bodies = mockCreateRequest({ failureCount: 1 });
+  await openDialog([lights]);
+  await pressButton("Send request");
+  await screen.findByText(SERVER_ERROR);
+
+  await pressButton("Send request");
+
+  await screen.findByText("Request sent");
+  expect(bodies[1]).toEqual(bodies[0]);
+});
+
+it("uses a new id when the selection changed after a failure", async () => {
+  const bodies = mockCreateRequest({ failureCount: 1 });
+  await openDialog([lights, sockets]);
+  await pressButton("Send request");
+  await screen.findByText(SERVER_ERROR);
+  await pressButton("Cancel");
+  await toggleJob("Sockets");
+
+  await pressButton("Ask permission");
+  await pressButton("Send request");
+
+  await screen.findByText("Request sent");
+  expect(bodies[1]?.id).not.toBe(bodies[0]?.id);
+});
+
+it("closes when its last job is no longer eligible", async () => {
+  const { services, project } = await renderChecklist([lights, sockets]);
+  await toggleJob("Lights");
+  await pressButton("Ask permission");
+  server.use(
+    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) =>
+      response(200).json([sockets]),
+    ),
+  );
+
+  services.pushGateway.fireMessage({ type: "change", projectId: project.id, jobId: null });
+
+  expect(await screen.findByText("No jobs selected")).toBeOnTheScreen();
+  expect(screen.queryByText("Send request")).not.toBeOnTheScreen();
+});

@@ -1,0 +1,181 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { toCalendarDate } from "@/shared/utils/dates";
+import { buildUninvoicedJob, pressButton, renderChecklist, toggleJob } from "@test/billing";
+import { buildBillingRequest, buildInvoice } from "@test/factories";
+import { setOnline } from "@test/renderApp";
+import { http, server } from "@test/server";
+
+const request = buildBillingRequest();
+const lights = buildUninvoicedJob({ title: "Lights", amount: "320.10" });
+const sockets = buildUninvoicedJob({ title: "Sockets", amount: "180.20" });
+const rejectedJob = buildUninvoicedJob({ title: "Dimmer", acceptance: "rejected" });
+const requestedJob = buildUninvoicedJob({
+  title: "Charger",
+  billingStatus: "requested",
+  billingRequestId: request.id,
+});
+const approvedJobs = ["Intercom", "Doorbell"].map((title) =>
+  buildUninvoicedJob({ title, billingStatus: "approved", billingRequestId: request.id }),
+);
+
+it("disables both actions while no job is checked", async () => {
+  await renderChecklist([lights]);
+
+  expect(screen.getByRole("button", { name: "Link invoice" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Ask permission" })).toBeDisabled();
+});
+
+it("sums the checked jobs", async () => {
+  await renderChecklist([lights, sockets, rejectedJob]);
+
+  await toggleJob("Lights");
+  await toggleJob("Sockets");
+
+  expect(screen.getByText("2 jobs selected")).toBeOnTheScreen();
+  expect(screen.getByText("€500.30")).toBeOnTheScreen();
+});
+
+it("says how many checked jobs have no amount", async () => {
+  await renderChecklist([
+    buildUninvoicedJob({ amount: "0.00" }),
+    buildUninvoicedJob({ amount: null }),
+  ]);
+
+  await pressButton("Select all");
+
+  expect(screen.getByText("Before VAT · 1 without an amount")).toBeOnTheScreen();
+});
+
+it("skips rejected and requested jobs in Select all", async () => {
+  await renderChecklist([lights, rejectedJob, requestedJob]);
+
+  await pressButton("Select all");
+
+  expect(screen.getByText("1 job selected")).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: /Rejected by the customer/ })).not.toBeChecked();
+});
+
+it("keeps a manually checked rejected job in Select all", async () => {
+  await renderChecklist([lights, rejectedJob]);
+  await toggleJob("Dimmer");
+
+  await pressButton("Select all");
+
+  expect(screen.getByText("2 jobs selected")).toBeOnTheScreen();
+});
+
+it("clears a full selection", async () => {
+  await renderChecklist([lights, sockets]);
+  await pressButton("Select all");
+
+  await pressButton("Clear");
+
+  expect(screen.getByText("No jobs selected")).toBeOnTheScreen();
+});
+
+it("stops Select all at 500 jobs and says so", async () => {
+  await renderChecklist(Array.from({ length: 501 }, () => buildUninvoicedJob()));
+
+  await pressButton("Select all");
+
+  expect(screen.getByText("500 jobs selected")).toBeOnTheScreen();
+  expect(await screen.findByText(/at most 500 jobs/)).toBeOnTheScreen();
+});
+
+it("mounts only the visible rows of a long list", async () => {
+  await renderChecklist(Array.from({ length: 600 }, () => buildUninvoicedJob()));
+
+  expect((await screen.findAllByRole("checkbox")).length).toBeLessThan(30);
+});
+
+it("leads from a requested job to the cancellation of its request", async () => {
+  server.use(
+    http.get("/billing-requests/{request_id}", ({ response }) => response(200).json(request)),
+  );
+  await renderChecklist([requestedJob]);
+
+  await pressButton(/Charger/);
+  await pressButton("View request");
+
+  expect(await screen.findByRole("button", { name: "Cancel request" })).toBeOnTheScreen();
+});
+
+it("explains why permission cannot be asked for approved jobs", async () => {
+  await renderChecklist(approvedJobs);
+
+  await toggleJob("Intercom");
+
+  expect(screen.getByRole("button", { name: "Ask permission" })).toBeDisabled();
+  expect(screen.getByText(/^Already approved/)).toBeOnTheScreen();
+});
+
+it("drops a checked job from the selection when another device requests it", async () => {
+  const { services, project } = await renderChecklist([lights, sockets]);
+  await pressButton("Select all");
+  server.use(
+    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) =>
+      response(200).json([{ ...requestedJob, id: lights.id }, sockets]),
+    ),
+  );
+
+  services.pushGateway.fireMessage({ type: "change", projectId: project.id, jobId: null });
+
+  expect(await screen.findByText("1 job selected")).toBeOnTheScreen();
+});
+
+it("opens the link form with the jobs that a request holds", async () => {
+  await renderChecklist([lights, ...approvedJobs], { billingRequestId: request.id });
+
+  expect(await screen.findByRole("button", { name: "Mark 2 jobs as invoiced" })).toBeOnTheScreen();
+  expect(screen.queryByText(/left out/)).not.toBeOnTheScreen();
+});
+
+it("warns in the link form that an omitted job loses its approval", async () => {
+  await renderChecklist(approvedJobs);
+  await toggleJob("Intercom");
+
+  await pressButton("Link invoice");
+
+  expect(await screen.findByText(/^1 approved job is left out/)).toBeOnTheScreen();
+});
+
+it("does not warn about a request that the invoice does not cover", async () => {
+  await renderChecklist([lights, ...approvedJobs]);
+  await toggleJob("Lights");
+
+  await pressButton("Link invoice");
+
+  expect(await screen.findByLabelText("Invoice number")).toBeOnTheScreen();
+  expect(screen.queryByText(/left out/)).not.toBeOnTheScreen();
+});
+
+it("shows the invoice after linking it", async () => {
+  const invoice = buildInvoice({ invoiceDate: toCalendarDate(new Date()) });
+  server.use(
+    http.post("/projects/{project_id}/invoices", ({ response }) => response(201).json(invoice)),
+    http.get("/invoices/{invoice_id}", ({ response }) => response(200).json(invoice)),
+  );
+  await renderChecklist(approvedJobs, { billingRequestId: request.id });
+
+  await userEvent.paste(await screen.findByLabelText("Invoice number"), invoice.externalNumber);
+  await pressButton("Mark 2 jobs as invoiced");
+
+  expect(await screen.findByRole("button", { name: "Unlink" })).toBeOnTheScreen();
+});
+
+it("disables both actions while offline", async () => {
+  const { services } = await renderChecklist([lights]);
+  await toggleJob("Lights");
+
+  await setOnline(services, false);
+
+  expect(screen.getByRole("button", { name: "Link invoice" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Ask permission" })).toBeDisabled();
+});
+
+it("leads to the project when no job is done", async () => {
+  await renderChecklist([]);
+
+  expect(screen.getByRole("button", { name: "Open the project" })).toBeOnTheScreen();
+});

@@ -1,0 +1,181 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { buildThreeJobRequest, mockRequests, pressButton } from "@test/billing";
+import { buildInvoice, buildPage, buildProject } from "@test/factories";
+import { mockProjects } from "@test/mockProjects";
+import { renderApp } from "@test/renderApp";
+import { buildErrorResponse, http, server } from "@test/server";
+
+const flat = buildProject({ name: "Via Roma flat" });
+const bakery = buildProject({ name: "Bakery refit" });
+const sharedProject = buildProject({ name: "Office garden", role: "customer" });
+
+function renderInvoicingTab() {
+  return renderApp({ path: "/invoicing" });
+}
+
+async function selectOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}
+
+function getHeadings() {
+  return screen.getAllByRole("heading").map((heading) => heading.props.children);
+}
+
+it("groups a provider's requests by what comes next", async () => {
+  mockRequests(
+    buildThreeJobRequest("invoiced"),
+    buildThreeJobRequest("pending"),
+    buildThreeJobRequest("modified"),
+  );
+
+  await renderInvoicingTab();
+
+  await screen.findByText("Earlier");
+  expect(getHeadings()).toEqual([
+    "Invoicing",
+    "Ready to invoice",
+    "Waiting for an answer",
+    "Earlier",
+  ]);
+});
+
+it("groups a customer's requests as waiting and earlier", async () => {
+  mockProjects(sharedProject);
+  mockRequests(
+    buildThreeJobRequest("accepted", { role: "customer" }),
+    buildThreeJobRequest("pending", { role: "customer" }),
+  );
+
+  await renderInvoicingTab();
+
+  await screen.findByText("Earlier");
+  expect(getHeadings()).toEqual(["Invoicing", "Waiting for you", "Earlier"]);
+});
+
+it("compares the approved amount of a reduced request with the requested one", async () => {
+  mockRequests(buildThreeJobRequest("modified"));
+
+  await renderInvoicingTab();
+
+  expect(await screen.findByText("€500.00")).toBeOnTheScreen();
+  expect(screen.getByText("of €1,040.00 requested")).toBeOnTheScreen();
+});
+
+it("shows an approved request from a later page without scrolling", async () => {
+  server.use(
+    http.get("/billing-requests", ({ query, response }) => {
+      if (!query.getAll("state").includes("pending")) return response(200).json(buildPage([]));
+      if (query.has("cursor"))
+        return response(200).json(buildPage([buildThreeJobRequest("accepted")]));
+      return response(200).json(buildPage([buildThreeJobRequest("pending")], "second-page"));
+    }),
+  );
+
+  await renderInvoicingTab();
+
+  expect(await screen.findByText("Ready to invoice")).toBeOnTheScreen();
+});
+
+it("switches to the requests of the other role", async () => {
+  mockProjects(flat, sharedProject);
+  mockRequests(buildThreeJobRequest("pending", { role: "customer" }));
+  await renderInvoicingTab();
+  await screen.findByText("No requests yet");
+
+  await selectOption(/Shared with me/);
+
+  expect(await screen.findByRole("button", { name: "Review request" })).toBeOnTheScreen();
+});
+
+it("filters the requests by project", async () => {
+  mockProjects(flat, bakery);
+  mockRequests(buildThreeJobRequest("pending", { projectId: flat.id }));
+  await renderInvoicingTab();
+
+  await pressButton("Filter by project");
+  await selectOption(/Bakery refit/);
+
+  expect(await screen.findByText("No requests in this project")).toBeOnTheScreen();
+});
+
+it("shows the invoices in their own section", async () => {
+  server.use(
+    http.get("/invoices", ({ response }) =>
+      response(200).json(buildPage([buildInvoice({ externalNumber: "2025/041" })])),
+    ),
+  );
+  await renderInvoicingTab();
+
+  await selectOption("Invoices");
+
+  expect(await screen.findByText("2025/041")).toBeOnTheScreen();
+});
+
+it("reminds the customer from a pending request's card", async () => {
+  const request = buildThreeJobRequest("pending");
+  const remindedRequest = { ...request, remindedAt: new Date().toISOString() };
+  mockRequests(request);
+  server.use(
+    http.post("/billing-requests/{request_id}/remind", ({ response }) => {
+      mockRequests(remindedRequest);
+      return response(200).json(remindedRequest);
+    }),
+  );
+  await renderInvoicingTab();
+
+  await pressButton("Remind");
+
+  expect(await screen.findByText(/reminded today/)).toBeOnTheScreen();
+});
+
+it("opens the checklist directly when one project has uninvoiced work", async () => {
+  mockProjects(flat, { ...bakery, uninvoicedCount: 1 });
+  server.use(
+    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) => response(200).json([])),
+  );
+  await renderInvoicingTab();
+
+  await pressButton("Choose jobs to invoice");
+
+  expect(await screen.findByText("Jobs to invoice")).toBeOnTheScreen();
+  expect(screen.getByText("Bakery refit")).toBeOnTheScreen();
+});
+
+it("asks for the project when several of the user's own have uninvoiced work", async () => {
+  mockProjects(
+    ...[flat, bakery, sharedProject].map((project) => ({ ...project, uninvoicedCount: 2 })),
+  );
+  await renderInvoicingTab();
+
+  await pressButton("Choose jobs to invoice");
+
+  expect(await screen.findByRole("button", { name: /Bakery refit/ })).toBeOnTheScreen();
+  expect(screen.queryByText("Office garden")).not.toBeOnTheScreen();
+});
+
+it("counts the requests that wait for the user on the tab", async () => {
+  mockProjects(
+    { ...flat, approvedRequestCount: 1, pendingRequestCount: 4 },
+    { ...sharedProject, pendingRequestCount: 2 },
+  );
+
+  await renderInvoicingTab();
+
+  expect(await screen.findByRole("tab", { name: "Invoicing, 3" })).toBeOnTheScreen();
+});
+
+it("loads the requests on Retry after a server error", async () => {
+  server.use(
+    http.get("/billing-requests", ({ response }) =>
+      response.untyped(buildErrorResponse(503, "database_unavailable")),
+    ),
+  );
+  await renderInvoicingTab();
+  await screen.findByRole("button", { name: "Retry" });
+  mockRequests(buildThreeJobRequest("pending"));
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Waiting for an answer")).toBeOnTheScreen();
+});
