@@ -64,8 +64,6 @@ export function CommentComposer({
         <AppTextInput
           ref={inputRef}
           multiline
-          // Keeps the placeholder on one line on a narrow screen.
-          numberOfLines={draft === "" ? 1 : undefined}
           autoFocus={autoFocus}
           label={t("comments.placeholder")}
           placeholder={t("comments.placeholder")}

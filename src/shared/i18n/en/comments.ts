@@ -19,7 +19,7 @@ export const comments = {
   deleted: "Comment deleted",
   failed: {
     tag: "Not sent",
-    toast: "A comment wasn’t sent. Its text is saved on Home.",
+    toast: "Comment not sent. Find its text on Home.",
     cardTitle: "Your comment",
     jobDeleted: "This job was deleted.",
     membershipRemoved: "You’re no longer in this project.",

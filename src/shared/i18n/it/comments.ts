@@ -21,7 +21,7 @@ export const comments: typeof english = {
   deleted: "Commento eliminato",
   failed: {
     tag: "Non inviato",
-    toast: "Un commento non è stato inviato. Trovi il testo nella Home.",
+    toast: "Commento non inviato. Trovi il testo nella Home.",
     cardTitle: "Il tuo commento",
     jobDeleted: "Il lavoro è stato eliminato.",
     membershipRemoved: "Non fai più parte del progetto.",

@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { impactAsync } from "expo-haptics";
+import { delay } from "msw";
+
+import type { JobRead } from "@/shared/api/schema.generated";
+import { serveJobWithComments } from "@test/comments";
+import { buildJob } from "@test/factories";
+import { renderApp } from "@test/renderApp";
+import { buildErrorResponse, http, server } from "@test/server";
+
+jest.mock("expo-haptics");
+
+async function renderJob(fields: Partial<JobRead>) {
+  const job = buildJob(fields);
+  serveJobWithComments(job);
+  await renderApp({ path: `/jobs/${job.id}` });
+  await screen.findByText(job.title);
+}
+
+function leaveLikeUnanswered() {
+  server.use(http.put("/jobs/{job_id}/like", () => delay("infinite")));
+}
+
+it("shows a like before the server answers", async () => {
+  leaveLikeUnanswered();
+  await renderJob({ likeCount: 1 });
+
+  fireEvent.press(screen.getByRole("button", { name: "Like, 1 like" }));
+
+  expect(screen.getByRole("button", { name: "Unlike, 2 likes" })).toBeOnTheScreen();
+});
+
+it("gives haptic feedback on a like", async () => {
+  leaveLikeUnanswered();
+  await renderJob({ likeCount: 1 });
+
+  fireEvent.press(screen.getByRole("button", { name: "Like, 1 like" }));
+
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+it("sends an unlike for a liked job", async () => {
+  let unlikeCount = 0;
+  server.use(
+    http.delete("/jobs/{job_id}/like", ({ response }) => {
+      unlikeCount += 1;
+      return response(204).empty();
+    }),
+  );
+  await renderJob({ likeCount: 1, likedByMe: true });
+
+  fireEvent.press(screen.getByRole("button", { name: "Unlike, 1 like" }));
+
+  expect(screen.getByRole("button", { name: "Like, 0 likes" })).toBeOnTheScreen();
+  await waitFor(() => expect(unlikeCount).toBe(1));
+});
+
+it("keeps a sent like visible when the refetch after it fails", async () => {
+  await renderJob({ likeCount: 1 });
+  server.use(
+    http.put("/jobs/{job_id}/like", ({ response }) => response(204).empty()),
+    http.get("/jobs/{job_id}", () => buildErrorResponse(503, "database_unavailable")),
+  );
+
+  fireEvent.press(screen.getByRole("button", { name: "Like, 1 like" }));
+
+  await screen.findByText("Something went wrong on our side.");
+  expect(screen.getByRole("button", { name: "Unlike, 2 likes" })).toBeOnTheScreen();
+});
+
+it("reverts a like that the server refuses", async () => {
+  server.use(http.put("/jobs/{job_id}/like", () => buildErrorResponse(403, "forbidden")));
+  await renderJob({ likeCount: 1 });
+
+  fireEvent.press(screen.getByRole("button", { name: "Like, 1 like" }));
+
+  expect(await screen.findByRole("button", { name: "Like, 1 like" })).toBeOnTheScreen();
+  expect(screen.getByText("Your role in this project doesn’t allow this.")).toBeOnTheScreen();
+});

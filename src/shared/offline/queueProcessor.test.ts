@@ -1,0 +1,194 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+
+import { ApiError, type ApiErrorCode } from "@/shared/api/ApiError";
+import { USER_STORAGE_KEY_PREFIX } from "@/shared/session/storageKeys";
+import { clearUserStores } from "@/shared/session/userStores";
+
+import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS, startQueueProcessor } from "./queueProcessor";
+import { enqueueComment, enqueueLike, type QueuedItem, useQueueStore } from "./queueStore";
+
+const JOB = { id: "job-1", title: "Replace the fuse box" };
+
+const sendItem = jest.fn<Promise<void>, [QueuedItem]>();
+let stopProcessor: () => void;
+
+function buildError(code: ApiErrorCode) {
+  return new ApiError(code, `Refused with code=${code}`);
+}
+
+function getSentItems() {
+  return sendItem.mock.calls.map(([item]) => item);
+}
+
+/** Runs everything that is due before the first retry. */
+async function runProcessor() {
+  await jest.advanceTimersByTimeAsync(INITIAL_RETRY_DELAY_MS / 10);
+}
+
+/** Leaves the next call in flight until the returned functions settle it. */
+function deferNextSend() {
+  const deferred = { resolve: () => {}, reject: (_error: Error) => {} };
+  sendItem.mockReturnValueOnce(
+    new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject })),
+  );
+  return deferred;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  onlineManager.setOnline(true);
+  sendItem.mockReset().mockResolvedValue();
+  stopProcessor = startQueueProcessor({ sendItem, onCommentFailed: jest.fn() });
+});
+
+afterEach(() => {
+  stopProcessor();
+  jest.useRealTimers();
+});
+
+it("sends nothing while offline", async () => {
+  onlineManager.setOnline(false);
+
+  enqueueComment(JOB, "First");
+  await runProcessor();
+
+  expect(sendItem).not.toHaveBeenCalled();
+});
+
+it("sends items in order after a reconnect", async () => {
+  onlineManager.setOnline(false);
+  enqueueComment(JOB, "First");
+  enqueueLike(JOB.id, true);
+  enqueueComment(JOB, "Second");
+
+  onlineManager.setOnline(true);
+  await runProcessor();
+
+  expect(getSentItems()).toMatchObject([{ body: "First" }, { isLiked: true }, { body: "Second" }]);
+  expect(useQueueStore.getState().pendingItems).toEqual([]);
+});
+
+it("stores an item before sending it", async () => {
+  let storedQueue: string | null = null;
+  sendItem.mockImplementation(async () => {
+    storedQueue = await AsyncStorage.getItem(`${USER_STORAGE_KEY_PREFIX}offlineQueue`);
+  });
+
+  enqueueComment(JOB, "First");
+  await runProcessor();
+
+  expect(storedQueue).toContain("First");
+});
+
+it("sends one item at a time", async () => {
+  deferNextSend();
+
+  enqueueComment(JOB, "First");
+  enqueueComment(JOB, "Second");
+  await runProcessor();
+
+  expect(getSentItems()).toMatchObject([{ body: "First" }]);
+});
+
+it.each<ApiErrorCode>([
+  "network_error",
+  "internal_error",
+  "database_unavailable",
+  "rate_limited",
+  "unauthenticated",
+])("retries an item before the next one after %s", async (code) => {
+  sendItem.mockRejectedValueOnce(buildError(code));
+
+  enqueueComment(JOB, "First");
+  enqueueComment(JOB, "Second");
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+  expect(getSentItems()).toMatchObject([{ body: "First" }, { body: "First" }, { body: "Second" }]);
+});
+
+it("doubles the retry delay up to MAX_RETRY_DELAY_MS", async () => {
+  const startTimeMs = Date.now();
+  const attemptSeconds: number[] = [];
+  sendItem.mockImplementation(async () => {
+    attemptSeconds.push((Date.now() - startTimeMs) / 1000);
+    throw buildError("network_error");
+  });
+
+  enqueueComment(JOB, "First");
+  await jest.advanceTimersByTimeAsync(100_000);
+
+  expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+});
+
+it("retries at once after a reconnect", async () => {
+  sendItem.mockRejectedValueOnce(buildError("network_error"));
+  enqueueComment(JOB, "First");
+  await runProcessor();
+  onlineManager.setOnline(false);
+
+  onlineManager.setOnline(true);
+  await runProcessor();
+
+  expect(sendItem).toHaveBeenCalledTimes(2);
+});
+
+it("keeps the text of a refused comment and sends the next item", async () => {
+  sendItem.mockRejectedValueOnce(buildError("not_found"));
+
+  enqueueComment(JOB, "First");
+  enqueueComment({ id: "job-2", title: "Hallway dimmer" }, "Second");
+  await runProcessor();
+
+  expect(getSentItems()).toMatchObject([{ body: "First" }, { body: "Second" }]);
+  expect(useQueueStore.getState()).toMatchObject({
+    pendingItems: [],
+    failedComments: [{ body: "First", errorCode: "not_found" }],
+  });
+});
+
+it("removes a refused like", async () => {
+  sendItem.mockRejectedValueOnce(buildError("not_found"));
+
+  enqueueLike(JOB.id, true);
+  await runProcessor();
+
+  expect(useQueueStore.getState()).toEqual({ pendingItems: [], failedComments: [] });
+});
+
+it("sends only the last of a job's likes and unlikes made offline", async () => {
+  onlineManager.setOnline(false);
+  enqueueLike(JOB.id, true);
+  enqueueLike(JOB.id, false);
+  enqueueLike(JOB.id, true);
+
+  onlineManager.setOnline(true);
+  await runProcessor();
+
+  expect(getSentItems()).toMatchObject([{ isLiked: true }]);
+});
+
+it("sends an unlike after the like that was in flight", async () => {
+  const likeCall = deferNextSend();
+  enqueueLike(JOB.id, true);
+  await runProcessor();
+  enqueueLike(JOB.id, false);
+
+  likeCall.resolve();
+  await runProcessor();
+
+  expect(getSentItems()).toMatchObject([{ isLiked: true }, { isLiked: false }]);
+});
+
+it("discards a refusal that arrives after sign-out", async () => {
+  const commentCall = deferNextSend();
+  enqueueComment(JOB, "First");
+  await runProcessor();
+  stopProcessor();
+  await clearUserStores();
+
+  commentCall.reject(buildError("not_found"));
+  await runProcessor();
+
+  expect(useQueueStore.getState().failedComments).toEqual([]);
+});
