@@ -6,7 +6,7 @@ import type { InvoiceRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { spacing } from "@/shared/theme";
-import { AppText, ContentCard, SplitRow, TonalIcon } from "@/shared/ui";
+import { AppText, ContentCard, TonalIcon } from "@/shared/ui";
 
 interface InvoiceCardProps {
   invoice: InvoiceRead;
@@ -33,10 +33,23 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
     >
       <View style={styles.header}>
         <TonalIcon icon="receipt-long" tone="primary" />
-        <SplitRow end={<AppText variant="bodyBold">{totalAmount}</AppText>} style={styles.fill}>
-          <AppText variant="bodyBold">{invoice.externalNumber}</AppText>
-          <AppText variant="caption">{`${invoice.projectName} · ${formatDay(invoice.invoiceDate)}`}</AppText>
-        </SplitRow>
+        <View style={styles.fill}>
+          <View style={styles.titleRow}>
+            <AppText variant="bodyBold" numberOfLines={2} style={styles.number}>
+              {invoice.externalNumber}
+            </AppText>
+            <AppText variant="bodyBold">{totalAmount}</AppText>
+          </View>
+          <View style={styles.captionRow}>
+            <AppText variant="caption" numberOfLines={1} style={styles.projectName}>
+              {invoice.projectName}
+            </AppText>
+            <AppText
+              variant="caption"
+              style={styles.date}
+            >{` · ${formatDay(invoice.invoiceDate)}`}</AppText>
+          </View>
+        </View>
       </View>
       <View style={styles.jobs}>
         {invoice.jobs.slice(0, MAX_VISIBLE_JOB_COUNT).map((job) => (
@@ -61,6 +74,16 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.gap,
+  },
+  number: { maxWidth: "100%" },
+  captionRow: { flexDirection: "row" },
+  projectName: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   jobs: { gap: 6 },
   job: { flexDirection: "row", gap: spacing.gap },
   fill: { flex: 1 },

@@ -67,6 +67,8 @@ export function InvoiceList({ filters, emptyAction }: InvoiceListProps): ReactEl
         />
       }
       ListFooterComponent={query.isFetchingNextPage ? <Spinner color={colors.primary} /> : null}
+      // A newly linked invoice must appear in view, not above the first visible one.
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       onEndReached={() => void loadNextPage(query)}
       contentContainerStyle={contentStyle}

@@ -41,7 +41,7 @@ export const invoices = {
   correct: {
     action: "Correct",
     title: "Correct invoice",
-    subtitle: "This changes nothing in your invoicing software.",
+    subtitle: "Your invoicing software isn’t affected.",
     submit: "Save changes",
     done: "Invoice corrected",
   },

@@ -36,7 +36,7 @@ export const invoices: typeof english = {
     total: "Totale",
     note: "Nota, solo per te",
     request: "Richiesta di fatturazione",
-    requestHint: "Vedi cosa è stato approvato",
+    requestHint: "Vedi il benestare",
     jobDone: "Completato {{day}}",
   },
   correct: {

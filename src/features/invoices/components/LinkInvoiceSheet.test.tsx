@@ -1,0 +1,203 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { HttpResponse } from "msw";
+
+import type { InvoiceCreate, UninvoicedJobRead } from "@/shared/api/schema.generated";
+import { toCalendarDate } from "@/shared/utils/dates";
+import { buildInvoice, buildPage, buildProject } from "@test/factories";
+import { mockProjects } from "@test/mockProjects";
+import { renderApp, setOnline } from "@test/renderApp";
+import { buildErrorResponse, http, server } from "@test/server";
+
+const LINK_PATH = "/projects/{project_id}/invoices";
+const DUPLICATE_MESSAGE = "This project already has an invoice with this number in that year.";
+
+function buildEligibleJob(id: string, title: string, amount: string | null): UninvoicedJobRead {
+  return {
+    id,
+    title,
+    amount,
+    doneAt: "2027-01-04T09:00:00Z",
+    acceptance: "accepted",
+    billingStatus: "eligible",
+    billingRequestId: null,
+  };
+}
+
+const JOBS = [
+  buildEligibleJob("job-1", "Video intercom", "540.00"),
+  buildEligibleJob("job-2", "Earth wiring check", null),
+];
+
+/** Returns the body of each call. The first `lostResponseCount` calls get no response. */
+function serveLinking({ lostResponseCount = 0 } = {}) {
+  const bodies: InvoiceCreate[] = [];
+  server.use(
+    http.post(LINK_PATH, async ({ request, response }) => {
+      const body = await request.json();
+      bodies.push(body);
+      if (bodies.length <= lostResponseCount) return response.untyped(HttpResponse.error());
+      return response(201).json(buildInvoice(bodies.find(({ id }) => id === body.id)));
+    }),
+  );
+  return bodies;
+}
+
+async function selectJobAndOpenSheet(title: RegExp) {
+  fireEvent.press(await screen.findByRole("checkbox", { name: title }));
+  fireEvent.press(screen.getByRole("button", { name: "Link invoice" }));
+  await screen.findByLabelText("Invoice number");
+}
+
+async function renderSheet() {
+  const project = buildProject();
+  mockProjects(project);
+  server.use(
+    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) => response(200).json(JOBS)),
+  );
+  const services = await renderApp({ path: `/projects/${project.id}/checklist` });
+  await selectJobAndOpenSheet(/Video intercom/);
+  return services;
+}
+
+async function submitNumber(externalNumber: string) {
+  fireEvent.changeText(screen.getByLabelText("Invoice number"), externalNumber);
+  fireEvent.press(await screen.findByRole("button", { name: /as invoiced$/ }));
+}
+
+async function addJobWithoutAmount() {
+  fireEvent.press(await screen.findByRole("button", { name: "Close" }));
+  await selectJobAndOpenSheet(/Earth wiring check/);
+}
+
+it("links the selected jobs with the trimmed number and today's date", async () => {
+  const bodies = serveLinking();
+  await renderSheet();
+
+  await submitNumber(" 2025/041 ");
+
+  await screen.findByText("Invoice 2025/041 linked");
+  expect(bodies).toEqual([
+    {
+      id: expect.any(String),
+      jobIds: ["job-1"],
+      externalNumber: "2025/041",
+      invoiceDate: toCalendarDate(new Date()),
+      note: null,
+    },
+  ]);
+});
+
+it("shows the last number as a hint", async () => {
+  const invoices = ["2027/002", "2027/001"].map((externalNumber) =>
+    buildInvoice({ externalNumber }),
+  );
+  server.use(http.get("/invoices", ({ response }) => response(200).json(buildPage(invoices))));
+
+  await renderSheet();
+
+  expect(await screen.findByText("Last linked: 2027/002")).toBeOnTheScreen();
+});
+
+it("says how many jobs in the sum have no amount", async () => {
+  await renderSheet();
+
+  await addJobWithoutAmount();
+
+  expect(screen.getByText("2 jobs · €540.00 · 1 without an amount")).toBeOnTheScreen();
+});
+
+it("keeps the typed number when it is closed and reopened", async () => {
+  await renderSheet();
+  fireEvent.changeText(screen.getByLabelText("Invoice number"), "2025/041");
+
+  await addJobWithoutAmount();
+
+  expect(screen.getByLabelText("Invoice number")).toHaveDisplayValue("2025/041");
+});
+
+it.each([
+  [" ", "Enter the invoice number."],
+  ["9".repeat(41), "Use at most 40 characters."],
+])("refuses the number %j", async (externalNumber, expectedMessage) => {
+  const bodies = serveLinking();
+  await renderSheet();
+
+  await submitNumber(externalNumber);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(bodies).toEqual([]);
+});
+
+it("needs a connection", async () => {
+  const services = await renderSheet();
+
+  await setOnline(services, false);
+
+  expect(screen.getByRole("button", { name: "Mark 1 job as invoiced" })).toBeDisabled();
+  expect(screen.getByText("You need a connection to do this.")).toBeOnTheScreen();
+});
+
+describe("with a duplicate number", () => {
+  beforeEach(async () => {
+    server.use(http.post(LINK_PATH, () => buildErrorResponse(409, "duplicate_invoice_number")));
+    await renderSheet();
+    await submitNumber("2027/001");
+  });
+
+  it("shows the refusal and keeps the input", async () => {
+    expect(await screen.findByText(DUPLICATE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Invoice number")).toHaveDisplayValue("2027/001");
+  });
+
+  it("removes the refusal when the number changes", async () => {
+    await screen.findByText(DUPLICATE_MESSAGE);
+
+    fireEvent.changeText(screen.getByLabelText("Invoice number"), "2027/002");
+
+    await waitFor(() => expect(screen.queryByText(DUPLICATE_MESSAGE)).not.toBeOnTheScreen());
+  });
+});
+
+describe("after a lost response", () => {
+  let bodies: InvoiceCreate[];
+
+  function countDistinctIds() {
+    return new Set(bodies.map(({ id }) => id)).size;
+  }
+
+  beforeEach(async () => {
+    bodies = serveLinking({ lostResponseCount: 1 });
+    await renderSheet();
+    await submitNumber("2025/041");
+    await screen.findByText("We couldn’t reach the server.");
+  });
+
+  it("retries with the same id", async () => {
+    await submitNumber("2025/041");
+
+    await screen.findByText("Invoice 2025/041 linked");
+    expect(countDistinctIds()).toBe(1);
+  });
+
+  it("saves a changed number as a correction of the stored invoice", async () => {
+    server.use(
+      http.patch("/invoices/{invoice_id}", async ({ request, response }) =>
+        response(200).json(buildInvoice(await request.json())),
+      ),
+    );
+
+    await submitNumber("2025/042");
+
+    expect(await screen.findByText("Invoice 2025/042 linked")).toBeOnTheScreen();
+    expect(countDistinctIds()).toBe(1);
+  });
+
+  it("uses a new id for a different selection", async () => {
+    await addJobWithoutAmount();
+
+    await submitNumber("2025/042");
+
+    await screen.findByText("Invoice 2025/042 linked");
+    expect(countDistinctIds()).toBe(2);
+  });
+});

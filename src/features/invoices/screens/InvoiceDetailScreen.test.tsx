@@ -1,0 +1,127 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import type { InvoiceRead, InvoiceUpdate } from "@/shared/api/schema.generated";
+import { buildInvoice } from "@test/factories";
+import { renderApp, setOnline } from "@test/renderApp";
+import { buildErrorResponse, http, server } from "@test/server";
+
+jest.mock("expo-clipboard");
+
+async function renderInvoice(fields: Partial<InvoiceRead> = {}) {
+  const invoice = buildInvoice(fields);
+  const updates: InvoiceUpdate[] = [];
+  server.use(
+    http.get("/invoices/{invoice_id}", ({ response }) => response(200).json(invoice)),
+    http.patch("/invoices/{invoice_id}", async ({ request, response }) => {
+      const update = await request.json();
+      updates.push(update);
+      return response(200).json(Object.assign(invoice, update));
+    }),
+  );
+  const services = await renderApp({ path: `/invoices/${invoice.id}` });
+  await screen.findByText(invoice.externalNumber);
+  return { invoice, updates, services };
+}
+
+async function correctField(label: string, text: string) {
+  fireEvent.press(screen.getByRole("button", { name: "Correct" }));
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.press(await screen.findByRole("button", { name: "Save changes" }));
+}
+
+it("shows the date, note and jobs", async () => {
+  await renderInvoice({ invoiceDate: "2027-01-01", note: "Due in 30 days" });
+
+  expect(screen.getByText("1 Jan 2027")).toBeOnTheScreen();
+  expect(screen.getByText("Due in 30 days")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /Balcony lighting/ })).toBeOnTheScreen();
+});
+
+it("says how many jobs in the total have no amount", async () => {
+  const job = {
+    id: "job-1",
+    title: "Earth wiring check",
+    amount: null,
+    doneAt: "2027-01-04T09:00:00Z",
+  };
+
+  await renderInvoice({ jobs: [job], totalAmount: "0.00" });
+
+  expect(screen.getByText("1 without an amount")).toBeOnTheScreen();
+});
+
+it("offers a customer none of the provider's actions", async () => {
+  await renderInvoice({ role: "customer" });
+
+  expect(screen.queryByRole("button", { name: /Correct|Unlink|Copy lines/ })).not.toBeOnTheScreen();
+});
+
+it("copies the lines to the clipboard", async () => {
+  await renderInvoice();
+
+  fireEvent.press(screen.getByRole("button", { name: "Copy lines" }));
+
+  await screen.findByText("1 line copied");
+  expect(setStringAsync).toHaveBeenCalledWith(
+    "Balcony lighting - 04/01/2027 - 210.00 EUR\nTotal before VAT - 210.00 EUR",
+  );
+});
+
+it("corrects the number and keeps the calendar date", async () => {
+  const { updates } = await renderInvoice({ invoiceDate: "2027-01-01" });
+
+  await correctField("Invoice number", "2027/010");
+
+  await screen.findByText("Invoice corrected");
+  expect(updates).toEqual([{ externalNumber: "2027/010", invoiceDate: "2027-01-01", note: null }]);
+  expect(await screen.findByText("2027/010")).toBeOnTheScreen();
+});
+
+it("clears an emptied note with null", async () => {
+  const { updates } = await renderInvoice({ note: "Due in 30 days" });
+
+  await correctField("Note, only for you (optional)", " ");
+
+  await screen.findByText("Invoice corrected");
+  expect(updates).toMatchObject([{ note: null }]);
+});
+
+it("unlinks after a confirmation and leaves the screen", async () => {
+  const unlinkedIds: string[] = [];
+  server.use(
+    http.delete("/invoices/{invoice_id}", ({ params, response }) => {
+      unlinkedIds.push(params.invoice_id);
+      return response(204).empty();
+    }),
+  );
+  const { invoice } = await renderInvoice();
+  fireEvent.press(screen.getByRole("button", { name: "Unlink" }));
+
+  fireEvent.press(await screen.findByRole("button", { name: "Unlink invoice" }));
+
+  await screen.findByText("Invoice 2027/001 unlinked");
+  expect(unlinkedIds).toEqual([invoice.id]);
+  expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+});
+
+it("needs a connection to correct or unlink", async () => {
+  const { services } = await renderInvoice();
+
+  await setOnline(services, false);
+
+  expect(screen.getByRole("button", { name: "Correct" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Unlink" })).toBeDisabled();
+  expect(screen.getByText("You need a connection to do this.")).toBeOnTheScreen();
+});
+
+it.each([
+  [404, "not_found", "This invoice was unlinked"],
+  [403, "membership_removed", "No longer a member"],
+] as const)("explains a %i %s", async (status, code, expectedTitle) => {
+  server.use(http.get("/invoices/{invoice_id}", () => buildErrorResponse(status, code)));
+
+  await renderApp({ path: `/invoices/${buildInvoice().id}` });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
