@@ -138,6 +138,17 @@ describe("a refused invite", () => {
     expect(screen.getByText("This person is already in the project.")).toBeOnTheScreen();
   });
 
+  it("loses the toast's Retry when the address is edited", async () => {
+    failNextInvite(HttpResponse.error());
+    await renderMembersScreen();
+    await submitInvite("ofice@example.com");
+    await screen.findByRole("button", { name: "Retry" });
+
+    await fireEventAsync.changeText(getEmailField(), "office@example.com");
+
+    expect(screen.queryByRole("button", { name: "Retry" })).not.toBeOnTheScreen();
+  });
+
   it("is sent by the toast's Retry after a network error", async () => {
     recordInvites(INVITED_MEMBER);
     failNextInvite(HttpResponse.error());

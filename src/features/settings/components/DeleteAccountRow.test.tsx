@@ -10,6 +10,14 @@ import { buildErrorResponse, http, server } from "@test/server";
 
 beforeEach(() => server.use(http.delete("/me", ({ response }) => response(204).empty())));
 
+function failDeletion() {
+  server.use(
+    http.delete("/me", ({ response }) =>
+      response.untyped(buildErrorResponse(500, "internal_error")),
+    ),
+  );
+}
+
 async function openDeletionDialog() {
   const services = await renderApp({ path: "/settings" });
   await userEvent.press(await screen.findByRole("button", { name: /^Delete account/ }));
@@ -115,16 +123,23 @@ describe("deletion", () => {
   });
 
   it("keeps the session after a server error", async () => {
-    server.use(
-      http.delete("/me", ({ response }) =>
-        response.untyped(buildErrorResponse(500, "internal_error")),
-      ),
-    );
+    failDeletion();
     const services = await openDeletionDialog();
 
     await confirmDeletion();
 
     expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
     expect(await services.tokenStore.readToken()).toBe(SESSION_TOKEN);
+  });
+
+  it("cannot be retried from the toast once cancelled", async () => {
+    failDeletion();
+    await openDeletionDialog();
+    await confirmDeletion();
+    await screen.findByRole("button", { name: "Retry" });
+
+    await userEvent.press(await screen.findByRole("button", { name: "Cancel", disabled: false }));
+
+    expect(screen.queryByRole("button", { name: "Retry" })).not.toBeOnTheScreen();
   });
 });

@@ -18,6 +18,9 @@ export function DeletionSummary({ projects }: DeletionSummaryProps): ReactElemen
 
   return (
     <View style={styles.summary}>
+      <AppText variant="captionStrong" color="onSurfaceVariant">
+        {t("settings.deletion.summaryTitle")}
+      </AppText>
       {projectCount > 0 && (
         <SummaryItem
           icon="work-outline"

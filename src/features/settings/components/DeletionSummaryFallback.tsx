@@ -2,13 +2,11 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { InlineNotice, Skeleton, SkeletonBlock, TextButton } from "@/shared/ui";
+import { CardList, InlineNotice, Skeleton, SkeletonRow, TextButton } from "@/shared/ui";
 
 interface DeletionSummaryFallbackProps {
   query: UseQueryResult;
 }
-
-const SUMMARY_HEIGHT = 148;
 
 export function DeletionSummaryFallback({
   query,
@@ -38,7 +36,10 @@ export function DeletionSummaryFallback({
 
   return (
     <Skeleton>
-      <SkeletonBlock height={SUMMARY_HEIGHT} />
+      <CardList>
+        <SkeletonRow />
+        <SkeletonRow />
+      </CardList>
     </Skeleton>
   );
 }

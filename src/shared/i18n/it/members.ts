@@ -28,7 +28,7 @@ export const members: typeof english = {
     resend: "Manda di nuovo l’invito",
     retryFor: "Riprova l’invito a {{email}}",
     ownAddress: "Questo è il tuo indirizzo. Scrivi quello del cliente.",
-    alreadyInvited: "L’hai già invitato. Puoi mandare di nuovo l’invito dall’elenco qui sotto.",
+    alreadyInvited: "Indirizzo già invitato. Puoi mandare di nuovo l’invito dall’elenco qui sotto.",
     dailyLimit: "Puoi mandare al massimo 100 inviti al giorno. Riprova più tardi.",
     dailyLimitFor: "Puoi mandare al massimo 100 inviti al giorno. Riprova tra {{duration}}.",
   },
