@@ -36,9 +36,9 @@ export type RootStackParamList = {
   ProjectFeed: { projectId: string };
   Members: { projectId: string };
   JobEditor: { projectId: string; jobId?: string };
-  JobDetail: { jobId: string; focusComposer?: boolean };
+  JobDetail: { jobId: string; focusComposer?: boolean; showComments?: boolean };
   JobList: { kind: JobListKind; projectId?: string };
-  InvoicingChecklist: { projectId: string; billingRequestId?: string };
+  InvoicingChecklist: { projectId: string; billingRequestId?: string; jobId?: string };
   BillingRequest: { billingRequestId: string };
   ProjectInvoices: { projectId: string };
   InvoiceDetail: { invoiceId: string };
