@@ -30,8 +30,6 @@ export const paperTheme: MD3Theme = {
     outline: colors.outline,
     outlineVariant: colors.outlineVariant,
     error: colors.error,
-    // ModalLayer draws its own animated scrim behind Paper's backdrop.
-    backdrop: colors.transparent,
     elevation: {
       level0: colors.transparent,
       level1: colors.surface,

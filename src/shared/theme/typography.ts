@@ -29,5 +29,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** The default `maxFontSizeMultiplier`. Above it, single words are wider than a card. */
+export const MAX_FONT_SCALE = 2;
+
 /** `maxFontSizeMultiplier` for text in a container that cannot grow, such as the tab bar. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

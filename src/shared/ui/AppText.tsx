@@ -3,12 +3,16 @@ import { Text, type TextProps, type TextStyle } from "react-native";
 
 import {
   colors,
+  COMPACT_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
   tones,
   typography,
   type ColorName,
   type TextVariant,
   type Tone,
 } from "@/shared/theme";
+
+import { useAnnouncement } from "./useAnnouncement";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,6 +28,9 @@ const VARIANT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   caption: "onSurfaceVariant",
 };
 
+/** These variants hold amounts, which must not wrap, and are legible without full scaling. */
+const LARGE_VARIANTS: TextVariant[] = ["figureLarge", "display", "figure"];
+
 export function AppText({
   variant = "body",
   color = VARIANT_COLORS[variant] ?? "onSurface",
@@ -33,9 +40,14 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const textColor = tone ? tones[tone].text : colors[color];
+  const maxFontScale = LARGE_VARIANTS.includes(variant) ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE;
+  const { role, children } = textProps;
+  // Neither VoiceOver nor TalkBack speaks an alert because of its role.
+  useAnnouncement(role === "alert" && typeof children === "string" ? children : null);
 
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[typography[variant], { color: textColor, textAlign: align }, style]}
     />

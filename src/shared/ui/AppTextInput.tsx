@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -8,11 +9,12 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { colors, typography } from "@/shared/theme";
+import { colors, MAX_FONT_SCALE, typography } from "@/shared/theme";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
 import { inputStyles } from "./inputStyles";
+import { expireToastAction } from "./toastStore";
 import { useLocalText } from "./useLocalText";
 
 export interface AppTextInputProps extends Omit<TextInputProps, "maxLength"> {
@@ -59,6 +61,7 @@ export function AppTextInput({
         aria-invalid={invalid}
         value={text}
         onChangeText={(nextText) => {
+          expireToastAction();
           setText(nextText);
           onChangeText(nextText);
         }}
@@ -70,6 +73,9 @@ export function AppTextInput({
           setIsFocused(false);
           onBlur?.(event);
         }}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // iOS takes the caret's colour from this. Android would draw an opaque selection with it.
+        selectionColor={Platform.select({ ios: colors.primary })}
         cursorColor={colors.primary}
         selectionHandleColor={colors.primary}
         placeholderTextColor={colors.onSurfaceVariant}

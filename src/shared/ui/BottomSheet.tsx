@@ -8,10 +8,15 @@ interface BottomSheetProps extends SheetPanelProps {
   visible: boolean;
 }
 
-/** `children` are mounted only while the sheet is visible. */
+/** `children` are mounted only while the sheet is visible or closing. */
 export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): ReactElement {
   return (
-    <ModalLayer visible={visible} onDismiss={panelProps.onClose} style={styles.layer}>
+    <ModalLayer
+      visible={visible}
+      transition="slide"
+      onDismiss={panelProps.onClose}
+      style={styles.layer}
+    >
       <SheetPanel {...panelProps} />
     </ModalLayer>
   );

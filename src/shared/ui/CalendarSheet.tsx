@@ -5,7 +5,7 @@ import { PaperProvider } from "react-native-paper";
 import { Calendar, enGB, it, registerTranslation } from "react-native-paper-dates";
 
 import { useLanguage } from "@/shared/i18n/useLanguage";
-import { colors, paperTheme, spacing } from "@/shared/theme";
+import { colors, paperTheme } from "@/shared/theme";
 import { toCalendarDate } from "@/shared/utils/dates";
 
 import { AppIcon, type IconName } from "./AppIcon";
@@ -72,7 +72,7 @@ export function CalendarSheet({
   }
 
   return (
-    <BottomSheet visible={visible} title={title} onClose={onClose}>
+    <BottomSheet visible={visible} title={title} body="plain" onClose={onClose}>
       <View style={styles.calendar}>
         <PaperProvider theme={CALENDAR_THEME} settings={CALENDAR_SETTINGS}>
           <Calendar
@@ -90,5 +90,5 @@ export function CalendarSheet({
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: SIX_WEEK_CALENDAR_HEIGHT, marginHorizontal: -spacing.page },
+  calendar: { height: SIX_WEEK_CALENDAR_HEIGHT, flexShrink: 1 },
 });

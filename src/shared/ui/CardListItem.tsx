@@ -23,6 +23,9 @@ export function CardListItem({ isFirst, isLast, children }: CardListItemProps): 
 const styles = StyleSheet.create({
   item: {
     overflow: "hidden",
+    // Android reads a removed width as NaN and then clips away the content of a recycled row.
+    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.outlineVariant,

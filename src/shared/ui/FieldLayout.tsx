@@ -35,7 +35,7 @@ export function FieldLayout({
       </View>
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="captionStrong" color="error">
+        <AppText role="alert" variant="captionStrong" color="error">
           {error}
         </AppText>
       ) : null}

@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { renderComponent } from "@test/renderComponent";
 
@@ -33,6 +34,12 @@ it("replaces the hint with the error", async () => {
 
   expect(screen.getByRole("alert")).toHaveTextContent("Required");
   expect(screen.queryByText("Keep it short")).not.toBeOnTheScreen();
+});
+
+it("announces the error to screen readers", async () => {
+  await renderComponent(<FormField {...fieldProps} value="" error="Required" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Required");
 });
 
 it("shows a value that the parent sets", async () => {

@@ -1,66 +1,76 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { Modal, Portal } from "react-native-paper";
-import Animated, { FadeIn } from "react-native-reanimated";
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
+import { Keyboard } from "react-native";
+import { Portal } from "react-native-paper";
 
-import { colors, radii, TRANSITION_DURATION_MS } from "@/shared/theme";
+import { TRANSITION_DURATION_MS } from "@/shared/theme";
 
 import { registerOpenModal } from "./modalStore";
+import { ModalTransition, type ModalTransitionProps } from "./ModalTransition";
+import { dismissToast, expireToastAction } from "./toastStore";
 
-interface ModalLayerProps {
+interface ModalLayerProps extends Omit<ModalTransitionProps, "isOpen"> {
   visible: boolean;
-  /** Called for a press on the scrim and for Android's back button. */
-  onDismiss: () => void;
-  /** Positions `children` on the screen. */
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
+}
+
+/** Returns `children` while open, their last value during the closing transition, and then null. */
+function useRetainedChildren(children: ReactNode, isOpen: boolean): ReactNode {
+  const [retainedChildren, setRetainedChildren] = useState<ReactNode>(null);
+  const isClosing = !isOpen && retainedChildren !== null;
+
+  if (isOpen && retainedChildren !== children) {
+    setRetainedChildren(children);
+  }
+
+  useEffect(() => {
+    if (!isClosing) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setRetainedChildren(null), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  return retainedChildren;
 }
 
 /** The base of sheets and dialogs. The portal mounts on opening, so the newest layer is on top. */
 export function ModalLayer({
   visible,
   onDismiss,
-  style,
   children,
+  ...transitionProps
 }: ModalLayerProps): ReactElement | null {
-  const { t } = useTranslation();
   const isScreenFocused = useIsFocused();
   const isOpen = visible && isScreenFocused;
+  const content = useRetainedChildren(children, isOpen);
 
   useLayoutEffect(() => {
     if (!isOpen) {
       return undefined;
     }
     Keyboard.dismiss();
-    return registerOpenModal();
+    // An earlier toast would move to the top of the screen, over a tall sheet's title.
+    dismissToast();
+    const unregisterModal = registerOpenModal();
+    return () => {
+      Keyboard.dismiss();
+      unregisterModal();
+    };
   }, [isOpen]);
 
-  if (!isOpen) {
-    return null;
+  function handleDismiss(): void {
+    expireToastAction();
+    onDismiss();
   }
 
+  if (content === null) {
+    return null;
+  }
   return (
     <Portal>
-      <Animated.View
-        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t("ui.dismiss")}
-        style={style}
-        contentContainerStyle={styles.surface}
-      >
-        {children}
-      </Modal>
+      <ModalTransition {...transitionProps} isOpen={isOpen} onDismiss={handleDismiss}>
+        {content}
+      </ModalTransition>
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim },
-  surface: { borderRadius: radii.bar },
-});

@@ -1,22 +1,19 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
-import { colors, sizes, spacing } from "@/shared/theme";
+import { colors, spacing } from "@/shared/theme";
 
 import { useIsModalOpen } from "./modalStore";
 import { OfflineBanner } from "./OfflineBanner";
 import { PageSection } from "./PageSection";
-import { PullToRefresh } from "./PullToRefresh";
+import { ScrollBody } from "./ScrollBody";
 import { useBottomPadding } from "./useBottomPadding";
-import { useListContentStyle } from "./useListContentStyle";
 
 interface ScreenProps {
   /** A `HeaderCard`. */
@@ -36,9 +33,6 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The height kept visible below the caret for the field's padding and its error message. */
-const FIELD_MESSAGE_HEIGHT = 56;
-
 export function Screen({
   header,
   body = "scroll",
@@ -49,20 +43,17 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const contentStyle = useListContentStyle();
   const isModalOpen = useIsModalOpen();
   const isOnline = useIsOnline();
   const hasTopSection = header !== undefined || !isOnline;
-  const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the system navigation area, so it may cover the footer's padding for it.
   const footerOverlap = useBottomPadding() - spacing.gap;
 
   return (
-    <KeyboardAvoidingView
+    <View
       aria-hidden={isModalOpen}
-      behavior="padding"
-      enabled={body === "plain"}
-      keyboardVerticalOffset={-footerOverlap}
+      // A change of aria-hidden on a flattened view would detach and reattach its native children.
+      collapsable={false}
       style={[styles.screen, { paddingTop: Math.max(insets.top, spacing.small) }]}
     >
       {hasTopSection && (
@@ -72,35 +63,30 @@ export function Screen({
         </PageSection>
       )}
       {body === "plain" ? (
-        <View style={styles.plainBody}>{children}</View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-footerOverlap}
+          style={styles.keyboardArea}
+        >
+          <View style={styles.plainBody}>{children}</View>
+          {footer}
+        </KeyboardAvoidingView>
       ) : (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={
-            FIELD_MESSAGE_HEIGHT + (footer ? footerHeight - footerOverlap : sizes.button)
-          }
-          keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-          contentContainerStyle={[styles.scrollContent, contentStyle]}
+        <ScrollBody
+          footer={footer}
+          footerOverlap={footerOverlap}
+          onRefresh={onRefresh}
+          scrollRef={scrollRef}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </ScrollBody>
       )}
-      {footer ? (
-        <KeyboardStickyView
-          enabled={body === "scroll"}
-          offset={{ opened: footerOverlap }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          {footer}
-        </KeyboardStickyView>
-      ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  keyboardArea: { flex: 1 },
   plainBody: { flex: 1, overflow: "hidden" },
-  scrollContent: { flexGrow: 1, gap: spacing.gap },
 });

@@ -9,7 +9,7 @@ import { colors, radii, sizes, spacing, TRANSITION_DURATION_MS } from "@/shared/
 import { AppText } from "./AppText";
 import { useIsModalOpen } from "./modalStore";
 import { TextButton } from "./TextButton";
-import { dismissToast, useCurrentToast } from "./toastStore";
+import { dismissToast, useCurrentToast, useToastAction } from "./toastStore";
 import { useMaxToastInset } from "./useToastInset";
 
 const MESSAGE_DURATION_MS = 4000;
@@ -18,24 +18,29 @@ const ACTION_DURATION_MS = 8000;
 /** Shows the toast of `showToast`: above the bottom bars, or at the top while a modal is open. */
 export function Toast(): ReactElement | null {
   const toast = useCurrentToast();
+  const action = useToastAction();
   const isModalOpen = useIsModalOpen();
   const safeAreaInsets = useSafeAreaInsets();
   const toastInset = useMaxToastInset();
 
   useEffect(() => {
+    if (toast) {
+      AccessibilityInfo.announceForAccessibility(toast.message);
+    }
+  }, [toast]);
+
+  useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    const timer = setTimeout(dismissToast, action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, action]);
 
   if (!toast) {
     return null;
   }
 
-  const { message, action } = toast;
   const position = isModalOpen
     ? { top: safeAreaInsets.top + spacing.gap }
     : { bottom: Math.max(toastInset, safeAreaInsets.bottom) + spacing.gap };
@@ -48,7 +53,7 @@ export function Toast(): ReactElement | null {
       <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)}>
         <View role="status" style={styles.toast}>
           <AppText variant="bodySmall" color="inverseOnSurface" style={styles.message}>
-            {message}
+            {toast.message}
           </AppText>
           {action && (
             <TextButton

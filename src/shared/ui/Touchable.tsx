@@ -4,6 +4,8 @@ import { TouchableRipple } from "react-native-paper";
 
 import { colors } from "@/shared/theme";
 
+import { expireToastAction } from "./toastStore";
+
 interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
   disabled?: boolean;
@@ -18,6 +20,11 @@ export function Touchable({
   children,
   ...rippleProps
 }: TouchableProps): ReactElement {
+  function handlePress(): void {
+    expireToastAction();
+    onPress();
+  }
+
   return (
     <TouchableRipple
       {...rippleProps}
@@ -25,7 +32,7 @@ export function Touchable({
       role={role}
       rippleColor={colors.ripple}
       underlayColor={colors.ripple}
-      onPress={() => onPress()}
+      onPress={handlePress}
     >
       <>{children}</>
     </TouchableRipple>

@@ -1,0 +1,73 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors } from "@/shared/theme";
+
+import { MODAL_TIMING } from "./modalTiming";
+import { useBackPress } from "./useBackPress";
+
+export interface ModalTransitionProps {
+  isOpen: boolean;
+  /** "slide" moves `children` in from the bottom edge. */
+  transition?: "fade" | "slide";
+  /** Called for a press on the scrim and for Android's back button. */
+  onDismiss: () => void;
+  /** Positions `children`. By default they are centred in the safe area. */
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Animates the scrim and content of a `ModalLayer`. While closing, neither can be reached. */
+export function ModalTransition({
+  isOpen,
+  transition = "fade",
+  onDismiss,
+  style,
+  children,
+}: ModalTransitionProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const contentStyle = useAnimatedStyle(() =>
+    transition === "fade"
+      ? { opacity: progress.get() }
+      : { transform: [{ translateY: `${100 * (1 - progress.get())}%` }] },
+  );
+
+  useEffect(() => {
+    progress.set(withTiming(isOpen ? 1 : 0, MODAL_TIMING));
+  }, [isOpen, progress]);
+
+  useBackPress(onDismiss, { isEnabled: isOpen });
+
+  return (
+    <View
+      aria-hidden={!isOpen}
+      collapsable={false}
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t("ui.dismiss")}
+          onPress={onDismiss}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }, style]}>
+        <Animated.View style={contentStyle}>{children}</Animated.View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closing: { pointerEvents: "none" },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
+});
