@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
 
 import { version } from "./package.json";
 import englishPermissions from "./src/assets/locales/en.json";
@@ -7,6 +8,11 @@ import englishPermissions from "./src/assets/locales/en.json";
 const BACKGROUND_COLOR = "#f0f4ff";
 const PRIMARY_COLOR = "#0f766e";
 const APPLICATION_ID = "app.benestare.mobile";
+/** The stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
+
+// This plugin uploads source maps during the build, which fails without the token.
+const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : [];
 
 const config: ExpoConfig = {
   name: "Benestare",
@@ -22,18 +28,28 @@ const config: ExpoConfig = {
   locales: { en: "./src/assets/locales/en.json", it: "./src/assets/locales/it.json" },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     // The offline cache holds customers' data, which must stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./src/assets/adaptive-icon.png",
+      monochromeImage: "./src/assets/monochrome-icon.png",
       backgroundColor: PRIMARY_COLOR,
     },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // The system's camera app records videos, so this app needs no microphone on Android.
+    blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
   },
   plugins: [
     [
@@ -54,6 +70,7 @@ const config: ExpoConfig = {
     "expo-background-task",
     "expo-font",
     "expo-video",
+    ...sentryPlugins,
   ],
   extra: {
     apiUrl: process.env.API_URL?.replace(/\/+$/, ""),
@@ -61,4 +78,19 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** expo-notifications adds the entitlement for APNs, but every notification is a local one. */
+const removePushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults["aps-environment"];
+    return modConfig;
+  });
+
+/** expo-task-manager adds the mode "fetch", but expo-background-task uses only "processing". */
+const limitBackgroundModes: ConfigPlugin = (baseConfig) =>
+  withInfoPlist(baseConfig, (modConfig) => {
+    modConfig.modResults.UIBackgroundModes = ["processing"];
+    return modConfig;
+  });
+
+// Mods run in reverse order of registration, so these run after those of `plugins`.
+export default limitBackgroundModes(removePushEntitlement(config));
