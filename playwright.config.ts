@@ -28,7 +28,8 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
   },
   projects: [
-    { name: "e2e", testIgnore: "screenshots/**" },
+    { name: "e2e" },
+    { name: "benchmark", testMatch: "benchmark/*.ts", workers: 1, timeout: 600_000 },
     {
       name: "screenshots-en-390",
       testMatch: "screenshots/*.ts",
