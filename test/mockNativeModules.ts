@@ -21,6 +21,8 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
 }));
 
+jest.mock("expo-linking", () => jest.requireActual("./linking").fakeLinking);
+
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "en" }]) }));
 
 jest.mock("expo-video", () => ({

@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderAsync, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
 
 import { App } from "@/app/App";
 import type { UserRead } from "@/shared/api/schema.generated";
@@ -9,6 +8,7 @@ import { clearUserStores } from "@/shared/session/userStores";
 
 import { buildUser } from "./factories";
 import { createFakeServices, type FakeServices } from "./fakes/createFakeServices";
+import { openLink } from "./linking";
 
 export const SESSION_TOKEN = "test-session-token";
 
@@ -22,7 +22,7 @@ interface RenderAppOptions {
 }
 
 async function mountApp(services: FakeServices, path: string) {
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`benestare:/${path}`);
+  openLink(path);
   await renderAsync(<App services={services} />);
 }
 

@@ -17,6 +17,7 @@ export const server = setupServer(
   http.get("/me", ({ response }) =>
     response(200).json(useProfileStore.getState().user ?? buildUser()),
   ),
+  http.post("/auth/logout", ({ response }) => response(204).empty()),
   http.put("/me/device", ({ response }) => response(204).empty()),
   http.get("/projects", ({ response }) => response(200).json([])),
   http.get("/totals", ({ response }) => response(200).json(buildTotals())),

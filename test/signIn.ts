@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import type { UserRead } from "@/shared/api/schema.generated";
 
+import { openLink } from "./linking";
 import { http, server } from "./server";
 
 /** Makes the server accept any code for `user`, with the token `token-of-<user id>`. */
@@ -23,8 +24,9 @@ export async function submitCode(code: string) {
   fireEvent.changeText(await screen.findByLabelText("6-digit code"), code);
 }
 
-/** Goes from the sign-in screen to Home. */
-export async function signInAs(user: UserRead) {
+/** Goes from the sign-in screen to Home, or to the deep link `path`. */
+export async function signInAs(user: UserRead, path?: string) {
+  if (path) openLink(path);
   mockSignIn(user);
   await submitEmail(user.email);
   await submitCode("482913");

@@ -1,12 +1,10 @@
 // The arrangement of the tests in which two users share one phone and one job.
-// Each sign-in reopens the link that started the app, so both users get the same screen.
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { sendComment, serveJobWithComments } from "./comments";
 import { buildJob, buildProject, buildUser, CUSTOMER } from "./factories";
 import { mockProjects } from "./mockProjects";
 import { renderApp, setOnline } from "./renderApp";
-import { http, server } from "./server";
 
 export const FIRST_USER = buildUser({ email: "marco@example.com" });
 export const SECOND_USER = buildUser({ ...CUSTOMER, email: "giulia@example.com" });
@@ -16,7 +14,7 @@ export const QUEUED_COMMENT_BODY = "Queued comment of the first user";
 
 export const PROJECT = buildProject();
 const JOB = buildJob({ projectId: PROJECT.id });
-const JOB_PATH = `/jobs/${JOB.id}`;
+export const JOB_PATH = `/jobs/${JOB.id}`;
 
 export const DRAFT_FIELDS = [
   { draftKind: "comment", path: JOB_PATH, label: "Write a comment" },
@@ -26,7 +24,6 @@ export const DRAFT_FIELDS = [
 /** Serves `PROJECT` and `JOB` to every user. Returns the comments that the server receives. */
 export function serveSharedJob() {
   mockProjects(PROJECT);
-  server.use(http.post("/auth/logout", ({ response }) => response(204).empty()));
   return serveJobWithComments(JOB);
 }
 

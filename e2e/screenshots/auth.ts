@@ -37,3 +37,12 @@ test("sign-in", async ({ openApp, t }) => {
   await page.context().setOffline(true);
   await captureScreen(page, "auth-display-name-offline");
 });
+
+test("sign-in after the token was revoked", async ({ openApp, provider, t }) => {
+  await provider.api.POST("/auth/logout");
+
+  const page = await openApp(provider);
+
+  await expect(page.getByText(t("errors.codes.unauthenticated"))).toBeVisible();
+  await captureScreen(page, "auth-session-expired");
+});

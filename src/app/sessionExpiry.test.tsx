@@ -10,6 +10,7 @@ import {
   DRAFT_FIELDS,
   DRAFT_TEXT,
   FIRST_USER,
+  JOB_PATH,
   PROJECT,
   QUEUED_COMMENT_BODY,
   renderAppWithDraft,
@@ -79,7 +80,7 @@ describe("when the same user signs in again", () => {
     const services = await renderAppWithDraft(path, label);
     await expireToken(services);
 
-    await signInAs(FIRST_USER);
+    await signInAs(FIRST_USER, path);
 
     expect(await screen.findByLabelText(label)).toHaveDisplayValue(DRAFT_TEXT);
   });
@@ -90,7 +91,7 @@ describe("when another user signs in", () => {
     const receivedComments = serveSharedJob();
     const services = await renderAppWithQueuedComment();
     await expireToken(services);
-    await signInAs(SECOND_USER);
+    await signInAs(SECOND_USER, JOB_PATH);
 
     // The queue is ordered, so an item of the first user would arrive before this one.
     await sendComment("Comment of the second user");
@@ -104,8 +105,24 @@ describe("when another user signs in", () => {
     const services = await renderAppWithDraft(path, label);
     await expireToken(services);
 
-    await signInAs(SECOND_USER);
+    await signInAs(SECOND_USER, path);
 
     expect(await screen.findByLabelText(label)).toHaveDisplayValue("");
   });
 });
+
+it.each([
+  { user: FIRST_USER, expectedCount: 0 },
+  { user: SECOND_USER, expectedCount: 1 },
+])(
+  "the sign-in of $user.email deletes the stored files $expectedCount times",
+  async ({ user, expectedCount }) => {
+    const services = await renderApp({ user: FIRST_USER });
+    await screen.findByText(PROJECT.name);
+    await expireToken(services);
+
+    await signInAs(user);
+
+    expect(services.userFileStore.deleteAllFiles).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { delay, HttpResponse } from "msw";
 
+import { endSession } from "@/shared/session/sessionStore";
 import { USER_STORAGE_KEY_PREFIX } from "@/shared/session/storageKeys";
 import { sendComment } from "@test/comments";
 import { createDeferred } from "@test/createDeferred";
@@ -14,6 +15,7 @@ import { signOut } from "@test/signOut";
 import {
   DRAFT_FIELDS,
   FIRST_USER,
+  JOB_PATH,
   PROJECT,
   renderAppWithDraft,
   renderAppWithQueuedComment,
@@ -45,6 +47,23 @@ describe("after sign-out", () => {
     expect(screen.getByLabelText("Email")).toHaveDisplayValue("");
   });
 
+  it("the app returns to the phone's language", async () => {
+    const services = await renderApp({ user: { ...FIRST_USER, language: "it" } });
+    await screen.findByRole("tab", { name: "Impostazioni" });
+
+    await act(() => endSession(services));
+
+    expect(await screen.findByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+  });
+
+  it("picked and exported files are deleted", async () => {
+    const services = await renderApp({ user: FIRST_USER });
+
+    await signOut();
+
+    expect(services.userFileStore.deleteAllFiles).toHaveBeenCalledTimes(1);
+  });
+
   it("no user data is stored on the phone", async () => {
     await renderAppWithPersistedProject();
 
@@ -73,7 +92,7 @@ describe("the second user", () => {
       await renderAppWithDraft(path, label);
       await signOut();
 
-      await signInAs(SECOND_USER);
+      await signInAs(SECOND_USER, path);
 
       expect(await screen.findByLabelText(label)).toHaveDisplayValue("");
     },
@@ -84,7 +103,7 @@ describe("the second user", () => {
     const services = await renderAppWithQueuedComment();
     await signOut();
     await setOnline(services, true);
-    await signInAs(SECOND_USER);
+    await signInAs(SECOND_USER, JOB_PATH);
 
     // The queue is ordered, so an item of the first user would arrive before this one.
     await sendComment("Comment of the second user");

@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { useDeletedAccountCleanup } from "@/features/auth/accountDeletion";
 import { SignInScreen } from "@/features/auth/screens/SignInScreen";
 import { VerifyCodeScreen } from "@/features/auth/screens/VerifyCodeScreen";
 import type { AuthStackParamList } from "@/shared/navigation/routes";
@@ -10,6 +11,8 @@ import { navigationTheme } from "@/shared/theme";
 const Stack = createNativeStackNavigator<AuthStackParamList>();
 
 export function SignedOutNavigator(): ReactElement {
+  useDeletedAccountCleanup();
+
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,9 +1,30 @@
 import type { LinkingOptions } from "@react-navigation/native";
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 
 import { JOB_LIST_KINDS, type RootStackParamList } from "@/shared/navigation/routes";
 
+/**
+ * expo-linking keeps the latest URL, so a link that arrives while signed out opens after sign-in.
+ * Clearing it keeps the link from opening again for the next session or after a crash.
+ */
+function consumeLatestUrl(): string | null {
+  const url = getLinkingURL();
+  clearInitialURL();
+  return url;
+}
+
+function subscribeToUrls(listener: (url: string) => void): () => void {
+  const subscription = addEventListener("url", ({ url }) => {
+    clearInitialURL();
+    listener(url);
+  });
+  return () => subscription.remove();
+}
+
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ["benestare://"],
+  getInitialURL: consumeLatestUrl,
+  subscribe: subscribeToUrls,
   config: {
     initialRouteName: "Tabs",
     screens: {

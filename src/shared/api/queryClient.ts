@@ -36,7 +36,7 @@ export function createQueryClient(options: ErrorHandlerOptions): QueryClient {
   });
 
   const mutationCache = new MutationCache({
-    // A Retry toast that outlived a newer submission would send outdated input.
+    // The error of an earlier attempt must not stay on screen during a new one.
     onMutate: (_variables, mutation) => {
       if (!mutation.meta?.skipInvalidation) dismissToast();
     },

@@ -6,7 +6,7 @@ import { create } from "zustand";
 import type { UserRead } from "@/shared/api/schema.generated";
 import { i18n } from "@/shared/i18n/i18n";
 import { toSupportedLanguage } from "@/shared/i18n/language";
-import type { TokenStore } from "@/shared/services/AppServices";
+import type { AppServices, TokenStore } from "@/shared/services/AppServices";
 import { dismissToast, showToast } from "@/shared/ui/toastStore";
 
 import { QUERY_CACHE_STORAGE_KEY } from "./storageKeys";
@@ -33,9 +33,23 @@ export const useProfileStore = createPersistedUserStore<{ user: UserRead | null 
   user: null,
 });
 
+/** Applies the stored user's language, or the device's when no user is stored. */
+export function applyStoredLanguage(): void {
+  const { user } = useProfileStore.getState();
+  void i18n.changeLanguage(user?.language ?? toSupportedLanguage(getLocales()[0].languageCode));
+}
+
 export function setCurrentUser(user: UserRead): void {
+  const previousLanguage = useProfileStore.getState().user?.language;
   useProfileStore.setState({ user });
-  if (i18n.language !== user.language) void i18n.changeLanguage(user.language);
+  // An unchanged `user.language` must not undo a selected language that is still being saved.
+  if (user.language !== previousLanguage) applyStoredLanguage();
+}
+
+async function deleteUserData({ userFileStore }: AppServices): Promise<void> {
+  await clearUserStores();
+  applyStoredLanguage();
+  userFileStore.deleteAllFiles();
 }
 
 function openSession(token: string): void {
@@ -51,21 +65,24 @@ export function closeSession(): void {
 
 /** Loads the stored session at app start. Needs no connection. */
 export async function restoreSession(tokenStore: TokenStore): Promise<void> {
-  const [token] = await Promise.all([tokenStore.readToken(), restoreUserStores()]);
+  // Android remounts the app in a running process, whose session may still have calls in flight.
+  if (useSessionStore.getState().session) return;
+  await restoreUserStores();
+  applyStoredLanguage();
+  const token = await tokenStore.readToken();
   const { user } = useProfileStore.getState();
-  await i18n.changeLanguage(user?.language ?? toSupportedLanguage(getLocales()[0].languageCode));
   // The iOS keychain survives a reinstall and the profile does not, so both must be present.
   if (token && user) openSession(token);
 }
 
 export async function startSession(
-  tokenStore: TokenStore,
+  services: AppServices,
   token: string,
   user: UserRead,
 ): Promise<void> {
   const isSameUser = useProfileStore.getState().user?.id === user.id;
-  if (!isSameUser) await clearUserStores();
-  await tokenStore.writeToken(token);
+  if (!isSameUser) await deleteUserData(services);
+  await services.tokenStore.writeToken(token);
   dismissToast();
   setCurrentUser(user);
   openSession(token);
@@ -89,8 +106,8 @@ export async function expireSession(tokenStore: TokenStore): Promise<void> {
 }
 
 /** Removes all of the user's data from this phone. */
-export async function endSession(tokenStore: TokenStore): Promise<void> {
+export async function endSession(services: AppServices): Promise<void> {
   closeSession();
   dismissToast();
-  await Promise.all([deleteTokenAndCaches(tokenStore), clearUserStores()]);
+  await Promise.all([deleteTokenAndCaches(services.tokenStore), deleteUserData(services)]);
 }

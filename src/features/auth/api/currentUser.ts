@@ -12,16 +12,27 @@ import type { UserRead, UserUpdate } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import { setCurrentUser } from "@/shared/session/sessionStore";
 
+import { useAccountDeletionStore } from "../accountDeletion";
+
 /** Copies each fetched or saved profile into the session, which stores it for the next start. */
 export function useCurrentUserSync(): void {
   const api = useApiClient();
+  const queryClient = useQueryClient();
+
+  async function fetchCurrentUser(): Promise<UserRead> {
+    const fetchedUser = await unwrapResponse(api.GET("/me"));
+    // The account exists, so a deletion request that is no longer running has failed.
+    if (queryClient.isMutating() === 0) useAccountDeletionStore.setState({ isRequested: false });
+    return fetchedUser;
+  }
+
   const {
     data: user,
     isFetchedAfterMount,
     isSuccess,
   } = useQuery({
     queryKey: queryKeys.currentUser(),
-    queryFn: () => unwrapResponse(api.GET("/me")),
+    queryFn: fetchCurrentUser,
   });
 
   useEffect(() => {

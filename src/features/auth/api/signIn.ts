@@ -20,10 +20,10 @@ export function useSendCodeMutation(): UseMutationResult<void, Error, string> {
 /** Exchanges a code for a session. The form shows `invalid_code`. */
 export function useVerifyCodeMutation(): UseMutationResult<SessionRead, Error, SessionCreate> {
   const api = useApiClient();
-  const { tokenStore } = useServices();
+  const services = useServices();
   return useMutation({
     mutationFn: (body) => unwrapResponse(api.POST("/auth/verify", { body })),
-    onSuccess: ({ token, user }) => startSession(tokenStore, token, user),
+    onSuccess: ({ token, user }) => startSession(services, token, user),
     meta: { handledErrorCodes: ["invalid_code"] },
   });
 }

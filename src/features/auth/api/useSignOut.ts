@@ -7,13 +7,13 @@ import { useSession } from "@/shared/session/useSession";
 
 /** Returns a function that signs out at once, also offline. */
 export function useSignOut(): () => Promise<void> {
-  const { apiUrl, tokenStore } = useServices();
+  const services = useServices();
   const { token } = useSession();
 
   return function signOut() {
     // This call needs a client of its own, because ending the session aborts the session's client.
     // If it fails, the token stays valid on the server but no longer exists on the phone.
-    createApiClient({ apiUrl, token }).POST("/auth/logout").catch(noop);
-    return endSession(tokenStore);
+    createApiClient({ apiUrl: services.apiUrl, token }).POST("/auth/logout").catch(noop);
+    return endSession(services);
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { colors, COMPACT_MAX_FONT_SCALE, radii } from "@/shared/theme";
-import { AppText } from "@/shared/ui";
+import { AppText, expireToastAction } from "@/shared/ui";
 
 import { CODE_LENGTH, extractCode } from "../signInCode";
 
@@ -17,6 +17,11 @@ interface CodeInputProps {
 export function CodeInput({ value, invalid, onChange }: CodeInputProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleTextChange(text: string): void {
+    expireToastAction();
+    onChange(extractCode(text, value));
+  }
 
   return (
     <View>
@@ -39,11 +44,10 @@ export function CodeInput({ value, invalid, onChange }: CodeInputProps): ReactEl
       <TextInput
         aria-label={t("auth.code")}
         value={value}
-        onChangeText={(text) => onChange(extractCode(text, value))}
+        onChangeText={handleTextChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.input}

@@ -1,26 +1,30 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 
-import { createApiClient, unwrapResponse } from "@/shared/api/client";
-import { useServices } from "@/shared/services/useServices";
-import { endSession } from "@/shared/session/sessionStore";
-import { useSession } from "@/shared/session/useSession";
-import { showToast } from "@/shared/ui";
+import { useAccountDeletionStore } from "@/features/auth/accountDeletion";
+import { isTransientError } from "@/shared/api/ApiError";
+import { type ApiClient, unwrapResponse } from "@/shared/api/client";
+import { useApiClient } from "@/shared/api/useApiClient";
+import { closeSession } from "@/shared/session/sessionStore";
 
-/** Deletes the account on the server, then all of its data on this phone. */
+async function deleteAccount(api: ApiClient): Promise<void> {
+  const previousState = useAccountDeletionStore.getState();
+  useAccountDeletionStore.setState({ isRequested: true });
+  try {
+    await unwrapResponse(api.DELETE("/me"));
+  } catch (error) {
+    // A refusal, such as that of an expired token, proves that this request deleted nothing.
+    if (!isTransientError(error)) useAccountDeletionStore.setState(previousState);
+    throw error;
+  }
+}
+
+/** Deletes the account on the server. `useDeletedAccountCleanup` then clears this phone. */
 export function useDeleteAccountMutation(): UseMutationResult<void, Error, void> {
-  const { t } = useTranslation();
-  const { apiUrl, tokenStore } = useServices();
-  const { token } = useSession();
+  const api = useApiClient();
 
   return useMutation({
-    // The server closes the WebSocket before it responds, which expires the session and aborts the
-    // session's client. With a client of its own, this call still gets its response.
-    mutationFn: () => unwrapResponse(createApiClient({ apiUrl, token }).DELETE("/me")),
-    onSuccess: async () => {
-      await endSession(tokenStore);
-      showToast({ message: t("settings.deletion.done") });
-    },
+    mutationFn: () => deleteAccount(api),
+    onSuccess: closeSession,
     meta: { skipInvalidation: true },
   });
 }

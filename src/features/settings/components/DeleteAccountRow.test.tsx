@@ -1,21 +1,24 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { HttpResponse } from "msw";
 
+import { useAccountDeletionStore } from "@/features/auth/accountDeletion";
 import { setCommentDraft } from "@/features/comments/commentDrafts";
 import { createDeferred } from "@test/createDeferred";
 import { buildJob, buildProject, buildUser } from "@test/factories";
+import type { FakeServices } from "@test/fakes/createFakeServices";
 import { mockProjects } from "@test/mockProjects";
 import { readStorage } from "@test/readStorage";
-import { renderApp, SESSION_TOKEN, setOnline } from "@test/renderApp";
+import { renderApp, restartApp, SESSION_TOKEN, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
 beforeEach(() => server.use(http.delete("/me", ({ response }) => response(204).empty())));
 
-function failDeletion() {
-  server.use(
-    http.delete("/me", ({ response }) =>
-      response.untyped(buildErrorResponse(500, "internal_error")),
-    ),
-  );
+function failDeletion(failure: Response = buildErrorResponse(500, "internal_error")) {
+  server.use(http.delete("/me", ({ response }) => response.untyped(failure)));
+}
+
+async function closeSocket({ pushGateway }: FakeServices) {
+  await act(async () => pushGateway.fireMessage({ type: "unauthenticated" }));
 }
 
 async function openDeletionDialog() {
@@ -107,19 +110,54 @@ describe("deletion", () => {
     expect(await readStorage()).not.toContain("Half a sentence");
   });
 
-  it("removes the user's address when the socket closes before the response", async () => {
-    const responseDelay = createDeferred();
-    server.use(http.delete("/me", () => responseDelay.promise));
+  it("removes the user's address when the socket closes and no response arrives", async () => {
+    server.use(http.delete("/me", () => createDeferred().promise));
     const services = await openDeletionDialog();
     await confirmDeletion();
-    await act(async () => services.pushGateway.fireMessage({ type: "unauthenticated" }));
-    await screen.findByRole("heading", { name: "Sign in" });
 
-    responseDelay.resolve();
+    await closeSocket(services);
 
     await screen.findByText("Your account was deleted.");
     expect(screen.getByLabelText("Email")).toHaveDisplayValue("");
     expect(await readStorage()).not.toContain(buildUser().email);
+  });
+
+  it("removes the user's address at the next start after a lost response", async () => {
+    failDeletion(HttpResponse.error());
+    const services = await openDeletionDialog();
+    await confirmDeletion();
+    await screen.findByRole("button", { name: "Retry" });
+    server.use(http.untyped.all("*", () => buildErrorResponse(401, "unauthenticated")));
+
+    await restartApp(services);
+
+    await screen.findByText("Your account was deleted.");
+    expect(await readStorage()).not.toContain(buildUser().email);
+  });
+
+  it("is not reported when the token had already expired", async () => {
+    failDeletion(buildErrorResponse(401, "unauthenticated"));
+    await openDeletionDialog();
+
+    await confirmDeletion();
+
+    expect(await screen.findByLabelText("Email")).toHaveDisplayValue(buildUser().email);
+    expect(screen.getByText(/^You have been signed out/)).toBeOnTheScreen();
+  });
+
+  it("is not reported when the token expires after a failed request", async () => {
+    failDeletion();
+    const services = await openDeletionDialog();
+    await confirmDeletion();
+    await screen.findByRole("button", { name: "Retry" });
+    await restartApp(services);
+    await screen.findByLabelText("To do: 0");
+    await waitFor(() => expect(useAccountDeletionStore.getState().isRequested).toBe(false));
+
+    await closeSocket(services);
+
+    expect(await screen.findByLabelText("Email")).toHaveDisplayValue(buildUser().email);
+    expect(screen.getByText(/^You have been signed out/)).toBeOnTheScreen();
   });
 
   it("keeps the session after a server error", async () => {

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useProjectsQuery } from "@/features/projects/api/projectQueries";
-import { ConfirmDialog, dismissToast, ListRow, TonalIcon } from "@/shared/ui";
+import { ConfirmDialog, ListRow, TonalIcon } from "@/shared/ui";
 
 import { DeletionSummary } from "./DeletionSummary";
 import { DeletionSummaryFallback } from "./DeletionSummaryFallback";
@@ -13,12 +13,6 @@ export function DeleteAccountRow(): ReactElement {
   const projectsQuery = useProjectsQuery();
   const deleteMutation = useDeleteAccountMutation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  function cancelDeletion(): void {
-    // The Retry in the toast of a failed deletion must not outlive the confirmation.
-    dismissToast();
-    setIsDialogOpen(false);
-  }
 
   return (
     <>
@@ -40,7 +34,7 @@ export function DeleteAccountRow(): ReactElement {
         confirmDisabled={!projectsQuery.data}
         loading={deleteMutation.isPending}
         onConfirm={deleteMutation.mutate}
-        onCancel={cancelDeletion}
+        onCancel={() => setIsDialogOpen(false)}
       >
         {projectsQuery.data ? (
           <DeletionSummary projects={projectsQuery.data} />

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useUpdateUserMutation } from "@/features/auth/api/currentUser";
 import type { Language } from "@/shared/i18n/language";
 import { useLanguage } from "@/shared/i18n/useLanguage";
-import { useCurrentUser } from "@/shared/session/useSession";
+import { applyStoredLanguage } from "@/shared/session/sessionStore";
 import { ActionSheet, ListRow, type SheetAction, TonalIcon } from "@/shared/ui";
 
 // Each name is in its own language, so that a user can find it whatever the current one is.
@@ -13,16 +13,12 @@ const LANGUAGE_NAMES: Record<Language, string> = { en: "English", it: "Italiano"
 export function LanguageRow(): ReactElement {
   const { t, i18n } = useTranslation();
   const activeLanguage = useLanguage();
-  const savedLanguage = useCurrentUser().language;
   const updateUserMutation = useUpdateUserMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function changeLanguage(language: Language): void {
     void i18n.changeLanguage(language);
-    updateUserMutation.mutate(
-      { language },
-      { onError: () => void i18n.changeLanguage(savedLanguage) },
-    );
+    updateUserMutation.mutate({ language }, { onError: applyStoredLanguage });
   }
 
   function buildOption(language: Language): SheetAction {

@@ -13,8 +13,6 @@ import { openSignOutDialog, signOut } from "@test/signOut";
 
 const JOB = buildJob();
 
-beforeEach(() => server.use(http.post("/auth/logout", ({ response }) => response(204).empty())));
-
 describe("confirmation", () => {
   it("has no warning when everything was sent", async () => {
     await renderApp();

@@ -116,6 +116,36 @@ describe("language", () => {
     await waitFor(() => expect(requestBodies).toEqual([{ language: "it" }]));
   });
 
+  it("stays applied when the first profile fetch responds during the save", async () => {
+    const responseDelay = createDeferred();
+    server.use(
+      http.get("/me", async ({ response }) => {
+        await responseDelay.promise;
+        return response(200).json(buildUser({ displayName: "Ferri Impianti", language: "en" }));
+      }),
+    );
+    suspendProfileUpdates();
+    await renderApp({ path: "/settings" });
+    await selectItalian();
+
+    responseDelay.resolve();
+
+    await screen.findByRole("heading", { name: "Ferri Impianti" });
+    expect(screen.getByRole("tab", { name: "Impostazioni" })).toBeOnTheScreen();
+  });
+
+  it("is applied again by Retry after a server error", async () => {
+    failProfileUpdates();
+    await renderApp({ path: "/settings" });
+    await selectItalian();
+    const retryButton = await screen.findByRole("button", { name: "Riprova" });
+    recordProfileUpdates();
+
+    await userEvent.press(retryButton);
+
+    expect(await screen.findByRole("tab", { name: "Impostazioni" })).toBeOnTheScreen();
+  });
+
   it("is kept after an offline restart", async () => {
     recordProfileUpdates();
     const services = await renderApp({ path: "/settings" });

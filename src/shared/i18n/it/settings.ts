@@ -15,7 +15,7 @@ export const settings: typeof english = {
   signOut: {
     action: "Esci",
     title: "Vuoi uscire?",
-    message: "I progetti restano nel tuo account. Le bozze vengono tolte da questo telefono.",
+    message: "I progetti restano nel tuo account. Le bozze vengono cancellate da questo telefono.",
     queuedItems_one: "{{count}} commento o “Mi piace” non è stato inviato e andrà perso.",
     queuedItems_other:
       "{{count}} tra commenti e “Mi piace” non sono stati inviati e andranno persi.",
