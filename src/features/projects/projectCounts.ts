@@ -15,3 +15,14 @@ export function countWaitingRequests(projects: ProjectRead[]): number {
     sumCounts(sharedProjects, "pendingRequestCount")
   );
 }
+
+/** Like the cross-project job list, this leaves out the jobs of an archived project. */
+export function countJobsToAccept(projects: ProjectRead[]): number {
+  const activeProjects = projects.filter(({ role, archived }) => role === "customer" && !archived);
+  return sumCounts(activeProjects, "pendingJobCount");
+}
+
+/** Counts the jobs and the requests that wait for the user. */
+export function countWaitingItems(projects: ProjectRead[]): number {
+  return countJobsToAccept(projects) + countWaitingRequests(projects);
+}

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
 import type { BillingRequestRead, JobRead } from "@/shared/api/schema.generated";
 import {
@@ -74,4 +74,30 @@ it("opens the project editor for a user without projects of their own", async ()
   await userEvent.press(await screen.findByRole("button", { name: "Start a project of your own" }));
 
   expect(screen.getByLabelText("Project name")).toBeOnTheScreen();
+});
+
+it("lists a project with a pending job first", async () => {
+  mockProjects(
+    buildProject({ name: "Site A", role: "customer" }),
+    buildProject({ name: "Site B", role: "customer", pendingJobCount: 1 }),
+  );
+
+  await renderApp({ user: buildUser(CUSTOMER) });
+
+  const [firstTitle] = await screen.findAllByText(/^Site /);
+  expect(firstTitle).toHaveTextContent("Site B");
+});
+
+it("names the project from which the customer is removed", async () => {
+  const project = buildProject({ name: "Via Roma flat", role: "customer" });
+  mockProjects(project);
+  const { pushGateway } = await renderApp({ user: buildUser(CUSTOMER) });
+  await screen.findByText(project.name);
+  mockProjects();
+
+  await act(async () =>
+    pushGateway.fireMessage({ type: "change", projectId: project.id, jobId: null }),
+  );
+
+  expect(await screen.findByText("You’re no longer a member of “Via Roma flat”")).toBeOnTheScreen();
 });

@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { FailedCommentCards } from "@/features/comments/components/FailedCommentCards";
 import { RoleSwitch } from "@/features/projects/components/RoleSwitch";
+import { countWaitingItems } from "@/features/projects/projectCounts";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
 import { CardList, ListRow, PullToRefresh, SectionHeader, TonalIcon } from "@/shared/ui";
 
+import { sortWaitingFirst } from "../sortWaitingFirst";
 import { ProjectList } from "./ProjectList";
 import { WaitingItems } from "./WaitingItems";
 
@@ -42,14 +44,14 @@ export function CustomerHome({
 
   return (
     <ProjectList
-      projects={projects}
+      projects={sortWaitingFirst(projects)}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={
         <View style={styles.header}>
-          <RoleSwitch />
+          <RoleSwitch getBadgeCount={countWaitingItems} />
           <FailedCommentCards />
           <WaitingItems projects={projects} />
-          <SectionHeader title={t("home.projects.title")} />
+          <SectionHeader title={t("projects.title")} />
         </View>
       }
       ListFooterComponent={hasOwnProjects ? null : ownProjectCard}

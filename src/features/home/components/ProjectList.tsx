@@ -3,12 +3,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ProjectRow } from "@/features/projects/components/ProjectRow";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
 import { AppIcon, CardListItem, ListRow, TonalIcon, useListContentStyle } from "@/shared/ui";
-
-import { sortWaitingFirst } from "../projectLists";
-import { ProjectRow } from "./ProjectRow";
 
 type ListItem = ProjectRead | "archiveToggle";
 
@@ -17,21 +15,16 @@ interface ProjectListProps extends Pick<
   "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "refreshControl"
 > {
   projects: ProjectRead[];
-  isArchiveInitiallyExpanded?: boolean;
 }
 
 /** Draws the active projects as one card, and the archived ones as a second, collapsible card. */
-export function ProjectList({
-  projects,
-  isArchiveInitiallyExpanded = false,
-  ...listProps
-}: ProjectListProps): ReactElement {
+export function ProjectList({ projects, ...listProps }: ProjectListProps): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
-  const [isArchiveExpanded, setIsArchiveExpanded] = useState(isArchiveInitiallyExpanded);
+  const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
 
   const archivedProjects = projects.filter((project) => project.archived);
-  const items: ListItem[] = sortWaitingFirst(projects.filter((project) => !project.archived));
+  const items: ListItem[] = projects.filter((project) => !project.archived);
   if (archivedProjects.length > 0) items.push("archiveToggle");
   if (isArchiveExpanded) items.push(...archivedProjects);
 
@@ -70,7 +63,6 @@ export function ProjectList({
       renderItem={renderItem}
       keyExtractor={(item) => (item === "archiveToggle" ? item : item.id)}
       contentContainerStyle={contentStyle}
-      keyboardShouldPersistTaps="handled"
       // Anchoring the first row would scroll the header away when the header's height changes.
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { sumCounts } from "@/features/projects/projectCounts";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { CardList, CountBadge, ListRow, TonalIcon } from "@/shared/ui";
+import { CardList, CountBadge, ListRow, TonalIcon, useIsCompactLayout } from "@/shared/ui";
 
 interface RequestsSummaryCardProps {
   projects: ProjectRead[];
@@ -13,6 +13,7 @@ interface RequestsSummaryCardProps {
 export function RequestsSummaryCard({ projects }: RequestsSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const separator = useIsCompactLayout() ? "\n" : " · ";
   const approvedCount = sumCounts(projects, "approvedRequestCount");
   const pendingCount = sumCounts(projects, "pendingRequestCount");
 
@@ -25,7 +26,7 @@ export function RequestsSummaryCard({ projects }: RequestsSummaryCardProps): Rea
       <ListRow
         leading={<TonalIcon icon="fact-check" tone="warning" />}
         title={t("home.requests.title")}
-        subtitle={summaries.join(" · ") || t("home.requests.none")}
+        subtitle={summaries.join(separator) || t("home.requests.none")}
         trailing={<CountBadge count={approvedCount + pendingCount} />}
         chevron
         onPress={() =>

@@ -5,7 +5,7 @@ import { useBillingRequestsQuery } from "@/features/billing/api/billingQueries";
 import { PendingRequestCard } from "@/features/billing/components/PendingRequestCard";
 import { useJobsQuery } from "@/features/jobs/api/jobQueries";
 import { JobRow } from "@/features/jobs/components/JobRow";
-import { sumCounts } from "@/features/projects/projectCounts";
+import { countJobsToAccept, countWaitingItems } from "@/features/projects/projectCounts";
 import type { JobRead, ProjectRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
@@ -25,9 +25,8 @@ export function WaitingItems({ projects }: WaitingItemsProps): ReactElement {
   const requestsQuery = useBillingRequestsQuery({ role: "customer", state: ["pending"] });
   const jobsQuery = useJobsQuery({ role: "customer", acceptance: "pending", invoiced: false });
 
-  const activeProjects = projects.filter((project) => !project.archived);
-  const jobCount = sumCounts(activeProjects, "pendingJobCount");
-  const waitingCount = jobCount + sumCounts(projects, "pendingRequestCount");
+  const jobCount = countJobsToAccept(projects);
+  const waitingCount = countWaitingItems(projects);
 
   function refetchItems(): void {
     void requestsQuery.refetch();

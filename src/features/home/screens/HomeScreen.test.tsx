@@ -16,6 +16,7 @@ describe("role switch", () => {
   const sharedProject = buildProject({
     name: "Office garden",
     role: "customer",
+    pendingJobCount: 1,
     pendingRequestCount: 2,
   });
 
@@ -28,12 +29,12 @@ describe("role switch", () => {
     expect(screen.queryByRole("radio")).not.toBeOnTheScreen();
   });
 
-  it("counts the requests that wait in the inactive role", async () => {
+  it("counts the jobs and requests that wait in the inactive role", async () => {
     mockProjects(ownProject, sharedProject);
 
     await renderApp();
 
-    expect(await screen.findByRole("radio", { name: "Shared with me" })).toHaveTextContent(/2$/);
+    expect(await screen.findByRole("radio", { name: "Shared with me" })).toHaveTextContent(/3$/);
   });
 
   it("lists only the projects of the selected role", async () => {

@@ -39,7 +39,7 @@ export function HomeScreen(): ReactElement {
         hasProjects && (
           <IconButton
             icon="search"
-            label={t("home.searchJobs")}
+            label={t("projects.search.label")}
             onPress={() => navigation.navigate("JobList", { kind: "search" })}
           />
         )

@@ -6,6 +6,7 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrapResponse, type ApiClient } from "@/shared/api/client";
+import { removeInactiveQueries } from "@/shared/api/errorHandler";
 import { queryKeys } from "@/shared/api/queryKeys";
 import type { ProjectCreate, ProjectRead, ProjectUpdate } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
@@ -30,6 +31,13 @@ async function createProject(api: ApiClient, body: Required<ProjectCreate>): Pro
 
 function cacheProject(queryClient: QueryClient, project: ProjectRead): void {
   queryClient.setQueryData(queryKeys.project(project.id), project);
+}
+
+function removeListedProject(queryClient: QueryClient, projectId: string): void {
+  queryClient.setQueryData<ProjectRead[]>(queryKeys.projects(), (projects) =>
+    projects?.filter(({ id }) => id !== projectId),
+  );
+  removeInactiveQueries(queryClient);
 }
 
 export function useCreateProjectMutation(): UseMutationResult<
@@ -62,11 +70,13 @@ export function useLeaveProjectMutation(
   projectId: string,
 ): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
+  const queryClient = useQueryClient();
 
   return useMutation({
     mutationFn: () =>
       unwrapResponse(
         api.POST("/projects/{project_id}/leave", { params: { path: { project_id: projectId } } }),
       ),
+    onSuccess: () => removeListedProject(queryClient, projectId),
   });
 }

@@ -1,23 +1,17 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import type { ProjectRead, ProjectUpdate, UninvoicedJobRead } from "@/shared/api/schema.generated";
+import type { ProjectRead, ProjectUpdate } from "@/shared/api/schema.generated";
 import { buildProject } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { http, server } from "@test/server";
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 /** Opens the menu of `project`, and returns the list that records its PATCH bodies. */
-async function renderMenu(project: ProjectRead, uninvoicedJobs: UninvoicedJobRead[] = []) {
+async function renderMenu(project: ProjectRead) {
   const updateBodies: ProjectUpdate[] = [];
   mockProjects(project);
   server.use(
-    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) =>
-      response(200).json(uninvoicedJobs),
-    ),
     http.patch("/projects/{project_id}", async ({ request, response }) => {
       updateBodies.push(await request.json());
       return response(200).json(project);
@@ -50,7 +44,7 @@ it("archives a project after confirmation", async () => {
 });
 
 it("warns of an uninvoiced amount before archiving", async () => {
-  await renderMenu(buildProject({ uninvoicedAmount: "1040.00" }));
+  await renderMenu(buildProject({ uninvoicedCount: 3, uninvoicedAmount: "1040.00" }));
 
   await pressButton("Archive project");
 
@@ -58,16 +52,7 @@ it("warns of an uninvoiced amount before archiving", async () => {
 });
 
 it("warns of an uninvoiced job without an amount before archiving", async () => {
-  const job: UninvoicedJobRead = {
-    id: "job-1",
-    title: "Earth wiring check",
-    amount: null,
-    doneAt: "2027-01-04T09:00:00Z",
-    acceptance: "accepted",
-    billingStatus: "eligible",
-    billingRequestId: null,
-  };
-  await renderMenu(buildProject({ uninvoicedAmount: "0.00" }), [job]);
+  await renderMenu(buildProject({ uninvoicedCount: 1, uninvoicedAmount: "0.00" }));
 
   await pressButton("Archive project");
 
@@ -103,4 +88,5 @@ it("returns to Home after leaving", async () => {
   await pressButton("Leave");
 
   expect(await screen.findByText("Create your first project")).toBeOnTheScreen();
+  expect(screen.getByText("You left the project")).toBeOnTheScreen();
 });

@@ -27,7 +27,10 @@ export function ProjectPickerSheet({
 }: ProjectPickerSheetProps): ReactElement {
   const { t } = useTranslation();
 
-  const actions: SheetAction[] = projects.map((project) => ({
+  const sortedProjects = [...projects].sort((first, second) =>
+    first.name.localeCompare(second.name),
+  );
+  const actions: SheetAction[] = sortedProjects.map((project) => ({
     label: project.name,
     description: getDescription(project),
     leading: <InitialsAvatar name={project.name} shape="square" />,

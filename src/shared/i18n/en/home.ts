@@ -1,6 +1,5 @@
 export const home = {
   greeting: "Hello, {{name}}",
-  searchJobs: "Search jobs",
   totals: {
     uninvoiced: "Done, not invoiced",
     jobUnit_one: "job",
@@ -21,20 +20,13 @@ export const home = {
     none: "No open requests",
   },
   projects: {
-    title: "Projects",
     create: "New project",
-    progress: "{{doneCount}} of {{jobCount}} done",
-    noJobs: "No jobs yet",
-    toInvoice: "to invoice",
-    waiting: "{{count}} waiting",
     archived: "Archived",
     count_one: "{{count}} project",
     count_other: "{{count}} projects",
-    search: "Search projects",
-    noResultsTitle: "No projects found",
-    noResultsMessage: "Try another part of the project’s or the company’s name.",
     emptyTitle: "Create your first project",
     emptyMessage: "Invite your customer, post each job and ask before you invoice.",
+    inviteHint: "Expecting an invite? Have it sent to {{email}}.",
     startOwnTitle: "Start a project of your own",
     startOwnMessage: "Share your work with your customers",
   },

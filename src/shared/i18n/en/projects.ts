@@ -1,7 +1,20 @@
 export const projects = {
+  title: "Projects",
   roleSwitch: "Role",
   roles: { provider: "My work", customer: "Shared with me" },
   allProjects: "All projects",
+  membershipEnded: "You’re no longer a member of “{{name}}”",
+  row: {
+    progress: "{{doneCount}} of {{jobCount}} done",
+    noJobs: "No jobs yet",
+    toInvoice: "to invoice",
+    waiting: "{{count}} waiting",
+  },
+  search: {
+    label: "Search projects and jobs",
+    showAll: "Show all {{count}} projects",
+    jobs: "Jobs",
+  },
   editor: {
     createTitle: "New project",
     createSubtitle: "It holds the jobs for one customer or site.",

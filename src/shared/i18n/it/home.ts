@@ -2,7 +2,6 @@ import type { home as english } from "../en/home";
 
 export const home: typeof english = {
   greeting: "Ciao, {{name}}",
-  searchJobs: "Cerca lavori",
   totals: {
     uninvoiced: "Completati, da fatturare",
     jobUnit_one: "lavoro",
@@ -23,21 +22,14 @@ export const home: typeof english = {
     none: "Nessuna richiesta aperta",
   },
   projects: {
-    title: "Progetti",
     create: "Nuovo progetto",
-    progress: "Fatti {{doneCount}} su {{jobCount}}",
-    noJobs: "Nessun lavoro",
-    toInvoice: "da fatturare",
-    waiting: "{{count}} in attesa",
     archived: "Archiviati",
     count_one: "{{count}} progetto",
     count_other: "{{count}} progetti",
-    search: "Cerca progetti",
-    noResultsTitle: "Nessun progetto trovato",
-    noResultsMessage: "Prova con un’altra parte del nome del progetto o dell’azienda.",
     emptyTitle: "Crea il tuo primo progetto",
     emptyMessage:
       "Invita il cliente, pubblica ogni lavoro e chiedi il benestare prima di fatturare.",
+    inviteHint: "Aspetti un invito? Fattelo mandare a {{email}}.",
     startOwnTitle: "Crea un progetto tuo",
     startOwnMessage: "Condividi i tuoi lavori con i clienti",
   },

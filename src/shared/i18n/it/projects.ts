@@ -1,9 +1,22 @@
 import type { projects as english } from "../en/projects";
 
 export const projects: typeof english = {
+  title: "Progetti",
   roleSwitch: "Ruolo",
   roles: { provider: "I miei lavori", customer: "Come cliente" },
   allProjects: "Tutti i progetti",
+  membershipEnded: "Non fai più parte di “{{name}}”",
+  row: {
+    progress: "Fatti {{doneCount}} su {{jobCount}}",
+    noJobs: "Nessun lavoro",
+    toInvoice: "da fatturare",
+    waiting: "{{count}} in attesa",
+  },
+  search: {
+    label: "Cerca progetti e lavori",
+    showAll: "Mostra tutti i progetti ({{count}})",
+    jobs: "Lavori",
+  },
   editor: {
     createTitle: "Nuovo progetto",
     createSubtitle: "Raccoglie i lavori per un cliente o un cantiere.",
