@@ -1,25 +1,28 @@
 """The engine, the per-request session and the column helpers."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from enum import StrEnum
-from typing import Annotated
+from functools import cache
+from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, Enum, make_url
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import URL, Enum, Executable, make_url
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.connection_pool import BoundedCheckoutPool
+
 POOL_SIZE = 10
-# The longest wait for a pooled connection before a 503. A failed connect does not wake the pool's
-# waiters, so during an outage it also applies to a burst at a worker that has never connected.
 POOL_TIMEOUT_SECONDS = 15
 CONNECT_TIMEOUT_SECONDS = 3
 TCP_USER_TIMEOUT_MS = 5000
 
 SessionFactory = async_sessionmaker[AsyncSession]
+# The values of one row, by column name.
+RowValues = dict[str, Any]
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -29,6 +32,7 @@ def build_driver_url(database_url: str) -> URL:
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
+        poolclass=BoundedCheckoutPool,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -43,6 +47,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    """Commit reads too, with `begin()`: a rollback makes psycopg drop its prepared statements."""
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
 
 
@@ -67,6 +72,17 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
     )
 
 
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, params: Mapping[str, object]
+) -> list[RowValues]:
+    """Return the rows as dicts, which cost a fraction of ORM instances in a long list."""
+    await session.flush()
+    connection = await session.connection()
+    result = await connection.execute(statement, params)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result]
+
+
 async def insert_if_absent(session: AsyncSession, row: SQLModel) -> bool:
     """Insert `row` and return True, or return False if a unique key of it is taken.
 
@@ -74,8 +90,13 @@ async def insert_if_absent(session: AsyncSession, row: SQLModel) -> bool:
     `row` is not attached to the session.
     """
     result = await session.exec(
-        insert(type(row)).on_conflict_do_nothing(),
+        _build_insert_if_absent(type(row)),
         params=row.model_dump(),
         execution_options={"dml_strategy": "raw", "preserve_rowcount": True},
     )
     return result.rowcount == 1
+
+
+@cache
+def _build_insert_if_absent(model: type[SQLModel]) -> Insert:
+    return insert(model).on_conflict_do_nothing()

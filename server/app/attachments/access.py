@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,19 +9,28 @@ from app.attachments.models import Attachment
 from app.errors import ApiError, ErrorCode
 from app.jobs.models import Job
 from app.projects.access import (
+    RESOURCE_ID,
     ProjectAccess,
+    ProjectLookup,
     authorize_project,
     build_not_found_error,
     lock_project,
 )
 from app.users.models import User
 
+_BY_ATTACHMENT_ID = ProjectLookup(
+    select(col(Job.project_id))
+    .join(Attachment)
+    .where(col(Attachment.id) == RESOURCE_ID)
+    .scalar_subquery()
+)
+
 
 async def authorize_attachment(
     session: AsyncSession, user: User, attachment_id: UUID
 ) -> Attachment:
     """Load an attachment for a read. Raises like `authorize_project`."""
-    await authorize_project(session, user, _select_project_id(attachment_id))
+    await authorize_project(session, user, attachment_id, lookup=_BY_ATTACHMENT_ID)
     attachment = await session.get(Attachment, attachment_id)
     if attachment is None:
         raise build_not_found_error()
@@ -33,7 +41,7 @@ async def lock_attachment(
     session: AsyncSession, user: User, attachment_id: UUID
 ) -> tuple[Attachment, ProjectAccess]:
     """Load an attachment for a write. Raises like `lock_project`."""
-    access = await lock_project(session, user, _select_project_id(attachment_id))
+    access = await lock_project(session, user, attachment_id, lookup=_BY_ATTACHMENT_ID)
     # An upload is marked failed without the project lock, so the row needs its own lock.
     attachment = await session.get(
         Attachment, attachment_id, with_for_update=True, populate_existing=True
@@ -47,12 +55,3 @@ def check_uploader(attachment: Attachment, user: User) -> None:
     if attachment.uploader_id != user.id:
         message = f"The caller is not the uploader of attachment_id={attachment.id}"
         raise ApiError(ErrorCode.FORBIDDEN, message)
-
-
-def _select_project_id(attachment_id: UUID) -> ScalarSelect[UUID]:
-    return (
-        select(col(Job.project_id))
-        .join(Attachment)
-        .where(col(Attachment.id) == attachment_id)
-        .scalar_subquery()
-    )

@@ -3,34 +3,24 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, union
+from sqlalchemy import func, union
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.models import Attachment, AttachmentState
-from app.attachments.schemas import AttachmentRead
 from app.jobs.models import Job
 from app.projects.models import Project
 
-_SELECT_READY_ATTACHMENTS = (
-    select(Attachment)
-    .where(
-        col(Attachment.job_id) == any_(bindparam("job_ids", type_=ARRAY(Uuid))),
-        col(Attachment.state) == AttachmentState.READY,
-    )
-    .order_by(col(Attachment.created_at), col(Attachment.id))
+_ATTACHMENT_ROW = Attachment.metadata.tables["attachment"].table_valued()
+_ATTACHMENTS_AS_JSON = func.json_agg(_ATTACHMENT_ROW).aggregate_order_by(
+    col(Attachment.created_at), col(Attachment.id)
 )
-
-
-async def list_ready_attachments(
-    session: AsyncSession, job_ids: Sequence[UUID]
-) -> dict[UUID, list[AttachmentRead]]:
-    """Return the ready attachments of each of `job_ids`, oldest first."""
-    attachments_by_job_id: dict[UUID, list[AttachmentRead]] = {job_id: [] for job_id in job_ids}
-    attachments = await session.exec(_SELECT_READY_ATTACHMENTS, params={"job_ids": list(job_ids)})
-    for attachment in attachments:
-        attachments_by_job_id[attachment.job_id].append(AttachmentRead.model_validate(attachment))
-    return attachments_by_job_id
+# A column for a select from `Job`: the job's ready attachments as a JSON array, oldest first.
+READY_ATTACHMENTS_OF_JOB = (
+    select(func.coalesce(_ATTACHMENTS_AS_JSON, func.json_build_array()))
+    .where(col(Attachment.job_id) == Job.id, col(Attachment.state) == AttachmentState.READY)
+    .scalar_subquery()
+)
 
 
 async def list_job_attachment_ids(session: AsyncSession, job_id: UUID) -> Sequence[UUID]:

@@ -17,7 +17,7 @@ from app.database import insert_if_absent
 from app.errors import ApiError, ErrorCode
 from app.jobs.access import lock_job
 from app.notifications.models import NotificationKind
-from app.notifications.publishing import create_notifications, publish_change
+from app.notifications.publishing import publish_change, publish_event
 from app.projects.access import build_not_found_error
 from app.projects.models import Role
 from app.users.models import User
@@ -73,7 +73,7 @@ async def confirm_attachment(
         raise ApiError(ErrorCode.INVALID_STATE, message)
 
     attachment.state = AttachmentState.READY
-    await create_notifications(
+    await publish_event(
         session,
         NotificationKind.ATTACHMENT_ADDED,
         project_id=access.project.id,
@@ -81,7 +81,6 @@ async def confirm_attachment(
         job_id=attachment.job_id,
         attachment_id=attachment.id,
     )
-    await publish_change(session, access.project.id, job_id=attachment.job_id)
     return AttachmentRead.model_validate(attachment)
 
 

@@ -3,27 +3,27 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.models import BillingRequest, BillingRequestState
 from app.errors import ApiError, ErrorCode
-from app.projects.access import lock_project
+from app.projects.access import RESOURCE_ID, ProjectLookup, lock_project
 from app.projects.models import Role
 from app.users.models import User
 
-
-def select_request_project_id(request_id: UUID) -> ScalarSelect[UUID]:
-    statement = select(col(BillingRequest.project_id)).where(col(BillingRequest.id) == request_id)
-    return statement.scalar_subquery()
+BY_REQUEST_ID = ProjectLookup(
+    select(col(BillingRequest.project_id))
+    .where(col(BillingRequest.id) == RESOURCE_ID)
+    .scalar_subquery()
+)
 
 
 async def lock_billing_request(
     session: AsyncSession, user: User, request_id: UUID, required_role: Role
 ) -> BillingRequest:
     """Lock the request's project, then read the request. Raises like `lock_project`."""
-    await lock_project(session, user, select_request_project_id(request_id), required_role)
+    await lock_project(session, user, request_id, required_role, lookup=BY_REQUEST_ID)
     # A request is deleted only with its project, so it exists while the lock is held.
     return await session.get_one(BillingRequest, request_id, populate_existing=True)
 

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.models import BillingRequest
 from app.billing.schemas import UninvoicedJobRead
+from app.database import fetch_rows
 from app.errors import ApiError, ErrorCode
 from app.jobs.billing_status import BillingStatus, derive_billing_status
 from app.jobs.models import Job
@@ -27,6 +28,17 @@ _SELECT_UNINVOICED_JOBS = (
     .order_by(col(Job.done_at).desc(), col(Job.id).desc())
     .execution_options(populate_existing=True)
 )
+_SELECT_CHECKLIST_ROWS = _SELECT_UNINVOICED_JOBS.with_only_columns(
+    col(Job.id),
+    col(Job.title),
+    col(Job.amount),
+    col(Job.status),
+    col(Job.done_at),
+    col(Job.acceptance),
+    col(Job.billing_request_id),
+    col(Job.invoice_id),
+    col(BillingRequest.state),
+)
 
 
 async def list_uninvoiced_jobs(
@@ -34,12 +46,13 @@ async def list_uninvoiced_jobs(
 ) -> list[UninvoicedJobRead]:
     """List a project's done, uninvoiced jobs, latest first. Raises `forbidden` for a member."""
     await authorize_project(session, user, project_id, Role.PROVIDER)
-    rows = await session.exec(_SELECT_UNINVOICED_JOBS, params={"project_id": project_id})
+    rows = await fetch_rows(session, _SELECT_CHECKLIST_ROWS, {"project_id": project_id})
     return [
-        UninvoicedJobRead.model_validate(
-            job.model_dump() | {"billing_status": derive_billing_status(job, request_state)}
+        UninvoicedJobRead(
+            **row,
+            billing_status=derive_billing_status(row["status"], row["invoice_id"], row["state"]),
         )
-        for job, request_state in rows
+        for row in rows
     ]
 
 
@@ -58,7 +71,7 @@ async def load_billable_jobs(
     jobs = [
         job
         for job, request_state in rows
-        if derive_billing_status(job, request_state) in allowed_statuses
+        if derive_billing_status(job.status, job.invoice_id, request_state) in allowed_statuses
     ]
     refused_job_ids = job_ids - {job.id for job in jobs}
     if refused_job_ids:

@@ -2,35 +2,39 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, inspect
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from app.attachments.models import Attachment, AttachmentState
-from app.billing.access import select_request_project_id
+from app.billing.access import BY_REQUEST_ID
 from app.billing.amounts import sum_amounts
 from app.billing.models import BillingRequest, BillingRequestLine
 from app.billing.schemas import BillingRequestLineRead, BillingRequestQuery, BillingRequestRead
+from app.database import fetch_rows
 from app.invoices.models import Invoice
 from app.jobs.models import Job
-from app.pagination import Page, build_page, paginate_statement
+from app.pagination import Page
 from app.projects.access import (
     authorize_project,
     build_not_found_error,
-    build_visibility_condition,
     get_role,
 )
 from app.projects.models import Project
+from app.projects.paging import ListDefinition, list_page_ids
 from app.schemas import UserSummary
 from app.users.models import User
 
 # Columns: the request, its project, the owner, the answering user and the linked invoice.
 RequestSelect = Select[BillingRequest, Project, User, User | None, Invoice | None]
 
+_REQUEST_IDS = bindparam("request_ids", type_=ARRAY(Uuid()))
+_SORT_COLUMNS = (col(BillingRequest.created_at), col(BillingRequest.id))
 _AnsweringUser = aliased(User, name="answering_user")
 
 # Linking frees the jobs that it leaves out, so all held jobs share one invoice_id.
@@ -47,6 +51,8 @@ _SELECT_REQUESTS: RequestSelect = (
     .join(User, col(User.id) == Project.owner_id)
     .outerjoin(_AnsweringUser, col(_AnsweringUser.id) == BillingRequest.answered_by_id)
     .outerjoin(Invoice, col(Invoice.id) == _HELD_JOBS_INVOICE_ID)
+    .where(col(BillingRequest.id) == any_(_REQUEST_IDS))
+    .order_by(*(column.desc() for column in _SORT_COLUMNS))
 )
 
 _THUMBNAIL_ATTACHMENT_ID = (
@@ -64,9 +70,13 @@ _HOLDING_REQUEST_ID = (
     .where(col(Job.id) == BillingRequestLine.job_id)
     .scalar_subquery()
 )
-_SELECT_LINES = (
-    select(BillingRequestLine, _THUMBNAIL_ATTACHMENT_ID, _HOLDING_REQUEST_ID)
-    .where(col(BillingRequestLine.billing_request_id).in_(bindparam("request_ids")))
+_SELECT_LINES: Select[*tuple[Any, ...]] = (
+    Select(
+        *inspect(BillingRequestLine).columns,
+        _THUMBNAIL_ATTACHMENT_ID.label("thumbnail_attachment_id"),
+        (col(BillingRequestLine.billing_request_id) == _HOLDING_REQUEST_ID).label("is_held"),
+    )
+    .where(col(BillingRequestLine.billing_request_id) == any_(_REQUEST_IDS))
     .order_by(col(BillingRequestLine.done_at).desc(), col(BillingRequestLine.job_id).desc())
 )
 
@@ -82,23 +92,21 @@ async def list_billing_requests(
     session: AsyncSession, user: User, query: BillingRequestQuery
 ) -> Page[BillingRequestRead]:
     """List visible requests, newest first. A `project_id` raises like `authorize_project`."""
-    statement = _SELECT_REQUESTS.where(build_visibility_condition(user.id, query.role))
-    if query.project_id is not None:
-        await authorize_project(session, user, query.project_id)
-        statement = statement.where(col(BillingRequest.project_id) == query.project_id)
-    if query.state:
-        statement = statement.where(col(BillingRequest.state).in_(query.state))
-    sort_columns = (col(BillingRequest.created_at), col(BillingRequest.id))
-    statement = paginate_statement(statement, query, sort_columns)
-    requests = await _read_requests(session, user, statement)
-    return build_page(requests, query, lambda request: (request.created_at, request.id))
+    definition = ListDefinition(
+        project_id_column=col(BillingRequest.project_id),
+        sort_columns=_SORT_COLUMNS,
+        conditions=[col(BillingRequest.state).in_(query.state)] if query.state else [],
+    )
+    id_page = await list_page_ids(session, user, query, definition)
+    requests = await _read_requests(session, user, id_page.items)
+    return Page(items=requests, next_cursor=id_page.next_cursor)
 
 
 async def get_billing_request(
     session: AsyncSession, user: User, request_id: UUID
 ) -> BillingRequestRead:
     """Return one request. Raises like `authorize_project`."""
-    await authorize_project(session, user, select_request_project_id(request_id))
+    await authorize_project(session, user, request_id, lookup=BY_REQUEST_ID)
     return await read_authorized_request(session, user, request_id)
 
 
@@ -106,18 +114,17 @@ async def read_authorized_request(
     session: AsyncSession, user: User, request_id: UUID
 ) -> BillingRequestRead:
     """Return a request of a project for which `user` is already authorized."""
-    statement = _SELECT_REQUESTS.where(col(BillingRequest.id) == request_id)
-    requests = await _read_requests(session, user, statement)
+    requests = await _read_requests(session, user, [request_id])
     if not requests:
         raise build_not_found_error()
     return requests[0]
 
 
 async def _read_requests(
-    session: AsyncSession, user: User, statement: RequestSelect
+    session: AsyncSession, user: User, request_ids: list[UUID]
 ) -> list[BillingRequestRead]:
-    rows = (await session.exec(statement)).all()
-    lines_by_request_id = await _read_lines(session, [request.id for request, *_ in rows])
+    rows = (await session.exec(_SELECT_REQUESTS, params={"request_ids": request_ids})).all()
+    lines_by_request_id = await _read_lines(session, request_ids)
     requests = []
     for request, project, owner, answering_user, invoice in rows:
         lines = lines_by_request_id[request.id]
@@ -150,20 +157,14 @@ async def _read_requests(
 
 
 async def _read_lines(session: AsyncSession, request_ids: list[UUID]) -> dict[UUID, _RequestLines]:
-    rows = await session.exec(_SELECT_LINES, params={"request_ids": request_ids})
+    rows = await fetch_rows(session, _SELECT_LINES, {"request_ids": request_ids})
     lines_by_request_id: dict[UUID, _RequestLines] = defaultdict(_RequestLines)
-    for line, thumbnail_attachment_id, holding_request_id in rows:
-        line_read = BillingRequestLineRead(
-            job_id=line.job_id,
-            title=line.title,
-            amount=line.amount,
-            done_at=line.done_at,
-            thumbnail_attachment_id=thumbnail_attachment_id,
-        )
-        lines = lines_by_request_id[line.billing_request_id]
-        lines.requested.append(line_read)
-        if line.is_approved:
-            lines.approved.append(line_read)
-        if holding_request_id == line.billing_request_id:
-            lines.held.append(line_read)
+    for row in rows:
+        line = BillingRequestLineRead(**row)
+        lines = lines_by_request_id[row["billing_request_id"]]
+        lines.requested.append(line)
+        if row["is_approved"]:
+            lines.approved.append(line)
+        if row["is_held"]:
+            lines.held.append(line)
     return lines_by_request_id

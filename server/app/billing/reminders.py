@@ -15,7 +15,7 @@ from app.clock import get_current_time
 from app.database import SessionFactory
 from app.errors import RateLimitError
 from app.notifications.models import NotificationKind
-from app.notifications.publishing import create_notifications, publish_change
+from app.notifications.publishing import publish_event
 from app.projects.models import Project, Role
 from app.users.models import User
 
@@ -80,11 +80,10 @@ async def _send_reminder(
     session: AsyncSession, request: BillingRequest, actor_id: UUID | None
 ) -> None:
     request.reminded_at = get_current_time()
-    await create_notifications(
+    await publish_event(
         session,
         NotificationKind.BILLING_REMINDER,
         project_id=request.project_id,
         actor_id=actor_id,
         billing_request_id=request.id,
     )
-    await publish_change(session, request.project_id)

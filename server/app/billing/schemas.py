@@ -7,8 +7,8 @@ from pydantic import Field
 from app.billing.models import BillingRequestState
 from app.jobs.billing_status import BillingStatus
 from app.jobs.models import JobAcceptance
-from app.pagination import PageQuery
 from app.projects.models import Role
+from app.projects.paging import ProjectPageQuery
 from app.schemas import Amount, ApiModel, Reason, UserSummary
 
 MAX_BILLED_JOB_COUNT = 500
@@ -39,9 +39,7 @@ class BillingRequestCancellation(ApiModel):
     )
 
 
-class BillingRequestQuery(PageQuery):
-    project_id: UUID | None = None
-    role: Role | None = None
+class BillingRequestQuery(ProjectPageQuery):
     state: list[BillingRequestState] = Field(default_factory=list)
 
 

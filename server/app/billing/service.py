@@ -25,7 +25,7 @@ from app.jobs.billing_status import BillingStatus
 from app.jobs.models import Job
 from app.members.models import Membership, MembershipStatus
 from app.notifications.models import NotificationKind
-from app.notifications.publishing import create_notifications, publish_change
+from app.notifications.publishing import publish_event
 from app.projects.access import lock_project
 from app.projects.models import Role
 from app.users.models import User
@@ -204,11 +204,10 @@ async def _update_state(
 
 
 async def _publish_state(session: AsyncSession, actor: User, request: BillingRequest) -> None:
-    await create_notifications(
+    await publish_event(
         session,
         NOTIFICATION_KIND_BY_STATE[request.state],
         project_id=request.project_id,
         actor_id=actor.id,
         billing_request_id=request.id,
     )
-    await publish_change(session, request.project_id)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, bindparam
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,15 +15,21 @@ from app.jobs.access import authorize_job, lock_job
 from app.jobs.models import Job
 from app.notifications.models import NotificationKind
 from app.notifications.publishing import (
-    create_notifications,
     delete_comment_notifications,
     publish_change,
+    publish_event,
 )
 from app.pagination import Page, PageQuery, build_page, paginate_statement
-from app.projects.access import build_not_found_error, lock_project
+from app.projects.access import RESOURCE_ID, ProjectLookup, build_not_found_error, lock_project
 from app.schemas import UserSummary
 from app.users.models import User
 
+_BY_COMMENT_ID = ProjectLookup(
+    select(col(Job.project_id))
+    .join(Comment)
+    .where(col(Comment.id) == RESOURCE_ID)
+    .scalar_subquery()
+)
 _SELECT_COMMENTS_WITH_AUTHOR_NAME = (
     select(Comment, col(User.display_name))
     .join(User, col(User.id) == Comment.author_id)
@@ -53,7 +59,7 @@ async def create_comment(
     if not await insert_if_absent(session, comment):
         return await _read_retried_comment(session, user, job_id, body.id)
 
-    await create_notifications(
+    await publish_event(
         session,
         NotificationKind.COMMENT_ADDED,
         project_id=project.id,
@@ -61,13 +67,12 @@ async def create_comment(
         job_id=job_id,
         comment_id=comment.id,
     )
-    await publish_change(session, project.id, job_id=job_id)
     return _build_comment_read(comment, user.display_name)
 
 
 async def delete_comment(session: AsyncSession, user: User, comment_id: UUID) -> None:
     """Erase a comment's text and notifications. Raises `forbidden` unless `user` is its author."""
-    project = (await lock_project(session, user, _select_project_id(comment_id))).project
+    project = (await lock_project(session, user, comment_id, lookup=_BY_COMMENT_ID)).project
     comment = await session.get(Comment, comment_id, populate_existing=True)
     # The job may have been deleted during the wait for the lock.
     if comment is None:
@@ -102,13 +107,4 @@ def _build_comment_read(comment: Comment, author_name: str) -> CommentRead:
         author=UserSummary(id=comment.author_id, display_name=author_name),
         body=comment.body,
         created_at=comment.created_at,
-    )
-
-
-def _select_project_id(comment_id: UUID) -> ScalarSelect[UUID]:
-    return (
-        select(col(Job.project_id))
-        .join(Comment)
-        .where(col(Comment.id) == comment_id)
-        .scalar_subquery()
     )

@@ -2,18 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.invoices.models import Invoice
-from app.projects.access import build_not_found_error, lock_project
+from app.projects.access import RESOURCE_ID, ProjectLookup, build_not_found_error, lock_project
 from app.projects.models import Role
 from app.users.models import User
 
-
-def select_invoice_project_id(invoice_id: UUID) -> ScalarSelect[UUID]:
-    return select(col(Invoice.project_id)).where(col(Invoice.id) == invoice_id).scalar_subquery()
+BY_INVOICE_ID = ProjectLookup(
+    select(col(Invoice.project_id)).where(col(Invoice.id) == RESOURCE_ID).scalar_subquery()
+)
 
 
 async def lock_invoice(session: AsyncSession, user: User, invoice_id: UUID) -> Invoice:
@@ -21,7 +20,7 @@ async def lock_invoice(session: AsyncSession, user: User, invoice_id: UUID) -> I
 
     Raises like `lock_project`, and `not_found` if the invoice was unlinked during the wait.
     """
-    await lock_project(session, user, select_invoice_project_id(invoice_id), Role.PROVIDER)
+    await lock_project(session, user, invoice_id, Role.PROVIDER, lookup=BY_INVOICE_ID)
     invoice = await session.get(Invoice, invoice_id, populate_existing=True)
     if invoice is None:
         raise build_not_found_error()

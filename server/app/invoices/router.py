@@ -9,18 +9,18 @@ from app.invoices import csv_export, queries, service
 from app.invoices.schemas import (
     InvoiceCreate,
     InvoiceExportQuery,
-    InvoiceQuery,
     InvoiceRead,
     InvoiceUpdate,
 )
 from app.pagination import Page
+from app.projects.paging import ProjectPageQuery
 
 router = APIRouter(tags=["invoices"])
 
 
 @router.get("/invoices")
 async def list_invoices(
-    session: SessionDep, user: CurrentUser, query: Annotated[InvoiceQuery, Query()]
+    session: SessionDep, user: CurrentUser, query: Annotated[ProjectPageQuery, Query()]
 ) -> Page[InvoiceRead]:
     return await queries.list_invoices(session, user, query)
 

@@ -6,7 +6,6 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field
 
 from app.billing.schemas import JobIds
-from app.pagination import PageQuery
 from app.projects.models import Role
 from app.schemas import EMPTY_AS_NULL, Amount, ApiModel, Omittable, Text
 
@@ -39,11 +38,6 @@ class InvoiceUpdate(ApiModel):
     external_number: Omittable[InvoiceNumber] = None
     invoice_date: Omittable[date] = None
     note: InvoiceNote = None
-
-
-class InvoiceQuery(PageQuery):
-    project_id: UUID | None = None
-    role: Role | None = None
 
 
 class InvoiceExportQuery(ApiModel):

@@ -19,7 +19,7 @@ from app.invoices.schemas import InvoiceCreate, InvoiceRead, InvoiceUpdate
 from app.jobs.billing_status import BillingStatus
 from app.jobs.models import Job, JobEvent, JobEventKind
 from app.notifications.models import NotificationKind
-from app.notifications.publishing import create_notifications, publish_change
+from app.notifications.publishing import publish_change, publish_event
 from app.projects.access import lock_project
 from app.projects.models import Role
 from app.users.models import User
@@ -63,14 +63,13 @@ async def link_invoice(
         session.add(_build_invoice_event(job, user, JobEventKind.INVOICED, invoice))
     for request_id in request_ids:
         await mark_request_invoiced(session, request_id, body.job_ids)
-    await create_notifications(
+    await publish_event(
         session,
         NotificationKind.INVOICE_LINKED,
         project_id=project_id,
         actor_id=user.id,
         invoice_id=invoice.id,
     )
-    await publish_change(session, project_id)
     return await read_authorized_invoice(session, user, invoice.id)
 
 

@@ -1,9 +1,10 @@
 """A job's position in the invoicing flow, which is derived and never stored."""
 
 from enum import StrEnum
+from uuid import UUID
 
 from app.billing.models import BillingRequestState
-from app.jobs.models import Job, JobStatus
+from app.jobs.models import JobStatus
 
 
 class BillingStatus(StrEnum):
@@ -14,11 +15,13 @@ class BillingStatus(StrEnum):
     INVOICED = "invoiced"
 
 
-def derive_billing_status(job: Job, request_state: BillingRequestState | None) -> BillingStatus:
-    """`request_state` is the state of the request named by `job.billing_request_id`, if any."""
-    if job.invoice_id is not None:
+def derive_billing_status(
+    status: JobStatus, invoice_id: UUID | None, request_state: BillingRequestState | None
+) -> BillingStatus:
+    """`request_state` is the state of the request that holds the job, if any."""
+    if invoice_id is not None:
         return BillingStatus.INVOICED
-    if job.status is JobStatus.TODO:
+    if status is JobStatus.TODO:
         return BillingStatus.NOT_DONE
     if request_state is None:
         return BillingStatus.ELIGIBLE

@@ -1,11 +1,12 @@
 """A job's events, which both sides rely on in a dispute."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.clock import get_current_time
 from app.jobs.access import authorize_job
 from app.jobs.models import Job, JobEvent, JobEventKind
 from app.jobs.schemas import JobEventRead
@@ -16,6 +17,8 @@ _KINDS_WITH_AMOUNT = frozenset(
     {JobEventKind.CREATED, JobEventKind.EDITED, JobEventKind.ACCEPTED, JobEventKind.REJECTED}
 )
 
+# "raw" skips the bulk INSERT machinery of the ORM.
+_INSERT_EVENT = insert(JobEvent).execution_options(dml_strategy="raw")
 _SELECT_EVENTS = (
     select(JobEvent, User)
     .outerjoin(User, col(User.id) == JobEvent.actor_id)
@@ -38,10 +41,17 @@ async def list_job_events(session: AsyncSession, user: User, job_id: UUID) -> li
 
 async def record_job_event(
     session: AsyncSession, job: Job, actor: User, kind: JobEventKind, reason: str | None = None
-) -> JobEvent:
-    """Insert an event. A creation, edit or answer keeps the job's amount at that time."""
-    amount = job.amount if kind in _KINDS_WITH_AMOUNT else None
-    event = JobEvent(job_id=job.id, actor_id=actor.id, kind=kind, reason=reason, amount=amount)
-    session.add(event)
-    await session.flush()
-    return event
+) -> UUID:
+    """Insert an event and return its id. A creation, edit or answer keeps the job's amount."""
+    event_id = uuid4()
+    params = {
+        "id": event_id,
+        "job_id": job.id,
+        "actor_id": actor.id,
+        "kind": kind,
+        "at": get_current_time(),
+        "reason": reason,
+        "amount": job.amount if kind in _KINDS_WITH_AMOUNT else None,
+    }
+    await session.exec(_INSERT_EVENT, params=params)
+    return event_id

@@ -1,22 +1,16 @@
 """The paged job list behind the feed, the totals tiles and search."""
 
-from datetime import datetime
-from uuid import UUID
-
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, true
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.jobs.models import Job, JobStatus
 from app.jobs.queries import read_jobs
 from app.jobs.schemas import JobQuery, JobRead
-from app.pagination import Page, build_page, paginate_statement
-from app.projects.access import authorize_project, build_visibility_condition
+from app.pagination import Page
 from app.projects.models import Project
+from app.projects.paging import ListDefinition, list_page_ids
 from app.users.models import User
-
-_SortKeySelect = Select[datetime | None, UUID]
 
 
 async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> Page[JobRead]:
@@ -24,40 +18,16 @@ async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> P
 
     Raises like `authorize_project` for `job_query.project_id`.
     """
-    if job_query.project_id is None:
-        statement = _select_sort_keys_across_projects(user, job_query)
-    else:
-        access = await authorize_project(session, user, job_query.project_id)
-        if job_query.role not in (None, access.role):
-            return Page(items=[], next_cursor=None)
-        statement = _select_sort_keys(job_query).where(col(Job.project_id) == job_query.project_id)
-
-    # The page is chosen from the indexes alone, so joins and counts run for its rows only.
-    sort_keys = (await session.exec(statement)).all()
-    sort_key_page = build_page(sort_keys, job_query, tuple)
-    jobs = await read_jobs(session, user, [job_id for _, job_id in sort_key_page.items])
-    return Page(items=jobs, next_cursor=sort_key_page.next_cursor)
-
-
-def _select_sort_keys(job_query: JobQuery) -> _SortKeySelect:
-    sort_column: SQLColumnExpression[datetime | None] = col(Job.created_at)
-    if job_query.status is JobStatus.DONE:
-        sort_column = col(Job.done_at)
-    statement: _SortKeySelect = select(sort_column.label("sort_time"), col(Job.id))
-    filtered_statement = statement.where(*_build_filter_conditions(job_query))
-    return paginate_statement(filtered_statement, job_query, [sort_column, col(Job.id)])
-
-
-def _select_sort_keys_across_projects(user: User, job_query: JobQuery) -> _SortKeySelect:
-    """Merge one page from each project, so that the cost does not grow with the job count."""
-    project_page = _select_sort_keys(job_query).where(col(Job.project_id) == Project.id).lateral()
-    return (
-        select(project_page.c.sort_time, project_page.c.id)
-        .join_from(Project, project_page, true())
-        .where(build_visibility_condition(user.id, job_query.role), ~col(Project.archived))
-        .order_by(project_page.c.sort_time.desc(), project_page.c.id.desc())
-        .limit(job_query.limit + 1)
+    is_done_list = job_query.status is JobStatus.DONE
+    definition = ListDefinition(
+        project_id_column=col(Job.project_id),
+        sort_columns=[col(Job.done_at) if is_done_list else col(Job.created_at), col(Job.id)],
+        conditions=_build_filter_conditions(job_query),
+        project_conditions=[~col(Project.archived)],
     )
+    id_page = await list_page_ids(session, user, job_query, definition)
+    jobs = await read_jobs(session, user, id_page.items)
+    return Page(items=jobs, next_cursor=id_page.next_cursor)
 
 
 def _build_filter_conditions(job_query: JobQuery) -> list[ColumnElement[bool]]:

@@ -1,16 +1,18 @@
 """Reads jobs as the API returns them, with their counts, attachments and billing status."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, inspect
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from app.attachments.queries import list_ready_attachments
-from app.billing.models import BillingRequest, BillingRequestState
+from app.attachments.queries import READY_ATTACHMENTS_OF_JOB
+from app.billing.models import BillingRequest
 from app.comments.models import Comment
+from app.database import RowValues, fetch_rows
 from app.invoices.models import Invoice
 from app.jobs.access import authorize_job
 from app.jobs.billing_status import derive_billing_status
@@ -28,19 +30,18 @@ _COUNT_COMMENTS = select(func.count()).where(
     col(Comment.job_id) == Job.id, col(Comment.deleted_at).is_(None)
 )
 
-_JobRow = tuple[Job, str, UUID, str, BillingRequestState | None, str | None, int, int, int]
-
-_SELECT_JOB_COLUMNS: Select[*_JobRow] = Select(
-    Job,
-    col(Project.name),
-    col(User.id),
-    col(User.display_name),
-    col(BillingRequest.state),
-    col(Invoice.external_number),
-    _COUNT_LIKES.scalar_subquery(),
+_SELECT_JOB_COLUMNS: Select[*tuple[Any, ...]] = Select(
+    *inspect(Job).columns,
+    col(Project.name).label("project_name"),
+    col(Project.owner_id),
+    col(User.display_name).label("owner_name"),
+    col(BillingRequest.state).label("request_state"),
+    col(Invoice.external_number).label("invoice_number"),
+    _COUNT_LIKES.label("like_count"),
     # A count uses the primary key, where EXISTS is planned as a scan of all the user's likes.
-    _COUNT_OWN_LIKES.scalar_subquery(),
-    _COUNT_COMMENTS.scalar_subquery(),
+    (_COUNT_OWN_LIKES.scalar_subquery() > 0).label("liked_by_me"),
+    _COUNT_COMMENTS.label("comment_count"),
+    READY_ATTACHMENTS_OF_JOB.label("attachments"),
 )
 _SELECT_JOBS = (
     _SELECT_JOB_COLUMNS.join_from(Job, Project, col(Project.id) == Job.project_id)
@@ -48,7 +49,6 @@ _SELECT_JOBS = (
     .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
     .outerjoin(Invoice, col(Invoice.id) == Job.invoice_id)
     .where(col(Job.id) == any_(bindparam("job_ids", type_=ARRAY(Uuid))))
-    .execution_options(populate_existing=True)
 )
 
 
@@ -68,32 +68,8 @@ async def read_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
 
 async def read_jobs(session: AsyncSession, user: User, job_ids: Sequence[UUID]) -> list[JobRead]:
     """Read jobs that `user` is authorized for, in the order of `job_ids`, without deleted ones."""
-    rows = await session.exec(_SELECT_JOBS, params={"job_ids": job_ids, "user_id": user.id})
-    attachments_by_job_id = await list_ready_attachments(session, job_ids)
-    jobs_by_id: dict[UUID, JobRead] = {}
-    for (
-        job,
-        project_name,
-        owner_id,
-        owner_name,
-        request_state,
-        invoice_number,
-        like_count,
-        own_like_count,
-        comment_count,
-    ) in rows:
-        jobs_by_id[job.id] = JobRead(
-            **job.model_dump(),
-            project_name=project_name,
-            owner=UserSummary(id=owner_id, display_name=owner_name),
-            role=get_role(owner_id, user.id),
-            billing_status=derive_billing_status(job, request_state),
-            invoice_number=invoice_number,
-            like_count=like_count,
-            liked_by_me=own_like_count > 0,
-            comment_count=comment_count,
-            attachments=attachments_by_job_id[job.id],
-        )
+    rows = await fetch_rows(session, _SELECT_JOBS, {"job_ids": job_ids, "user_id": user.id})
+    jobs_by_id = {row["id"]: _build_job_read(row, user) for row in rows}
     return [jobs_by_id[job_id] for job_id in job_ids if job_id in jobs_by_id]
 
 
@@ -104,10 +80,21 @@ def build_new_job_read(job: Job, project: Project, owner: User) -> JobRead:
         project_name=project.name,
         owner=UserSummary.model_validate(owner),
         role=Role.PROVIDER,
-        billing_status=derive_billing_status(job, request_state=None),
+        billing_status=derive_billing_status(job.status, invoice_id=None, request_state=None),
         invoice_number=None,
         like_count=0,
         liked_by_me=False,
         comment_count=0,
         attachments=[],
+    )
+
+
+def _build_job_read(row: RowValues, user: User) -> JobRead:
+    return JobRead(
+        **row,
+        owner=UserSummary(id=row["owner_id"], display_name=row["owner_name"]),
+        role=get_role(row["owner_id"], user.id),
+        billing_status=derive_billing_status(
+            row["status"], row["invoice_id"], row["request_state"]
+        ),
     )

@@ -7,8 +7,8 @@ from pydantic import Field
 from app.attachments.schemas import AttachmentRead
 from app.jobs.billing_status import BillingStatus
 from app.jobs.models import JobAcceptance, JobEventKind, JobPriority, JobStatus
-from app.pagination import PageQuery
 from app.projects.models import Role
+from app.projects.paging import ProjectPageQuery
 from app.schemas import (
     Amount,
     AmountInput,
@@ -59,9 +59,7 @@ class JobAnswer(JobChange):
     reason: Reason = None
 
 
-class JobQuery(PageQuery):
-    project_id: UUID | None = None
-    role: Role | None = None
+class JobQuery(ProjectPageQuery):
     status: JobStatus | None = None
     priority: JobPriority | None = None
     acceptance: JobAcceptance | None = None

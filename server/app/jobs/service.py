@@ -13,14 +13,22 @@ from app.errors import ApiError, ErrorCode
 from app.jobs import rules
 from app.jobs.access import lock_job
 from app.jobs.history import record_job_event
-from app.jobs.models import Job, JobAcceptance, JobEvent, JobEventKind, JobStatus
+from app.jobs.models import Job, JobAcceptance, JobEventKind, JobStatus
 from app.jobs.queries import build_new_job_read, read_job
 from app.jobs.schemas import JobAnswer, JobChange, JobCompletion, JobCreate, JobRead, JobUpdate
 from app.notifications.models import NotificationKind
-from app.notifications.publishing import create_notifications, publish_change
+from app.notifications.publishing import publish_change, publish_event
 from app.projects.access import lock_project
 from app.projects.models import Role
 from app.users.models import User
+
+NOTIFICATION_KIND_BY_EVENT_KIND = {
+    JobEventKind.CREATED: NotificationKind.JOB_CREATED,
+    JobEventKind.EDITED: NotificationKind.JOB_UPDATED,
+    JobEventKind.DONE: NotificationKind.JOB_COMPLETED,
+    JobEventKind.ACCEPTED: NotificationKind.JOB_ACCEPTED,
+    JobEventKind.REJECTED: NotificationKind.JOB_REJECTED,
+}
 
 
 async def create_job(
@@ -47,12 +55,9 @@ async def create_job(
     if project.archived:
         raise ApiError(ErrorCode.PROJECT_ARCHIVED, f"project_id={project_id} is archived")
 
-    event = await record_job_event(session, job, user, JobEventKind.CREATED)
-    await _notify_recipients(session, NotificationKind.JOB_CREATED, job, event)
+    await _publish_job_event(session, job, user, JobEventKind.CREATED)
     if job.status is JobStatus.DONE:
-        event = await record_job_event(session, job, user, JobEventKind.DONE)
-        await _notify_recipients(session, NotificationKind.JOB_COMPLETED, job, event)
-    await publish_change(session, project_id, job_id=job.id)
+        await _publish_job_event(session, job, user, JobEventKind.DONE)
     return build_new_job_read(job, project, user)
 
 
@@ -72,10 +77,11 @@ async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobU
         job.reject_reason = None
     job.increment_version()
 
-    event = await record_job_event(session, job, user, JobEventKind.EDITED)
     if is_acceptance_reset:
-        await _notify_recipients(session, NotificationKind.JOB_UPDATED, job, event)
-    await publish_change(session, job.project_id, job_id=job_id)
+        await _publish_job_event(session, job, user, JobEventKind.EDITED)
+    else:
+        await record_job_event(session, job, user, JobEventKind.EDITED)
+        await publish_change(session, job.project_id, job_id=job_id)
     return await read_job(session, user, job_id)
 
 
@@ -104,9 +110,7 @@ async def complete_job(
     job.status = JobStatus.DONE
     job.increment_version()
 
-    event = await record_job_event(session, job, user, JobEventKind.DONE)
-    await _notify_recipients(session, NotificationKind.JOB_COMPLETED, job, event)
-    await publish_change(session, job.project_id, job_id=job_id)
+    await _publish_job_event(session, job, user, JobEventKind.DONE)
     return await read_job(session, user, job_id)
 
 
@@ -135,9 +139,7 @@ async def accept_job(session: AsyncSession, user: User, job_id: UUID, body: JobA
     job.acceptance = JobAcceptance.ACCEPTED
     job.increment_version()
 
-    event = await record_job_event(session, job, user, JobEventKind.ACCEPTED, body.reason)
-    await _notify_recipients(session, NotificationKind.JOB_ACCEPTED, job, event)
-    await publish_change(session, job.project_id, job_id=job_id)
+    await _publish_job_event(session, job, user, JobEventKind.ACCEPTED, body.reason)
     return await read_job(session, user, job_id)
 
 
@@ -151,9 +153,7 @@ async def reject_job(session: AsyncSession, user: User, job_id: UUID, body: JobA
     job.reject_reason = body.reason
     job.increment_version()
 
-    event = await record_job_event(session, job, user, JobEventKind.REJECTED, body.reason)
-    await _notify_recipients(session, NotificationKind.JOB_REJECTED, job, event)
-    await publish_change(session, job.project_id, job_id=job_id)
+    await _publish_job_event(session, job, user, JobEventKind.REJECTED, body.reason)
     return await read_job(session, user, job_id)
 
 
@@ -174,14 +174,16 @@ def _get_changed_values(job: Job, body: JobUpdate) -> dict[str, object]:
     return {field: value for field, value in sent_values.items() if value != stored_values[field]}
 
 
-async def _notify_recipients(
-    session: AsyncSession, kind: NotificationKind, job: Job, event: JobEvent
+async def _publish_job_event(
+    session: AsyncSession, job: Job, actor: User, kind: JobEventKind, reason: str | None = None
 ) -> None:
-    await create_notifications(
+    """Record an event in the job's history, and notify its recipients."""
+    event_id = await record_job_event(session, job, actor, kind, reason)
+    await publish_event(
         session,
-        kind,
+        NOTIFICATION_KIND_BY_EVENT_KIND[kind],
         project_id=job.project_id,
-        actor_id=event.actor_id,
+        actor_id=actor.id,
         job_id=job.id,
-        job_event_id=event.id,
+        job_event_id=event_id,
     )

@@ -9,7 +9,7 @@ from app.database import insert_if_absent
 from app.jobs.access import lock_job
 from app.likes.models import JobLike
 from app.notifications.models import NotificationKind
-from app.notifications.publishing import create_notifications, publish_change
+from app.notifications.publishing import publish_change, publish_event
 from app.users.models import User
 
 
@@ -19,10 +19,9 @@ async def like_job(session: AsyncSession, user: User, job_id: UUID) -> None:
     if not await insert_if_absent(session, JobLike(job_id=job_id, user_id=user.id)):
         return
 
-    await create_notifications(
+    await publish_event(
         session, NotificationKind.JOB_LIKED, project_id=project.id, actor_id=user.id, job_id=job_id
     )
-    await publish_change(session, project.id, job_id=job_id)
 
 
 async def unlike_job(session: AsyncSession, user: User, job_id: UUID) -> None:

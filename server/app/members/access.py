@@ -7,9 +7,13 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.members.models import Membership
-from app.projects.access import build_not_found_error, lock_project
+from app.projects.access import RESOURCE_ID, ProjectLookup, build_not_found_error, lock_project
 from app.projects.models import Project, Role
 from app.users.models import User
+
+_BY_MEMBER_ID = ProjectLookup(
+    select(col(Membership.project_id)).where(col(Membership.id) == RESOURCE_ID).scalar_subquery()
+)
 
 
 @dataclass(frozen=True)
@@ -20,8 +24,7 @@ class MembershipAccess:
 
 async def lock_membership(session: AsyncSession, user: User, member_id: UUID) -> MembershipAccess:
     """Lock the membership's project for its owner. Raises like `lock_project`."""
-    project_id = select(col(Membership.project_id)).where(Membership.id == member_id)
-    access = await lock_project(session, user, project_id.scalar_subquery(), Role.PROVIDER)
+    access = await lock_project(session, user, member_id, Role.PROVIDER, lookup=_BY_MEMBER_ID)
     membership = await session.get(Membership, member_id, populate_existing=True)
     if membership is None:
         raise build_not_found_error()

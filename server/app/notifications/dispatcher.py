@@ -52,7 +52,7 @@ class PushDispatcher:
         return notification_ids
 
     async def _push_batch(self, notification_ids: list[UUID]) -> None:
-        async with self._session_factory() as session:
+        async with self._session_factory.begin() as session:
             deliverable_details = await list_deliverable_details(session, notification_ids)
             recipient_ids = [details.recipient_id for details in deliverable_details]
             devices_by_user_id = await _load_devices(session, recipient_ids)

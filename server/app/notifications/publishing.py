@@ -31,7 +31,7 @@ _ACTOR_ID = bindparam("actor_id", type_=Uuid())
 _JOB_ID = bindparam("job_id", type_=Uuid())
 
 
-async def create_notifications(
+async def publish_event(
     session: AsyncSession,
     kind: NotificationKind,
     *,
@@ -44,9 +44,9 @@ async def create_notifications(
     billing_request_id: UUID | None = None,
     invoice_id: UUID | None = None,
 ) -> None:
-    """Store one notification per recipient of `kind`, to be pushed when the transaction commits."""
+    """Store one notification per recipient of `kind`. Push them and a `change` frame at commit."""
     await session.exec(
-        _INSERT_AND_NOTIFY_BY_KIND[kind],
+        _PUBLISH_EVENT_BY_KIND[kind],
         params={
             "project_id": project_id,
             "actor_id": actor_id,
@@ -120,7 +120,7 @@ def _build_insert_and_notify(kind: NotificationKind) -> SelectOfScalar[None]:
 
 
 def _build_notify_change() -> SelectOfScalar[None]:
-    removed_user_id = bindparam("removed_user_id", type_=Uuid())
+    removed_user_id = bindparam("removed_user_id", value=None, type_=Uuid())
     users = union_all(
         select(removed_user_id.label("user_id")).where(removed_user_id.is_not(None)),
         select_owner_id(_PROJECT_ID),
@@ -133,5 +133,8 @@ def _build_notify_change() -> SelectOfScalar[None]:
 
 
 # Built once: constructing these statements costs more than running them.
-_INSERT_AND_NOTIFY_BY_KIND = {kind: _build_insert_and_notify(kind) for kind in NotificationKind}
 _NOTIFY_CHANGE = _build_notify_change()
+_PUBLISH_EVENT_BY_KIND = {
+    kind: select(_NOTIFY_CHANGE.scalar_subquery(), _build_insert_and_notify(kind).scalar_subquery())
+    for kind in NotificationKind
+}

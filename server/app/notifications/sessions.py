@@ -28,7 +28,7 @@ async def close_unauthenticated_clients(
         col(SessionToken.id).in_({client.session_token_id for client in clients}),
         col(SessionToken.expires_at) > get_current_time(),
     )
-    async with session_factory() as session:
+    async with session_factory.begin() as session:
         valid_token_ids = set(await session.exec(statement))
     for client in clients:
         if client.session_token_id not in valid_token_ids:

@@ -45,7 +45,7 @@ async def _authenticate_peer(
 ) -> SocketClient:
     async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
         frame = AuthenticationFrame.model_validate_json(await _receive_text(websocket))
-    async with session_factory() as session:
+    async with session_factory.begin() as session:
         authentication = await authenticate_token(session, settings, frame.token)
     return SocketClient(authentication.user.id, authentication.session_token_id)
 

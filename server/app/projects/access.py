@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, ScalarSelect, bindparam, union_all
+from sqlalchemy import BindParameter, ColumnElement, Uuid, bindparam, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,8 +13,7 @@ from app.members.models import Membership, MembershipStatus
 from app.projects.models import Project, Role
 from app.users.models import User
 
-# A project's id, or a subquery that reads it from a child row such as a job.
-ProjectId = UUID | ScalarSelect[UUID]
+RESOURCE_ID = bindparam("resource_id", type_=Uuid())
 
 _OwnedProject = aliased(Project, name="owned_project")
 
@@ -31,6 +30,19 @@ _SELECT_MEMBERSHIP_STATUS = select(col(Membership.status)).where(
 )
 
 
+class ProjectLookup:
+    """The statements that find a project by the id of one kind of resource, built once."""
+
+    def __init__(self, project_id: ColumnElement[UUID]) -> None:
+        """`project_id` is an expression of RESOURCE_ID, such as a subquery on the job table."""
+        is_project = col(Project.id) == project_id
+        self.read_statement = _SELECT_PROJECT_WITH_MEMBERSHIP_STATUS.where(is_project)
+        self.lock_statement = _LOCK_PROJECT.where(is_project)
+
+
+_BY_PROJECT_ID = ProjectLookup(RESOURCE_ID)
+
+
 @dataclass(frozen=True)
 class ProjectAccess:
     project: Project
@@ -38,15 +50,19 @@ class ProjectAccess:
 
 
 async def authorize_project(
-    session: AsyncSession, user: User, project_id: ProjectId, required_role: Role | None = None
+    session: AsyncSession,
+    user: User,
+    resource_id: UUID,
+    required_role: Role | None = None,
+    lookup: ProjectLookup = _BY_PROJECT_ID,
 ) -> ProjectAccess:
-    """Load a project for a read.
+    """Load a project for a read. `resource_id` is its id, or the id that `lookup` takes.
 
     Raises `not_found` unless `user` ever belonged to it, `membership_removed` after removal,
     and `forbidden` when the user's role is not `required_role`.
     """
-    statement = _SELECT_PROJECT_WITH_MEMBERSHIP_STATUS.where(col(Project.id) == project_id)
-    row = (await session.exec(statement, params={"user_id": user.id})).one_or_none()
+    params = {"resource_id": resource_id, "user_id": user.id}
+    row = (await session.exec(lookup.read_statement, params=params)).one_or_none()
     if row is None:
         raise build_not_found_error()
     project, membership_status = row
@@ -54,13 +70,18 @@ async def authorize_project(
 
 
 async def lock_project(
-    session: AsyncSession, user: User, project_id: ProjectId, required_role: Role | None = None
+    session: AsyncSession,
+    user: User,
+    resource_id: UUID,
+    required_role: Role | None = None,
+    lookup: ProjectLookup = _BY_PROJECT_ID,
 ) -> ProjectAccess:
     """Lock a project for a write until the transaction ends. Raises like `authorize_project`.
 
     This lock orders all writes in a project. Read the rows to be changed after taking it.
     """
-    project = (await session.exec(_LOCK_PROJECT.where(col(Project.id) == project_id))).one_or_none()
+    result = await session.exec(lookup.lock_statement, params={"resource_id": resource_id})
+    project = result.one_or_none()
     if project is None:
         raise build_not_found_error()
     membership_status = None

@@ -3,12 +3,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, true
+from sqlalchemy import bindparam, true
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from app.billing.models import APPROVED_STATES, OPEN_STATES, BillingRequest, BillingRequestState
+from app.database import RowValues, fetch_rows
 from app.jobs.models import Job, JobAcceptance, JobStatus
 from app.projects.access import build_not_found_error, build_visibility_condition, get_role
 from app.projects.models import Project
@@ -71,21 +72,18 @@ _SELECT_PROJECT_BY_ID = _SELECT_PROJECTS.where(col(Project.id) == bindparam("pro
 
 
 async def read_visible_projects(session: AsyncSession, user: User) -> list[ProjectRead]:
-    connection = await session.connection()
-    result = await connection.execute(_SELECT_VISIBLE_PROJECTS, {"user_id": user.id})
-    return [_build_project(row, user) for row in result.mappings()]
+    rows = await fetch_rows(session, _SELECT_VISIBLE_PROJECTS, {"user_id": user.id})
+    return [_build_project(row, user) for row in rows]
 
 
 async def read_project(session: AsyncSession, user: User, project_id: UUID) -> ProjectRead:
     """Read a project that the caller has authorized `user` for."""
-    connection = await session.connection()
-    result = await connection.execute(_SELECT_PROJECT_BY_ID, {"project_id": project_id})
-    row = result.mappings().one_or_none()
-    if row is None:
+    rows = await fetch_rows(session, _SELECT_PROJECT_BY_ID, {"project_id": project_id})
+    if not rows:
         raise build_not_found_error()
-    return _build_project(row, user)
+    return _build_project(rows[0], user)
 
 
-def _build_project(row: RowMapping, user: User) -> ProjectRead:
+def _build_project(row: RowValues, user: User) -> ProjectRead:
     owner = UserSummary(id=row["owner_id"], display_name=row["owner_name"])
     return ProjectRead.model_validate({**row, "owner": owner, "role": get_role(owner.id, user.id)})

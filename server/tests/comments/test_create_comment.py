@@ -150,11 +150,11 @@ async def test_create_comment_returns_404_for_deleted_job(
     assert_error(response, 404, "not_found")
 
 
-async def test_create_comment_executes_at_most_seven_statements(
+async def test_create_comment_executes_at_most_six_statements(
     app: FastAPI, member_client: AsyncClient, job: Job
 ) -> None:
     with record_statements(app) as statements:
         response = await post_comment(member_client, job)
 
     assert response.status_code == 201
-    assert len(statements) <= 7
+    assert len(statements) <= 6

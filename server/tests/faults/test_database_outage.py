@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.storage import FileStorage
 from app.config import Settings
-from app.database import POOL_TIMEOUT_SECONDS
+from app.database import POOL_SIZE, POOL_TIMEOUT_SECONDS
 from app.factory import create_app
 from app.jobs.models import Job
 from app.mail.smtp import SmtpMailer
@@ -68,6 +68,19 @@ async def test_concurrent_calls_get_quick_503_during_outage(
 
     async with asyncio.timeout(MAX_REFUSAL_SECONDS):
         responses = await asyncio.gather(*(client.get(path) for _ in range(30)))
+
+    for response in responses:
+        assert_error(response, 503, "database_unavailable")
+
+
+async def test_concurrent_calls_get_quick_503_from_worker_that_never_connected(
+    proxy: DatabaseProxy, proxied_server: LiveServer
+) -> None:
+    client = build_client(proxied_server.app)
+    proxy.stop_listening()
+
+    async with asyncio.timeout(MAX_REFUSAL_SECONDS):
+        responses = await asyncio.gather(*(client.get("/health") for _ in range(3 * POOL_SIZE)))
 
     for response in responses:
         assert_error(response, 503, "database_unavailable")
