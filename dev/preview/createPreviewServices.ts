@@ -1,4 +1,9 @@
-import type { AppServices, ConnectivityMonitor, FileSharer } from "@/shared/services/AppServices";
+import type {
+  AppServices,
+  ConnectivityMonitor,
+  FileSharer,
+  UserFileStore,
+} from "@/shared/services/AppServices";
 
 import { browserTokenStore } from "./browserTokenStore";
 import { createPreviewNotificationServices } from "./createPreviewNotificationServices";
@@ -24,6 +29,13 @@ const downloadFileSharer: FileSharer = {
   },
 };
 
+// A picked file is an object URL, which the browser releases when the page closes.
+const objectUrlFileStore: UserFileStore = {
+  hasFile: () => true,
+  deleteFile: (uri) => URL.revokeObjectURL(uri),
+  deleteAllFiles: () => undefined,
+};
+
 /** Stand-ins for the services that a browser lacks. */
 export function createPreviewServices(apiUrl: string): AppServices {
   return {
@@ -32,6 +44,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
     connectivityMonitor: browserConnectivityMonitor,
     crashReporter: { reportError: console.error },
     fileSharer: downloadFileSharer,
+    userFileStore: objectUrlFileStore,
     systemSettings: { openAppSettings: async () => console.info("openAppSettings was called") },
     ...createPreviewMediaServices(),
     ...createPreviewNotificationServices(apiUrl),

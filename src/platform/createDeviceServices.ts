@@ -4,6 +4,7 @@ import type { AppConfig } from "@/shared/config/appConfig";
 import type { AppServices } from "@/shared/services/AppServices";
 
 import { deviceFileSharer } from "./deviceFileSharer";
+import { deviceUserFileStore } from "./deviceUserFileStore";
 import { createDeviceMediaServices } from "./media/createDeviceMediaServices";
 import { createNetInfoConnectivityMonitor } from "./netInfoConnectivityMonitor";
 import { createDeviceNotificationServices } from "./notifications/createDeviceNotificationServices";
@@ -17,6 +18,7 @@ export function createDeviceServices({ apiUrl, sentryDsn }: AppConfig): AppServi
     tokenStore: secureTokenStore,
     connectivityMonitor: createNetInfoConnectivityMonitor(),
     fileSharer: deviceFileSharer,
+    userFileStore: deviceUserFileStore,
     systemSettings: { openAppSettings: openSettings },
     ...createDeviceMediaServices(),
     ...createDeviceNotificationServices(apiUrl, secureTokenStore),

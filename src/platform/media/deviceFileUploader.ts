@@ -7,7 +7,7 @@ export const deviceFileUploader: FileUploader = {
     return new File(media.uri).upload(destination.uri, {
       httpMethod: "PUT",
       uploadType: UploadType.MULTIPART,
-      // Android defaults to the file's name, although the documented default is "file".
+      // The native default is the file's name, although the documented default is "file".
       fieldName: "file",
       mimeType: media.mime,
       headers: destination.headers,

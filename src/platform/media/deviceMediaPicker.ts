@@ -13,6 +13,7 @@ import { Platform } from "react-native";
 import type { MediaPicker, MediaSource, PickedMedia } from "@/shared/services/media";
 
 import { convertPhoto } from "./convertPhoto";
+import { getOrCreateUserDirectory } from "../deviceUserFileStore";
 
 // Keeps a typical recording under 25 MB. Android ignores `videoQuality` and records in full HD.
 const MAX_RECORDING_SECONDS = Platform.select({ ios: 45, android: 10 });
@@ -29,8 +30,7 @@ function launchPicker(source: MediaSource, maxCount: number): Promise<ImagePicke
     });
   }
   return launchCameraAsync({
-    // Android records a video only when "videos" is the only type.
-    mediaTypes: source === "videoCamera" ? ["videos"] : ["images", "videos"],
+    mediaTypes: source === "videoCamera" ? ["videos"] : ["images"],
     videoQuality: UIImagePickerControllerQualityType.VGA640x480,
     videoMaxDuration: MAX_RECORDING_SECONDS,
   });
@@ -41,11 +41,22 @@ function getMime(file: File): string {
   return file.type ?? "application/octet-stream";
 }
 
+/** Returns the file to upload. Deletes the picker's copy of a photo, which holds its location. */
+async function prepareFile({ type, uri }: ImagePickerAsset): Promise<File> {
+  if (type === "video") return new File(uri);
+  // Without a type, Android makes no copy: `uri` is the user's own file and must not be deleted.
+  if (type !== "image") throw new Error(`Asset at uri=${uri} has unsupported type=${type}`);
+  try {
+    return new File(await convertPhoto(uri));
+  } finally {
+    new File(uri).delete();
+  }
+}
+
 /** Reads the size and type from the file, as the asset's own are optional or the original's. */
-async function readAsset(asset: ImagePickerAsset): Promise<PickedMedia> {
-  const original = new File(asset.uri);
-  const isVideo = asset.type === "video" || getMime(original).startsWith("video/");
-  const file = isVideo ? original : new File(await convertPhoto(asset.uri));
+async function storeAsset(asset: ImagePickerAsset): Promise<PickedMedia> {
+  const file = await prepareFile(asset);
+  await file.move(getOrCreateUserDirectory());
   if (file.size === 0) throw new Error(`File at uri=${file.uri} is empty or unreadable`);
   return { uri: file.uri, mime: getMime(file), sizeBytes: file.size };
 }
@@ -66,7 +77,7 @@ export const deviceMediaPicker: MediaPicker = {
     // Sequential, because a decoded 48-megapixel photo takes about 200 MB.
     for (const asset of assets ?? []) {
       try {
-        files.push(await readAsset(asset));
+        files.push(await storeAsset(asset));
       } catch {
         unreadableCount += 1;
       }

@@ -1,4 +1,4 @@
-/** "camera" takes a photo; where the system camera has a mode switch, it can also record. */
+/** "camera" takes a photo. Android has no system camera with both modes. */
 export type MediaSource = "camera" | "videoCamera" | "library";
 
 /** A file on the phone. It is JSON-serializable, so a draft can store it. */
