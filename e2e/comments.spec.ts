@@ -129,3 +129,39 @@ test("a like made offline in the feed reaches the owner's feed", async ({
 
   await expect(providerPage.getByRole("button", { name: "Like, 1 like" })).toBeVisible();
 });
+
+test("discarding a pending comment deletes the copy whose response was lost", async ({
+  openApp,
+  provider,
+  customer,
+  project,
+}) => {
+  const job = await createJob(provider, project);
+  const page = await openApp(customer, `/jobs/${job.id}`);
+  await page.route("**/comments", async (route) => {
+    if (route.request().method() === "POST") await route.fetch();
+    await route.abort();
+  });
+  await sendComment(page, BODY);
+  await expect.poll(() => listCommentBodies(provider, job)).toEqual([BODY]);
+
+  await page.getByRole("button", { name: "Discard pending comment" }).click();
+  await page.getByRole("button", { name: "Discard comment" }).click();
+
+  await expect.poll(() => listCommentBodies(provider, job)).toEqual([]);
+});
+
+test("a comment's notification opens the job at that comment", async ({
+  openApp,
+  provider,
+  customer,
+  project,
+}) => {
+  const job = await createJob(provider, project, { description: "One circuit.\n".repeat(40) });
+  await createComment(customer, job, BODY);
+  const page = await openApp(provider, "/activity");
+
+  await getVisibleText(page, `Giulia Conti commented on ${job.title}`).click();
+
+  await expect(page.getByText(BODY, { exact: true })).toBeInViewport();
+});

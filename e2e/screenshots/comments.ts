@@ -38,7 +38,7 @@ test("comments", async ({ openApp, provider, customer, project, t }) => {
   await captureScreen(page, "comments-pending");
 
   await page.context().setOffline(false);
-  await page.getByRole("button", { name: t("comments.deleteComment") }).click();
+  await page.getByRole("button", { name: t("comments.deleteComment"), exact: true }).click();
   await captureScreen(page, "comments-delete");
 
   await page.getByRole("button", { name: t("ui.cancel") }).click();
@@ -53,7 +53,7 @@ test("comments", async ({ openApp, provider, customer, project, t }) => {
   await sendComment(page, t, "I’ll bring the fan with me.");
   await expect(getVisibleText(page, t("comments.failed.tag"))).toBeVisible();
   await expect(page.getByText(t("comments.failed.toast"))).toBeHidden();
-  await getVisibleText(page, t("comments.failed.discard")).scrollIntoViewIfNeeded();
+  await getVisibleText(page, t("comments.discard.action")).scrollIntoViewIfNeeded();
   await captureScreen(page, "comments-failed");
 });
 
@@ -102,6 +102,6 @@ test("comment on a deleted job", async ({ openApp, provider, customer, project, 
   await page.getByRole("button", { name: t("common.backToHome") }).click();
   await captureScreen(page, "comments-failed-on-home");
 
-  await page.getByRole("button", { name: t("comments.failed.discard") }).click();
+  await page.getByRole("button", { name: t("comments.discard.action") }).click();
   await captureScreen(page, "comments-discard");
 });

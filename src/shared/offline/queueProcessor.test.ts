@@ -6,7 +6,14 @@ import { USER_STORAGE_KEY_PREFIX } from "@/shared/session/storageKeys";
 import { clearUserStores } from "@/shared/session/userStores";
 
 import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS, startQueueProcessor } from "./queueProcessor";
-import { enqueueComment, enqueueLike, type QueuedItem, useQueueStore } from "./queueStore";
+import {
+  enqueueComment,
+  enqueueLike,
+  listQueuedComments,
+  type QueuedItem,
+  useQueueStore,
+  withdrawComment,
+} from "./queueStore";
 
 const JOB = { id: "job-1", title: "Replace the fuse box" };
 
@@ -33,6 +40,10 @@ function deferNextSend() {
     new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject })),
   );
   return deferred;
+}
+
+function withdrawPendingComments() {
+  listQueuedComments(useQueueStore.getState().pendingItems, JOB.id).forEach(withdrawComment);
 }
 
 beforeEach(() => {
@@ -186,6 +197,31 @@ it("discards a refusal that arrives after sign-out", async () => {
   await runProcessor();
   stopProcessor();
   await clearUserStores();
+
+  commentCall.reject(buildError("not_found"));
+  await runProcessor();
+
+  expect(useQueueStore.getState().failedComments).toEqual([]);
+});
+
+it("sends a withdrawal after the comment that was in flight", async () => {
+  const commentCall = deferNextSend();
+  enqueueComment(JOB, "First");
+  await runProcessor();
+  withdrawPendingComments();
+
+  commentCall.resolve();
+  await runProcessor();
+
+  const [comment, withdrawal] = getSentItems();
+  expect(withdrawal).toMatchObject({ kind: "withdrawal", commentId: comment?.id });
+});
+
+it("discards a refusal of a withdrawn comment", async () => {
+  const commentCall = deferNextSend();
+  enqueueComment(JOB, "First");
+  await runProcessor();
+  withdrawPendingComments();
 
   commentCall.reject(buildError("not_found"));
   await runProcessor();

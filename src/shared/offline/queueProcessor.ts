@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { ApiError, hasErrorCode, isTransientError } from "@/shared/api/ApiError";
 
 import {
+  isItemPending,
   markCommentFailed,
   persistQueue,
   type QueuedItem,
@@ -48,13 +49,13 @@ export function startQueueProcessor({
       await sendItem(item);
     } catch (error) {
       if (isStopped || !isPermanentRefusal(error)) return false;
-      if (item.kind === "comment") {
+      if (item.kind === "comment" && isItemPending(item.id)) {
         markCommentFailed(item, error.code);
         onCommentFailed();
         return true;
       }
     }
-    // A refused like has no text to keep, so it is removed like a sent item.
+    // Any other refused item has no text to keep, so it is removed like a sent one.
     removePendingItem(item.id);
     return true;
   }

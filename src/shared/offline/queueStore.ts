@@ -21,13 +21,21 @@ export interface QueuedLike {
   isLiked: boolean;
 }
 
-export type QueuedItem = QueuedComment | QueuedLike;
+/** Deletes a withdrawn comment, which an attempt without a response may have stored. */
+export interface QueuedWithdrawal {
+  kind: "withdrawal";
+  id: string;
+  jobId: string;
+  commentId: string;
+}
+
+export type QueuedItem = QueuedComment | QueuedLike | QueuedWithdrawal;
 
 export interface FailedComment extends QueuedComment {
   errorCode: ApiErrorCode;
 }
 
-interface QueueState {
+export interface QueueState {
   /** In send order. The first item may be in flight. */
   pendingItems: QueuedItem[];
   failedComments: FailedComment[];
@@ -56,6 +64,19 @@ export function enqueueLike(jobId: string, isLiked: boolean): void {
     const replacedLike = findQueuedLike(pendingItems, jobId);
     return { pendingItems: [...pendingItems.filter((item) => item !== replacedLike), like] };
   });
+}
+
+/** Also works when `comment` is in flight or has been sent meanwhile. */
+export function withdrawComment({ id: commentId, jobId }: QueuedComment): void {
+  const withdrawal: QueuedWithdrawal = { kind: "withdrawal", id: randomUUID(), jobId, commentId };
+  useQueueStore.setState(({ pendingItems, failedComments }) => ({
+    pendingItems: [...pendingItems.filter(({ id }) => id !== commentId), withdrawal],
+    failedComments: failedComments.filter(({ id }) => id !== commentId),
+  }));
+}
+
+export function isItemPending(itemId: string): boolean {
+  return useQueueStore.getState().pendingItems.some(({ id }) => id === itemId);
 }
 
 /** Resolves once the current queue is in AsyncStorage. */
@@ -100,7 +121,14 @@ export function listQueuedComments(items: QueuedItem[], jobId: string): QueuedCo
     .filter((comment) => comment.jobId === jobId);
 }
 
-/** Counts what a sign-out would discard: pending items and failed comments. */
+export function listWithdrawnCommentIds(items: QueuedItem[]): string[] {
+  return items.filter((item) => item.kind === "withdrawal").map(({ commentId }) => commentId);
+}
+
+/** Counts the comments and likes, pending or failed, that a sign-out would discard. */
 export function useQueuedItemCount(): number {
-  return useQueueStore((state) => state.pendingItems.length + state.failedComments.length);
+  return useQueueStore(
+    ({ pendingItems, failedComments }) =>
+      pendingItems.filter(({ kind }) => kind !== "withdrawal").length + failedComments.length,
+  );
 }

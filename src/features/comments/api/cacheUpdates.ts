@@ -1,38 +1,14 @@
 // Applies confirmed writes to the cache, so that they stay visible if the next refetch fails.
 import type { InfiniteData, QueryClient } from "@tanstack/react-query";
 
+import { updateCachedJob } from "@/shared/api/jobCache";
 import { flattenPages } from "@/shared/api/pagination";
 import { queryKeys } from "@/shared/api/queryKeys";
-import type {
-  CommentRead,
-  JobRead,
-  PageCommentRead,
-  PageJobRead,
-} from "@/shared/api/schema.generated";
+import type { CommentRead, PageCommentRead } from "@/shared/api/schema.generated";
 
 import { applyLike } from "../likeState";
 
 type CommentPages = InfiniteData<PageCommentRead>;
-
-function updateCachedJob(
-  queryClient: QueryClient,
-  jobId: string,
-  getChanges: (job: JobRead) => Partial<JobRead>,
-): void {
-  function updateJob(job: JobRead): JobRead {
-    return job.id === jobId ? { ...job, ...getChanges(job) } : job;
-  }
-
-  function updatePage(page: PageJobRead): PageJobRead {
-    return { ...page, items: page.items.map(updateJob) };
-  }
-
-  queryClient.setQueryData<JobRead>(queryKeys.job(jobId), (job) => job && updateJob(job));
-  queryClient.setQueriesData<InfiniteData<PageJobRead>>(
-    { queryKey: queryKeys.jobs({}) },
-    (data) => data && { ...data, pages: data.pages.map(updatePage) },
-  );
-}
 
 function updateCachedComments(
   queryClient: QueryClient,
@@ -64,15 +40,12 @@ export function addCachedComment(queryClient: QueryClient, comment: CommentRead)
   updateCachedJob(queryClient, comment.jobId, (job) => ({ commentCount: job.commentCount + 1 }));
 }
 
-export function removeCachedComment(queryClient: QueryClient, comment: CommentRead): void {
-  updateCachedComments(queryClient, comment.jobId, (comments) =>
-    comments.filter(({ id }) => id !== comment.id),
+export function removeCachedComment(
+  queryClient: QueryClient,
+  jobId: string,
+  commentId: string,
+): void {
+  updateCachedComments(queryClient, jobId, (comments) =>
+    comments.filter(({ id }) => id !== commentId),
   );
-}
-
-/** Also restarts a running fetch, whose response could predate the write. */
-export function invalidateJobQueries(queryClient: QueryClient, jobId: string): void {
-  for (const queryKey of [queryKeys.job(jobId), queryKeys.comments(jobId), queryKeys.jobs({})]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
 }

@@ -13,6 +13,7 @@ import type { CommentRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 
 import { removeCachedComment } from "./cacheUpdates";
+import { deleteComment } from "./deleteComment";
 
 /** The data is newest first. Each next page holds earlier comments. */
 export function useCommentsQuery(jobId: string): UseInfiniteQueryResult<CommentRead[]> {
@@ -34,10 +35,7 @@ export function useDeleteCommentMutation(): UseMutationResult<void, Error, Comme
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (comment) =>
-      unwrapResponse(
-        api.DELETE("/comments/{comment_id}", { params: { path: { comment_id: comment.id } } }),
-      ),
-    onSuccess: (_data, comment) => removeCachedComment(queryClient, comment),
+    mutationFn: (comment) => deleteComment(api, comment.id),
+    onSuccess: (_data, comment) => removeCachedComment(queryClient, comment.jobId, comment.id),
   });
 }

@@ -1,10 +1,17 @@
 import { notifyManager, useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/shared/api/client";
+import { invalidateJobQueries } from "@/shared/api/jobCache";
 import { useApiClient } from "@/shared/api/useApiClient";
-import type { QueuedComment, QueuedItem, QueuedLike } from "@/shared/offline/queueStore";
+import type {
+  QueuedComment,
+  QueuedItem,
+  QueuedLike,
+  QueuedWithdrawal,
+} from "@/shared/offline/queueStore";
 
-import { addCachedComment, invalidateJobQueries, setCachedLike } from "./cacheUpdates";
+import { addCachedComment, removeCachedComment, setCachedLike } from "./cacheUpdates";
+import { deleteComment } from "./deleteComment";
 
 function waitForQueryObservers(): Promise<void> {
   return new Promise((resolve) => notifyManager.schedule(resolve));
@@ -36,9 +43,19 @@ export function useSendQueuedItem(): (item: QueuedItem) => Promise<void> {
     setCachedLike(queryClient, jobId, isLiked);
   }
 
+  async function sendWithdrawal({ jobId, commentId }: QueuedWithdrawal): Promise<void> {
+    await deleteComment(api, commentId);
+    removeCachedComment(queryClient, jobId, commentId);
+  }
+
+  function sendItem(item: QueuedItem): Promise<void> {
+    if (item.kind === "comment") return sendComment(item);
+    if (item.kind === "like") return sendLike(item);
+    return sendWithdrawal(item);
+  }
+
   const { mutateAsync } = useMutation({
-    mutationFn: (item: QueuedItem) =>
-      item.kind === "comment" ? sendComment(item) : sendLike(item),
+    mutationFn: sendItem,
     onSuccess: async (_data, item) => {
       invalidateJobQueries(queryClient, item.jobId);
       // The item leaves the queue next. Screens must have the new data by then, or they flicker.

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { serveJobWithComments } from "@test/comments";
 import { buildComment, buildJob, buildPage, CUSTOMER, PROVIDER } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { renderApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -43,7 +44,7 @@ it("loads an earlier page above the newer comments", async () => {
   );
   await renderApp({ path });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Show earlier comments" }));
+  await pressButton("Show earlier comments");
 
   await screen.findByText("Comment 1");
   expect(getCommentBodies()).toEqual(["Comment 1", "Comment 2"]);
@@ -60,7 +61,7 @@ it("loads the comments on Retry after a server error", async () => {
   await screen.findByText("We couldn’t load the comments.");
   serveJobWithComments(job, comments);
 
-  fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByText("Comment 1")).toBeOnTheScreen();
 });
@@ -86,9 +87,9 @@ it("deletes the user's own comment after a confirmation", async () => {
     }),
   );
   await renderApp({ path });
-  fireEvent.press(await screen.findByRole("button", { name: "Delete comment" }));
+  await pressButton("Delete comment");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Delete" }));
+  await pressButton("Delete");
 
   await screen.findByText("Comment deleted");
   expect(deletedIds).toEqual([comment.id]);
@@ -98,7 +99,7 @@ it("deletes the user's own comment after a confirmation", async () => {
 it("needs a connection to delete a comment", async () => {
   serveJobWithComments(job, [buildComment({ author: PROVIDER })]);
   const services = await renderApp({ path });
-  fireEvent.press(await screen.findByRole("button", { name: "Delete comment" }));
+  await pressButton("Delete comment");
 
   await setOnline(services, false);
 

@@ -3,16 +3,20 @@ import { useTranslation } from "react-i18next";
 
 import { loadNextPage } from "@/shared/api/pagination";
 import type { CommentRead, JobRead } from "@/shared/api/schema.generated";
-import { listQueuedComments, useQueueStore } from "@/shared/offline/queueStore";
+import { type QueuedComment, useQueueStore, withdrawComment } from "@/shared/offline/queueStore";
 import { useCurrentUser } from "@/shared/session/useSession";
 import { AppText, ConnectionHint, ContentCard, Tag, TextButton } from "@/shared/ui";
+import { useRerenderEveryMinute } from "@/shared/utils/useRerenderEveryMinute";
 
 import { CommentBubble } from "./CommentBubble";
 import { CommentsFallback } from "./CommentsFallback";
+import { DeleteCommentButton } from "./DeleteCommentButton";
 import { DeleteCommentDialog } from "./DeleteCommentDialog";
+import { DiscardCommentDialog } from "./DiscardCommentDialog";
 import { FailedCommentActions } from "./FailedCommentActions";
 import { SentComment } from "./SentComment";
 import { useCommentsQuery } from "../api/commentQueries";
+import { groupComments } from "../groupComments";
 
 interface CommentListProps {
   job: JobRead;
@@ -25,14 +29,14 @@ export function CommentList({ job }: CommentListProps): ReactElement {
   const query = useCommentsQuery(job.id);
   const queue = useQueueStore();
   const [commentToDelete, setCommentToDelete] = useState<CommentRead | null>(null);
+  const [commentToWithdraw, setCommentToWithdraw] = useState<QueuedComment | null>(null);
+  useRerenderEveryMinute();
 
-  const sentComments = [...(query.data ?? [])].reverse();
-  const sentCommentIds = new Set(sentComments.map(({ id }) => id));
-  // A comment whose response was lost is both on the server and in the queue.
-  const pendingComments = listQueuedComments(queue.pendingItems, job.id).filter(
-    ({ id }) => !sentCommentIds.has(id),
+  const { sentComments, failedComments, pendingComments } = groupComments(
+    job.id,
+    query.data ?? [],
+    queue,
   );
-  const failedComments = queue.failedComments.filter(({ jobId }) => jobId === job.id);
   const hasUnloadedComments = !query.data && job.commentCount > 0;
   const visibleCount = sentComments.length + pendingComments.length + failedComments.length;
   const isUserOwner = job.role === "provider";
@@ -81,11 +85,29 @@ export function CommentList({ job }: CommentListProps): ReactElement {
           author={user}
           isAuthorOwner={isUserOwner}
           body={comment.body}
-          status={<Tag tone="warning" icon="schedule" label={t("comments.pending")} />}
+          status={
+            <>
+              <Tag tone="warning" icon="schedule" label={t("comments.pending")} />
+              <DeleteCommentButton
+                label={t("comments.discard.pendingAction")}
+                onPress={() => setCommentToWithdraw(comment)}
+              />
+            </>
+          }
         />
       ))}
       {commentToDelete && (
         <DeleteCommentDialog comment={commentToDelete} onClose={() => setCommentToDelete(null)} />
+      )}
+      {commentToWithdraw && (
+        <DiscardCommentDialog
+          body={commentToWithdraw.body}
+          onConfirm={() => {
+            withdrawComment(commentToWithdraw);
+            setCommentToWithdraw(null);
+          }}
+          onCancel={() => setCommentToWithdraw(null)}
+        />
       )}
     </ContentCard>
   );

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import { sendComment, serveJobWithComments } from "@test/comments";
 import { buildJob } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { renderApp, restartApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -49,7 +50,7 @@ it("shows a failed comment on Home after a restart", async () => {
 it("copies the text of a failed comment", async () => {
   await sendCommentToDeletedJob();
 
-  fireEvent.press(screen.getByRole("button", { name: "Copy" }));
+  await pressButton("Copy");
 
   await screen.findByText("Text copied");
   expect(setStringAsync).toHaveBeenCalledWith(BODY);
@@ -57,9 +58,9 @@ it("copies the text of a failed comment", async () => {
 
 it("discards a failed comment after a confirmation", async () => {
   await sendCommentToDeletedJob();
-  fireEvent.press(screen.getByRole("button", { name: "Discard" }));
+  await pressButton("Discard");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Discard comment" }));
+  await pressButton("Discard comment");
 
   expect(screen.queryByText(`“${BODY}”`)).not.toBeOnTheScreen();
 });
@@ -73,7 +74,7 @@ it("sends a refused comment again on Retry", async () => {
   );
   await sendComment(BODY);
 
-  fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   await screen.findByRole("button", { name: "Delete comment" });
   expect(storedComments).toMatchObject([{ body: BODY }]);

@@ -11,7 +11,9 @@ import {
   requeueFailedComment,
 } from "@/shared/offline/queueStore";
 import { spacing } from "@/shared/theme";
-import { AppText, ConfirmDialog, QuotedText, showToast, TextButton } from "@/shared/ui";
+import { AppText, showToast, TextButton } from "@/shared/ui";
+
+import { DiscardCommentDialog } from "./DiscardCommentDialog";
 
 interface FailedCommentActionsProps {
   comment: FailedComment;
@@ -45,23 +47,18 @@ export function FailedCommentActions({ comment }: FailedCommentActionsProps): Re
         )}
         <TextButton label={t("comments.failed.copy")} onPress={() => void copyText()} />
         <TextButton
-          label={t("comments.failed.discard")}
+          label={t("comments.discard.action")}
           color="onSurfaceVariant"
           onPress={() => setIsDiscardDialogOpen(true)}
         />
       </View>
-      <ConfirmDialog
-        visible={isDiscardDialogOpen}
-        destructive
-        icon="delete-outline"
-        title={t("comments.failed.discardTitle")}
-        message={t("comments.failed.discardMessage")}
-        confirmLabel={t("comments.failed.discardConfirm")}
-        onConfirm={() => discardFailedComment(comment.id)}
-        onCancel={() => setIsDiscardDialogOpen(false)}
-      >
-        <QuotedText text={comment.body} numberOfLines={3} />
-      </ConfirmDialog>
+      {isDiscardDialogOpen && (
+        <DiscardCommentDialog
+          body={comment.body}
+          onConfirm={() => discardFailedComment(comment.id)}
+          onCancel={() => setIsDiscardDialogOpen(false)}
+        />
+      )}
     </View>
   );
 }

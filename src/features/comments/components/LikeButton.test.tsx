@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { delay } from "msw";
 
 import type { JobRead } from "@/shared/api/schema.generated";
 import { serveJobWithComments } from "@test/comments";
 import { buildJob } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -25,16 +26,25 @@ it("shows a like before the server answers", async () => {
   leaveLikeUnanswered();
   await renderJob({ likeCount: 1 });
 
-  fireEvent.press(screen.getByRole("button", { name: "Like, 1 like" }));
+  await pressButton("Like, 1 like");
 
   expect(screen.getByRole("button", { name: "Unlike, 2 likes" })).toBeOnTheScreen();
+});
+
+it("shows an unlike before the server answers", async () => {
+  server.use(http.delete("/jobs/{job_id}/like", () => delay("infinite")));
+  await renderJob({ likeCount: 1, likedByMe: true });
+
+  await pressButton("Unlike, 1 like");
+
+  expect(screen.getByRole("button", { name: "Like, 0 likes" })).toBeOnTheScreen();
 });
 
 it("gives haptic feedback on a like", async () => {
   leaveLikeUnanswered();
   await renderJob({ likeCount: 1 });
 
-  fireEvent.press(screen.getByRole("button", { name: "Like, 1 like" }));
+  await pressButton("Like, 1 like");
 
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
@@ -49,9 +59,8 @@ it("sends an unlike for a liked job", async () => {
   );
   await renderJob({ likeCount: 1, likedByMe: true });
 
-  fireEvent.press(screen.getByRole("button", { name: "Unlike, 1 like" }));
+  await pressButton("Unlike, 1 like");
 
-  expect(screen.getByRole("button", { name: "Like, 0 likes" })).toBeOnTheScreen();
   await waitFor(() => expect(unlikeCount).toBe(1));
 });
 
@@ -62,7 +71,7 @@ it("keeps a sent like visible when the refetch after it fails", async () => {
     http.get("/jobs/{job_id}", () => buildErrorResponse(503, "database_unavailable")),
   );
 
-  fireEvent.press(screen.getByRole("button", { name: "Like, 1 like" }));
+  await pressButton("Like, 1 like");
 
   await screen.findByText("Something went wrong on our side.");
   expect(screen.getByRole("button", { name: "Unlike, 2 likes" })).toBeOnTheScreen();
@@ -72,7 +81,7 @@ it("reverts a like that the server refuses", async () => {
   server.use(http.put("/jobs/{job_id}/like", () => buildErrorResponse(403, "forbidden")));
   await renderJob({ likeCount: 1 });
 
-  fireEvent.press(screen.getByRole("button", { name: "Like, 1 like" }));
+  await pressButton("Like, 1 like");
 
   expect(await screen.findByRole("button", { name: "Like, 1 like" })).toBeOnTheScreen();
   expect(screen.getByText("Your role in this project doesn’t allow this.")).toBeOnTheScreen();

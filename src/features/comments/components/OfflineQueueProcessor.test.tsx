@@ -3,6 +3,7 @@ import { HttpResponse } from "msw";
 
 import { sendComment, serveJobWithComments } from "@test/comments";
 import { buildComment, buildJob, PROVIDER } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { renderApp, restartApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -124,4 +125,19 @@ it("sends a comment that met an expired token after the same user signs in again
 
   await waitUntilSent();
   expect(storedComments).toMatchObject([{ body: BODY }]);
+});
+
+it("never posts a pending comment that is discarded offline", async () => {
+  const storedComments = serveJobWithComments(job);
+  server.use(http.delete("/comments/{comment_id}", () => buildErrorResponse(404, "not_found")));
+  const services = await queueCommentOffline();
+  await pressButton("Discard pending comment");
+  await pressButton("Discard comment");
+  await sendComment("Tuesday is better.");
+
+  await setOnline(services, true);
+
+  await waitUntilSent();
+  expect(storedComments).toMatchObject([{ body: "Tuesday is better." }]);
+  expect(screen.queryByText(BODY)).not.toBeOnTheScreen();
 });

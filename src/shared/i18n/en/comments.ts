@@ -26,9 +26,12 @@ export const comments = {
     refused: "We couldn’t post this comment.",
     copy: "Copy",
     copied: "Text copied",
-    discard: "Discard",
-    discardTitle: "Discard this comment?",
-    discardMessage: "It was never sent, so its text will be lost.",
-    discardConfirm: "Discard comment",
+  },
+  discard: {
+    action: "Discard",
+    pendingAction: "Discard pending comment",
+    title: "Discard this comment?",
+    message: "It won’t be posted, and its text will be lost.",
+    confirm: "Discard comment",
   },
 };

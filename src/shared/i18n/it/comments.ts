@@ -28,9 +28,12 @@ export const comments: typeof english = {
     refused: "Non siamo riusciti a pubblicarlo.",
     copy: "Copia",
     copied: "Testo copiato",
-    discard: "Scarta",
-    discardTitle: "Scartare il commento?",
-    discardMessage: "Non è mai stato inviato, quindi il testo andrà perso.",
-    discardConfirm: "Scarta il commento",
+  },
+  discard: {
+    action: "Elimina",
+    pendingAction: "Elimina il commento in attesa",
+    title: "Eliminare il commento?",
+    message: "Non verrà pubblicato e perderai il testo.",
+    confirm: "Elimina commento",
   },
 };

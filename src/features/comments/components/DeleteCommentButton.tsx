@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { radii, sizes, spacing } from "@/shared/theme";
+import { AppIcon, Touchable } from "@/shared/ui";
+
+interface DeleteCommentButtonProps {
+  label: string;
+  onPress: () => void;
+}
+
+/** Takes one text line in the layout. Its touch target extends beyond that. */
+export function DeleteCommentButton({ label, onPress }: DeleteCommentButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <AppIcon name="delete-outline" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    margin: -spacing.gap,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.box,
+  },
+});
