@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { useEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import type { JobRead } from "@/shared/api/schema.generated";
@@ -19,6 +20,9 @@ export interface Upload {
   /** Aborted when the user cancels the upload. */
   abortController: AbortController;
 }
+
+/** The system purged the file from the cache, for example while it waited in a draft. */
+export class MissingFileError extends Error {}
 
 const useUploadStore = createUserStore<{ uploads: Upload[] }>({ uploads: [] });
 
@@ -53,16 +57,24 @@ export function removeUpload(uploadId: string): void {
   }));
 }
 
-/** Omits an upload that `job` already lists, as happens when the confirmation's response is lost. */
+/** True when the job lists the attachment although the confirmation's response is late or lost. */
+function isConfirmed(upload: Upload, job: JobRead | undefined): boolean {
+  return job?.attachments.some(({ id }) => id === upload.attachmentId) ?? false;
+}
+
+/** Returns the unfinished uploads of `job`, and removes the confirmed ones from the store. */
 export function useJobUploads(job: JobRead | undefined): Upload[] {
-  return useUploadStore(
-    useShallow(({ uploads }) =>
-      uploads.filter(
-        ({ jobId, attachmentId }) =>
-          jobId === job?.id && !job.attachments.some(({ id }) => id === attachmentId),
-      ),
-    ),
+  const uploads = useUploadStore(
+    useShallow((state) => state.uploads.filter(({ jobId }) => jobId === job?.id)),
   );
+
+  useEffect(() => {
+    for (const upload of uploads) {
+      if (isConfirmed(upload, job)) removeUpload(upload.id);
+    }
+  }, [uploads, job]);
+
+  return uploads.filter((upload) => !isConfirmed(upload, job));
 }
 
 export function useUploadCount(): number {

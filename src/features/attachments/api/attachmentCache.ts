@@ -1,6 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 
-import { queryKeys } from "@/shared/api/queryKeys";
+import { invalidateJobQueries, updateCachedJob } from "@/shared/api/jobCache";
 import type { AttachmentRead, JobRead } from "@/shared/api/schema.generated";
 
 function listOtherAttachments(job: JobRead, attachment: AttachmentRead): AttachmentRead[] {
@@ -8,15 +8,15 @@ function listOtherAttachments(job: JobRead, attachment: AttachmentRead): Attachm
 }
 
 export function addCachedAttachment(queryClient: QueryClient, attachment: AttachmentRead): void {
-  queryClient.setQueryData<JobRead>(
-    queryKeys.job(attachment.jobId),
-    (job) => job && { ...job, attachments: [...listOtherAttachments(job, attachment), attachment] },
-  );
+  updateCachedJob(queryClient, attachment.jobId, (job) => ({
+    attachments: [...listOtherAttachments(job, attachment), attachment],
+  }));
+  invalidateJobQueries(queryClient, attachment.jobId);
 }
 
 export function removeCachedAttachment(queryClient: QueryClient, attachment: AttachmentRead): void {
-  queryClient.setQueryData<JobRead>(
-    queryKeys.job(attachment.jobId),
-    (job) => job && { ...job, attachments: listOtherAttachments(job, attachment) },
-  );
+  updateCachedJob(queryClient, attachment.jobId, (job) => ({
+    attachments: listOtherAttachments(job, attachment),
+  }));
+  invalidateJobQueries(queryClient, attachment.jobId);
 }

@@ -10,7 +10,13 @@ import { useServices } from "@/shared/services/useServices";
 import { useSession } from "@/shared/session/useSession";
 import { showToast } from "@/shared/ui";
 
-import { findUpload, removeUpload, updateUpload, type Upload } from "../uploadStore";
+import {
+  findUpload,
+  MissingFileError,
+  removeUpload,
+  updateUpload,
+  type Upload,
+} from "../uploadStore";
 import { addCachedAttachment } from "./attachmentCache";
 import { confirmAttachment, createAttachment, deleteAttachment } from "./attachmentCalls";
 import { transferFile } from "./transferFile";
@@ -32,7 +38,7 @@ export function useUploadMutation(): UseMutationResult<void, Error, string> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   const session = useSession();
-  const { apiUrl, fileUploader } = useServices();
+  const { apiUrl, fileUploader, userFileStore } = useServices();
 
   async function sendAttachment(upload: Upload, attachmentId: string): Promise<AttachmentRead> {
     const { mime, sizeBytes } = upload.media;
@@ -53,6 +59,11 @@ export function useUploadMutation(): UseMutationResult<void, Error, string> {
   async function runAttempt(uploadId: string): Promise<void> {
     const upload = findUpload(uploadId);
     if (!upload) return;
+    const { uri } = upload.media;
+    if (!userFileStore.hasFile(uri)) {
+      recordFailure(new MissingFileError(`No file exists at uri=${uri}`), uploadId);
+      return;
+    }
     // The previous attempt's attachment would count toward the limit, or become a duplicate.
     if (upload.attachmentId) await deleteAttachment(api, upload.attachmentId);
 
@@ -61,6 +72,7 @@ export function useUploadMutation(): UseMutationResult<void, Error, string> {
     try {
       addCachedAttachment(queryClient, await sendAttachment(upload, attachmentId));
       removeUpload(uploadId);
+      userFileStore.deleteFile(uri);
     } finally {
       if (upload.abortController.signal.aborted) await deleteAttachment(api, attachmentId);
     }
@@ -81,6 +93,6 @@ export function useUploadMutation(): UseMutationResult<void, Error, string> {
     onError: recordFailure,
     // Mutations of one scope run in sequence, which keeps the files in the selected order.
     scope: { id: "uploads" },
-    meta: { handledErrorCodes: HANDLED_ERROR_CODES },
+    meta: { skipInvalidation: true, handledErrorCodes: HANDLED_ERROR_CODES },
   });
 }

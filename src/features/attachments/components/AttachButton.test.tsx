@@ -9,6 +9,7 @@ import {
   waitForAbort,
 } from "@test/attachments";
 import { buildJob } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { renderApp, setOnline } from "@test/renderApp";
 
 async function openJob(attachmentCount = 0) {
@@ -41,6 +42,17 @@ it("refuses an oversized video before any call", async () => {
 
   expect(await screen.findByText("This video is 30 MB. The limit is 25 MB.")).toBeOnTheScreen();
   expect(calls.createdIds).toEqual([]);
+});
+
+it("keeps the refusal visible while the accepted files upload", async () => {
+  const { services } = await openJob();
+  services.fileUploader.uploadFile.mockImplementation(waitForAbort);
+  const oversizedVideo = buildPickedMedia({ mime: "video/mp4", sizeBytes: 30 * MEGABYTE });
+
+  await attachFromLibrary(services, [oversizedVideo, buildPickedMedia()]);
+
+  await screen.findByText("Uploading 1 file…");
+  expect(screen.getByText("This video is 30 MB. The limit is 25 MB.")).toBeOnTheScreen();
 });
 
 it("counts a running upload toward the limit of ten", async () => {
@@ -78,7 +90,7 @@ it("opens the phone's settings from the denied permission", async () => {
   services.mediaPicker.requestPermission.mockResolvedValue(false);
   await attachFromLibrary(services, []);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
+  await pressButton("Open Settings");
 
   expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
 });
@@ -88,7 +100,7 @@ it("says so when the camera fails to open", async () => {
   services.mediaPicker.pickMedia.mockRejectedValue(new Error("No camera activity"));
   await userEvent.press(attachButton);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Take a photo" }));
+  await pressButton("Take a photo");
 
   expect(await screen.findByText("We couldn’t open the camera.")).toBeOnTheScreen();
 });

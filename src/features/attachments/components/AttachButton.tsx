@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useIsOnline } from "@/shared/api/useIsOnline";
 import type { MediaSource } from "@/shared/services/media";
-import { ActionSheet, IconButton, type IconName, type SheetAction, showToast } from "@/shared/ui";
+import { ActionSheet, IconButton, type SheetAction, showToast } from "@/shared/ui";
 
 import { useUploadActions } from "../api/useUploadActions";
 import { MAX_ATTACHMENT_MEGABYTES, MAX_ATTACHMENTS_PER_JOB } from "../mediaRules";
+import { MEDIA_SOURCES } from "../mediaSources";
 import { useJobUploads } from "../uploadStore";
 import { useMediaPicker } from "../useMediaPicker";
 import { PermissionDialog } from "./PermissionDialog";
@@ -36,18 +37,15 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
     onUploadsStarted?.();
   }
 
-  function buildAction(source: MediaSource, icon: IconName, description?: string): SheetAction {
-    return {
-      label: t(`attachments.sources.${source}`),
-      icon,
-      description,
-      disabled: isAtLimit,
-      requiresConnection: true,
-      onPress: () => void attachMedia(source),
-    };
-  }
-
   const videoHint = t("attachments.videoHint", { megabytes: MAX_ATTACHMENT_MEGABYTES });
+  const actions = MEDIA_SOURCES.map<SheetAction>(({ source, icon }) => ({
+    label: t(`attachments.sources.${source}`),
+    icon,
+    description: source === "videoCamera" ? videoHint : undefined,
+    disabled: isAtLimit,
+    requiresConnection: true,
+    onPress: () => void attachMedia(source),
+  }));
 
   return (
     <>
@@ -62,11 +60,7 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
         visible={isSheetOpen}
         title={t("attachments.add")}
         subtitle={isAtLimit ? t("errors.codes.attachment_limit_reached") : undefined}
-        actions={[
-          buildAction("camera", "photo-camera"),
-          buildAction("videoCamera", "videocam", videoHint),
-          buildAction("library", "photo-library"),
-        ]}
+        actions={actions}
         onClose={() => setIsSheetOpen(false)}
       />
       {deniedSource && <PermissionDialog deniedSource={deniedSource} onClose={dismissDenial} />}

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import { endSession } from "@/shared/session/sessionStore";
@@ -8,15 +8,19 @@ import {
   serveJobAttachments,
   waitForAbort,
 } from "@test/attachments";
-import { buildJob } from "@test/factories";
+import { buildAttachment, buildJob } from "@test/factories";
+import { pressButton } from "@test/interactions";
+import { firePushMessage } from "@test/notifications";
 import { renderApp, SESSION_TOKEN } from "@test/renderApp";
 import { API_URL, http, server } from "@test/server";
+
+import { useUploadCount } from "../uploadStore";
 
 async function openJob() {
   const job = buildJob();
   const calls = serveJobAttachments(job);
   const services = await renderApp({ path: `/jobs/${job.id}` });
-  return { calls, services, uploadFile: services.fileUploader.uploadFile };
+  return { job, calls, services, uploadFile: services.fileUploader.uploadFile };
 }
 
 /** Attaches `fileCount` photos, and returns once the first one is being transferred. */
@@ -89,7 +93,7 @@ it("uploads the next file after one fails", async () => {
 it("retries with a new attachment and deletes the failed one", async () => {
   const { calls } = await startFailingUpload();
 
-  await userEvent.press(screen.getByRole("button", { name: "Retry upload" }));
+  await pressButton("Retry upload");
 
   await screen.findByRole("button", { name: "Photo 1 of 1" });
   const [failedId, retriedId] = calls.createdIds;
@@ -121,10 +125,40 @@ it("gives the reason and no retry for a file that the server refuses", async () 
   expect(screen.queryByRole("button", { name: "Retry upload" })).not.toBeOnTheScreen();
 });
 
+it("gives the reason and no retry for a file that the system purged", async () => {
+  const { services } = await openJob();
+  services.userFileStore.hasFile.mockReturnValue(false);
+
+  await attachFromLibrary(services, [buildPickedMedia()]);
+
+  expect(await screen.findByText(/The file is no longer available/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Retry upload" })).not.toBeOnTheScreen();
+});
+
+it("deletes the local copy of an uploaded file", async () => {
+  const { services } = await openJob();
+  const file = buildPickedMedia();
+
+  await attachFromLibrary(services, [file]);
+
+  await screen.findByRole("button", { name: "Photo 1 of 1" });
+  expect(services.userFileStore.deleteFile).toHaveBeenCalledWith(file.uri);
+});
+
+it("stops counting a failed upload once the job lists its attachment", async () => {
+  const { job, calls, services } = await startFailingUpload();
+  serveJobAttachments({ ...job, attachments: [buildAttachment({ id: calls.createdIds[0] })] });
+
+  await firePushMessage(services, { type: "ready" });
+
+  await screen.findByRole("button", { name: "Photo 1 of 1" });
+  expect(renderHook(useUploadCount).result.current).toBe(0);
+});
+
 it("deletes the attachment of a failed upload that the user removes", async () => {
   const { calls } = await startFailingUpload();
 
-  await userEvent.press(screen.getByRole("button", { name: "Remove photo 1" }));
+  await pressButton("Remove photo 1");
 
   await waitFor(() => expect(calls.deletedIds).toEqual(calls.createdIds));
   expect(screen.queryByText("1 file wasn’t uploaded")).not.toBeOnTheScreen();
@@ -133,7 +167,7 @@ it("deletes the attachment of a failed upload that the user removes", async () =
 it("cancels a running upload without reporting a failure", async () => {
   const { calls, request } = await startPendingUploads();
 
-  await userEvent.press(screen.getByRole("button", { name: "Remove photo 1" }));
+  await pressButton("Remove photo 1");
 
   await waitFor(() => expect(calls.deletedIds).toContain(calls.createdIds[0]));
   expect(request.signal.aborted).toBe(true);
@@ -143,7 +177,7 @@ it("cancels a running upload without reporting a failure", async () => {
 it("stops running and waiting uploads at sign-out", async () => {
   const { services, uploadFile, request } = await startPendingUploads(2);
 
-  await act(() => endSession(services.tokenStore));
+  await act(() => endSession(services));
 
   expect(request.signal.aborted).toBe(true);
   expect(uploadFile).toHaveBeenCalledTimes(1);

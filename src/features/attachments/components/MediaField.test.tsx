@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { PickedMedia } from "@/shared/services/media";
 import { buildPickedMedia, MEGABYTE, serveJobAttachments } from "@test/attachments";
 import { buildAttachment, buildJob } from "@test/factories";
 import type { FakeServices } from "@test/fakes/createFakeServices";
+import { pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { http, server } from "@test/server";
 
@@ -16,7 +17,7 @@ async function openNewJobEditor() {
     ),
   );
   const services = await renderApp({ path: `/projects/${job.projectId}` });
-  await userEvent.press(await screen.findByRole("button", { name: "New job" }));
+  await pressButton("New job");
   return { calls, services };
 }
 
@@ -30,12 +31,12 @@ async function openEditorOfJobWithPhoto() {
 
 async function chooseFiles(services: FakeServices, files: PickedMedia[]) {
   services.mediaPicker.pickMedia.mockResolvedValueOnce({ files, unreadableCount: 0 });
-  await userEvent.press(await screen.findByRole("button", { name: "Choose from library" }));
+  await pressButton("Choose from library");
 }
 
 async function publishJob() {
   fireEvent.changeText(screen.getByLabelText("Title"), "Replace the fuse box");
-  await userEvent.press(screen.getByRole("button", { name: "Publish job" }));
+  await pressButton("Publish job");
 }
 
 it("counts chosen files without uploading them", async () => {
@@ -47,11 +48,19 @@ it("counts chosen files without uploading them", async () => {
   expect(calls.createdIds).toEqual([]);
 });
 
+it("opens the video camera", async () => {
+  const { services } = await openNewJobEditor();
+
+  await pressButton("Record a video");
+
+  expect(services.mediaPicker.pickMedia).toHaveBeenCalledWith("videoCamera", 10);
+});
+
 it("blocks the form while the picked files are converted", async () => {
   const { services } = await openNewJobEditor();
   services.mediaPicker.pickMedia.mockReturnValue(new Promise(() => undefined));
 
-  await userEvent.press(await screen.findByRole("button", { name: "Take a photo" }));
+  await pressButton("Take a photo");
 
   expect(await screen.findByText("Preparing files…")).toBeOnTheScreen();
 });
@@ -60,7 +69,7 @@ it("removes a chosen file", async () => {
   const { services } = await openNewJobEditor();
   await chooseFiles(services, [buildPickedMedia(), buildPickedMedia({ mime: "video/mp4" })]);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Remove photo 1" }));
+  await pressButton("Remove photo 1");
 
   expect(screen.getByText("1 of 10")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Remove video 1" })).toBeOnTheScreen();
@@ -115,9 +124,9 @@ it("counts the attachments of the job being edited", async () => {
 
 it("deletes an attachment of the job being edited after a confirmation", async () => {
   const { calls, attachment } = await openEditorOfJobWithPhoto();
-  await userEvent.press(await screen.findByRole("button", { name: "Remove photo 1" }));
+  await pressButton("Remove photo 1");
 
-  await userEvent.press(await screen.findByRole("button", { name: "Delete" }));
+  await pressButton("Delete");
 
   expect(await screen.findByText("0 of 10")).toBeOnTheScreen();
   expect(calls.deletedIds).toEqual([attachment.id]);

@@ -8,6 +8,7 @@ import { spacing } from "@/shared/theme";
 import { FieldLayout, IconButton } from "@/shared/ui";
 
 import { getMediaKind, MAX_ATTACHMENTS_PER_JOB } from "../mediaRules";
+import { MEDIA_SOURCES } from "../mediaSources";
 import { useJobUploads } from "../uploadStore";
 import { useMediaPicker } from "../useMediaPicker";
 import { DeleteAttachmentDialog } from "./DeleteAttachmentDialog";
@@ -18,11 +19,6 @@ import { PickedMediaPreview } from "./PickedMediaPreview";
 import { PlayBadge } from "./PlayBadge";
 import { PreparingOverlay } from "./PreparingOverlay";
 import { ThumbnailImage } from "./ThumbnailImage";
-
-const SOURCE_BUTTONS = [
-  { source: "camera", icon: "photo-camera" },
-  { source: "library", icon: "photo-library" },
-] as const;
 
 interface MediaFieldProps {
   /** The files to pass to `startUploads` once the job is saved. */
@@ -84,7 +80,7 @@ export function MediaField({ value, onChange, job }: MediaFieldProps): ReactElem
           </MediaTile>
         ))}
         {remainingCount > 0 &&
-          SOURCE_BUTTONS.map(({ source, icon }) => (
+          MEDIA_SOURCES.map(({ source, icon }) => (
             <IconButton
               key={source}
               icon={icon}

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "@/shared/theme";
-import { AppText, Spinner } from "@/shared/ui";
-import { ModalLayer } from "@/shared/ui/ModalLayer";
+import { AppText, ModalLayer, Spinner } from "@/shared/ui";
 
 /** Blocks a form while picked files are converted, so that it cannot be saved without them. */
 export function PreparingOverlay(): ReactElement {

@@ -9,13 +9,14 @@ import { radii, spacing, tones } from "@/shared/theme";
 import { AppText, TextButton } from "@/shared/ui";
 
 import { useUploadActions } from "../api/useUploadActions";
-import type { Upload } from "../uploadStore";
+import { MissingFileError, type Upload } from "../uploadStore";
 
 interface UploadFailureNoticeProps {
   failedUploads: readonly Upload[];
 }
 
 function isRetryable({ error }: Upload): boolean {
+  if (error instanceof MissingFileError) return false;
   return !hasErrorCode(error, "payload_too_large", "unsupported_media_type");
 }
 
@@ -26,6 +27,7 @@ export function UploadFailureNotice({ failedUploads }: UploadFailureNoticeProps)
 
   function getReason(upload: Upload): string {
     if (!isOnline && isRetryable(upload)) return t("ui.connectionRequired");
+    if (upload.error instanceof MissingFileError) return t("attachments.refusals.missingFile");
     if (hasErrorCode(upload.error, "unsupported_media_type")) {
       return t("attachments.refusals.unsupportedFormat");
     }
@@ -37,11 +39,11 @@ export function UploadFailureNotice({ failedUploads }: UploadFailureNoticeProps)
 
   return (
     <View style={styles.notice}>
-      <View accessible role="alert" style={styles.text}>
+      <View style={styles.text}>
         <AppText variant="captionStrong" tone="error">
           {t("attachments.uploads.failed", { count: failedUploads.length })}
         </AppText>
-        <AppText variant="caption" tone="error">
+        <AppText role="alert" variant="caption" tone="error">
           {reasons.join(" ")}
         </AppText>
       </View>

@@ -35,6 +35,7 @@ export const attachments = {
   refusals: {
     unsupportedFormat: "This format isn’t supported. Try a JPEG photo or an MP4 video.",
     unreadable: "We couldn’t open a file that you chose. Try another one.",
+    missingFile: "The file is no longer available. Remove it and add it again.",
     cameraFailed: "We couldn’t open the camera.",
   },
   permission: {

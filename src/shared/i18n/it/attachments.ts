@@ -37,6 +37,7 @@ export const attachments: typeof english = {
   refusals: {
     unsupportedFormat: "Questo formato non è supportato. Prova con una foto JPEG o un video MP4.",
     unreadable: "Non riusciamo ad aprire un file che hai scelto. Provane un altro.",
+    missingFile: "Il file non è più disponibile. Toglilo e aggiungilo di nuovo.",
     cameraFailed: "Non riusciamo ad aprire la fotocamera.",
   },
   permission: {

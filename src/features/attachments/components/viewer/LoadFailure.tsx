@@ -18,8 +18,10 @@ export function LoadFailure({ message, onRetry }: LoadFailureProps): ReactElemen
 
   return (
     <View style={styles.bar}>
-      <View accessible role="alert" style={styles.text}>
-        <AppText variant="label">{message}</AppText>
+      <View style={styles.text}>
+        <AppText role="alert" variant="label">
+          {message}
+        </AppText>
         {!isOnline && <AppText variant="caption">{t("ui.connectionRequired")}</AppText>}
       </View>
       <TextButton label={t("common.retry")} requiresConnection onPress={onRetry} />

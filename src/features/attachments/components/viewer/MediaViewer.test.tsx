@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor, within } from "@testing-library/
 import type { AttachmentRead, JobRead } from "@/shared/api/schema.generated";
 import { serveJobAttachments } from "@test/attachments";
 import { buildAttachment, buildJob, buildUser, CUSTOMER, PROVIDER } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 
 const job = buildJob();
@@ -14,10 +15,6 @@ async function openJob(attachments: AttachmentRead[], role: JobRead["role"] = "p
   const user = buildUser(role === "provider" ? PROVIDER : CUSTOMER);
   await renderApp({ path: `/jobs/${job.id}`, user });
   return calls;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("opens at the pressed attachment", async () => {

@@ -7,7 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import type { AttachmentRead, JobRead } from "@/shared/api/schema.generated";
 import { useCurrentUser } from "@/shared/session/useSession";
 import { colors } from "@/shared/theme";
-import { ModalLayer } from "@/shared/ui/ModalLayer";
+import { ModalLayer } from "@/shared/ui";
 
 import { DeleteAttachmentDialog } from "../DeleteAttachmentDialog";
 import { MediaPager } from "./MediaPager";

@@ -1,10 +1,26 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "@/shared/theme";
 import { Spinner } from "@/shared/ui";
 
-export function PageSpinner(): ReactElement {
+// On Android, expo-image uses an HTTP client that has no timeout.
+export const LOAD_TIMEOUT_MS = 30_000;
+
+interface PageSpinnerProps {
+  /** Each change restarts the timeout. */
+  loadedBytes?: number;
+  onTimeout: () => void;
+}
+
+export function PageSpinner({ loadedBytes, onTimeout }: PageSpinnerProps): ReactElement {
+  const reportTimeout = useEffectEvent(onTimeout);
+
+  useEffect(() => {
+    const timer = setTimeout(() => reportTimeout(), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [loadedBytes]);
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={styles.badge}>

@@ -25,6 +25,7 @@ export function PhotoPage({
   const { t } = useTranslation();
   const source = useAttachmentFile(attachmentId, "content");
   const [imageSize, setImageSize] = useState<Size | null>(null);
+  const [loadedBytes, setLoadedBytes] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const { viewport } = zoomProps;
 
@@ -32,7 +33,9 @@ export function PhotoPage({
     <>
       <ZoomableView {...zoomProps} contentSize={getContainedSize(imageSize ?? viewport, viewport)}>
         <PagePlaceholder attachmentId={attachmentId} />
-        {isCurrent && !hasFailed && !imageSize && <PageSpinner />}
+        {isCurrent && !hasFailed && !imageSize && (
+          <PageSpinner loadedBytes={loadedBytes} onTimeout={() => setHasFailed(true)} />
+        )}
         {isCurrent && !hasFailed && (
           <Image
             accessible
@@ -41,6 +44,7 @@ export function PhotoPage({
             contentFit="contain"
             // Zooming needs the full resolution.
             allowDownscaling={false}
+            onProgress={({ loaded }) => setLoadedBytes(loaded)}
             onLoad={(event) => setImageSize(event.source)}
             onError={() => setHasFailed(true)}
             style={StyleSheet.absoluteFill}

@@ -9,6 +9,7 @@ import {
 
 import { serveJobAttachments } from "@test/attachments";
 import { buildAttachment, buildJob } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { renderApp, SESSION_TOKEN } from "@test/renderApp";
 import { API_URL } from "@test/server";
 
@@ -63,7 +64,7 @@ it("loads a failed video again on Retry", async () => {
   const services = await openViewer("Video 2 of 2");
   emitStatus("error");
 
-  await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(services.videoSourceResolver.resolveSource).toHaveBeenCalledTimes(2);
   expect(screen.queryByText("We couldn’t play this video")).not.toBeOnTheScreen();

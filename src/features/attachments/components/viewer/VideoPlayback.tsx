@@ -47,7 +47,7 @@ export function VideoPlayback({ attachmentId, onError }: VideoPlaybackProps): Re
           style={[styles.video, !hasStarted && styles.hidden]}
         />
       )}
-      {!hasStarted && <PageSpinner />}
+      {!hasStarted && <PageSpinner onTimeout={onError} />}
     </>
   );
 }

@@ -38,9 +38,8 @@ export function ViewerHeader({
         onPress={onClose}
         style={styles.button}
       />
-      <View style={[styles.titles, !canDelete && styles.titlesWithoutButton]}>
+      <View aria-live="polite" style={[styles.titles, !canDelete && styles.titlesWithoutButton]}>
         <AppText
-          aria-live="polite"
           variant="heading"
           color="inverseOnSurface"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
