@@ -12,8 +12,9 @@ interface CurrentRoute {
 }
 
 export function getTargetRoute(target: NotificationTarget): TargetRoute | null {
-  const { jobId, billingRequestId, invoiceId } = target;
-  if (jobId) return { name: "JobDetail", params: { jobId } };
+  const { kind, jobId, billingRequestId, invoiceId } = target;
+  const showComments = kind === "comment_added";
+  if (jobId) return { name: "JobDetail", params: { jobId, showComments } };
   if (billingRequestId) return { name: "BillingRequest", params: { billingRequestId } };
   if (invoiceId) return { name: "InvoiceDetail", params: { invoiceId } };
   return null;

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { NotificationPermission } from "@/shared/services/notifications";
 import { buildProject, buildUser } from "@test/factories";
 import { createFakeServices } from "@test/fakes/createFakeServices";
+import { pressButton } from "@test/interactions";
 import {
   buildNotification,
   mockNotifications,
@@ -72,7 +73,7 @@ describe("the system prompt", () => {
     mockNotifications([buildNotification()]);
     await renderRegisteredApp({ services, path: "/activity" });
 
-    await userEvent.press(await screen.findByRole("button", { name: "Allow" }));
+    await pressButton("Allow");
 
     expect(services.notificationPresenter.promptCount).toBe(1);
     await waitFor(() => expect(screen.queryByText("Allow")).not.toBeOnTheScreen());
@@ -84,7 +85,7 @@ describe("a denied permission in Settings", () => {
     const services = createServicesWithPermission("denied");
     await renderRegisteredApp({ services, path: "/settings" });
 
-    await userEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
+    await pressButton("Open Settings");
 
     expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
   });

@@ -12,9 +12,10 @@ import { setOnline } from "@test/renderApp";
 import { signInAs } from "@test/signIn";
 
 test("the next user registers the same installation token", async () => {
-  const { pushGateway, tokenStore } = await renderRegisteredApp();
+  const services = await renderRegisteredApp();
+  const { pushGateway } = services;
   const [firstToken] = pushGateway.registeredTokens;
-  await act(() => endSession(tokenStore));
+  await act(() => endSession(services));
 
   await signInAs(buildUser(CUSTOMER));
 
@@ -64,19 +65,21 @@ test("the background fetch stays enabled when the app is closed", async () => {
 });
 
 test("sign-out stops the gateway and the background fetch", async () => {
-  const { pushGateway, backgroundFetcher, tokenStore } = await renderRegisteredApp();
+  const services = await renderRegisteredApp();
+  const { pushGateway, backgroundFetcher } = services;
 
-  await act(() => endSession(tokenStore));
+  await act(() => endSession(services));
 
   expect(pushGateway.isRegistered).toBe(false);
   expect(backgroundFetcher.isEnabled).toBe(false);
 });
 
 test("sign-out removes the presented notifications", async () => {
-  const { notificationPresenter, tokenStore } = await renderRegisteredApp();
+  const services = await renderRegisteredApp();
+  const { notificationPresenter } = services;
   await notificationPresenter.presentNotification(buildNotification());
 
-  await act(() => endSession(tokenStore));
+  await act(() => endSession(services));
 
   expect(notificationPresenter.presentedNotifications).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { buildErrorResponse } from "@test/server";
 
 import {
   getReconnectDelayMs,
+  KEEPALIVE_INTERVAL_MS,
   READY_TIMEOUT_MS,
   WebSocketPushGateway,
 } from "./WebSocketPushGateway";
@@ -140,6 +141,25 @@ test("a socket with a ready frame stays open", async () => {
   await jest.advanceTimersByTimeAsync(ONE_HOUR_MS);
 
   expect(sockets).toHaveLength(1);
+});
+
+test("an idle socket sends a keepalive frame at each interval", async () => {
+  await registerGateway();
+  getLastSocket().receiveFrame({ type: "ready" });
+
+  await jest.advanceTimersByTimeAsync(2 * KEEPALIVE_INTERVAL_MS);
+
+  expect(getLastSocket().send.mock.calls).toEqual([["ping"], ["ping"]]);
+});
+
+test("unregister stops the keepalive frames", async () => {
+  await registerGateway();
+  getLastSocket().receiveFrame({ type: "ready" });
+
+  gateway.unregister();
+
+  await jest.advanceTimersByTimeAsync(ONE_HOUR_MS);
+  expect(getLastSocket().send).not.toHaveBeenCalled();
 });
 
 test("a ready frame resets the backoff", async () => {

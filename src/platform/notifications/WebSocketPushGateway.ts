@@ -5,6 +5,8 @@ import type { TokenStore } from "@/shared/services/AppServices";
 import type { PushGateway, PushMessage, PushMessageHandler } from "@/shared/services/notifications";
 
 export const READY_TIMEOUT_MS = 15_000;
+// Longer than READY_TIMEOUT_MS, because `send` throws while the socket is connecting.
+export const KEEPALIVE_INTERVAL_MS = 25_000;
 const INITIAL_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
@@ -92,9 +94,12 @@ export class WebSocketPushGateway implements PushGateway {
     return new Promise((resolve) => {
       const socket = new WebSocket(`${this.options.apiUrl.replace(/^http/, "ws")}/ws`);
       const readyTimer = setTimeout(closeSocket, READY_TIMEOUT_MS);
+      // A socket that the server dropped during a loss of signal fails only when it is written to.
+      const keepaliveTimer = setInterval(() => socket.send("ping"), KEEPALIVE_INTERVAL_MS);
 
       function closeSocket(): void {
         clearTimeout(readyTimer);
+        clearInterval(keepaliveTimer);
         signal.removeEventListener("abort", closeSocket);
         socket.onopen = null;
         socket.onmessage = null;

@@ -99,7 +99,7 @@ test("presentNotification schedules the text with a target that holds no null", 
       title: notification.title,
       body: notification.body,
       sound: true,
-      data: { id: notification.id, jobId: "job-id" },
+      data: { id: notification.id, kind: "job_created", jobId: "job-id" },
     },
     trigger: { channelId: "activity" },
   });

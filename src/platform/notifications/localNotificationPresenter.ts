@@ -14,6 +14,7 @@ const ANDROID_CHANNEL_ID = "activity";
 
 const targetSchema = z.object({
   id: z.string(),
+  kind: z.string().optional(),
   jobId: z.string().optional(),
   billingRequestId: z.string().optional(),
   invoiceId: z.string().optional(),
@@ -48,8 +49,8 @@ async function requestPermission(): Promise<NotificationPermission> {
 
 /** iOS stores a notification's data as a property list, which cannot hold null. */
 function buildTargetData(notification: NotificationRead): Record<string, unknown> {
-  const { id, jobId, billingRequestId, invoiceId } = notification;
-  const entries = Object.entries({ id, jobId, billingRequestId, invoiceId });
+  const { id, kind, jobId, billingRequestId, invoiceId } = notification;
+  const entries = Object.entries({ id, kind, jobId, billingRequestId, invoiceId });
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 

@@ -53,3 +53,16 @@ test("presents nothing after sign-out", async () => {
 
   expect(services.notificationPresenter.presentedNotifications).toEqual([]);
 });
+
+test("presents nothing when the user signs out during the run", async () => {
+  server.use(
+    http.get("/me", async ({ response }) => {
+      await services.tokenStore.deleteToken();
+      return response(200).json(buildUser());
+    }),
+  );
+
+  await presentMissedNotifications(services);
+
+  expect(services.notificationPresenter.presentedNotifications).toEqual([]);
+});

@@ -19,6 +19,9 @@ export async function presentMissedNotifications({
   await i18n.changeLanguage(user.language);
 
   const { items } = await unwrapResponse(api.GET("/notifications"));
+  const hasSessionEnded = (await tokenStore.readToken()) !== token;
+  if (hasSessionEnded) return;
+
   const missedNotifications = await markAsPresented(items.filter(({ readAt }) => readAt === null));
   for (const notification of missedNotifications.reverse()) {
     await notificationPresenter.presentNotification(notification);

@@ -4,7 +4,7 @@ import type { NotificationRead } from "@/shared/api/schema.generated";
 import { USER_STORAGE_KEY_PREFIX } from "@/shared/session/storageKeys";
 
 const STORAGE_KEY = `${USER_STORAGE_KEY_PREFIX}presentedNotificationIds`;
-const MAX_STORED_ID_COUNT = 200;
+export const MAX_STORED_ID_COUNT = 200;
 
 let previousUpdate: Promise<unknown> = Promise.resolve();
 
@@ -12,7 +12,8 @@ async function storeNewIds(notifications: NotificationRead[]): Promise<Notificat
   const storedIds = (await AsyncStorage.getItem(STORAGE_KEY))?.split(",") ?? [];
   const newNotifications = notifications.filter(({ id }) => !storedIds.includes(id));
   if (newNotifications.length > 0) {
-    const ids = [...newNotifications.map(({ id }) => id), ...storedIds];
+    // `notifications` is newest first, so loading older pages cannot evict the newest ids.
+    const ids = [...new Set([...notifications.map(({ id }) => id), ...storedIds])];
     await AsyncStorage.setItem(STORAGE_KEY, ids.slice(0, MAX_STORED_ID_COUNT).join(","));
   }
   return newNotifications;

@@ -22,8 +22,13 @@ export interface PushGateway {
 export type NotificationPermission = "granted" | "undetermined" | "denied";
 
 /** The fields that a tap on a notification needs. */
-export type NotificationTarget = Pick<NotificationRead, "id"> &
-  Partial<Pick<NotificationRead, "jobId" | "billingRequestId" | "invoiceId">>;
+export interface NotificationTarget {
+  id: string;
+  kind?: string;
+  jobId?: string | null;
+  billingRequestId?: string | null;
+  invoiceId?: string | null;
+}
 
 /** The phone's own notifications, shown outside the app. */
 export interface NotificationPresenter {

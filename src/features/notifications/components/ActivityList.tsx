@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { NotificationRead } from "@/shared/api/schema.generated";
 import { CardListItem, PullToRefresh, SectionHeader, useListContentStyle } from "@/shared/ui";
+import { useRerenderEveryMinute } from "@/shared/utils/useRerenderEveryMinute";
 
 import { type ActivityItem, buildActivityItems } from "../activityItems";
 import { useNotificationPermission } from "../useNotificationPermission";
@@ -29,6 +30,7 @@ export function ActivityList({
   const contentStyle = useListContentStyle();
   const { permission } = useNotificationPermission();
   const openNotification = useOpenNotification();
+  useRerenderEveryMinute();
 
   function renderItem({ item }: ListRenderItemInfo<ActivityItem>): ReactElement {
     if (item.type === "header") {

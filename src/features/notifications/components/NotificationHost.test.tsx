@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { markAsPresented } from "@/shared/notifications/presentedNotifications";
 import { buildJob } from "@test/factories";
 import { createFakeServices } from "@test/fakes/createFakeServices";
+import { pressButton } from "@test/interactions";
 import {
   buildNotification,
   firePushMessage,
@@ -60,7 +61,7 @@ describe("a push in the foreground", () => {
     const services = await renderRegisteredApp();
     await firePushMessage(services, pushFrame);
 
-    await userEvent.press(screen.getByRole("button", { name: "Dismiss notification" }));
+    await pressButton("Dismiss notification");
 
     expect(queryBanner()).toBeNull();
   });
@@ -130,7 +131,7 @@ describe("a tap on a local notification", () => {
     await act(async () => services.notificationPresenter.fireTap(notification));
     await screen.findByText(job.title);
 
-    await userEvent.press(screen.getByRole("button", { name: "Back" }));
+    await pressButton("Back");
 
     expect(await screen.findByText(otherJob.title)).toBeOnTheScreen();
   });
@@ -140,7 +141,7 @@ describe("a tap on a local notification", () => {
     await screen.findByText(job.title);
     await act(async () => services.notificationPresenter.fireTap(notification));
 
-    await userEvent.press(screen.getByRole("button", { name: "Back" }));
+    await pressButton("Back");
 
     expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
   });

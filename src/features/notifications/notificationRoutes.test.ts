@@ -1,0 +1,12 @@
+import { buildNotification } from "@test/notifications";
+
+import { getTargetRoute } from "./notificationRoutes";
+
+it.each([
+  ["comment_added", true],
+  ["job_created", false],
+] as const)("opens the job of %s with showComments=%s", (kind, showComments) => {
+  const route = getTargetRoute(buildNotification({ kind, jobId: "job-id" }));
+
+  expect(route).toEqual({ name: "JobDetail", params: { jobId: "job-id", showComments } });
+});
