@@ -23,7 +23,7 @@ test("acceptance check 6: a customer reduces a billing request", async ({
   await tapButton(customerPage, "Send");
 
   await expect(getVisibleText(customerPage, "Approved in part")).toBeVisible();
-  await expect(getVisibleText(customerPage, "Giulia Conti approved 2 of 3")).toBeVisible();
+  await expect(getVisibleText(customerPage, "You approved 2 of 3")).toBeVisible();
   await expect(providerPage.getByRole("checkbox", { name: "Approved" })).toHaveCount(2);
   await providerPage.getByRole("checkbox", { name: "Video intercom" }).tap();
   await expect(providerPage.getByRole("button", { name: "Ask permission" })).toBeEnabled();

@@ -87,7 +87,7 @@ test.describe("in Los Angeles", () => {
     await page.getByRole("textbox", { name: "Note" }).fill("Due in 30 days");
     await page.getByRole("button", { name: "Save changes" }).click();
 
-    await expect(getVisibleText(page, "Invoice corrected")).toBeVisible();
+    await expect(page.getByText("Correct invoice")).toBeHidden();
     await expect(getVisibleText(page, "1 Jan 2027")).toBeVisible();
   });
 

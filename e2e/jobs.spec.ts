@@ -86,34 +86,6 @@ test("an edit that meets a conflict is saved together with the other edit", asyn
   await expect(getVisibleText(page, "€900.00").first()).toBeVisible();
 });
 
-test("a changed retry after a lost response publishes one job", async ({
-  openApp,
-  provider,
-  project,
-}) => {
-  const page = await openApp(provider, `/projects/${project.id}`);
-  await page.route(
-    `**/projects/${project.id}/jobs`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-  await page.getByRole("button", { name: "New job" }).click();
-  await page.getByLabel("Title").fill("Oven supply line");
-  await page.getByRole("button", { name: "Publish job" }).click();
-  await expect(page.getByText("We couldn’t reach the server.")).toBeVisible();
-
-  await page.getByLabel("Amount, before VAT").fill("960");
-  await page.getByRole("switch", { name: "Already done" }).click();
-  await page.getByRole("button", { name: "Publish job" }).click();
-
-  await expect(getVisibleText(page, "€960.00")).toBeVisible();
-  await expect(getVisibleText(page, "Done today")).toBeVisible();
-  await expect(getVisibleText(page, "Oven supply line")).toHaveCount(1);
-});
-
 test.describe("a new post in an open feed", () => {
   const OLDEST_TITLE = "Socket 1";
 

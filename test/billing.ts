@@ -19,6 +19,7 @@ import {
   PROVIDER,
 } from "./factories";
 import { mockProjects } from "./mockProjects";
+import { firePushMessage, renderRegisteredApp } from "./notifications";
 import { renderApp } from "./renderApp";
 import { buildErrorResponse, http, server } from "./server";
 
@@ -106,6 +107,12 @@ export async function renderRequest(request: BillingRequestRead) {
   return services;
 }
 
+export function mockUninvoicedJobs(jobs: UninvoicedJobRead[]) {
+  server.use(
+    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) => response(200).json(jobs)),
+  );
+}
+
 interface ChecklistOptions {
   members?: MemberRead[];
   billingRequestId?: string;
@@ -117,19 +124,22 @@ export async function renderChecklist(
 ) {
   const project = buildProject();
   mockProjects(project);
+  mockUninvoicedJobs(jobs);
   server.use(
-    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) => response(200).json(jobs)),
     http.get("/projects/{project_id}/members", ({ response }) => response(200).json(members)),
   );
   const query = billingRequestId ? `?billingRequestId=${billingRequestId}` : "";
-  const services = await renderApp({ path: `/projects/${project.id}/checklist${query}` });
+  const services = await renderRegisteredApp({ path: `/projects/${project.id}/checklist${query}` });
   // The link form hides the checklist from accessibility queries.
   await screen.findByText(/completed job|Nothing to invoice/, { includeHiddenElements: true });
-  return { services, project };
-}
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
+  /** Replaces the jobs on the server, and sends the change frame. */
+  async function fireLiveUpdate(updatedJobs: UninvoicedJobRead[]) {
+    mockUninvoicedJobs(updatedJobs);
+    await firePushMessage(services, { type: "change", projectId: project.id, jobId: null });
+  }
+
+  return { services, fireLiveUpdate };
 }
 
 export async function toggleJob(title: string) {

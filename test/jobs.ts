@@ -1,9 +1,12 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+
+import { screen } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
-import type { JobRead } from "@/shared/api/schema.generated";
+import type { JobEventRead, JobRead } from "@/shared/api/schema.generated";
 
-import { buildPage } from "./factories";
+import { buildPage, buildUser, CUSTOMER, PROVIDER } from "./factories";
+import { renderRegisteredApp } from "./notifications";
 import { http, server } from "./server";
 
 /** A job that the call stores and returns, or the response that refuses the call. */
@@ -58,10 +61,26 @@ export function mockJobWrites(...results: WriteResult[]) {
   return requests;
 }
 
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
+/** Serves one event as the history of every job. */
+export function mockJobEvent(overrides: Partial<JobEventRead>) {
+  const event: JobEventRead = {
+    id: randomUUID(),
+    kind: "created",
+    actor: PROVIDER,
+    at: "2027-01-04T09:00:00Z",
+    reason: null,
+    amount: null,
+    invoiceNumber: null,
+    ...overrides,
+  };
+  server.use(http.get("/jobs/{job_id}/events", ({ response }) => response(200).json([event])));
 }
 
-export async function fillField(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+/** Opens `job` as the user of its `role`. */
+export async function renderJobDetail(job: JobRead) {
+  mockJob(job);
+  const user = buildUser(job.role === "customer" ? CUSTOMER : PROVIDER);
+  const services = await renderRegisteredApp({ path: `/jobs/${job.id}`, user });
+  await screen.findByRole("heading", { name: job.title });
+  return services;
 }

@@ -5,9 +5,10 @@ import {
   createJob,
   createProject,
 } from "../support/api";
-import { rejectJob } from "../support/billing";
+import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
 import { tapButton, test } from "../support/fixtures";
+import { answerJob, updateJob } from "../support/jobs";
 import { API_URL } from "../support/ports";
 
 const JOB_COUNT_OVER_LIMIT = 510;
@@ -18,7 +19,7 @@ test("checklist with every kind of job", async ({ openApp, provider, customer, p
   await createBillingRequest(provider, project, [
     await createDoneJob("Garage car charger", "890.00"),
   ]);
-  await rejectJob(customer, await createDoneJob("Hallway dimmer", "75.00"));
+  await answerJob(customer, await createDoneJob("Hallway dimmer", "75.00"), "reject");
   await createDoneJob("Earth wiring check", null);
   const [approvedJob] = await createDoneJobs(provider, project);
   await approveBillingRequest(
@@ -47,7 +48,7 @@ test("checklist of an approved request", async ({ openApp, provider, customer, p
   await approveBillingRequest(customer, await createBillingRequest(provider, project, jobs), jobs);
 
   const page = await openApp(provider, "/invoicing");
-  const linkButton = page.getByRole("button", { name: t("billing.linkInvoice") });
+  const linkButton = page.getByRole("button", { name: t("invoices.link.title") });
   await linkButton.tap();
   await page
     .getByRole("dialog")
@@ -78,20 +79,37 @@ test("checklist of a project without members", async ({ openApp, provider, t }) 
 
 test("checklist without data", async ({ openApp, provider, project, t }) => {
   const page = await openApp(provider);
-  const jobsUrl = `${API_URL}/projects/${project.id}/uninvoiced-jobs`;
+  await captureQueryStates(page, t, {
+    name: "billing-checklist",
+    path: `/projects/${project.id}/checklist`,
+    apiPath: `/projects/${project.id}/uninvoiced-jobs`,
+  });
 
-  await page.route(jobsUrl, () => undefined);
-  await page.goto(`/projects/${project.id}/checklist`);
-  await page.getByRole("progressbar").waitFor();
-  await captureScreen(page, "billing-checklist-loading");
-
-  await page.route(jobsUrl, (route) => route.abort());
-  await page.reload();
-  await page.getByText(t("ui.errorTitle")).waitFor();
-  await captureScreen(page, "billing-checklist-error");
-
-  await page.unroute(jobsUrl);
-  await page.reload();
+  await tapButton(page, t("ui.retry"));
   await page.getByText(t("billing.checklist.emptyTitle")).waitFor();
   await captureScreen(page, "billing-checklist-empty");
+});
+
+test("confirmations of a job that changes", async ({ openApp, provider, project, t }) => {
+  const [job] = await createDoneJobs(provider, project);
+  const page = await openApp(provider, `/projects/${project.id}/checklist`);
+  const reviewButton = page.getByRole("button", { name: t("invoices.outdatedJobs.action") });
+  await tapButton(page, t("billing.checklist.selectAll"));
+
+  await tapButton(page, t("billing.ask.action"));
+  const updatedJob = await updateJob(provider, job, { amount: "600.00" });
+  await reviewButton.waitFor();
+  await captureScreen(page, "billing-checklist-outdated");
+  await reviewButton.tap();
+
+  await tapButton(page, t("invoices.link.title"));
+  await updateJob(provider, updatedJob, { amount: "650.00" });
+  await reviewButton.waitFor();
+  await captureScreen(page, "invoices-link-outdated");
+  await reviewButton.tap();
+
+  await page.route(`${API_URL}/projects/${project.id}/billing-requests`, () => undefined);
+  await tapButton(page, t("billing.ask.action"));
+  await tapButton(page, t("billing.ask.confirm"));
+  await captureScreen(page, "billing-checklist-submitting");
 });

@@ -8,9 +8,9 @@ import {
   inviteMember,
 } from "../support/api";
 import { cancelBillingRequest, rejectBillingRequest } from "../support/billing";
+import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
 import { tapButton, test } from "../support/fixtures";
-import { API_URL } from "../support/ports";
 
 test("Invoicing tab of both roles", async ({ openApp, provider, customer, project, t }) => {
   const bakery = await createProject(provider, {
@@ -46,7 +46,12 @@ test("Invoicing tab of both roles", async ({ openApp, provider, customer, projec
   const page = await openApp(provider, "/invoicing");
   await page.getByText(t("billing.list.groups.ready")).waitFor();
   await captureScreen(page, "billing-tab-provider");
-  await tapButton(page, t("billing.chooseJobs.action"));
+  await page.getByRole("radio", { name: t("invoices.title") }).tap();
+  await page.getByText("2027/001").waitFor();
+  await captureScreen(page, "billing-tab-invoices");
+  await page.getByRole("radio", { name: t("billing.list.requests") }).tap();
+
+  await tapButton(page, t("invoices.chooseJobs"));
   await captureScreen(page, "billing-tab-choose-project");
   await page
     .getByRole("dialog")
@@ -73,19 +78,13 @@ test("Invoicing tab of both roles", async ({ openApp, provider, customer, projec
 
 test("Invoicing tab without data", async ({ openApp, provider, t }) => {
   const page = await openApp(provider);
-  const requestsUrl = `${API_URL}/billing-requests*`;
+  await captureQueryStates(page, t, {
+    name: "billing-tab",
+    path: "/invoicing",
+    apiPath: "/billing-requests*",
+  });
 
-  await page.route(requestsUrl, () => undefined);
-  await page.getByRole("tab", { name: t("tabs.invoicing") }).tap();
-  await captureScreen(page, "billing-tab-loading");
-
-  await page.route(requestsUrl, (route) => route.abort());
-  await page.reload();
-  await page.getByText(t("ui.errorTitle")).waitFor();
-  await captureScreen(page, "billing-tab-error");
-
-  await page.unroute(requestsUrl);
-  await page.reload();
+  await tapButton(page, t("ui.retry"));
   await page.getByText(t("billing.list.emptyTitle")).waitFor();
   await captureScreen(page, "billing-tab-empty");
 });

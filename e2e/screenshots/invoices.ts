@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { toCalendarDate } from "@/shared/utils/dates";
 
 import {
@@ -8,11 +10,9 @@ import {
   createJob,
   createProject,
 } from "../support/api";
+import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
-import { expect, getVisibleText, test } from "../support/fixtures";
-import { API_URL } from "../support/ports";
-
-const INVOICE_LIST_URL = `${API_URL}/invoices?*`;
+import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
 
 test("invoices", async ({ openApp, provider, customer, project, t }) => {
   const survey = await createJob(provider, project, {
@@ -74,24 +74,17 @@ test("invoice of a customer", async ({ openApp, provider, customer, project, t }
   await captureScreen(page, "invoices-detail-unlinked");
 });
 
-test("invoice list states", async ({ openApp, provider, project, t }) => {
-  const page = await openApp(provider, `/projects/${project.id}`);
-  let releaseResponses = () => {};
-  const responsesReleased = new Promise<void>((resolve) => (releaseResponses = resolve));
-  await page.route(INVOICE_LIST_URL, async (route) => {
-    await responsesReleased;
-    await route.fulfill({ status: 500 });
+test("invoice and list without data", async ({ openApp, provider, project, t }) => {
+  const page = await openApp(provider);
+  const path = `/invoices/${randomUUID()}`;
+  await captureQueryStates(page, t, { name: "invoices-detail", path, apiPath: path });
+  await captureQueryStates(page, t, {
+    name: "invoices-list",
+    path: `/projects/${project.id}/invoices`,
+    apiPath: "/invoices?*",
   });
 
-  await page.getByRole("button", { name: t("invoices.title"), exact: true }).click();
-  await captureScreen(page, "invoices-list-loading");
-
-  releaseResponses();
-  await expect(getVisibleText(page, t("ui.errorTitle"))).toBeVisible();
-  await captureScreen(page, "invoices-list-error");
-
-  await page.unroute(INVOICE_LIST_URL);
-  await page.getByRole("button", { name: t("ui.retry") }).click();
+  await tapButton(page, t("ui.retry"));
   await expect(page.getByText(t("invoices.list.emptyTitle"))).toBeVisible();
   await captureScreen(page, "invoices-list-empty");
 });

@@ -1,6 +1,6 @@
 // Answers and cancels through the real API.
 import { unwrapResponse } from "@/shared/api/client";
-import type { BillingRequestRead, JobRead } from "@/shared/api/schema.generated";
+import type { BillingRequestRead } from "@/shared/api/schema.generated";
 
 import type { Account } from "./api";
 
@@ -18,11 +18,4 @@ export function rejectBillingRequest(
 export function cancelBillingRequest(provider: Account, request: BillingRequestRead) {
   const params = { path: { request_id: request.id } };
   return unwrapResponse(provider.api.POST("/billing-requests/{request_id}/cancel", { params }));
-}
-
-export function rejectJob(customer: Account, job: JobRead) {
-  const params = { path: { job_id: job.id } };
-  return unwrapResponse(
-    customer.api.POST("/jobs/{job_id}/reject", { params, body: { version: job.version } }),
-  );
 }

@@ -12,3 +12,17 @@ export function updateJob(provider: Account, job: JobRead, fields: Partial<JobUp
     }),
   );
 }
+
+export function answerJob(
+  customer: Account,
+  job: JobRead,
+  kind: "accept" | "reject",
+  reason?: string,
+) {
+  return unwrapResponse(
+    customer.api.POST(`/jobs/{job_id}/${kind}`, {
+      params: { path: { job_id: job.id } },
+      body: { version: job.version, reason },
+    }),
+  );
+}

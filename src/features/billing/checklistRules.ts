@@ -29,3 +29,19 @@ export function countOmittedApprovedJobs(
       !selectedIds.has(job.id),
   ).length;
 }
+
+/**
+ * Whether one of `shownJobs` can still be billed, but no longer as it was shown. The server would
+ * accept such a job, whereas it refuses one that cannot be billed any more.
+ */
+export function hasOutdatedJob(
+  jobs: readonly UninvoicedJobRead[],
+  shownJobs: readonly UninvoicedJobRead[],
+): boolean {
+  const shownJobsById = new Map(shownJobs.map((job) => [job.id, job]));
+  return jobs.filter(isSelectable).some((job) => {
+    const shownJob = shownJobsById.get(job.id);
+    if (!shownJob) return false;
+    return job.amount !== shownJob.amount || job.billingStatus !== shownJob.billingStatus;
+  });
+}

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 
-import type { BillingRequestRead } from "@/shared/api/schema.generated";
+import type { BillingRequestRead, UserSummary } from "@/shared/api/schema.generated";
 
 export interface RequestEvent {
   kind: "sent" | "reminded" | "approved" | "rejected" | "cancelled";
@@ -9,23 +9,43 @@ export interface RequestEvent {
   reason?: string | null;
 }
 
-/** Describes who answered an answered request, and how. */
-export function describeAnswer(t: TFunction, request: BillingRequestRead): string {
-  const name = request.answeredBy?.displayName ?? t("common.deletedUser");
-  if (request.approvedJobIds === null) return t("billing.history.rejected", { name });
+function getActorKey(
+  actor: UserSummary | null,
+  currentUserId: string,
+): "byCurrentUser" | "byOther" {
+  return actor?.id === currentUserId ? "byCurrentUser" : "byOther";
+}
 
-  const approvedCount = request.approvedJobIds.length;
+/** Describes who answered an answered request, and how. */
+export function describeAnswer(
+  t: TFunction,
+  request: BillingRequestRead,
+  currentUserId: string,
+): string {
+  const actorKey = getActorKey(request.answeredBy, currentUserId);
+  const name = request.answeredBy?.displayName ?? t("common.deletedUser");
+  if (request.approvedJobIds === null) return t(`billing.history.${actorKey}.rejected`, { name });
+  const count = request.approvedJobIds.length;
   const requestedCount = request.lines.length;
-  return approvedCount === requestedCount
-    ? t("billing.history.approvedAll", { name, count: approvedCount })
-    : t("billing.history.approvedSome", { name, approvedCount, requestedCount });
+  return count === requestedCount
+    ? t(`billing.history.${actorKey}.approvedAll`, { name, count })
+    : t(`billing.history.${actorKey}.approvedSome`, { name, count, requestedCount });
 }
 
 /** Lists what happened to a request, oldest first. */
-export function listRequestEvents(t: TFunction, request: BillingRequestRead): RequestEvent[] {
+export function listRequestEvents(
+  t: TFunction,
+  request: BillingRequestRead,
+  currentUserId: string,
+): RequestEvent[] {
+  const ownerKey = getActorKey(request.owner, currentUserId);
   const name = request.owner.displayName;
   const events: RequestEvent[] = [
-    { kind: "sent", description: t("billing.history.sent", { name }), at: request.createdAt },
+    {
+      kind: "sent",
+      description: t(`billing.history.${ownerKey}.sent`, { name }),
+      at: request.createdAt,
+    },
   ];
   if (request.remindedAt !== null) {
     events.push({
@@ -37,7 +57,7 @@ export function listRequestEvents(t: TFunction, request: BillingRequestRead): Re
   if (request.answeredAt !== null) {
     events.push({
       kind: request.approvedJobIds === null ? "rejected" : "approved",
-      description: describeAnswer(t, request),
+      description: describeAnswer(t, request, currentUserId),
       at: request.answeredAt,
       reason: request.reason,
     });
@@ -45,7 +65,7 @@ export function listRequestEvents(t: TFunction, request: BillingRequestRead): Re
   if (request.cancelledAt !== null) {
     events.push({
       kind: "cancelled",
-      description: t("billing.history.cancelled", { name }),
+      description: t(`billing.history.${ownerKey}.cancelled`, { name }),
       at: request.cancelledAt,
     });
   }

@@ -1,14 +1,14 @@
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { joinCaptionParts } from "@/features/invoices/captions";
 import { useProjectsQuery } from "@/features/projects/api/projectQueries";
 import type { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import type { AppButton } from "@/shared/ui";
-
-import { joinCaptionParts } from "./captions";
+import { toCents } from "@/shared/utils/amounts";
 
 interface ChooseJobsControls {
   buttonProps: ComponentProps<typeof AppButton>;
@@ -42,18 +42,18 @@ export function useChooseJobs(projectId?: string): ChooseJobsControls {
   return {
     buttonProps: {
       icon: "checklist",
-      label: t("billing.chooseJobs.action"),
+      label: t("invoices.chooseJobs"),
       disabled: projectId === undefined && projects.length === 0,
       onPress: chooseJobs,
     },
     pickerProps: {
       visible: isPickerVisible,
-      title: t("billing.chooseJobs.pickerTitle"),
+      title: t("billing.chooseProject"),
       projects,
       getDescription: (project) =>
         joinCaptionParts(
           t("common.jobCount", { count: project.uninvoicedCount }),
-          formatAmount(project.uninvoicedAmount),
+          toCents(project.uninvoicedAmount) > 0 ? formatAmount(project.uninvoicedAmount) : null,
         ),
       onSelect: (project) => navigation.navigate("InvoicingChecklist", { projectId: project.id }),
       onClose: () => setIsPickerVisible(false),

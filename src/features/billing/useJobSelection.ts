@@ -17,17 +17,18 @@ export interface JobSelection {
 
 /**
  * Tracks the checked jobs. A job leaves the selection as soon as it is invoiced or requested.
- * Until the first change, the selection is the approved jobs that `initialRequestId` holds.
+ * Until the first change, the selection is the job `jobId` or the jobs of `billingRequestId`.
  */
 export function useJobSelection(
   jobs: readonly UninvoicedJobRead[],
-  initialRequestId?: string,
+  { jobId, billingRequestId }: { jobId?: string; billingRequestId?: string },
 ): JobSelection {
   const { t } = useTranslation();
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(null);
 
   function isChecked(job: UninvoicedJobRead): boolean {
-    return checkedIds ? checkedIds.has(job.id) : job.billingRequestId === initialRequestId;
+    if (checkedIds) return checkedIds.has(job.id);
+    return job.id === jobId || job.billingRequestId === billingRequestId;
   }
 
   const selectedJobs = jobs.filter((job) => isSelectable(job) && isChecked(job));

@@ -1,5 +1,5 @@
 import { type RefObject, useCallback, useEffect, useRef } from "react";
-import type { ScrollView } from "react-native";
+import { Keyboard, type ScrollView, type TextInput } from "react-native";
 
 // The comments grow after a scroll is asked for: a sent one renders later, and earlier ones load.
 const FOLLOW_DURATION_MS = 1500;
@@ -12,6 +12,7 @@ interface CommentScroll {
 
 export function useCommentScroll(
   scrollRef: RefObject<ScrollView | null>,
+  composerRef: RefObject<TextInput | null>,
   startsAtComments: boolean,
 ): CommentScroll {
   const followDeadlineRef = useRef(0);
@@ -24,6 +25,14 @@ export function useCommentScroll(
   useEffect(() => {
     if (startsAtComments) scrollToComments();
   }, [startsAtComments, scrollToComments]);
+
+  // The keyboard's inset exists only once the keyboard is shown.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => {
+      if (composerRef.current?.isFocused()) scrollToComments();
+    });
+    return () => subscription.remove();
+  }, [composerRef, scrollToComments]);
 
   function handleCommentsLayout(): void {
     if (Date.now() < followDeadlineRef.current) scrollRef.current?.scrollToEnd();

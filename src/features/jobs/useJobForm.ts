@@ -6,7 +6,7 @@ import { toFormikValidate } from "zod-formik-adapter";
 
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { dismissToast, showToast } from "@/shared/ui";
+import { showToast } from "@/shared/ui";
 
 import { deleteJobDraft, type JobFormBase, readJobDraft, saveJobDraft } from "./jobDrafts";
 import { buildJobSchema, type JobFormValues, rebaseFormValues } from "./jobForm";
@@ -57,9 +57,6 @@ export function useJobForm({ draftKey, createBase, onSubmit }: JobFormOptions): 
     if (isUnchanged) deleteJobDraft(draftKey);
     else saveJobDraft(draftKey, { base, values });
   }, [draftKey, base, values]);
-
-  // The Retry in the toast of a failed save would send the earlier values.
-  useEffect(() => dismissToast(), [values]);
 
   useEffect(() => {
     return navigation.addListener("beforeRemove", () => {

@@ -1,21 +1,23 @@
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useTranslation } from "react-i18next";
 
 import { ApiError } from "@/shared/api/ApiError";
 import { unwrapResponse } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
 import type {
-  BillingRequestApproval,
-  BillingRequestCancellation,
   BillingRequestCreate,
   BillingRequestRead,
-  BillingRequestRejection,
+  BillingRequestState,
 } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useCurrentUser } from "@/shared/session/useSession";
 import { showToast } from "@/shared/ui";
 
-type RequestMutation<Body> = UseMutationResult<BillingRequestRead, Error, Body>;
+import { answerRequest, cancelRequest, type RequestAnswer } from "./billingCalls";
+
+type RequestMutation<Variables> = UseMutationResult<BillingRequestRead, Error, Variables>;
 
 /**
  * Returns a function that caches a changed request and confirms the change. It belongs to the
@@ -44,49 +46,28 @@ export function useCreateRequestMutation(projectId: string): RequestMutation<Bil
   });
 }
 
-export function useApproveRequestMutation(
-  requestId: string,
-): RequestMutation<BillingRequestApproval> {
+export function useAnswerRequestMutation(): RequestMutation<RequestAnswer> {
   const { t } = useTranslation();
   const api = useApiClient();
+  const user = useCurrentUser();
   const applyChange = useApplyChange();
-  const params = { path: { request_id: requestId } };
-
   return useMutation({
-    mutationFn: (body) =>
-      unwrapResponse(api.POST("/billing-requests/{request_id}/approve", { params, body })),
-    onSuccess: (request) =>
-      applyChange(request, t("billing.answer.done", { name: request.owner.displayName })),
-  });
-}
-
-export function useRejectRequestMutation(
-  requestId: string,
-): RequestMutation<BillingRequestRejection> {
-  const { t } = useTranslation();
-  const api = useApiClient();
-  const applyChange = useApplyChange();
-  const params = { path: { request_id: requestId } };
-
-  return useMutation({
-    mutationFn: (body) =>
-      unwrapResponse(api.POST("/billing-requests/{request_id}/reject", { params, body })),
-    onSuccess: (request) =>
-      applyChange(request, t("billing.answer.done", { name: request.owner.displayName })),
+    mutationFn: (answer) => answerRequest(api, user.id, answer),
+    onSuccess: (request) => {
+      if (request.approvedJobIds !== null) void notificationAsync(NotificationFeedbackType.Success);
+      applyChange(request, t("billing.answer.done", { name: request.owner.displayName }));
+    },
   });
 }
 
 export function useCancelRequestMutation(
   requestId: string,
-): RequestMutation<BillingRequestCancellation> {
+): RequestMutation<{ expectedState: BillingRequestState }> {
   const { t } = useTranslation();
   const api = useApiClient();
   const applyChange = useApplyChange();
-  const params = { path: { request_id: requestId } };
-
   return useMutation({
-    mutationFn: (body) =>
-      unwrapResponse(api.POST("/billing-requests/{request_id}/cancel", { params, body })),
+    mutationFn: ({ expectedState }) => cancelRequest(api, requestId, expectedState),
     onSuccess: (request) => applyChange(request, t("billing.cancel.done")),
   });
 }

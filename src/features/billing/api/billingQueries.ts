@@ -1,6 +1,4 @@
 import {
-  type InfiniteData,
-  type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -9,10 +7,13 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/shared/api/client";
+import { findListedItem } from "@/shared/api/findListedItem";
 import { cursorPagination, flattenPages } from "@/shared/api/pagination";
 import { type BillingRequestFilters, queryKeys } from "@/shared/api/queryKeys";
-import type { BillingRequestRead, PageBillingRequestRead } from "@/shared/api/schema.generated";
+import type { BillingRequestRead, UninvoicedJobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
+
+import { fetchRequest } from "./billingCalls";
 
 export function useBillingRequestsQuery(
   filters: BillingRequestFilters,
@@ -28,28 +29,25 @@ export function useBillingRequestsQuery(
   });
 }
 
-function findListedRequest(
-  queryClient: QueryClient,
-  requestId: string,
-): BillingRequestRead | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<PageBillingRequestRead>>({
-      queryKey: queryKeys.billingRequests({}),
-    })
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find((request) => request.id === requestId);
-}
-
+/** Shows the request from a cached list until its own response arrives. */
 export function useBillingRequestQuery(requestId: string): UseQueryResult<BillingRequestRead> {
   const api = useApiClient();
   const queryClient = useQueryClient();
 
   return useQuery({
     queryKey: queryKeys.billingRequest(requestId),
-    queryFn: () =>
-      unwrapResponse(
-        api.GET("/billing-requests/{request_id}", { params: { path: { request_id: requestId } } }),
-      ),
-    placeholderData: () => findListedRequest(queryClient, requestId),
+    queryFn: () => fetchRequest(api, requestId),
+    placeholderData: () =>
+      findListedItem<BillingRequestRead>(queryClient, queryKeys.billingRequests({}), requestId)
+        ?.item,
+  });
+}
+
+export function useUninvoicedJobsQuery(projectId: string): UseQueryResult<UninvoicedJobRead[]> {
+  const api = useApiClient();
+  const params = { path: { project_id: projectId } };
+  return useQuery({
+    queryKey: queryKeys.uninvoicedJobs(projectId),
+    queryFn: () => unwrapResponse(api.GET("/projects/{project_id}/uninvoiced-jobs", { params })),
   });
 }

@@ -2,13 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { colors, spacing } from "@/shared/theme";
 import { AppButton, AppIcon, AppText, HighlightCard, useIsCompactLayout } from "@/shared/ui";
-
-import { describeMissingAmounts, joinCaptionParts } from "../captions";
 
 interface PendingRequestCardProps {
   request: BillingRequestRead;

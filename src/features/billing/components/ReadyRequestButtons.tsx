@@ -35,7 +35,7 @@ export function ReadyRequestButtons({
       <AppButton
         compact={compact}
         icon={isNarrow ? undefined : "link"}
-        label={t("billing.linkInvoice")}
+        label={t("invoices.link.title")}
         onPress={() =>
           navigation.push("InvoicingChecklist", {
             projectId: request.projectId,

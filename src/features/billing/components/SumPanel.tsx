@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { radii, spacing, tones } from "@/shared/theme";
 import { AppText } from "@/shared/ui";
 import { sumAmounts } from "@/shared/utils/amounts";
-
-import { describeMissingAmounts, joinCaptionParts } from "../captions";
 
 interface SumPanelProps {
   jobs: readonly { amount: string | null }[];

@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { AppText, SplitRow, useIsCompactLayout } from "@/shared/ui";
 import { sumAmounts } from "@/shared/utils/amounts";
-
-import { describeMissingAmounts, joinCaptionParts } from "../captions";
 
 interface SumRowProps {
   title: string;
@@ -25,13 +24,13 @@ export function SumRow({ title, jobs, note = null }: SumRowProps): ReactElement 
     </AppText>
   );
   const total = (
-    <AppText aria-live="polite" variant={isCompact ? "title" : "figure"}>
+    <AppText variant={isCompact ? "title" : "figure"}>
       {formatCents(sumAmounts(jobs).totalCents)}
     </AppText>
   );
 
   return (
-    <View>
+    <View aria-live="polite">
       <SplitRow end={total}>
         <AppText variant="bodyStrong">{title}</AppText>
         {!isCompact && caption}

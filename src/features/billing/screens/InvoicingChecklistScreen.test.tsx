@@ -1,8 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { toCalendarDate } from "@/shared/utils/dates";
-import { buildUninvoicedJob, pressButton, renderChecklist, toggleJob } from "@test/billing";
+import { buildUninvoicedJob, renderChecklist, toggleJob } from "@test/billing";
 import { buildBillingRequest, buildInvoice } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { setOnline } from "@test/renderApp";
 import { http, server } from "@test/server";
 
@@ -111,15 +112,10 @@ it("explains why permission cannot be asked for approved jobs", async () => {
 });
 
 it("drops a checked job from the selection when another device requests it", async () => {
-  const { services, project } = await renderChecklist([lights, sockets]);
+  const { fireLiveUpdate } = await renderChecklist([lights, sockets]);
   await pressButton("Select all");
-  server.use(
-    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) =>
-      response(200).json([{ ...requestedJob, id: lights.id }, sockets]),
-    ),
-  );
 
-  services.pushGateway.fireMessage({ type: "change", projectId: project.id, jobId: null });
+  await fireLiveUpdate([{ ...requestedJob, id: lights.id }, sockets]);
 
   expect(await screen.findByText("1 job selected")).toBeOnTheScreen();
 });
@@ -129,6 +125,24 @@ it("opens the link form with the jobs that a request holds", async () => {
 
   expect(await screen.findByRole("button", { name: "Mark 2 jobs as invoiced" })).toBeOnTheScreen();
   expect(screen.queryByText(/left out/)).not.toBeOnTheScreen();
+});
+
+it("shows no link form for a request that holds no approved job", async () => {
+  await renderChecklist([lights], { billingRequestId: request.id });
+
+  await toggleJob("Lights");
+
+  expect(screen.queryByLabelText("Invoice number")).not.toBeOnTheScreen();
+});
+
+it("opens the link form once an outdated list has the request's approval", async () => {
+  const { fireLiveUpdate } = await renderChecklist([requestedJob], {
+    billingRequestId: request.id,
+  });
+
+  await fireLiveUpdate([{ ...requestedJob, billingStatus: "approved" }]);
+
+  expect(await screen.findByRole("button", { name: "Mark 1 job as invoiced" })).toBeEnabled();
 });
 
 it("warns in the link form that an omitted job loses its approval", async () => {

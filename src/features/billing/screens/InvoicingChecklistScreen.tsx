@@ -1,21 +1,20 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LinkInvoiceSheet } from "@/features/invoices/components/LinkInvoiceSheet";
 import { useProjectQuery } from "@/features/projects/api/projectQueries";
-import { useUninvoicedJobsQuery } from "@/features/projects/api/useUninvoicedJobsQuery";
 import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { InvoiceRead } from "@/shared/api/schema.generated";
 import type { RootScreenProps } from "@/shared/navigation/routes";
 import { EmptyState, HeaderCard, ListSkeleton, Screen } from "@/shared/ui";
 
-import { countOmittedApprovedJobs } from "../checklistRules";
+import { useUninvoicedJobsQuery } from "../api/billingQueries";
+import { countOmittedApprovedJobs, hasOutdatedJob } from "../checklistRules";
 import { AskPermissionDialog } from "../components/checklist/AskPermissionDialog";
 import { ChecklistFooter } from "../components/checklist/ChecklistFooter";
 import { JobChecklist } from "../components/checklist/JobChecklist";
+import { useChecklistConfirmation } from "../useChecklistConfirmation";
 import { useJobSelection } from "../useJobSelection";
-
-type Overlay = "askPermission" | "linkInvoice" | null;
 
 export function InvoicingChecklistScreen({
   route,
@@ -25,9 +24,11 @@ export function InvoicingChecklistScreen({
   const { t } = useTranslation();
   const { data: project } = useProjectQuery(projectId);
   const jobsQuery = useUninvoicedJobsQuery(projectId);
-  const selection = useJobSelection(jobsQuery.data ?? [], billingRequestId);
-  const [overlay, setOverlay] = useState<Overlay>(billingRequestId ? "linkInvoice" : null);
-
+  const selection = useJobSelection(jobsQuery.data ?? [], route.params);
+  const { confirmation, openConfirmation, closeConfirmation } = useChecklistConfirmation(
+    selection.selectedJobs,
+    billingRequestId,
+  );
   const jobs = jobsQuery.data;
   const header = <HeaderCard title={t("billing.checklist.title")} subtitle={project?.name} />;
 
@@ -39,32 +40,28 @@ export function InvoicingChecklistScreen({
     );
   }
 
-  function closeOverlay(): void {
-    setOverlay(null);
-  }
-
   function handleRequestSent(): void {
-    closeOverlay();
+    closeConfirmation();
     selection.clearSelection();
   }
 
   function handleInvoiceLinked(invoice: InvoiceRead): void {
-    closeOverlay();
+    closeConfirmation();
     navigation.replace("InvoiceDetail", { invoiceId: invoice.id });
   }
 
-  const { selectedJobs } = selection;
-  const omittedCount = countOmittedApprovedJobs(jobs, selectedJobs);
+  const isOutdated = hasOutdatedJob(jobs, confirmation.jobs);
+  const omittedCount = countOmittedApprovedJobs(jobs, confirmation.jobs);
   const hasJobs = jobs.length > 0;
   const footer = hasJobs && (
     <ChecklistFooter
-      selectedJobs={selectedJobs}
-      onLinkInvoice={() => setOverlay("linkInvoice")}
-      onAskPermission={() => setOverlay("askPermission")}
+      selectedJobs={selection.selectedJobs}
+      onLinkInvoice={() => openConfirmation("linkInvoice")}
+      onAskPermission={() => openConfirmation("askPermission")}
     />
   );
 
-  // The overlays sit outside Screen, whose body remounts when the last job is invoiced.
+  // The confirmations sit outside Screen, whose body remounts when the last job is invoiced.
   return (
     <>
       <Screen
@@ -89,21 +86,25 @@ export function InvoicingChecklistScreen({
         )}
       </Screen>
       <AskPermissionDialog
-        visible={overlay === "askPermission"}
+        visible={confirmation.action === "askPermission"}
         projectId={projectId}
-        selectedJobs={selectedJobs}
+        requestId={confirmation.resourceId}
+        selectedJobs={confirmation.jobs}
+        isOutdated={isOutdated}
         onSent={handleRequestSent}
-        onClose={closeOverlay}
+        onClose={closeConfirmation}
       />
       <LinkInvoiceSheet
-        visible={overlay === "linkInvoice"}
+        visible={confirmation.action === "linkInvoice"}
         projectId={projectId}
-        jobs={selectedJobs}
+        invoiceId={confirmation.resourceId}
+        jobs={confirmation.jobs}
+        isOutdated={isOutdated}
         notice={
           omittedCount > 0 ? t("billing.checklist.omittedJobs", { count: omittedCount }) : undefined
         }
         onLinked={handleInvoiceLinked}
-        onClose={closeOverlay}
+        onClose={closeConfirmation}
       />
     </>
   );

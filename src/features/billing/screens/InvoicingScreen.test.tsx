@@ -1,7 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { buildThreeJobRequest, mockRequests, pressButton } from "@test/billing";
+import { buildThreeJobRequest, mockRequests } from "@test/billing";
 import { buildInvoice, buildPage, buildProject } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";

@@ -1,6 +1,4 @@
 import {
-  type InfiniteData,
-  type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -9,9 +7,10 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/shared/api/client";
+import { findListedItem } from "@/shared/api/findListedItem";
 import { cursorPagination, flattenPages } from "@/shared/api/pagination";
 import { type InvoiceFilters, queryKeys } from "@/shared/api/queryKeys";
-import type { InvoiceRead, PageInvoiceRead } from "@/shared/api/schema.generated";
+import type { InvoiceRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 
 export function useInvoicesQuery(filters: InvoiceFilters): UseInfiniteQueryResult<InvoiceRead[]> {
@@ -32,13 +31,6 @@ export function useLastInvoiceNumber(): string | undefined {
   return useInvoicesQuery({ role: "provider" }).data?.[0]?.externalNumber;
 }
 
-function findListedInvoice(queryClient: QueryClient, invoiceId: string): InvoiceRead | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<PageInvoiceRead>>({ queryKey: queryKeys.invoices({}) })
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find((invoice) => invoice.id === invoiceId);
-}
-
 /** Shows the invoice from a cached list until its own response arrives. */
 export function useInvoiceQuery(invoiceId: string): UseQueryResult<InvoiceRead> {
   const api = useApiClient();
@@ -49,6 +41,7 @@ export function useInvoiceQuery(invoiceId: string): UseQueryResult<InvoiceRead> 
       unwrapResponse(
         api.GET("/invoices/{invoice_id}", { params: { path: { invoice_id: invoiceId } } }),
       ),
-    placeholderData: () => findListedInvoice(queryClient, invoiceId),
+    placeholderData: () =>
+      findListedItem<InvoiceRead>(queryClient, queryKeys.invoices({}), invoiceId)?.item,
   });
 }

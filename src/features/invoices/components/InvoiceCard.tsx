@@ -8,6 +8,8 @@ import { useRootNavigation } from "@/shared/navigation/routes";
 import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, TonalIcon } from "@/shared/ui";
 
+import { describeMissingAmounts, joinCaptionParts } from "../captions";
+
 interface InvoiceCardProps {
   invoice: InvoiceRead;
 }
@@ -19,7 +21,7 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
   const { formatAmount, formatDate, formatDay } = useFormatters();
   const navigation = useRootNavigation();
   const totalAmount = formatAmount(invoice.totalAmount);
-  const hiddenJobCount = invoice.jobs.length - MAX_VISIBLE_JOB_COUNT;
+  const hiddenJobs = invoice.jobs.slice(MAX_VISIBLE_JOB_COUNT);
 
   return (
     <ContentCard
@@ -62,9 +64,12 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
             </AppText>
           </View>
         ))}
-        {hiddenJobCount > 0 && (
+        {hiddenJobs.length > 0 && (
           <AppText variant="caption">
-            {t("invoices.list.moreJobs", { count: hiddenJobCount })}
+            {joinCaptionParts(
+              t("invoices.list.moreJobs", { count: hiddenJobs.length }),
+              describeMissingAmounts(t, hiddenJobs),
+            )}
           </AppText>
         )}
       </View>

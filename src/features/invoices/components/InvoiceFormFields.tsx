@@ -1,10 +1,8 @@
 import { FormikProvider } from "formik";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/shared/theme";
-import { DateField, FormField, FormikField } from "@/shared/ui";
+import { DateField, FieldRow, FormField, FormikField } from "@/shared/ui";
 
 import {
   type InvoiceForm,
@@ -17,15 +15,13 @@ interface InvoiceFormFieldsProps {
   numberHint?: string;
 }
 
-const MIN_FIELD_WIDTH = 150;
-
 export function InvoiceFormFields({ form, numberHint }: InvoiceFormFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formik, numberError } = form;
 
   return (
     <FormikProvider value={formik}>
-      <View style={styles.row}>
+      <FieldRow>
         <FormField
           label={t("invoices.form.number")}
           value={formik.values.externalNumber}
@@ -38,15 +34,13 @@ export function InvoiceFormFields({ form, numberHint }: InvoiceFormFieldsProps):
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
           onChangeText={(text) => void formik.setFieldValue("externalNumber", text)}
-          style={styles.field}
         />
         <DateField
           label={t("invoices.form.date")}
           value={formik.values.invoiceDate}
           onChange={(calendarDate) => void formik.setFieldValue("invoiceDate", calendarDate)}
-          style={styles.field}
         />
-      </View>
+      </FieldRow>
       <FormikField
         name="note"
         label={t("invoices.form.note")}
@@ -57,8 +51,3 @@ export function InvoiceFormFields({ form, numberHint }: InvoiceFormFieldsProps):
     </FormikProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH },
-});

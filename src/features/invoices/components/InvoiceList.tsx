@@ -8,13 +8,13 @@ import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { InvoiceFilters } from "@/shared/api/queryKeys";
 import type { InvoiceRead, Role } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
-import { colors, spacing } from "@/shared/theme";
+import { spacing } from "@/shared/theme";
 import {
   CardSkeleton,
   EmptyState,
+  NextPageSpinner,
   PullToRefresh,
   SectionHeader,
-  Spinner,
   useListContentStyle,
 } from "@/shared/ui";
 
@@ -66,7 +66,7 @@ export function InvoiceList({ filters, emptyAction }: InvoiceListProps): ReactEl
           action={emptyAction}
         />
       }
-      ListFooterComponent={query.isFetchingNextPage ? <Spinner color={colors.primary} /> : null}
+      ListFooterComponent={query.isFetchingNextPage ? <NextPageSpinner /> : null}
       // A newly linked invoice must appear in view, not above the first visible one.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}

@@ -1,35 +1,22 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
-import type { InvoiceCreate, UninvoicedJobRead } from "@/shared/api/schema.generated";
+import type { InvoiceCreate } from "@/shared/api/schema.generated";
 import { toCalendarDate } from "@/shared/utils/dates";
-import { buildInvoice, buildPage, buildProject } from "@test/factories";
-import { mockProjects } from "@test/mockProjects";
-import { renderApp, setOnline } from "@test/renderApp";
+import { buildUninvoicedJob, renderChecklist, toggleJob } from "@test/billing";
+import { buildInvoice, buildPage } from "@test/factories";
+import { fillField, pressButton } from "@test/interactions";
+import { setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
 const LINK_PATH = "/projects/{project_id}/invoices";
 const DUPLICATE_MESSAGE = "This project already has an invoice with this number in that year.";
 
-function buildEligibleJob(id: string, title: string, amount: string | null): UninvoicedJobRead {
-  return {
-    id,
-    title,
-    amount,
-    doneAt: "2027-01-04T09:00:00Z",
-    acceptance: "accepted",
-    billingStatus: "eligible",
-    billingRequestId: null,
-  };
-}
-
-const JOBS = [
-  buildEligibleJob("job-1", "Video intercom", "540.00"),
-  buildEligibleJob("job-2", "Earth wiring check", null),
-];
+const intercom = buildUninvoicedJob({ title: "Video intercom", amount: "540.00" });
+const wiringCheck = buildUninvoicedJob({ title: "Earth wiring check", amount: null });
 
 /** Returns the body of each call. The first `lostResponseCount` calls get no response. */
-function serveLinking({ lostResponseCount = 0 } = {}) {
+function mockLinking({ lostResponseCount = 0 } = {}) {
   const bodies: InvoiceCreate[] = [];
   server.use(
     http.post(LINK_PATH, async ({ request, response }) => {
@@ -42,35 +29,30 @@ function serveLinking({ lostResponseCount = 0 } = {}) {
   return bodies;
 }
 
-async function selectJobAndOpenSheet(title: RegExp) {
-  fireEvent.press(await screen.findByRole("checkbox", { name: title }));
-  fireEvent.press(screen.getByRole("button", { name: "Link invoice" }));
+async function selectJobAndOpenSheet(title: string) {
+  await toggleJob(title);
+  await pressButton("Link invoice");
   await screen.findByLabelText("Invoice number");
 }
 
 async function renderSheet() {
-  const project = buildProject();
-  mockProjects(project);
-  server.use(
-    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) => response(200).json(JOBS)),
-  );
-  const services = await renderApp({ path: `/projects/${project.id}/checklist` });
-  await selectJobAndOpenSheet(/Video intercom/);
-  return services;
+  const checklist = await renderChecklist([intercom, wiringCheck]);
+  await selectJobAndOpenSheet(intercom.title);
+  return checklist;
 }
 
 async function submitNumber(externalNumber: string) {
-  fireEvent.changeText(screen.getByLabelText("Invoice number"), externalNumber);
-  fireEvent.press(await screen.findByRole("button", { name: /as invoiced$/ }));
+  await fillField("Invoice number", externalNumber);
+  await pressButton(/as invoiced$/);
 }
 
 async function addJobWithoutAmount() {
-  fireEvent.press(await screen.findByRole("button", { name: "Close" }));
-  await selectJobAndOpenSheet(/Earth wiring check/);
+  await pressButton("Close");
+  await selectJobAndOpenSheet(wiringCheck.title);
 }
 
 it("links the selected jobs with the trimmed number and today's date", async () => {
-  const bodies = serveLinking();
+  const bodies = mockLinking();
   await renderSheet();
 
   await submitNumber(" 2025/041 ");
@@ -79,7 +61,7 @@ it("links the selected jobs with the trimmed number and today's date", async () 
   expect(bodies).toEqual([
     {
       id: expect.any(String),
-      jobIds: ["job-1"],
+      jobIds: [intercom.id],
       externalNumber: "2025/041",
       invoiceDate: toCalendarDate(new Date()),
       note: null,
@@ -108,7 +90,7 @@ it("says how many jobs in the sum have no amount", async () => {
 
 it("keeps the typed number when it is closed and reopened", async () => {
   await renderSheet();
-  fireEvent.changeText(screen.getByLabelText("Invoice number"), "2025/041");
+  await fillField("Invoice number", "2025/041");
 
   await addJobWithoutAmount();
 
@@ -119,7 +101,7 @@ it.each([
   [" ", "Enter the invoice number."],
   ["9".repeat(41), "Use at most 40 characters."],
 ])("refuses the number %j", async (externalNumber, expectedMessage) => {
-  const bodies = serveLinking();
+  const bodies = mockLinking();
   await renderSheet();
 
   await submitNumber(externalNumber);
@@ -129,12 +111,30 @@ it.each([
 });
 
 it("needs a connection", async () => {
-  const services = await renderSheet();
+  const { services } = await renderSheet();
 
   await setOnline(services, false);
 
   expect(screen.getByRole("button", { name: "Mark 1 job as invoiced" })).toBeDisabled();
   expect(screen.getByText("You need a connection to do this.")).toBeOnTheScreen();
+});
+
+it("blocks the link when an amount changes while it is open", async () => {
+  const { fireLiveUpdate } = await renderSheet();
+
+  await fireLiveUpdate([{ ...intercom, amount: "900.00" }]);
+
+  expect(await screen.findByText(/A job has just changed/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Mark 1 job as invoiced" })).toBeDisabled();
+});
+
+it("returns to the checklist when the server refuses a job", async () => {
+  server.use(http.post(LINK_PATH, () => buildErrorResponse(409, "job_not_eligible")));
+  await renderSheet();
+
+  await submitNumber("2025/041");
+
+  expect(await screen.findByRole("checkbox", { name: /Video intercom/ })).toBeOnTheScreen();
 });
 
 describe("with a duplicate number", () => {
@@ -152,7 +152,7 @@ describe("with a duplicate number", () => {
   it("removes the refusal when the number changes", async () => {
     await screen.findByText(DUPLICATE_MESSAGE);
 
-    fireEvent.changeText(screen.getByLabelText("Invoice number"), "2027/002");
+    await fillField("Invoice number", "2027/002");
 
     await waitFor(() => expect(screen.queryByText(DUPLICATE_MESSAGE)).not.toBeOnTheScreen());
   });
@@ -166,7 +166,7 @@ describe("after a lost response", () => {
   }
 
   beforeEach(async () => {
-    bodies = serveLinking({ lostResponseCount: 1 });
+    bodies = mockLinking({ lostResponseCount: 1 });
     await renderSheet();
     await submitNumber("2025/041");
     await screen.findByText("We couldn’t reach the server.");

@@ -1,11 +1,12 @@
-import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { hasErrorCode } from "@/shared/api/ApiError";
 import type { InvoiceJobRead, InvoiceRead } from "@/shared/api/schema.generated";
 import { AppButton, BottomSheet, ConnectionHint, InlineNotice, showToast } from "@/shared/ui";
 import { toCalendarDate } from "@/shared/utils/dates";
 
+import { OutdatedJobsNotice } from "./OutdatedJobsNotice";
 import { useLinkInvoiceMutation } from "../api/invoiceMutations";
 import { useLastInvoiceNumber } from "../api/invoiceQueries";
 import { type InvoiceFields, useInvoiceForm } from "../useInvoiceForm";
@@ -15,7 +16,11 @@ import { SelectedJobsSummary } from "./SelectedJobsSummary";
 interface LinkInvoiceSheetProps {
   visible: boolean;
   projectId: string;
+  /** The id that the new invoice gets. */
+  invoiceId: string;
   jobs: readonly InvoiceJobRead[];
+  /** Whether a job changed after it was shown here, which blocks the confirmation. */
+  isOutdated: boolean;
   /** A consequence of linking these jobs, shown above the fields. */
   notice?: string;
   /** Must hide the sheet. */
@@ -27,7 +32,9 @@ interface LinkInvoiceSheetProps {
 export function LinkInvoiceSheet({
   visible,
   projectId,
+  invoiceId,
   jobs,
+  isOutdated,
   notice,
   onLinked,
   onClose,
@@ -43,17 +50,21 @@ export function LinkInvoiceSheet({
   });
 
   function linkInvoice(fields: InvoiceFields): void {
-    const jobIds = jobs.map((job) => job.id).sort();
-    // A failed call may have been stored, so a retry for the same jobs reuses its id.
-    const failedBody = linkMutation.isError ? linkMutation.variables : undefined;
-    const id = failedBody?.jobIds.join() === jobIds.join() ? failedBody.id : randomUUID();
-    linkMutation.mutate({ id, jobIds, ...fields }, { onSuccess: handleLinked });
+    const jobIds = jobs.map((job) => job.id);
+    linkMutation.mutate(
+      { id: invoiceId, jobIds, ...fields },
+      { onSuccess: handleLinked, onError: handleError },
+    );
   }
 
   function handleLinked(invoice: InvoiceRead): void {
     form.formik.resetForm();
     showToast({ message: t("invoices.link.done", { number: invoice.externalNumber }) });
     onLinked(invoice);
+  }
+
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, "job_not_eligible")) onClose();
   }
 
   return (
@@ -67,7 +78,7 @@ export function LinkInvoiceSheet({
           <AppButton
             requiresConnection
             label={t("invoices.link.submit", { count: jobs.length })}
-            disabled={jobs.length === 0}
+            disabled={isOutdated}
             loading={linkMutation.isPending}
             onPress={form.formik.handleSubmit}
           />
@@ -76,6 +87,7 @@ export function LinkInvoiceSheet({
       }
     >
       <SelectedJobsSummary jobs={jobs} />
+      {isOutdated && <OutdatedJobsNotice onReview={onClose} />}
       {notice ? <InlineNotice tone="warning" icon="info-outline" message={notice} /> : null}
       <InvoiceFormFields
         form={form}

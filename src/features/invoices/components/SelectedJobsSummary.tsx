@@ -5,6 +5,7 @@ import { useFormatters } from "@/shared/i18n/useFormatters";
 import { InlineNotice, TextButton } from "@/shared/ui";
 import { sumAmounts } from "@/shared/utils/amounts";
 
+import { describeMissingAmounts, joinCaptionParts } from "../captions";
 import type { InvoiceLine } from "../invoiceLines";
 import { useCopyLines } from "../useCopyLines";
 
@@ -16,16 +17,15 @@ export function SelectedJobsSummary({ jobs }: SelectedJobsSummaryProps): ReactEl
   const { t } = useTranslation();
   const { formatCents } = useFormatters();
   const copyLines = useCopyLines();
-  const { totalCents, missingAmountCount } = sumAmounts(jobs);
-
-  const summaryParts = [t("common.jobCount", { count: jobs.length }), formatCents(totalCents)];
-  if (missingAmountCount > 0) {
-    summaryParts.push(t("invoices.withoutAmount", { count: missingAmountCount }));
-  }
+  const summary = joinCaptionParts(
+    t("common.jobCount", { count: jobs.length }),
+    formatCents(sumAmounts(jobs).totalCents),
+    describeMissingAmounts(t, jobs),
+  );
 
   return (
     <InlineNotice
-      message={summaryParts.join(" · ")}
+      message={summary}
       action={
         <TextButton inline label={t("invoices.copy.action")} onPress={() => void copyLines(jobs)} />
       }

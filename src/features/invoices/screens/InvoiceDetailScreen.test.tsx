@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import type { InvoiceRead, InvoiceUpdate } from "@/shared/api/schema.generated";
 import { buildInvoice } from "@test/factories";
+import { fillField, pressButton } from "@test/interactions";
 import { renderApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -25,9 +26,9 @@ async function renderInvoice(fields: Partial<InvoiceRead> = {}) {
 }
 
 async function correctField(label: string, text: string) {
-  fireEvent.press(screen.getByRole("button", { name: "Correct" }));
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  fireEvent.press(await screen.findByRole("button", { name: "Save changes" }));
+  await pressButton("Correct");
+  await fillField(label, text);
+  await pressButton("Save changes");
 }
 
 it("shows the date, note and jobs", async () => {
@@ -60,7 +61,7 @@ it("offers a customer none of the provider's actions", async () => {
 it("copies the lines to the clipboard", async () => {
   await renderInvoice();
 
-  fireEvent.press(screen.getByRole("button", { name: "Copy lines" }));
+  await pressButton("Copy lines");
 
   await screen.findByText("1 line copied");
   expect(setStringAsync).toHaveBeenCalledWith(
@@ -96,9 +97,9 @@ it("unlinks after a confirmation and leaves the screen", async () => {
     }),
   );
   const { invoice } = await renderInvoice();
-  fireEvent.press(screen.getByRole("button", { name: "Unlink" }));
+  await pressButton("Unlink");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Unlink invoice" }));
+  await pressButton("Unlink invoice");
 
   await screen.findByText("Invoice 2027/001 unlinked");
   expect(unlinkedIds).toEqual([invoice.id]);

@@ -47,7 +47,7 @@ export function InvoiceDetailScreen({
       lastUpdatedAt={query.dataUpdatedAt}
       footer={
         invoice.role === "provider" && (
-          <InvoiceActions invoice={invoice} onUnlinked={navigation.goBack} />
+          <InvoiceActions key={invoice.id} invoice={invoice} onUnlinked={navigation.goBack} />
         )
       }
     >

@@ -2,19 +2,21 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import type { InvoiceRead, Role } from "@/shared/api/schema.generated";
+import { buildUninvoicedJob } from "@test/billing";
 import { buildInvoice, buildPage, buildProject } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
 const CSV_BYTES = [...Buffer.from("\uFEFFInvoice number\r\n2027/001\r\n")];
 
-function serveInvoices(invoices: InvoiceRead[]) {
+function mockInvoices(invoices: InvoiceRead[]) {
   server.use(http.get("/invoices", ({ response }) => response(200).json(buildPage(invoices))));
 }
 
 /** Returns the query parameters of each export call. */
-function serveExport() {
+function mockExport() {
   const exportQueries: Record<string, string>[] = [];
   server.use(
     http.get("/invoices/export", ({ request, response }) => {
@@ -33,13 +35,13 @@ async function renderInvoices(role: Role = "provider") {
 }
 
 async function exportInvoices(period: RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name: "Export invoices" }));
-  fireEvent.press(await screen.findByRole("button", { name: period }));
+  await pressButton("Export invoices");
+  await pressButton(period);
 }
 
 describe("list", () => {
   it("shows one heading per month", async () => {
-    serveInvoices(
+    mockInvoices(
       ["2027-01-05", "2027-01-01", "2026-12-31"].map((invoiceDate) =>
         buildInvoice({ invoiceDate }),
       ),
@@ -54,23 +56,23 @@ describe("list", () => {
     ]);
   });
 
-  it("shows three jobs of an invoice and counts the rest", async () => {
-    const jobs = [1, 2, 3, 4, 5].map((index) => ({
-      id: `job-${index}`,
-      title: `Job ${index}`,
-      amount: "10.00",
-      doneAt: "2027-01-04T09:00:00Z",
-    }));
-    serveInvoices([buildInvoice({ jobs })]);
+  it.each([
+    ["10.00", "and 2 more jobs"],
+    [null, "and 2 more jobs · 2 without an amount"],
+  ])("shows three of five jobs with the amount %j, then %j", async (amount, expectedText) => {
+    const jobs = [1, 2, 3, 4, 5].map((index) =>
+      buildUninvoicedJob({ title: `Job ${index}`, amount }),
+    );
+    mockInvoices([buildInvoice({ jobs })]);
 
     await renderInvoices();
 
     expect(await screen.findAllByText(/^Job \d$/)).toHaveLength(3);
-    expect(screen.getByText("and 2 more jobs")).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it("opens a listed invoice while offline", async () => {
-    serveInvoices([buildInvoice({ note: "Due in 30 days" })]);
+    mockInvoices([buildInvoice({ note: "Due in 30 days" })]);
     const { services } = await renderInvoices();
     const card = await screen.findByRole("button", { name: /^Invoice 2027\/001/ });
     await setOnline(services, false);
@@ -97,7 +99,7 @@ describe("list", () => {
     server.use(http.get("/invoices", () => buildErrorResponse(503, "database_unavailable")));
     await renderInvoices();
     const retryButton = await screen.findByRole("button", { name: "Retry" });
-    serveInvoices([buildInvoice()]);
+    mockInvoices([buildInvoice()]);
 
     fireEvent.press(retryButton);
 
@@ -107,7 +109,7 @@ describe("list", () => {
 
 describe("export", () => {
   it("shares the CSV file with its byte order mark", async () => {
-    serveExport();
+    mockExport();
     const { services } = await renderInvoices();
 
     await exportInvoices(/All years/);
@@ -122,7 +124,7 @@ describe("export", () => {
   });
 
   it("requests the project and year in the device's time zone", async () => {
-    const exportQueries = serveExport();
+    const exportQueries = mockExport();
     const { project, services } = await renderInvoices();
 
     await exportInvoices(/Last year/);

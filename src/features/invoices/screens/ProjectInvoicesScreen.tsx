@@ -28,7 +28,7 @@ export function ProjectInvoicesScreen({
 
   const isProvider = project.role === "provider";
   const chooseJobsAction = {
-    label: t("invoices.list.chooseJobs"),
+    label: t("invoices.chooseJobs"),
     onPress: () => navigation.navigate("InvoicingChecklist", { projectId }),
   };
 

@@ -5,14 +5,15 @@ import { queryKeys } from "@/shared/api/queryKeys";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import type { PickedMedia } from "@/shared/services/media";
+import { useCurrentUser } from "@/shared/session/useSession";
 
 import { deleteJobDraft } from "../jobDrafts";
-import type { JobContent } from "../jobForm";
 import {
   answerJob,
   completeJob,
   deleteJob,
-  type JobAnswerKind,
+  type JobAnswer,
+  type JobEdit,
   type JobVersion,
   type NewJob,
   publishJob,
@@ -43,16 +44,12 @@ export function usePublishJobMutation(): JobMutation<{ newJob: NewJob; files: Pi
 }
 
 /** Like `usePublishJobMutation`, for an edit. The editor shows a conflict itself. */
-export function useUpdateJobMutation(): JobMutation<{
-  job: JobVersion;
-  content: JobContent;
-  files: PickedMedia[];
-}> {
+export function useUpdateJobMutation(): JobMutation<{ edit: JobEdit; files: PickedMedia[] }> {
   const api = useApiClient();
   const cacheJob = useCacheJob();
   const { startUploads } = useUploadActions();
   return useMutation({
-    mutationFn: ({ job, content }) => updateJob(api, job, content),
+    mutationFn: ({ edit }) => updateJob(api, edit),
     meta: { handledErrorCodes: ["version_conflict"] },
     onSuccess: (job, { files }) => {
       cacheJob(job);
@@ -77,20 +74,20 @@ export function useReopenJobMutation(): JobMutation<JobVersion> {
   return useMutation({ mutationFn: (job) => reopenJob(api, job), onSuccess: cacheJob });
 }
 
-export function useAnswerJobMutation(): JobMutation<{
-  job: JobVersion;
-  kind: JobAnswerKind;
-  reason: string;
-}> {
+export function useAnswerJobMutation(): JobMutation<JobAnswer> {
   const api = useApiClient();
+  const user = useCurrentUser();
   const cacheJob = useCacheJob();
   return useMutation({
-    mutationFn: ({ job, kind, reason }) => answerJob(api, job, kind, reason),
+    mutationFn: (answer) => answerJob(api, user.id, answer),
     onSuccess: cacheJob,
   });
 }
 
 export function useDeleteJobMutation(): UseMutationResult<void, Error, string> {
   const api = useApiClient();
-  return useMutation({ mutationFn: (jobId) => deleteJob(api, jobId) });
+  return useMutation({
+    mutationFn: (jobId) => deleteJob(api, jobId),
+    onSuccess: (_data, jobId) => deleteJobDraft(jobId),
+  });
 }

@@ -12,6 +12,8 @@ import { type JobFilters, queryKeys } from "@/shared/api/queryKeys";
 import type { JobEventRead, JobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 
+import { fetchJob, fetchJobEvents } from "./jobCalls";
+
 // Earlier results stay on screen while the user types, and do not fill the persisted cache.
 const SEARCH_OPTIONS = { placeholderData: keepPreviousData, gcTime: 0 };
 
@@ -33,8 +35,7 @@ export function useJobQuery(jobId: string): UseQueryResult<JobRead> {
   const api = useApiClient();
   return useQuery({
     queryKey: queryKeys.job(jobId),
-    queryFn: () =>
-      unwrapResponse(api.GET("/jobs/{job_id}", { params: { path: { job_id: jobId } } })),
+    queryFn: () => fetchJob(api, jobId),
     // The cached job may have been copied from a list that is out of date.
     refetchOnMount: "always",
   });
@@ -44,7 +45,6 @@ export function useJobEventsQuery(jobId: string): UseQueryResult<JobEventRead[]>
   const api = useApiClient();
   return useQuery({
     queryKey: queryKeys.jobEvents(jobId),
-    queryFn: () =>
-      unwrapResponse(api.GET("/jobs/{job_id}/events", { params: { path: { job_id: jobId } } })),
+    queryFn: () => fetchJobEvents(api, jobId),
   });
 }

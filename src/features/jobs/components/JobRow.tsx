@@ -4,11 +4,10 @@ import { AttachmentThumbnail } from "@/features/attachments/components/Attachmen
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { sizes } from "@/shared/theme";
-import { ListRow, TonalIcon } from "@/shared/ui";
+import { AmountText, ListRow, TonalIcon } from "@/shared/ui";
+import { useRerenderEveryMinute } from "@/shared/utils/useRerenderEveryMinute";
 
 import { useOpenJob } from "../useOpenJob";
-import { useRerenderEveryMinute } from "../useRerenderEveryMinute";
-import { JobAmount } from "./JobAmount";
 
 interface JobRowProps {
   job: JobRead;
@@ -36,7 +35,7 @@ export const JobRow = memo(function JobRow({ job, subtitle }: JobRowProps): Reac
       titleLineCount={3}
       subtitle={subtitle ?? `${job.projectName} · ${formatDay(job.doneAt ?? job.createdAt)}`}
       leading={renderLeading(job)}
-      value={!hasCustomSubtitle && <JobAmount amount={job.amount} />}
+      value={!hasCustomSubtitle && <AmountText amount={job.amount} />}
       chevron={hasCustomSubtitle}
       onPress={() => openJob({ jobId: job.id })}
     />

@@ -15,19 +15,23 @@ import { CardSkeleton, HeaderCard, Screen } from "@/shared/ui";
 import { useJobQuery } from "../api/jobQueries";
 import { useRefreshProject } from "../api/useRefreshProject";
 import { AnswerPrompt } from "../components/detail/AnswerPrompt";
+import { JobHeader } from "../components/detail/JobHeader";
 import { JobHistory } from "../components/detail/JobHistory";
-import { JobMenu } from "../components/detail/JobMenu";
 import { JobPost } from "../components/detail/JobPost";
 import { useCommentScroll } from "../useCommentScroll";
 
 export function JobDetailScreen({ route }: RootScreenProps<"JobDetail">): ReactElement {
-  const { jobId, focusComposer = false } = route.params;
+  const { jobId, focusComposer = false, showComments = false } = route.params;
   const { t } = useTranslation();
   const query = useJobQuery(jobId);
   const refreshProject = useRefreshProject();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const composerRef = useRef<TextInput>(null);
-  const { scrollToComments, handleCommentsLayout } = useCommentScroll(scrollRef, focusComposer);
+  const { scrollToComments, handleCommentsLayout } = useCommentScroll(
+    scrollRef,
+    composerRef,
+    focusComposer || showComments,
+  );
   useMarkNotificationsRead({ jobId });
   const job = query.data;
 
@@ -49,18 +53,14 @@ export function JobDetailScreen({ route }: RootScreenProps<"JobDetail">): ReactE
     scrollToComments();
   }
 
+  // A notification can replace `jobId`, and the key then resets the scroll position and the sheets.
   return (
     <Screen
+      key={jobId}
       scrollRef={scrollRef}
       lastUpdatedAt={query.dataUpdatedAt}
       onRefresh={() => refreshProject({ projectId: job.projectId, jobId })}
-      header={
-        <HeaderCard
-          title={t("jobs.detail.title")}
-          subtitle={job.projectName}
-          actions={job.role === "provider" && <JobMenu key={jobId} job={job} />}
-        />
-      }
+      header={<JobHeader job={job} />}
       footer={
         <CommentComposer
           job={job}
@@ -77,7 +77,7 @@ export function JobDetailScreen({ route }: RootScreenProps<"JobDetail">): ReactE
       }
     >
       <JobPost job={job} onCommentPress={startComment} />
-      {job.role === "customer" && <AnswerPrompt key={jobId} job={job} />}
+      {job.role === "customer" && <AnswerPrompt job={job} />}
       <JobHistory jobId={jobId} />
       <View onLayout={handleCommentsLayout}>
         <CommentList job={job} />

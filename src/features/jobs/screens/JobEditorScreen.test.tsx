@@ -1,12 +1,14 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
-import type { JobRead } from "@/shared/api/schema.generated";
+import type { JobRead, MemberRead } from "@/shared/api/schema.generated";
 import { buildJob, buildMember, buildProject, buildUser } from "@test/factories";
-import { fillField, mockJob, mockJobList, mockJobWrites, pressButton } from "@test/jobs";
+import { fillField, pressButton } from "@test/interactions";
+import { mockJob, mockJobList, mockJobWrites } from "@test/jobs";
+import { mockMembers } from "@test/members";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp, restartApp, setOnline } from "@test/renderApp";
-import { buildErrorResponse, http, server } from "@test/server";
+import { buildErrorResponse } from "@test/server";
 
 const AMOUNT_LABEL = "Amount, before VAT";
 
@@ -69,19 +71,16 @@ describe("new job", () => {
     expect(requests).toEqual([]);
   });
 
-  it("counts only active, enabled members as notified", async () => {
-    const members = [
-      buildMember(),
-      buildMember({ notificationsEnabled: false }),
-      buildMember({ status: "invited" }),
-    ];
-    server.use(
-      http.get("/projects/{project_id}/members", ({ response }) => response(200).json(members)),
-    );
+  it.each<[string, Partial<MemberRead>[]]>([
+    ["1 customer will be notified", [{}, { notificationsEnabled: false }, { status: "invited" }]],
+    ["No customer will be notified", [{ notificationsEnabled: false }]],
+    ["Your customer will see it once they join", [{ status: "invited" }]],
+  ])("says %j for the members %j", async (expectedText, memberFields) => {
+    mockMembers(...memberFields.map(buildMember));
 
     await renderApp({ path: newJobPath });
 
-    expect(await screen.findByText("1 customer will be notified")).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it("says that publishing needs a connection", async () => {
@@ -230,6 +229,26 @@ describe("existing job", () => {
 
     await screen.findByText("Changes saved");
     expect(requests[1]?.body).toMatchObject({ version: 2, title: "Hob line", amount: "900.00" });
+  });
+
+  it("saves a change that reverts an edit whose response was lost", async () => {
+    const requests = mockJobWrites(
+      HttpResponse.error(),
+      buildErrorResponse(409, "version_conflict"),
+      job,
+    );
+    mockJob(job);
+    await renderApp({ path: editPath });
+    await fillField("Title", "Hob line");
+    await pressButton("Save changes");
+    await screen.findByText("We couldn’t reach the server.");
+    mockJob({ ...job, title: "Hob line", version: 2 });
+
+    await fillField("Title", job.title);
+    await pressButton("Save changes");
+
+    await screen.findByText("Changes saved");
+    expect(requests[2]?.body).toMatchObject({ version: 2, title: job.title });
   });
 
   it("says why a locked job cannot be saved", async () => {

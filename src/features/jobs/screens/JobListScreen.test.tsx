@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildJob, buildProject, buildTotals } from "@test/factories";
-import { fillField, mockJob, mockJobList, pressButton } from "@test/jobs";
+import { fillField, pressButton } from "@test/interactions";
+import { mockJob, mockJobList } from "@test/jobs";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp, setOnline } from "@test/renderApp";
 import { http, server } from "@test/server";
@@ -68,7 +69,7 @@ describe("search", () => {
     const queries = mockJobList([buildJob()]);
     await renderApp({ path: "/job-list/search" });
 
-    await fillField("Search jobs", " 50% unità ");
+    await fillField("Search projects and jobs", " 50% unità ");
 
     await waitFor(() => expect(queries).toContainEqual({ query: "50% unità" }));
   });
@@ -88,7 +89,7 @@ describe("search", () => {
   it("names the text that matched nothing", async () => {
     await renderApp({ path: "/job-list/search" });
 
-    await fillField("Search jobs", "boiler");
+    await fillField("Search projects and jobs", "boiler");
 
     expect(await screen.findByText("No title or description contains “boiler”.")).toBeOnTheScreen();
   });
@@ -100,7 +101,7 @@ describe("search", () => {
     await screen.findByText(job.title);
     await setOnline(services, false);
 
-    await fillField("Search jobs", "boiler");
+    await fillField("Search projects and jobs", "boiler");
 
     expect(await screen.findByText("No connection")).toBeOnTheScreen();
     expect(screen.queryByText(job.title)).toBeNull();

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChooseJobsButton } from "@/features/billing/components/ChooseJobsButton";
+import { MatchingProjects } from "@/features/projects/components/MatchingProjects";
 import { loadNextPage } from "@/shared/api/pagination";
 import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { RootScreenProps } from "@/shared/navigation/routes";
@@ -10,6 +11,7 @@ import {
   CardListItem,
   FooterBar,
   ListSkeleton,
+  NextPageSpinner,
   PageSection,
   PullToRefresh,
   Screen,
@@ -22,7 +24,6 @@ import { useTotalsQuery } from "../api/useTotalsQuery";
 import { JobRow } from "../components/JobRow";
 import { EmptyJobList } from "../components/list/EmptyJobList";
 import { JobListHeader } from "../components/list/JobListHeader";
-import { NextPageSpinner } from "../components/NextPageSpinner";
 import { getJobListFilters } from "../jobFilters";
 import { getPeriodStarts } from "../periodStarts";
 import { useSearchText } from "../useSearchText";
@@ -40,6 +41,7 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
   // Offline, the results of the previous search would stand for this one indefinitely.
   const jobs = query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const jobCount = jobs?.length ?? 0;
+  const includesProjects = kind === "search" && !projectId;
 
   const footer = kind === "uninvoiced" && jobCount > 0 && (
     <FooterBar>
@@ -61,7 +63,7 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
     >
       <PageSection>
         <SearchField
-          label={t("jobs.search")}
+          label={t(includesProjects ? "projects.search.label" : "jobs.search")}
           autoFocus={kind === "search"}
           value={typedText}
           onChangeText={setTypedText}
@@ -78,6 +80,7 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
             <JobRow job={item} />
           </CardListItem>
         )}
+        ListHeaderComponent={includesProjects ? <MatchingProjects searchText={searchText} /> : null}
         ListEmptyComponent={emptyState}
         ListFooterComponent={query.isFetchingNextPage ? <NextPageSpinner /> : null}
         onEndReached={() => void loadNextPage(query)}

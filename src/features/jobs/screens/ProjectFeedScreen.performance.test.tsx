@@ -3,7 +3,8 @@ import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { QUERY_CACHE_STORAGE_KEY } from "@/shared/session/storageKeys";
 import { buildJob, buildProject } from "@test/factories";
-import { mockJobList, pressButton } from "@test/jobs";
+import { pressButton } from "@test/interactions";
+import { mockJobList } from "@test/jobs";
 import { mockProjects } from "@test/mockProjects";
 import { firePushMessage, renderRegisteredApp } from "@test/notifications";
 import { restartApp, setOnline } from "@test/renderApp";

@@ -8,7 +8,8 @@ import {
   buildPage,
   buildProject,
 } from "@test/factories";
-import { mockJobList, pressButton } from "@test/jobs";
+import { pressButton } from "@test/interactions";
+import { mockJobList } from "@test/jobs";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";

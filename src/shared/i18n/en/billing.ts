@@ -1,7 +1,5 @@
 export const billing = {
-  jobDone: "Done {{day}}",
-  withoutAmount: "{{count}} without an amount",
-  linkInvoice: "Link invoice",
+  chooseProject: "Which project?",
   viewRequest: "View request",
   states: {
     pending: "Waiting",
@@ -10,10 +8,6 @@ export const billing = {
     rejected: "Rejected",
     cancelled: "Cancelled",
     invoiced: "Invoiced",
-  },
-  chooseJobs: {
-    action: "Choose jobs to invoice",
-    pickerTitle: "Which project?",
   },
   checklist: {
     title: "Jobs to invoice",
@@ -60,8 +54,9 @@ export const billing = {
     review: "Review request",
     viewInvoice: "View invoice",
     outcomes: { deferred: "Bill later", omitted: "Left out" },
-    partialJobCount_one: "{{includedCount}} of {{count}} job",
-    partialJobCount_other: "{{includedCount}} of {{count}} jobs",
+    partialJobCount_zero: "No jobs checked",
+    partialJobCount_one: "{{count}} of {{requestedCount}} jobs",
+    partialJobCount_other: "{{count}} of {{requestedCount}} jobs",
     laterAmount: "{{amount}} later",
     titles: {
       pending: "Waiting for an answer",
@@ -81,13 +76,25 @@ export const billing = {
     },
   },
   history: {
-    sent: "{{name}} sent the request",
     reminded: "Reminder sent",
-    approvedAll_one: "{{name}} approved the job",
-    approvedAll_other: "{{name}} approved all {{count}} jobs",
-    approvedSome: "{{name}} approved {{approvedCount}} of {{requestedCount}}",
-    rejected: "{{name}} rejected the request",
-    cancelled: "{{name}} cancelled the request",
+    byOther: {
+      sent: "{{name}} sent the request",
+      approvedAll_one: "{{name}} approved the job",
+      approvedAll_other: "{{name}} approved all {{count}} jobs",
+      approvedSome_one: "{{name}} approved {{count}} of {{requestedCount}}",
+      approvedSome_other: "{{name}} approved {{count}} of {{requestedCount}}",
+      rejected: "{{name}} rejected the request",
+      cancelled: "{{name}} cancelled the request",
+    },
+    byCurrentUser: {
+      sent: "You sent the request",
+      approvedAll_one: "You approved the job",
+      approvedAll_other: "You approved all {{count}} jobs",
+      approvedSome_one: "You approved {{count}} of {{requestedCount}}",
+      approvedSome_other: "You approved {{count}} of {{requestedCount}}",
+      rejected: "You rejected the request",
+      cancelled: "You cancelled the request",
+    },
   },
   answer: {
     title_one: "{{name}} asks to invoice {{count}} job",

@@ -1,7 +1,9 @@
 export const invoices = {
   title: "Invoices",
-  withoutAmount_one: "{{count}} without an amount",
-  withoutAmount_other: "{{count}} without an amount",
+  jobDone: "Done {{day}}",
+  chooseJobs: "Choose jobs to invoice",
+  withoutAmount: "{{count}} without an amount",
+  outdatedJobs: { message: "A job has just changed. Check the total again.", action: "Review" },
   list: {
     cardLabel: "Invoice {{number}}, {{projectName}}, {{date}}, {{amount}}",
     moreJobs_one: "and {{count}} more job",
@@ -12,7 +14,6 @@ export const invoices = {
         "Make an invoice in your invoicing software, then link its number to the jobs here.",
       customer: "Invoices appear here, with their jobs, once your provider links them.",
     },
-    chooseJobs: "Choose jobs to invoice",
   },
   form: {
     number: "Invoice number",
@@ -36,7 +37,6 @@ export const invoices = {
     note: "Note, only for you",
     request: "Invoicing request",
     requestHint: "See what was approved",
-    jobDone: "Done {{day}}",
   },
   correct: {
     action: "Correct",

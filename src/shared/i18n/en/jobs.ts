@@ -96,6 +96,7 @@ export const jobs = {
     recipientCount_one: "{{count}} customer will be notified",
     recipientCount_other: "{{count}} customers will be notified",
     noRecipients: "No customer will be notified",
+    invitePending: "Your customer will see it once they join",
     publish: "Publish job",
     published: "Job published",
     save: "Save changes",
@@ -112,7 +113,7 @@ export const jobs = {
       "We kept what you typed. Compare it with the job as it is now, then save again.",
     acceptanceResetHints: {
       accepted: "A new text or amount must be accepted again.",
-      rejected: "Your customer will be asked to answer again.",
+      rejected: "Any change asks your customer again.",
     },
   },
   detail: {
@@ -120,6 +121,7 @@ export const jobs = {
     deletedTitle: "This job was deleted",
     rejectReason: "Reason for rejecting",
     actions: "Job actions",
+    openProject: "Open the project",
     markDone: "Mark as done",
     markedDone: "Marked as done",
     markDoneEarlier: "Done on an earlier day",

@@ -1,9 +1,7 @@
 import type * as english from "../en/billing";
 
 export const billing: typeof english.billing = {
-  jobDone: "Completato {{day}}",
-  withoutAmount: "{{count}} senza importo",
-  linkInvoice: "Collega fattura",
+  chooseProject: "Quale progetto?",
   viewRequest: "Vedi richiesta",
   states: {
     pending: "In attesa",
@@ -12,10 +10,6 @@ export const billing: typeof english.billing = {
     rejected: "Rifiutata",
     cancelled: "Annullata",
     invoiced: "Fatturata",
-  },
-  chooseJobs: {
-    action: "Scegli i lavori da fatturare",
-    pickerTitle: "Quale progetto?",
   },
   checklist: {
     title: "Lavori da fatturare",
@@ -28,7 +22,7 @@ export const billing: typeof english.billing = {
     selectedCount_other: "{{count}} lavori scelti",
     limitReached:
       "Una richiesta o una fattura contiene al massimo {{limit}} lavori. Fattura gli altri dopo.",
-    requestedTag: "Attende il benestare",
+    requestedTag: "In attesa di benestare",
     approvedTag: "Approvato",
     rejectedTag: "Rifiutato dal cliente",
     requestedReason: "Questo lavoro è già in una richiesta. Attendi la risposta o annullala.",
@@ -63,8 +57,9 @@ export const billing: typeof english.billing = {
     review: "Esamina la richiesta",
     viewInvoice: "Vedi fattura",
     outcomes: { deferred: "Più avanti", omitted: "Fuori fattura" },
-    partialJobCount_one: "{{includedCount}} di {{count}} lavoro",
-    partialJobCount_other: "{{includedCount}} di {{count}} lavori",
+    partialJobCount_zero: "Nessun lavoro",
+    partialJobCount_one: "{{count}} lavoro su {{requestedCount}}",
+    partialJobCount_other: "{{count}} lavori su {{requestedCount}}",
     laterAmount: "{{amount}} più avanti",
     titles: {
       pending: "In attesa di risposta",
@@ -84,13 +79,25 @@ export const billing: typeof english.billing = {
     },
   },
   history: {
-    sent: "{{name}} ha inviato la richiesta",
     reminded: "Sollecito inviato",
-    approvedAll_one: "{{name}} ha approvato il lavoro",
-    approvedAll_other: "{{name}} ha approvato tutti i lavori",
-    approvedSome: "{{name}} ha approvato {{approvedCount}} su {{requestedCount}}",
-    rejected: "{{name}} ha rifiutato la richiesta",
-    cancelled: "{{name}} ha annullato la richiesta",
+    byOther: {
+      sent: "{{name}} ha inviato la richiesta",
+      approvedAll_one: "{{name}} ha approvato il lavoro",
+      approvedAll_other: "{{name}} ha approvato tutti i lavori",
+      approvedSome_one: "{{name}} ha approvato {{count}} lavoro su {{requestedCount}}",
+      approvedSome_other: "{{name}} ha approvato {{count}} lavori su {{requestedCount}}",
+      rejected: "{{name}} ha rifiutato la richiesta",
+      cancelled: "{{name}} ha annullato la richiesta",
+    },
+    byCurrentUser: {
+      sent: "Hai inviato la richiesta",
+      approvedAll_one: "Hai approvato il lavoro",
+      approvedAll_other: "Hai approvato tutti i lavori",
+      approvedSome_one: "Hai approvato {{count}} lavoro su {{requestedCount}}",
+      approvedSome_other: "Hai approvato {{count}} lavori su {{requestedCount}}",
+      rejected: "Hai rifiutato la richiesta",
+      cancelled: "Hai annullato la richiesta",
+    },
   },
   answer: {
     title_one: "{{name}} chiede di fatturare {{count}} lavoro",
@@ -126,7 +133,7 @@ export const billing: typeof english.billing = {
     title: "Annullare la richiesta?",
     pendingMessage: "Il cliente non potrà più rispondere e i lavori verranno sbloccati.",
     approvedMessage:
-      "I lavori vengono sbloccati e perdono il benestare. La richiesta mostrerà ancora cosa era stato approvato.",
+      "I lavori verranno sbloccati e perderanno il benestare. La richiesta mostrerà ancora cosa era stato approvato.",
     keep: "Mantieni richiesta",
     done: "Richiesta annullata. I lavori sono sbloccati.",
   },

@@ -2,8 +2,13 @@ import type { invoices as english } from "../en/invoices";
 
 export const invoices: typeof english = {
   title: "Fatture",
-  withoutAmount_one: "{{count}} senza importo",
-  withoutAmount_other: "{{count}} senza importo",
+  jobDone: "Completato {{day}}",
+  chooseJobs: "Scegli i lavori da fatturare",
+  withoutAmount: "{{count}} senza importo",
+  outdatedJobs: {
+    message: "Un lavoro è appena cambiato. Ricontrolla il totale.",
+    action: "Rivedi",
+  },
   list: {
     cardLabel: "Fattura {{number}}, {{projectName}}, {{date}}, {{amount}}",
     moreJobs_one: "e un altro lavoro",
@@ -13,7 +18,6 @@ export const invoices: typeof english = {
       provider: "Emetti la fattura con il tuo gestionale, poi collega qui il suo numero ai lavori.",
       customer: "Qui trovi le fatture, con i loro lavori, appena il tuo fornitore le collega.",
     },
-    chooseJobs: "Scegli i lavori da fatturare",
   },
   form: {
     number: "Numero fattura",
@@ -37,13 +41,12 @@ export const invoices: typeof english = {
     note: "Nota, solo per te",
     request: "Richiesta di fatturazione",
     requestHint: "Vedi il benestare",
-    jobDone: "Completato {{day}}",
   },
   correct: {
     action: "Correggi",
-    title: "Correggi la fattura",
+    title: "Correggi fattura",
     subtitle: "Nel tuo gestionale non cambia nulla.",
-    submit: "Salva le modifiche",
+    submit: "Salva modifiche",
     done: "Fattura corretta",
   },
   unlink: {
@@ -53,7 +56,7 @@ export const invoices: typeof english = {
       "Il lavoro torna da fatturare e un benestare già dato resta valido. La fattura rimane nel tuo gestionale.",
     message_other:
       "I suoi {{count}} lavori tornano da fatturare e un benestare già dato resta valido. La fattura rimane nel tuo gestionale.",
-    confirm: "Scollega la fattura",
+    confirm: "Scollega fattura",
     done: "Fattura {{number}} scollegata",
   },
   copy: {

@@ -5,8 +5,9 @@ import type {
   MemberRead,
   UninvoicedJobRead,
 } from "@/shared/api/schema.generated";
-import { buildUninvoicedJob, pressButton, renderChecklist, toggleJob } from "@test/billing";
+import { buildUninvoicedJob, renderChecklist, toggleJob } from "@test/billing";
 import { buildBillingRequest, buildMember } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { buildErrorResponse, http, server } from "@test/server";
 
 const SERVER_ERROR = "Something went wrong on our side.";
@@ -29,9 +30,10 @@ function mockCreateRequest({ failureCount = 0 } = {}) {
 }
 
 async function openDialog(jobs: UninvoicedJobRead[], members?: MemberRead[]) {
-  await renderChecklist(jobs, { members });
+  const checklist = await renderChecklist(jobs, { members });
   await pressButton("Select all");
   await pressButton("Ask permission");
+  return checklist;
 }
 
 it("sends the checked jobs after the confirmation", async () => {
@@ -92,33 +94,61 @@ it("reuses the id when the same jobs are sent again after a failure", async () =
   expect(bodies[1]).toEqual(bodies[0]);
 });
 
-it("uses a new id when the selection changed after a failure", async () => {
+it("uses a new id for a later confirmation of the same jobs", async () => {
   const bodies = mockCreateRequest({ failureCount: 1 });
-  await openDialog([lights, sockets]);
+  await openDialog([lights]);
   await pressButton("Send request");
   await screen.findByText(SERVER_ERROR);
   await pressButton("Cancel");
-  await toggleJob("Sockets");
-
   await pressButton("Ask permission");
+
   await pressButton("Send request");
 
   await screen.findByText("Request sent");
   expect(bodies[1]?.id).not.toBe(bodies[0]?.id);
 });
 
-it("closes when its last job is no longer eligible", async () => {
-  const { services, project } = await renderChecklist([lights, sockets]);
-  await toggleJob("Lights");
+it("blocks the request when an amount changes while it is open", async () => {
+  const { fireLiveUpdate } = await openDialog([lights]);
+
+  await fireLiveUpdate([{ ...lights, amount: "900.00" }]);
+
+  expect(await screen.findByText(/A job has just changed/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send request" })).toBeDisabled();
+});
+
+it("confirms the changed amount after a review", async () => {
+  const { fireLiveUpdate } = await openDialog([lights]);
+  await fireLiveUpdate([{ ...lights, amount: "900.00" }]);
+  await pressButton("Review");
+
   await pressButton("Ask permission");
+
+  expect(await screen.findByRole("button", { name: "Send request" })).toBeEnabled();
+  expect(screen.getByText("€900.00")).toBeOnTheScreen();
+});
+
+it("sends the jobs that it shows, not fewer, after a live update", async () => {
+  const bodies = mockCreateRequest();
+  const { fireLiveUpdate } = await openDialog([lights, sockets]);
+  await fireLiveUpdate([sockets]);
+  await screen.findByText("1 job selected", { includeHiddenElements: true });
+
+  await pressButton("Send request");
+
+  await screen.findByText("Request sent");
+  expect(bodies[0]?.jobIds).toEqual([lights.id, sockets.id]);
+});
+
+it("returns to the checklist when the server refuses a job", async () => {
   server.use(
-    http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) =>
-      response(200).json([sockets]),
+    http.post("/projects/{project_id}/billing-requests", () =>
+      buildErrorResponse(409, "job_not_eligible"),
     ),
   );
+  await openDialog([lights]);
 
-  services.pushGateway.fireMessage({ type: "change", projectId: project.id, jobId: null });
+  await pressButton("Send request");
 
-  expect(await screen.findByText("No jobs selected")).toBeOnTheScreen();
-  expect(screen.queryByText("Send request")).not.toBeOnTheScreen();
+  expect(await screen.findByRole("checkbox", { name: /Lights/ })).toBeOnTheScreen();
 });

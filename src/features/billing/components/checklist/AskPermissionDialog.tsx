@@ -1,8 +1,9 @@
-import { randomUUID } from "expo-crypto";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OutdatedJobsNotice } from "@/features/invoices/components/OutdatedJobsNotice";
 import { useMembersQuery } from "@/features/members/api/memberQueries";
+import { hasErrorCode } from "@/shared/api/ApiError";
 import type { BillingRequestRead, UninvoicedJobRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { ConfirmDialog, InlineNotice, showToast } from "@/shared/ui";
@@ -14,7 +15,11 @@ import { SumPanel } from "../SumPanel";
 interface AskPermissionDialogProps {
   visible: boolean;
   projectId: string;
+  /** The id that the new request gets. */
+  requestId: string;
   selectedJobs: UninvoicedJobRead[];
+  /** Whether a job changed after it was shown here, which blocks the confirmation. */
+  isOutdated: boolean;
   /** Must hide the dialog. */
   onSent: () => void;
   onClose: () => void;
@@ -23,7 +28,9 @@ interface AskPermissionDialogProps {
 export function AskPermissionDialog({
   visible,
   projectId,
+  requestId,
   selectedJobs,
+  isOutdated,
   onSent,
   onClose,
 }: AskPermissionDialogProps): ReactElement {
@@ -38,17 +45,12 @@ export function AskPermissionDialog({
   const approvedCount = selectedJobs.length - jobs.length;
   const rejectedCount = jobs.filter((job) => job.acceptance === "rejected").length;
 
-  // A refetch can take the last job away, for example after a stored call lost its response.
-  useEffect(() => {
-    if (visible && jobs.length === 0) onClose();
-  }, [visible, jobs.length, onClose]);
-
   function sendRequest(): void {
     const jobIds = jobs.map((job) => job.id);
-    // A failed call may have been stored, so a retry for the same jobs reuses its id.
-    const failedBody = createMutation.isError ? createMutation.variables : undefined;
-    const id = failedBody?.jobIds.join() === jobIds.join() ? failedBody.id : randomUUID();
-    createMutation.mutate({ id, jobIds }, { onSuccess: handleSent });
+    createMutation.mutate(
+      { id: requestId, jobIds },
+      { onSuccess: handleSent, onError: handleError },
+    );
   }
 
   function handleSent(request: BillingRequestRead): void {
@@ -60,6 +62,10 @@ export function AskPermissionDialog({
       },
     });
     onSent();
+  }
+
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, "job_not_eligible")) onClose();
   }
 
   function openMembers(): void {
@@ -89,11 +95,13 @@ export function AskPermissionDialog({
       title={t("billing.ask.title")}
       message={t("billing.ask.message")}
       confirmLabel={t("billing.ask.confirm")}
+      confirmDisabled={isOutdated}
       loading={createMutation.isPending}
       onConfirm={sendRequest}
       onCancel={onClose}
     >
       <SumPanel jobs={jobs} />
+      {isOutdated && <OutdatedJobsNotice onReview={onClose} />}
       {approvedCount > 0 && (
         <InlineNotice
           tone="info"

@@ -55,7 +55,7 @@ export function ChecklistFooter({
         <AppButton
           requiresConnection
           variant={approvedRequestId ? "primary" : "tonal"}
-          label={t("billing.linkInvoice")}
+          label={t("invoices.link.title")}
           disabled={selectedJobs.length === 0}
           onPress={onLinkInvoice}
         />

@@ -3,9 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
-import { CheckableRow, Tag, TagRow } from "@/shared/ui";
-
-import { AmountText } from "../AmountText";
+import { AmountText, CheckableRow, Tag, TagRow } from "@/shared/ui";
 
 interface ChecklistRowProps {
   job: UninvoicedJobRead;
@@ -24,7 +22,7 @@ export function ChecklistRow({ job, checked, onChange }: ChecklistRowProps): Rea
       checked={checked}
       title={job.title}
       titleLineCount={4}
-      subtitle={t("billing.jobDone", { day: formatDayPhrase(job.doneAt) })}
+      subtitle={t("invoices.jobDone", { day: formatDayPhrase(job.doneAt) })}
       value={<AmountText amount={job.amount} />}
       onChange={onChange}
     >

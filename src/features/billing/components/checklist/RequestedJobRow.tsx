@@ -3,9 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { ListRow, showToast, Tag, TonalIcon } from "@/shared/ui";
-
-import { AmountText } from "../AmountText";
+import { AmountText, ListRow, showToast, Tag, TonalIcon } from "@/shared/ui";
 
 interface RequestedJobRowProps {
   job: UninvoicedJobRead;

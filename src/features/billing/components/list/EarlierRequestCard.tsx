@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { AppText, ContentCard, QuotedText, SplitRow } from "@/shared/ui";
 import { sumAmounts } from "@/shared/utils/amounts";
 
-import { describeMissingAmounts, joinCaptionParts } from "../../captions";
 import { getIncludedLines } from "../../requestRules";
 import { RequestStateTag } from "../RequestStateTag";
 

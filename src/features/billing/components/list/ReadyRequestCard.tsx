@@ -2,14 +2,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useCurrentUser } from "@/shared/session/useSession";
 import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, QuotedText } from "@/shared/ui";
 import { sumAmounts } from "@/shared/utils/amounts";
 
 import { RequestCardHeader } from "./RequestCardHeader";
-import { describeMissingAmounts, joinCaptionParts } from "../../captions";
 import { describeAnswer } from "../../requestHistory";
 import { getIncludedLines } from "../../requestRules";
 import { ReadyRequestButtons } from "../ReadyRequestButtons";
@@ -23,6 +24,7 @@ interface ReadyRequestCardProps {
 export function ReadyRequestCard({ request }: ReadyRequestCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatCents, formatDay } = useFormatters();
+  const currentUser = useCurrentUser();
   const lines = getIncludedLines(request);
   const amountCaption =
     lines.length < request.lines.length
@@ -34,7 +36,7 @@ export function ReadyRequestCard({ request }: ReadyRequestCardProps): ReactEleme
       <RequestCardHeader
         request={request}
         caption={joinCaptionParts(
-          describeAnswer(t, request),
+          describeAnswer(t, request, currentUser.id),
           request.answeredAt && formatDay(request.answeredAt),
         )}
         end={<RequestStateTag state={request.state} />}

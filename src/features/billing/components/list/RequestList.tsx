@@ -6,12 +6,12 @@ import { StyleSheet, View } from "react-native";
 import { loadNextPage } from "@/shared/api/pagination";
 import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { Role } from "@/shared/api/schema.generated";
-import { colors, spacing } from "@/shared/theme";
+import { spacing } from "@/shared/theme";
 import {
   CardSkeleton,
+  NextPageSpinner,
   PullToRefresh,
   SectionHeader,
-  Spinner,
   useListContentStyle,
 } from "@/shared/ui";
 
@@ -70,9 +70,7 @@ export function RequestList({ filters, header, emptyState }: RequestListProps): 
         header && items.length > 0 ? <View style={styles.item}>{header}</View> : null
       }
       ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        earlierQuery.isFetchingNextPage ? <Spinner color={colors.primary} /> : null
-      }
+      ListFooterComponent={earlierQuery.isFetchingNextPage ? <NextPageSpinner /> : null}
       // An answered or cancelled request moves to another group, and the viewport must not follow.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={status.refetch} />}

@@ -2,15 +2,14 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { spacing } from "@/shared/theme";
-import { ConnectionHint, ContentCard, TextButton } from "@/shared/ui";
+import { AmountText, ConnectionHint, ContentCard, TextButton } from "@/shared/ui";
 
 import { RequestCardHeader } from "./RequestCardHeader";
 import { useRemindRequestMutation } from "../../api/billingMutations";
-import { describeMissingAmounts, joinCaptionParts } from "../../captions";
-import { AmountText } from "../AmountText";
 import { CancelRequestDialog } from "../CancelRequestDialog";
 import { RequestStateTag } from "../RequestStateTag";
 

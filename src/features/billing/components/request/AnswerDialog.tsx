@@ -1,11 +1,10 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { BillingRequestLineRead, BillingRequestRead } from "@/shared/api/schema.generated";
 import { ConfirmDialog, QuotedText } from "@/shared/ui";
 
-import { useApproveRequestMutation, useRejectRequestMutation } from "../../api/billingMutations";
+import { useAnswerRequestMutation } from "../../api/billingMutations";
 import { STATE_APPEARANCE } from "../../stateAppearance";
 import { SumPanel } from "../SumPanel";
 
@@ -28,17 +27,12 @@ export function AnswerDialog({
   onClose,
 }: AnswerDialogProps): ReactElement {
   const { t } = useTranslation();
-  const approveMutation = useApproveRequestMutation(request.id);
-  const rejectMutation = useRejectRequestMutation(request.id);
+  const answerMutation = useAnswerRequestMutation();
   const isRejection = answer === "rejected";
 
   function sendAnswer(): void {
-    if (isRejection) {
-      rejectMutation.mutate({ reason });
-    } else {
-      void notificationAsync(NotificationFeedbackType.Success);
-      approveMutation.mutate({ jobIds: checkedLines.map((line) => line.jobId), reason });
-    }
+    const approvedJobIds = isRejection ? null : checkedLines.map((line) => line.jobId);
+    answerMutation.mutate({ requestId: request.id, approvedJobIds, reason });
   }
 
   return (
@@ -50,7 +44,7 @@ export function AnswerDialog({
       title={t(`billing.answer.${answer}.title`)}
       message={t(`billing.answer.${answer}.message`, { name: request.owner.displayName })}
       confirmLabel={t(`billing.answer.${answer}.confirm`)}
-      loading={approveMutation.isPending || rejectMutation.isPending}
+      loading={answerMutation.isPending}
       onConfirm={sendAnswer}
       onCancel={onClose}
     >

@@ -1,15 +1,16 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 
+import type { BillingRequestState, UserSummary } from "@/shared/api/schema.generated";
 import {
   buildThreeJobRequest,
   JOB_IDS,
   mockRequests,
-  pressButton,
   renderRequest,
   toggleJob,
 } from "@test/billing";
 import { buildProject, buildUser, CUSTOMER } from "@test/factories";
+import { fillField, pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
@@ -35,7 +36,7 @@ function mockAnswer(action: "approve" | "reject", state: "accepted" | "modified"
 }
 
 function enterReason(reason: string) {
-  return userEvent.paste(screen.getByLabelText("Reason (optional)"), reason);
+  return fillField("Reason (optional)", reason);
 }
 
 it("starts with every job checked", async () => {
@@ -111,20 +112,40 @@ it("refuses a reason over 500 characters", async () => {
   expect(screen.queryByText("Reject this request?")).not.toBeOnTheScreen();
 });
 
-it("shows the first answer when another member answered meanwhile", async () => {
-  await renderRequest(pendingRequest);
-  mockRequests(buildThreeJobRequest("rejected", { id: pendingRequest.id, role: "customer" }));
-  server.use(
-    http.post("/billing-requests/{request_id}/approve", ({ response }) =>
-      response.untyped(buildErrorResponse(409, "invalid_state")),
-    ),
-  );
+describe("when the request is already answered", () => {
+  const otherMember = { id: "other-member", displayName: "Paolo Conti" };
 
-  await pressButton("Accept all");
-  await pressButton("Approve");
+  async function acceptAnsweredRequest(state: BillingRequestState, answeredBy: UserSummary) {
+    await renderRequest(pendingRequest);
+    mockRequests(
+      buildThreeJobRequest(state, { id: pendingRequest.id, role: "customer", answeredBy }),
+    );
+    server.use(
+      http.post("/billing-requests/{request_id}/approve", () =>
+        buildErrorResponse(409, "invalid_state"),
+      ),
+    );
+    await pressButton("Accept all");
+    await pressButton("Approve");
+  }
 
-  expect(await screen.findByText("Updated by someone else")).toBeOnTheScreen();
-  expect(await screen.findByText("Request rejected")).toBeOnTheScreen();
+  it.each([
+    ["Paolo Conti rejected the request", "rejected", otherMember],
+    ["Paolo Conti approved all 3 jobs", "accepted", otherMember],
+    ["You approved 2 of 3", "modified", CUSTOMER],
+  ] as const)("reports a conflict with %j", async (expectedText, state, answeredBy) => {
+    await acceptAnsweredRequest(state, answeredBy);
+
+    expect(await screen.findByText("Updated by someone else")).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(notificationAsync).not.toHaveBeenCalled();
+  });
+
+  it("confirms the user's own identical answer, whose response was lost", async () => {
+    await acceptAnsweredRequest("accepted", CUSTOMER);
+
+    expect(await screen.findByText(ANSWER_SENT)).toBeOnTheScreen();
+  });
 });
 
 it("keeps the unsent answer when the screen is opened again", async () => {

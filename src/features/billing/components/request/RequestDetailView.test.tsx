@@ -1,13 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
-import {
-  buildThreeJobRequest,
-  JOB_IDS,
-  mockRequests,
-  pressButton,
-  renderRequest,
-} from "@test/billing";
+import { buildThreeJobRequest, JOB_IDS, mockRequests, renderRequest } from "@test/billing";
+import { pressButton } from "@test/interactions";
 import { buildErrorResponse, http, server } from "@test/server";
 
 jest.mock("expo-clipboard");
@@ -98,6 +93,29 @@ it.each(["pending", "accepted"] as const)(
 
     expect(await screen.findByText("Request cancelled")).toBeOnTheScreen();
     expect(bodies).toEqual([{ expectedState: state }]);
+  },
+);
+
+it.each([
+  ["cancelled", "Request cancelled. Its jobs are unlocked."],
+  ["accepted", "Updated by someone else"],
+] as const)(
+  "answers the cancellation of an already %s request with %j",
+  async (storedState, expectedText) => {
+    const pendingRequest = buildThreeJobRequest("pending");
+    await renderRequest(pendingRequest);
+    await pressButton("Cancel request");
+    await screen.findByText("Cancel this request?");
+    mockRequests(buildThreeJobRequest(storedState, { id: pendingRequest.id }));
+    server.use(
+      http.post("/billing-requests/{request_id}/cancel", () =>
+        buildErrorResponse(409, "invalid_state"),
+      ),
+    );
+
+    await pressButton("Cancel request");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
 

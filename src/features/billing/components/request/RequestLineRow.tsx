@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import type { BillingRequestLineRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { CheckableRow, ListRow, Tag } from "@/shared/ui";
+import { AmountText, CheckableRow, ListRow, Tag } from "@/shared/ui";
 
 import { LineThumbnail } from "./LineThumbnail";
 import type { LineOutcome } from "../../requestRules";
-import { AmountText } from "../AmountText";
 
 interface RequestLineRowProps {
   line: BillingRequestLineRead;
@@ -27,7 +26,7 @@ export function RequestLineRow({ line, outcome, onChange }: RequestLineRowProps)
     leading: <LineThumbnail line={line} />,
     title: line.title,
     titleColor: isIncluded ? "onSurface" : "onSurfaceVariant",
-    subtitle: isIncluded ? t("billing.jobDone", { day: formatDayPhrase(line.doneAt) }) : null,
+    subtitle: isIncluded ? t("invoices.jobDone", { day: formatDayPhrase(line.doneAt) }) : null,
     value: <AmountText amount={line.amount} variant={isIncluded ? "normal" : "struck"} />,
     children: !isIncluded && (
       <Tag icon="schedule" label={t(`billing.request.outcomes.${outcome}`)} />

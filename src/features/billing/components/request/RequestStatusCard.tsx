@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
+import { joinCaptionParts } from "@/features/invoices/captions";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useCurrentUser } from "@/shared/session/useSession";
 import { spacing, type Tone } from "@/shared/theme";
 import { AppText, ContentCard, type IconName, QuotedText, TonalIcon } from "@/shared/ui";
 
-import { joinCaptionParts } from "../../captions";
 import { listRequestEvents, type RequestEvent } from "../../requestHistory";
 import { STATE_APPEARANCE } from "../../stateAppearance";
 
@@ -28,6 +29,7 @@ const EVENT_APPEARANCE: Record<RequestEvent["kind"], { icon: IconName; tone: Ton
 export function RequestStatusCard({ request }: RequestStatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
+  const currentUser = useCurrentUser();
 
   return (
     <ContentCard style={styles.card}>
@@ -43,7 +45,7 @@ export function RequestStatusCard({ request }: RequestStatusCardProps): ReactEle
         </View>
       </View>
       <Divider bold />
-      {listRequestEvents(t, request).map((event) => (
+      {listRequestEvents(t, request, currentUser.id).map((event) => (
         <View key={event.kind} style={styles.event}>
           <View style={styles.row}>
             <TonalIcon {...EVENT_APPEARANCE[event.kind]} shape="circle" size={28} />

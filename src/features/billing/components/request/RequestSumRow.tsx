@@ -15,16 +15,16 @@ interface RequestSumRowProps {
 export function RequestSumRow({ request, includedLines }: RequestSumRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatCents } = useFormatters();
-  const count = request.lines.length;
+  const requestedCount = request.lines.length;
   const includedCount = includedLines.length;
   const laterCents = toCents(request.requestedAmount) - sumAmounts(includedLines).totalCents;
 
-  if (includedCount === count) {
-    return <SumRow title={t("common.jobCount", { count })} jobs={includedLines} />;
+  if (includedCount === requestedCount) {
+    return <SumRow title={t("common.jobCount", { count: requestedCount })} jobs={includedLines} />;
   }
   return (
     <SumRow
-      title={t("billing.request.partialJobCount", { includedCount, count })}
+      title={t("billing.request.partialJobCount", { count: includedCount, requestedCount })}
       jobs={includedLines}
       note={
         laterCents > 0

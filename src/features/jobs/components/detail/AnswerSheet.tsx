@@ -24,10 +24,11 @@ interface AnswerSheetProps {
 export function AnswerSheet({ visible, kind, job, onClose }: AnswerSheetProps): ReactElement {
   const { t } = useTranslation();
   const answerMutation = useAnswerJobMutation();
+  // Each kind has its own text, so an abandoned rejection is not sent as an acceptance's note.
   const formik = useFormik({
-    initialValues: { reason: "" },
-    validate: toFormikValidate(z.object({ reason: buildOptionalTextSchema(t, MAX_REASON_LENGTH) })),
-    onSubmit: ({ reason }) => sendAnswer(reason.trim()),
+    initialValues: { accept: "", reject: "" },
+    validate: toFormikValidate(z.object({ [kind]: buildOptionalTextSchema(t, MAX_REASON_LENGTH) })),
+    onSubmit: (reasons) => sendAnswer(reasons[kind].trim()),
   });
 
   function sendAnswer(reason: string): void {
@@ -72,7 +73,7 @@ export function AnswerSheet({ visible, kind, job, onClose }: AnswerSheetProps): 
       <FormikProvider value={formik}>
         <FormikField
           multiline
-          name="reason"
+          name={kind}
           label={t(`jobs.answer.${kind}.reason`)}
           maxLength={MAX_REASON_LENGTH}
         />

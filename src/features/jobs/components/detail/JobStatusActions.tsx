@@ -98,7 +98,9 @@ export function JobStatusActions({ job }: JobStatusActionsProps): ReactElement {
           compact
           variant="tonal"
           label={t("jobs.detail.invoice")}
-          onPress={() => navigation.navigate("InvoicingChecklist", { projectId: job.projectId })}
+          onPress={() =>
+            navigation.navigate("InvoicingChecklist", { projectId: job.projectId, jobId: job.id })
+          }
         />
       </ButtonRow>
       <ConnectionHint />

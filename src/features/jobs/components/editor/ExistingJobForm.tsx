@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
-import { hasErrorCode } from "@/shared/api/ApiError";
+import { hasErrorCode, isTransientError } from "@/shared/api/ApiError";
 import type { JobRead } from "@/shared/api/schema.generated";
 import type { Language } from "@/shared/i18n/language";
 import { useLanguage } from "@/shared/i18n/useLanguage";
@@ -12,7 +12,7 @@ import { ContentCard, HeaderCard, Screen, showToast } from "@/shared/ui";
 
 import { useUpdateJobMutation } from "../../api/jobMutations";
 import type { JobFormBase } from "../../jobDrafts";
-import { type JobFormValues, toFormValues, toJobContent } from "../../jobForm";
+import { type JobContent, type JobFormValues, toFormValues, toJobContent } from "../../jobForm";
 import { getLockReason } from "../../jobRules";
 import { useJobForm } from "../../useJobForm";
 import { JobLockNotice } from "../JobLockNotice";
@@ -36,6 +36,7 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
   const navigation = useRootNavigation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const updateMutation = useUpdateJobMutation();
+  const [unconfirmedContents, setUnconfirmedContents] = useState<JobContent[]>([]);
   const [conflictingJob, setConflictingJob] = useState<JobRead | null>(null);
   const { formik, inputRefs, isDraftRestored, submitForm, discardDraft, rebaseForm } = useJobForm({
     draftKey: job.id,
@@ -48,13 +49,17 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
 
   // `job` follows live updates, so only `base` has the version that the form was filled from.
   function saveJob(values: JobFormValues, base: JobFormBase): void {
+    const content = toJobContent(values, language);
+    const edit = { job: { id: job.id, version: base.version }, content, unconfirmedContents };
     updateMutation.mutate(
+      { edit, files: values.files },
       {
-        job: { id: job.id, version: base.version },
-        content: toJobContent(values, language),
-        files: values.files,
+        onSuccess: closeEditor,
+        onError: (error) => {
+          if (isTransientError(error)) setUnconfirmedContents([...unconfirmedContents, content]);
+          if (hasErrorCode(error, "version_conflict")) void showConflict();
+        },
       },
-      { onSuccess: closeEditor, onError: (error) => void handleConflict(error) },
     );
   }
 
@@ -63,8 +68,7 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
     showToast({ message: t("jobs.editor.saved") });
   }
 
-  async function handleConflict(error: Error): Promise<void> {
-    if (!hasErrorCode(error, "version_conflict")) return;
+  async function showConflict(): Promise<void> {
     const { data: latestJob } = await refetchJob();
     if (!latestJob) return;
     rebaseForm(buildBase(latestJob, language));

@@ -1,12 +1,10 @@
 import { type FormikProps, FormikProvider } from "formik";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { MediaField } from "@/features/attachments/components/MediaField";
 import type { JobRead } from "@/shared/api/schema.generated";
-import { spacing } from "@/shared/theme";
-import { ContentCard, FieldLayout, FormikField, SegmentedControl } from "@/shared/ui";
+import { ContentCard, FieldLayout, FieldRow, FormikField, SegmentedControl } from "@/shared/ui";
 
 import { type JobFormValues, MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from "../../jobForm";
 import type { JobInputRefs } from "../../useJobForm";
@@ -19,7 +17,6 @@ interface JobFieldsProps {
 }
 
 const PRIORITIES = ["normal", "high"] as const;
-const MIN_COLUMN_WIDTH = 150;
 
 export function JobFields({ formik, inputRefs, job }: JobFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -48,8 +45,8 @@ export function JobFields({ formik, inputRefs, job }: JobFieldsProps): ReactElem
           placeholder={t("jobs.editor.descriptionPlaceholder")}
           maxLength={MAX_DESCRIPTION_LENGTH}
         />
-        <View style={styles.columns}>
-          <FieldLayout label={t("jobs.editor.priority")} style={styles.column}>
+        <FieldRow>
+          <FieldLayout label={t("jobs.editor.priority")}>
             <SegmentedControl
               label={t("jobs.editor.priority")}
               options={PRIORITIES.map((value) => ({ value, label: t(`jobs.priority.${value}`) }))}
@@ -64,9 +61,8 @@ export function JobFields({ formik, inputRefs, job }: JobFieldsProps): ReactElem
             placeholder={t("jobs.editor.amountPlaceholder")}
             prefix="€"
             inputMode="decimal"
-            style={styles.column}
           />
-        </View>
+        </FieldRow>
         <MediaField
           job={job}
           value={values.files}
@@ -76,8 +72,3 @@ export function JobFields({ formik, inputRefs, job }: JobFieldsProps): ReactElem
     </FormikProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
-  column: { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH },
-});

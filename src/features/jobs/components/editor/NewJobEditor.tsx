@@ -5,11 +5,12 @@ import { useTranslation } from "react-i18next";
 
 import { useMembersQuery } from "@/features/members/api/memberQueries";
 import { useProjectQuery } from "@/features/projects/api/projectQueries";
+import { findListedItem } from "@/shared/api/findListedItem";
+import { queryKeys } from "@/shared/api/queryKeys";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { CardList, HeaderCard, Screen, showToast, SwitchRow } from "@/shared/ui";
 
-import { findListedJobs } from "../../api/jobCache";
 import type { NewJob } from "../../api/jobCalls";
 import { usePublishJobMutation } from "../../api/jobMutations";
 import type { JobFormBase } from "../../jobDrafts";
@@ -37,8 +38,9 @@ function useRecipientHint(projectId: string): string | null {
   const recipients = members.filter(
     (member) => member.status === "active" && member.notificationsEnabled,
   );
-  if (recipients.length === 0) return t("jobs.editor.noRecipients");
-  return t("jobs.editor.recipientCount", { count: recipients.length });
+  if (recipients.length > 0) return t("jobs.editor.recipientCount", { count: recipients.length });
+  const hasPendingInvite = members.some((member) => member.status === "invited");
+  return t(hasPendingInvite ? "jobs.editor.invitePending" : "jobs.editor.noRecipients");
 }
 
 export function NewJobEditor({ projectId }: NewJobEditorProps): ReactElement {
@@ -55,7 +57,8 @@ export function NewJobEditor({ projectId }: NewJobEditorProps): ReactElement {
     onSubmit: publishJob,
   });
   // A draft outlives a publication whose response was lost.
-  const isAlreadyPublished = isDraftRestored && findListedJobs(queryClient, base.jobId).length > 0;
+  const isAlreadyPublished =
+    isDraftRestored && findListedItem(queryClient, queryKeys.jobs({}), base.jobId) !== undefined;
 
   function publishJob(values: JobFormValues, { jobId }: JobFormBase): void {
     const status = values.isAlreadyDone ? "done" : "todo";

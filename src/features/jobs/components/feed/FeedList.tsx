@@ -7,12 +7,11 @@ import { loadNextPage } from "@/shared/api/pagination";
 import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
-import { CardSkeleton, PullToRefresh, useListContentStyle } from "@/shared/ui";
+import { CardSkeleton, NextPageSpinner, PullToRefresh, useListContentStyle } from "@/shared/ui";
 import { parseDate } from "@/shared/utils/dates";
 
-import type { JobsQuery } from "../../api/jobQueries";
-import { NextPageSpinner } from "../NextPageSpinner";
 import { JobCard } from "./JobCard";
+import type { JobsQuery } from "../../api/jobQueries";
 
 interface FeedListProps {
   query: JobsQuery;

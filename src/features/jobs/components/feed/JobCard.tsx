@@ -6,9 +6,9 @@ import { JobUploads } from "@/features/attachments/components/JobUploads";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { radii, spacing } from "@/shared/theme";
 import { AppText, ContentCard, Touchable } from "@/shared/ui";
+import { useRerenderEveryMinute } from "@/shared/utils/useRerenderEveryMinute";
 
 import { useOpenJob } from "../../useOpenJob";
-import { useRerenderEveryMinute } from "../../useRerenderEveryMinute";
 import { JobByline } from "../post/JobByline";
 import { JobFooter } from "../post/JobFooter";
 import { JobTags } from "../post/JobTags";

@@ -4,9 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { CommentCountButton } from "@/features/comments/components/CommentCountButton";
 import { LikeButton } from "@/features/comments/components/LikeButton";
 import type { JobRead } from "@/shared/api/schema.generated";
-import { SplitRow } from "@/shared/ui";
-
-import { JobAmount } from "../JobAmount";
+import { AmountText, SplitRow } from "@/shared/ui";
 
 interface JobFooterProps {
   job: JobRead;
@@ -15,7 +13,7 @@ interface JobFooterProps {
 
 export function JobFooter({ job, onCommentPress }: JobFooterProps): ReactElement {
   return (
-    <SplitRow end={<JobAmount amount={job.amount} />}>
+    <SplitRow end={<AmountText amount={job.amount} />}>
       <View style={styles.buttons}>
         <LikeButton job={job} />
         <CommentCountButton job={job} onPress={onCommentPress} />

@@ -1,9 +1,8 @@
-import { answerJob } from "@/features/jobs/api/jobCalls";
-
 import { createJob } from "../support/api";
 import { chooseFromLibrary, listPhotoPaths } from "../support/attachments";
 import { captureScreen } from "../support/captureScreen";
 import { expect, getVisibleText, test } from "../support/fixtures";
+import { answerJob } from "../support/jobs";
 
 test("editor of a new job", async ({ openApp, provider, project, t }) => {
   await createJob(provider, project, { title: "Hallway dimmer", amount: "75.00" });
@@ -45,7 +44,7 @@ test("editor of an existing job", async ({ openApp, provider, customer, project,
   await page.getByLabel(t("jobs.editor.amount")).fill("720");
   await captureScreen(page, "jobs-editor-edit");
 
-  await answerJob(customer.api, job, "accept", "");
+  await answerJob(customer, job, "accept");
   await page.getByRole("button", { name: t("jobs.editor.save") }).click();
   await expect(page.getByText(t("errors.codes.version_conflict"))).toBeVisible();
   await captureScreen(page, "jobs-editor-conflict");

@@ -12,5 +12,5 @@ export function describeMissingAmounts(
   jobs: readonly { amount: string | null }[],
 ): string | null {
   const { missingAmountCount } = sumAmounts(jobs);
-  return missingAmountCount > 0 ? t("billing.withoutAmount", { count: missingAmountCount }) : null;
+  return missingAmountCount > 0 ? t("invoices.withoutAmount", { count: missingAmountCount }) : null;
 }

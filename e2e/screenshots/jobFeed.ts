@@ -1,5 +1,3 @@
-import { answerJob } from "@/features/jobs/api/jobCalls";
-
 import {
   createBillingRequest,
   createComment,
@@ -9,8 +7,10 @@ import {
   createProject,
   uploadPhoto,
 } from "../support/api";
+import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
-import { expect, getVisibleText, test } from "../support/fixtures";
+import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
+import { answerJob } from "../support/jobs";
 import { API_URL } from "../support/ports";
 
 const JOB_LIST_URL = `${API_URL}/jobs?*`;
@@ -25,7 +25,7 @@ test("feed and lists with jobs", async ({ openApp, provider, customer, project, 
   await uploadPhoto(provider, job, "wall-sockets.jpg");
   await uploadPhoto(provider, lights, "kitchen-lights.jpg");
   await createComment(customer, job, "Could you come on Monday?");
-  await answerJob(customer.api, sockets, "accept", "");
+  await answerJob(customer, sockets, "accept");
   await createBillingRequest(provider, project, [sockets]);
   await createInvoice(provider, project, [intercom]);
   const bakery = await createProject(provider, { name: "Bakery refit" });
@@ -103,4 +103,24 @@ test("feed of a customer without jobs, then without membership", async ({
   });
   await expect(page.getByText(t("errors.removedMessage"))).toBeVisible();
   await captureScreen(page, "jobs-feed-removed");
+});
+
+test("job list without data", async ({ openApp, provider, project, t }) => {
+  const job = await createJob(provider, project, { priority: "high" });
+  await createJob(provider, project, { title: "Hallway dimmer", amount: "75.00" });
+  const page = await openApp(provider);
+  await captureQueryStates(page, t, {
+    name: "jobs-list",
+    path: "/job-list/todo",
+    apiPath: "/jobs?*",
+  });
+
+  await tapButton(page, t("ui.retry"));
+  await expect(getVisibleText(page, job.title)).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, "jobs-list-offline");
+
+  await page.getByRole("searchbox").fill("boiler");
+  await expect(page.getByText(job.title)).toBeHidden();
+  await captureScreen(page, "jobs-search-offline");
 });

@@ -1,5 +1,3 @@
-import { answerJob, deleteJob } from "@/features/jobs/api/jobCalls";
-
 import {
   approveBillingRequest,
   createAccount,
@@ -11,10 +9,12 @@ import {
   inviteMember,
   uploadPhoto,
 } from "../support/api";
+import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
-import { expect, getVisibleText, test } from "../support/fixtures";
-import { updateJob } from "../support/jobs";
+import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
+import { answerJob, updateJob } from "../support/jobs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestTexts";
+import { API_URL } from "../support/ports";
 
 const LONGEST_TITLE =
   "Sostituzione completa del quadro elettrico generale con interruttori magnetotermici differenziali e scaricatori di linea";
@@ -45,7 +45,7 @@ test("job detail of a customer", async ({ openApp, provider, customer, project, 
   await expect(page.getByText(t("jobs.detail.rejectReason"))).toBeVisible();
   await captureScreen(page, "jobs-detail-rejected");
 
-  await deleteJob(provider.api, job.id);
+  await provider.api.DELETE("/jobs/{job_id}", { params: { path: { job_id: job.id } } });
   await expect(page.getByText(t("jobs.detail.deletedTitle"))).toBeVisible();
   await captureScreen(page, "jobs-detail-deleted");
 });
@@ -55,9 +55,9 @@ test("job detail of the provider", async ({ openApp, provider, customer, project
     title: "Bathroom extractor fan",
     amount: "190.00",
   });
-  const rejectedJob = await answerJob(customer.api, job, "reject", "Is there a cheaper model?");
+  const rejectedJob = await answerJob(customer, job, "reject", "Is there a cheaper model?");
   const editedJob = await updateJob(provider, rejectedJob, { amount: "140.00" });
-  await answerJob(customer.api, editedJob, "accept", "");
+  await answerJob(customer, editedJob, "accept");
   await createComment(customer, job, "Could you come on Monday?");
   const page = await openApp(provider, `/jobs/${job.id}`);
   const menuButton = page.getByRole("button", { name: t("jobs.detail.actions") });
@@ -95,6 +95,18 @@ test("job detail of the provider", async ({ openApp, provider, customer, project
   await createInvoice(provider, project, [job]);
   await expect(page.getByText(t("jobs.lock.invoiced.action"))).toBeVisible();
   await captureScreen(page, "jobs-detail-invoiced");
+});
+
+test("job detail without data", async ({ openApp, provider, project, t }) => {
+  const job = await createJob(provider, project);
+  const page = await openApp(provider);
+  const path = `/jobs/${job.id}`;
+  await captureQueryStates(page, t, { name: "jobs-detail", path, apiPath: path });
+
+  await page.route(`${API_URL}${path}/events`, (route) => route.fulfill({ status: 500 }));
+  await tapButton(page, t("ui.retry"));
+  await expect(page.getByText(t("jobs.history.loadFailed"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-history-error");
 });
 
 test("job with the longest texts and amount", async ({ openApp, customer, t }) => {
