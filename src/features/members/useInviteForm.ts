@@ -1,5 +1,4 @@
 import { type FormikHelpers, type FormikProps, useFormik } from "formik";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { toFormikValidate } from "zod-formik-adapter";
@@ -7,7 +6,7 @@ import { toFormikValidate } from "zod-formik-adapter";
 import { hasErrorCode } from "@/shared/api/ApiError";
 import type { MemberRead } from "@/shared/api/schema.generated";
 import { useCurrentUser } from "@/shared/session/useSession";
-import { dismissToast, showToast } from "@/shared/ui";
+import { showToast } from "@/shared/ui";
 
 import { INVITE_FIELD_ERROR_CODES, useInviteMemberMutation } from "./api/memberMutations";
 import { getInviteErrorMessage, getInviteResultMessage } from "./inviteMessages";
@@ -47,11 +46,6 @@ export function useInviteForm(projectId: string, members: MemberRead[]): InviteF
     validateOnBlur: false,
     onSubmit: sendInvite,
   });
-
-  // The Retry in the toast of a failed invite would invite the address from before the edit.
-  useEffect(() => {
-    if (formik.values.email !== "") dismissToast();
-  }, [formik.values.email]);
 
   return { formik, isSending: inviteMutation.isPending };
 }

@@ -58,7 +58,7 @@ describe("an accepted invite", () => {
 
     await submitInvite("office@example.com");
 
-    expect(await screen.findByText("office@example.com")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Options for office@example.com")).toBeOnTheScreen();
     expect(getEmailField()).toHaveDisplayValue("");
   });
 

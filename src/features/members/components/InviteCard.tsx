@@ -25,6 +25,7 @@ export function InviteCard({ projectId, members }: InviteCardProps): ReactElemen
           placeholder={t("members.invite.placeholder")}
           hint={t("members.invite.hint")}
           icon="mail-outline"
+          autoFocus={members.length === 0}
           inputMode="email"
           // Autofill would offer the user's own address.
           autoComplete="off"

@@ -17,6 +17,9 @@ interface MemberRowProps {
   member: MemberRead;
 }
 
+// Lets a long email address wrap before its "@" instead of inside a word.
+const ZERO_WIDTH_SPACE = "\u200b";
+
 export function MemberRow({ member }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
@@ -25,7 +28,7 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
 
   return (
     <ListRow
-      title={getMemberName(member)}
+      title={getMemberName(member).replace("@", `${ZERO_WIDTH_SPACE}@`)}
       titleLineCount={3}
       subtitle={member.user ? member.email : undefined}
       subtitleLineCount={1}
