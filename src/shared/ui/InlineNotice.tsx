@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { radii, spacing, tones, type Tone } from "@/shared/theme";
+import { MAX_FONT_SCALE, radii, spacing, tones, typography, type Tone } from "@/shared/theme";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
@@ -22,9 +22,12 @@ export function InlineNotice({
   icon,
   action,
 }: InlineNoticeProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = typography.captionStrong.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].fill }]}>
-      {icon && <AppIcon name={icon} size={18} color={tones[tone].text} />}
+      {icon && <AppIcon name={icon} size={lineHeight} color={tones[tone].text} />}
       <SplitRow end={action} style={styles.content}>
         <AppText role={tone === "error" ? "alert" : undefined} variant="captionStrong" tone={tone}>
           {message}

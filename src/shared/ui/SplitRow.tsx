@@ -12,18 +12,25 @@ import { spacing } from "@/shared/theme";
 interface SplitRowProps {
   /** An amount, tag or action. It moves to its own line before `children` get too narrow. */
   end: ReactNode;
+  /** The least width of `children` beside `end`, at the default font size. */
+  minStartWidth?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 const MIN_START_WIDTH = 118;
 
-export function SplitRow({ end, style, children }: SplitRowProps): ReactElement {
+export function SplitRow({
+  end,
+  minStartWidth = MIN_START_WIDTH,
+  style,
+  children,
+}: SplitRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.row, style]}>
-      <View style={[styles.start, { flexBasis: MIN_START_WIDTH * fontScale }]}>{children}</View>
+      <View style={[styles.start, { flexBasis: minStartWidth * fontScale }]}>{children}</View>
       {end}
     </View>
   );

@@ -8,12 +8,14 @@ import { colors, radii, sizes, spacing, TRANSITION_DURATION_MS } from "@/shared/
 
 import { AppText } from "./AppText";
 import { useIsModalOpen } from "./modalStore";
+import { SplitRow } from "./SplitRow";
 import { TextButton } from "./TextButton";
 import { dismissToast, useCurrentToast, useToastAction } from "./toastStore";
 import { useMaxToastInset } from "./useToastInset";
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
+const MIN_MESSAGE_WIDTH = 150;
 
 /** Shows the toast of `showToast`: above the bottom bars, or at the top while a modal is open. */
 export function Toast(): ReactElement | null {
@@ -44,6 +46,17 @@ export function Toast(): ReactElement | null {
   const position = isModalOpen
     ? { top: safeAreaInsets.top + spacing.gap }
     : { bottom: Math.max(toastInset, safeAreaInsets.bottom) + spacing.gap };
+  const actionButton = action && (
+    <TextButton
+      inline
+      label={action.label}
+      color="inversePrimary"
+      onPress={() => {
+        dismissToast();
+        action.onPress();
+      }}
+    />
+  );
 
   return (
     <KeyboardStickyView
@@ -52,19 +65,11 @@ export function Toast(): ReactElement | null {
     >
       <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)}>
         <View role="status" style={styles.toast}>
-          <AppText variant="bodySmall" color="inverseOnSurface" style={styles.message}>
-            {toast.message}
-          </AppText>
-          {action && (
-            <TextButton
-              label={action.label}
-              color="inversePrimary"
-              onPress={() => {
-                dismissToast();
-                action.onPress();
-              }}
-            />
-          )}
+          <SplitRow end={actionButton} minStartWidth={MIN_MESSAGE_WIDTH}>
+            <AppText variant="bodySmall" color="inverseOnSurface">
+              {toast.message}
+            </AppText>
+          </SplitRow>
         </View>
       </Animated.View>
     </KeyboardStickyView>
@@ -76,12 +81,10 @@ const styles = StyleSheet.create({
   nonInteractive: { pointerEvents: "none" },
   toast: {
     minHeight: sizes.button,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.page,
+    justifyContent: "center",
     paddingHorizontal: spacing.page,
+    paddingVertical: spacing.gap,
     borderRadius: radii.input,
     backgroundColor: colors.inverseSurface,
   },
-  message: { flex: 1, paddingVertical: spacing.gap },
 });

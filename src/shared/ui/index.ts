@@ -20,6 +20,7 @@ export { DateField } from "./DateField";
 export { EmptyState } from "./EmptyState";
 export { ErrorState } from "./ErrorState";
 export { FieldLayout } from "./FieldLayout";
+export { FieldRow } from "./FieldRow";
 export { FilterChips } from "./FilterChips";
 export { FloatingActionButton } from "./FloatingActionButton";
 export { FooterBar } from "./FooterBar";
