@@ -1,7 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors } from "@/shared/theme";
@@ -32,11 +37,13 @@ export function ModalTransition({
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const contentStyle = useAnimatedStyle(() =>
-    transition === "fade"
-      ? { opacity: progress.get() }
-      : { transform: [{ translateY: `${100 * (1 - progress.get())}%` }] },
-  );
+  const contentStyle = useAnimatedStyle(() => {
+    if (transition === "fade") {
+      return { opacity: progress.get() };
+    }
+    const offsetPercent = interpolate(progress.get(), [0, 1], [100, 0], "clamp");
+    return { transform: [{ translateY: `${offsetPercent}%` }] };
+  });
 
   useEffect(() => {
     progress.set(withTiming(isOpen ? 1 : 0, MODAL_TIMING));

@@ -55,7 +55,7 @@ export { Tag } from "./Tag";
 export { TagRow } from "./TagRow";
 export { TextButton } from "./TextButton";
 export { Toast } from "./Toast";
-export { dismissToast, expireToastAction, showToast } from "./toastStore";
+export { expireToastAction, showToast } from "./toastStore";
 export { TonalIcon } from "./TonalIcon";
 export { Touchable } from "./Touchable";
 export { useIsCompactLayout } from "./useIsCompactLayout";
