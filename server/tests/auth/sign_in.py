@@ -20,7 +20,12 @@ async def request_code(
 ) -> str:
     """Request a code and return it as read from its email."""
     (await post_code_request(client, email, **fields)).raise_for_status()
-    return re.findall(r"\b\d{6}\b", sent_emails[-1].text)[0]
+    return extract_code(sent_emails[-1])
+
+
+def extract_code(email: Email) -> str:
+    codes: list[str] = re.findall(r"\b\d{6}\b", email.text)
+    return codes[0]
 
 
 async def verify_code(client: AsyncClient, code: str, email: str = EMAIL) -> Response:

@@ -15,9 +15,11 @@ from httpx import AsyncClient, Limits
 
 from app.config import Settings
 from dev.databases import SERVER_DIRECTORY
-from tests.support.network import LOOPBACK_HOST, find_free_port, is_port_open
+from dev.smtp_catcher import LOOPBACK_HOST
+from tests.support.network import find_free_port, is_port_open
 from tests.support.polling import wait_until
 
+WORKER_COUNT = 2
 START_TIMEOUT_SECONDS = 120
 REQUEST_TIMEOUT_SECONDS = 120
 
@@ -59,19 +61,20 @@ def build_environment(settings: Settings) -> dict[str, str]:
         "SMTP_PORT": str(settings.smtp_port),
         "SMTP_SECURITY": settings.smtp_security,
         "MAIL_FROM": settings.mail_from,
+        "SIGN_IN_CODE_LIMIT_PER_IP": str(settings.sign_in_code_limit_per_ip),
     }
 
 
 @asynccontextmanager
 async def run_server_process(
-    settings: Settings, log_directory: Path, worker_count: int = 2
+    settings: Settings, log_directory: Path, entry_point: str = "app.main:app"
 ) -> AsyncIterator[ServerProcess]:
     port = find_free_port()
     server = ServerProcess(f"http://{LOOPBACK_HOST}:{port}", log_directory / "server.log")
-    arguments = [f"--host={LOOPBACK_HOST}", f"--port={port}", f"--workers={worker_count}"]
+    arguments = [f"--host={LOOPBACK_HOST}", f"--port={port}", f"--workers={WORKER_COUNT}"]
     with server.log_path.open("w") as log_file:
         process = await asyncio.create_subprocess_exec(
-            *[sys.executable, "-m", "uvicorn", "app.main:app", *arguments],
+            *[sys.executable, "-m", "uvicorn", entry_point, *arguments],
             cwd=SERVER_DIRECTORY,
             env=build_environment(settings),
             stdout=log_file,
@@ -79,7 +82,7 @@ async def run_server_process(
             start_new_session=True,
         )
     try:
-        await server.wait_for_worker_starts(worker_count)
+        await server.wait_for_worker_starts(WORKER_COUNT)
         await wait_until(lambda: is_port_open(port))
         yield server
     finally:
