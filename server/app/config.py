@@ -1,12 +1,23 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import Literal, TypeVar
+from tempfile import TemporaryFile
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_LENGTH = 32
+
+
+def _prepare_directory(directory: Path) -> Path:
+    """Create `directory` if it is missing, and check that a file can be written to it."""
+    try:
+        directory.mkdir(parents=True, exist_ok=True)
+        with TemporaryFile(dir=directory):
+            return directory
+    except OSError as error:
+        raise ValueError(f"path must be a writable directory: {error.strerror}") from error
 
 
 class DatabaseSettings(BaseSettings):
@@ -19,7 +30,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=MIN_JWT_SECRET_LENGTH)
-    media_directory: Path
+    media_directory: Annotated[Path, AfterValidator(_prepare_directory)]
     smtp_host: str
     smtp_port: int = Field(ge=1, le=65535)
     smtp_username: str | None = None

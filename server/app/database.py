@@ -12,6 +12,7 @@ from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from app.connection_pool import BoundedCheckoutPool
 
@@ -23,6 +24,7 @@ TCP_USER_TIMEOUT_MS = 5000
 SessionFactory = async_sessionmaker[AsyncSession]
 # The values of one row, by column name.
 RowValues = dict[str, Any]
+RowSelect = Select[*tuple[Any, ...]]
 
 
 def build_driver_url(database_url: str) -> URL:

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import Integer, Select, SQLColumnExpression, bindparam, tuple_
 
 from app.errors import InvalidFieldError
 from app.schemas import ApiModel, TimestampInput
@@ -20,6 +20,7 @@ SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 SortKey = tuple[object, ...]
 
 TIMESTAMP_AND_ID: TypeAdapter[SortKey] = TypeAdapter(tuple[TimestampInput, UUID])
+ROW_LIMIT = bindparam("row_limit", type_=Integer())
 
 
 class PageQuery(ApiModel):
@@ -28,6 +29,10 @@ class PageQuery(ApiModel):
     cursor: str | None = None
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
+    @property
+    def has_cursor(self) -> bool:
+        return self.cursor is not None
+
 
 class Page(ApiModel, Generic[ItemT]):
     items: list[ItemT]
@@ -35,18 +40,26 @@ class Page(ApiModel, Generic[ItemT]):
 
 
 def paginate_statement(
-    statement: SelectT,
-    page_query: PageQuery,
-    sort_columns: Sequence[SQLColumnExpression[Any]],
-    sort_key_type: TypeAdapter[SortKey] = TIMESTAMP_AND_ID,
+    statement: SelectT, sort_columns: Sequence[SQLColumnExpression[Any]], has_cursor: bool
 ) -> SelectT:
-    """Add the cursor condition, order and limit. Raises 422 for a malformed cursor."""
-    if page_query.cursor is not None:
-        sort_key = _decode_cursor(page_query.cursor, sort_key_type)
+    """Add the cursor condition, order and limit, whose values come from `build_page_params`."""
+    if has_cursor:
+        sort_key = tuple_(*(bindparam(f"sort_key_{index}") for index in range(len(sort_columns))))
         statement = statement.where(tuple_(*sort_columns) < sort_key)
     descending_columns = [column.desc() for column in sort_columns]
+    return statement.order_by(*descending_columns).limit(ROW_LIMIT)
+
+
+def build_page_params(
+    page_query: PageQuery, sort_key_type: TypeAdapter[SortKey] = TIMESTAMP_AND_ID
+) -> dict[str, object]:
+    """Raises 422 for a malformed cursor."""
     # The extra row tells build_page whether a next page exists.
-    return statement.order_by(*descending_columns).limit(page_query.limit + 1)
+    params: dict[str, object] = {"row_limit": page_query.limit + 1}
+    if page_query.cursor is not None:
+        sort_key = _decode_cursor(page_query.cursor, sort_key_type)
+        params |= {f"sort_key_{index}": value for index, value in enumerate(sort_key)}
+    return params
 
 
 def build_page(

@@ -7,6 +7,7 @@ from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from app.attachments.deletion import retry_file_deletions
 from app.attachments.storage import FileStorage
 from app.attachments.uploads import fail_expired_uploads
 from app.auth.cleanup import delete_expired_rows
@@ -37,6 +38,7 @@ async def run_scheduler(
     cleanup_tasks = (
         partial(delete_expired_rows, session_factory),
         partial(fail_expired_uploads, session_factory, file_storage),
+        partial(retry_file_deletions, session_factory, file_storage),
         partial(close_expired_sockets, session_factory, socket_registry),
     )
 

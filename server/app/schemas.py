@@ -1,7 +1,7 @@
 """The base model and the field types that the API schemas of every domain share."""
 
 import re
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated, TypeVar
 from uuid import UUID
@@ -22,6 +22,7 @@ from pydantic.json_schema import SkipJsonSchema
 
 MAX_REASON_LENGTH = 500
 AMOUNT_INPUT_PATTERN = r"^[0-9]{1,8}(\.[0-9]{1,2})?$"
+ISO_DATE_PATTERN = r"[0-9]{4}-[0-9]{2}-[0-9]{2}"
 # The bounds keep a timestamp representable as a datetime in every time zone.
 MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
@@ -55,10 +56,26 @@ def _format_amount(amount: Decimal) -> str:
     return f"{amount:.2f}"
 
 
+def _check_timestamp_format(value: object) -> object:
+    if not re.match(ISO_DATE_PATTERN, str(value)):
+        raise ValueError("timestamp must be in ISO 8601 format, with an offset")
+    return value
+
+
+def _check_date_format(value: object) -> object:
+    if not re.fullmatch(ISO_DATE_PATTERN, str(value)):
+        raise ValueError("date must be in YYYY-MM-DD format")
+    return value
+
+
 def _convert_to_utc(timestamp: datetime) -> datetime:
     if not MIN_TIMESTAMP <= timestamp <= MAX_TIMESTAMP:
         raise ValueError(f"timestamp must be from {MIN_TIMESTAMP} to {MAX_TIMESTAMP}")
     return timestamp.astimezone(UTC)
+
+
+def _strip_whitespace(value: object) -> object:
+    return value.strip() if isinstance(value, str) else value
 
 
 def _normalize_email(email: str) -> str:
@@ -84,7 +101,9 @@ Reason = Annotated[
     Annotated[Text, StringConstraints(max_length=MAX_REASON_LENGTH)] | None, EMPTY_AS_NULL
 ]
 
-EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_email)]
+EmailAddress = Annotated[
+    EmailStr, BeforeValidator(_strip_whitespace), AfterValidator(_normalize_email)
+]
 
 # An amount or a sum in a response.
 Amount = Annotated[Decimal, PlainSerializer(_format_amount, when_used="json")]
@@ -95,7 +114,11 @@ AmountInput = Annotated[
     WithJsonSchema({"type": "string", "pattern": AMOUNT_INPUT_PATTERN}),
 ]
 
-TimestampInput = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
+# Without the format checks, Pydantic reads a number or a string of digits as Unix time.
+TimestampInput = Annotated[
+    AwareDatetime, BeforeValidator(_check_timestamp_format), AfterValidator(_convert_to_utc)
+]
+DateInput = Annotated[date, BeforeValidator(_check_date_format)]
 
 # A PATCH field that cannot be cleared: `name: Omittable[ProjectName] = None`.
 Omittable = Annotated[ValueT | SkipJsonSchema[None], BeforeValidator(_reject_null)]

@@ -1,10 +1,7 @@
 """The storage keys of an attachment's files: `<attachment id>.<random id>.<variant>`."""
 
-from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID, uuid4
-
-from app.attachments.storage import FileStorage
 
 
 class FileVariant(StrEnum):
@@ -19,8 +16,3 @@ def generate_object_key(attachment_id: UUID) -> str:
 
 def build_file_key(object_key: str, variant: FileVariant) -> str:
     return f"{object_key}.{variant}"
-
-
-async def delete_attachment_files(storage: FileStorage, attachment_ids: Iterable[UUID]) -> None:
-    """Delete the files of every upload to these attachments, including interrupted ones."""
-    await storage.delete_files([str(attachment_id) for attachment_id in attachment_ids])

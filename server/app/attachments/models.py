@@ -40,3 +40,11 @@ class Attachment(SQLModel, table=True):
         default=AttachmentState.UPLOADING, sa_type=build_enum_type(AttachmentState)
     )
     created_at: datetime = Field(default_factory=get_current_time)
+
+
+class FileTombstone(SQLModel, table=True):
+    """Marks the files whose key starts with `key_prefix` as deleted, until they are."""
+
+    __tablename__ = "file_tombstone"
+
+    key_prefix: str = Field(primary_key=True)

@@ -7,10 +7,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.responses import Response
 
 from app.attachments.access import authorize_attachment, check_uploader, lock_attachment
-from app.attachments.files import FileVariant, build_file_key, delete_attachment_files
+from app.attachments.deletion import commit_and_delete_files
+from app.attachments.files import FileVariant, build_file_key
 from app.attachments.images import THUMBNAIL_MIME
 from app.attachments.limits import MAX_ATTACHMENTS_PER_JOB, check_mime, check_size_bytes
-from app.attachments.models import Attachment, AttachmentState
+from app.attachments.models import Attachment, AttachmentState, FileTombstone
 from app.attachments.schemas import AttachmentCreate, AttachmentRead, UploadTarget
 from app.attachments.storage import FileStorage
 from app.database import insert_if_absent
@@ -52,7 +53,9 @@ async def create_attachment(
     attachment = Attachment(
         id=body.id, job_id=job_id, uploader_id=user.id, mime=body.mime, size_bytes=body.size_bytes
     )
-    if not await insert_if_absent(session, attachment):
+    is_inserted = await insert_if_absent(session, attachment)
+    # The tombstone of a deleted attachment with this id would delete the new files too.
+    if not is_inserted or await session.get(FileTombstone, str(body.id)) is not None:
         raise ApiError(ErrorCode.ID_CONFLICT, f"id={body.id} belongs to another attachment")
     return _build_upload_target(attachment)
 
@@ -116,9 +119,7 @@ async def delete_attachment(
 
     await session.delete(attachment)
     await publish_change(session, access.project.id, job_id=attachment.job_id)
-    # Commit first, so that a rollback cannot leave a ready attachment without files.
-    await session.commit()
-    await delete_attachment_files(storage, [attachment_id])
+    await commit_and_delete_files(session, storage, [attachment_id])
 
 
 async def _count_attachments(session: AsyncSession, job_id: UUID) -> int:

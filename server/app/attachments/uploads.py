@@ -11,12 +11,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.attachments.access import authorize_attachment, check_uploader, lock_attachment
-from app.attachments.files import (
-    FileVariant,
-    build_file_key,
-    delete_attachment_files,
-    generate_object_key,
-)
+from app.attachments.deletion import commit_and_delete_files, insert_tombstones, try_delete_files
+from app.attachments.files import FileVariant, build_file_key, generate_object_key
 from app.attachments.models import Attachment, AttachmentState
 from app.attachments.processing import ProcessedMedia, process_media
 from app.attachments.storage import FileStorage
@@ -58,8 +54,10 @@ async def upload_attachment_content(
         attachment, _access = await lock_attachment(session, user, attachment_id)
         _check_accepts_content(attachment, user)
     except Exception:
-        await storage.delete_files([object_key])
+        is_deleted = await try_delete_files(storage, [object_key])
         await session.rollback()
+        if not is_deleted:
+            await insert_tombstones(session, [object_key])
         statement = _SELECT_UPLOADING.where(col(Attachment.id) == attachment_id).with_for_update()
         await _fail_uploads(session, storage, statement)
         raise
@@ -69,8 +67,8 @@ async def upload_attachment_content(
     attachment.mime = media.mime
     attachment.size_bytes = media.size_bytes
     await session.commit()
-    if replaced_object_key is not None:
-        await storage.delete_files([replaced_object_key])
+    if replaced_object_key and not await try_delete_files(storage, [replaced_object_key]):
+        await insert_tombstones(session, [replaced_object_key])
 
 
 async def fail_expired_uploads(session_factory: SessionFactory, storage: FileStorage) -> None:
@@ -110,5 +108,4 @@ async def _fail_uploads(
     for attachment in attachments:
         attachment.state = AttachmentState.FAILED
         attachment.object_key = None
-    await session.commit()
-    await delete_attachment_files(storage, [attachment.id for attachment in attachments])
+    await commit_and_delete_files(session, storage, [attachment.id for attachment in attachments])

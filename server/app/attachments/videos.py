@@ -8,7 +8,7 @@ import av
 from av.container import InputContainer
 from PIL import Image
 
-from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS
+from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS, scale_size
 from app.attachments.limits import MAX_PIXEL_COUNT, check_pixel_count
 from app.errors import ApiError, ErrorCode
 
@@ -29,10 +29,8 @@ def decode_first_frame(source: IO[bytes], ffmpeg_format: str) -> Image.Image:
         frame = next(container.decode(stream), None)
         if frame is None:
             raise _build_undecodable_error(ffmpeg_format)
-        scale = min(1, THUMBNAIL_MAX_EDGE_PIXELS / max(frame.width, frame.height))
-        image = frame.to_image(
-            width=max(1, round(frame.width * scale)), height=max(1, round(frame.height * scale))
-        )
+        width, height = scale_size((frame.width, frame.height), THUMBNAIL_MAX_EDGE_PIXELS)
+        image = frame.to_image(width=width, height=height)
         return image.rotate(frame.rotation, expand=True)
 
 

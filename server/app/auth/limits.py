@@ -1,6 +1,7 @@
 """The rate limits on sign-in codes."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,10 +17,16 @@ DAILY_CODES_PER_ADDRESS = RateLimit(
 
 async def consume_sign_in_limits(
     session: AsyncSession, settings: Settings, client_ip: str, email: str
-) -> None:
-    """Count one code toward every limit. Raises `rate_limited` when any of them is reached."""
+) -> list[UUID]:
+    """Count one code toward every limit, and return the ids of the address's hits.
+
+    Raises `rate_limited` when any limit is reached.
+    """
     codes_per_ip = RateLimit("codes_per_ip", settings.sign_in_code_limit_per_ip, SHORT_WINDOW)
     # The longest window comes first, so that Retry-After names the longest wait.
-    await consume_rate_limit(session, settings, DAILY_CODES_PER_ADDRESS, key=email)
-    await consume_rate_limit(session, settings, CODES_PER_ADDRESS, key=email)
+    address_hit_ids = [
+        await consume_rate_limit(session, settings, DAILY_CODES_PER_ADDRESS, key=email),
+        await consume_rate_limit(session, settings, CODES_PER_ADDRESS, key=email),
+    ]
     await consume_rate_limit(session, settings, codes_per_ip, key=client_ip)
+    return address_hit_ids

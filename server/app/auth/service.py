@@ -20,6 +20,7 @@ from app.mail.builders import build_sign_in_code_email
 from app.mail.mailer import MailDeliveryError, Mailer
 from app.members.invites import activate_invites
 from app.notifications.publishing import publish_session_end
+from app.rate_limits.service import delete_rate_limit_hits
 from app.users.schemas import UserRead
 from app.users.service import get_or_create_user
 
@@ -37,24 +38,15 @@ async def send_sign_in_code(
     client_ip: str,
     body: SignInCodeCreate,
 ) -> None:
-    """Replace the address's code and email it. Raises `rate_limited` and `mail_unavailable`.
+    """Email a code that replaces the last one. Raises `rate_limited` and `mail_unavailable`.
 
     The account is never read, so the response cannot reveal whether it exists.
     """
-    await consume_sign_in_limits(session, settings, client_ip, body.email)
-
-    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    values = SignInCode(
-        email=body.email,
-        code_hash=hash_code(settings, body.email, code),
-        language=body.language,
-        expires_at=get_current_time() + timedelta(minutes=CODE_TTL_MINUTES),
-    ).model_dump()
-    statement = insert(SignInCode).values(values)
-    await session.exec(statement.on_conflict_do_update(index_elements=["email"], set_=values))
+    address_hit_ids = await consume_sign_in_limits(session, settings, client_ip, body.email)
     # The commit releases the connection before the SMTP call.
     await session.commit()
 
+    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     email = build_sign_in_code_email(
         to=body.email, language=body.language, code=code, ttl_minutes=CODE_TTL_MINUTES
     )
@@ -62,8 +54,13 @@ async def send_sign_in_code(
         await mailer.send_email(email)
     except MailDeliveryError as error:
         logger.warning("Sign-in email failed: %s", error)
+        # Retries during an outage must not lock the address out. The IP's hit still bounds them.
+        await delete_rate_limit_hits(session, address_hit_ids)
+        await session.commit()
         message = "The SMTP server did not accept the email"
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, message) from error
+    # Stored after the send, so that a failed resend keeps the delivered code valid.
+    await _store_code(session, settings, body, code)
 
 
 async def verify_sign_in_code(
@@ -97,6 +94,19 @@ async def revoke_session(session: AsyncSession, authentication: Authentication) 
 
 def hash_code(settings: Settings, email: str, code: str) -> str:
     return compute_keyed_hash(settings, "sign_in_code", email, code)
+
+
+async def _store_code(
+    session: AsyncSession, settings: Settings, body: SignInCodeCreate, code: str
+) -> None:
+    values = SignInCode(
+        email=body.email,
+        code_hash=hash_code(settings, body.email, code),
+        language=body.language,
+        expires_at=get_current_time() + timedelta(minutes=CODE_TTL_MINUTES),
+    ).model_dump()
+    statement = insert(SignInCode).values(values)
+    await session.exec(statement.on_conflict_do_update(index_elements=["email"], set_=values))
 
 
 def _is_code_usable(stored_code: SignInCode) -> bool:

@@ -28,7 +28,7 @@ async def lock_billing_request(
     return await session.get_one(BillingRequest, request_id, populate_existing=True)
 
 
-def require_state(request: BillingRequest, allowed_states: Collection[BillingRequestState]) -> None:
+def check_state(request: BillingRequest, allowed_states: Collection[BillingRequestState]) -> None:
     """Raise `invalid_state` unless `request` is in one of `allowed_states`."""
     if request.state not in allowed_states:
         message = (

@@ -2,21 +2,20 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
-from typing import Any
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, inspect
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.attachments.models import Attachment, AttachmentState
 from app.billing.access import BY_REQUEST_ID
 from app.billing.amounts import sum_amounts
-from app.billing.models import BillingRequest, BillingRequestLine
+from app.billing.models import BillingRequest, BillingRequestLine, BillingRequestState
 from app.billing.schemas import BillingRequestLineRead, BillingRequestQuery, BillingRequestRead
-from app.database import fetch_rows
+from app.database import RowSelect, RowValues, fetch_rows
 from app.invoices.models import Invoice
 from app.jobs.models import Job
 from app.pagination import Page
@@ -26,15 +25,10 @@ from app.projects.access import (
     get_role,
 )
 from app.projects.models import Project
-from app.projects.paging import ListDefinition, list_page_ids
+from app.projects.paging import ListDefinition, fetch_page
 from app.schemas import UserSummary
 from app.users.models import User
 
-# Columns: the request, its project, the owner, the answering user and the linked invoice.
-RequestSelect = Select[BillingRequest, Project, User, User | None, Invoice | None]
-
-_REQUEST_IDS = bindparam("request_ids", type_=ARRAY(Uuid()))
-_SORT_COLUMNS = (col(BillingRequest.created_at), col(BillingRequest.id))
 _AnsweringUser = aliased(User, name="answering_user")
 
 # Linking frees the jobs that it leaves out, so all held jobs share one invoice_id.
@@ -45,15 +39,22 @@ _HELD_JOBS_INVOICE_ID = (
     .correlate(BillingRequest)
     .scalar_subquery()
 )
-_SELECT_REQUESTS: RequestSelect = (
-    RequestSelect(BillingRequest, Project, User, _AnsweringUser, Invoice)
-    .join(Project, col(Project.id) == BillingRequest.project_id)
+_SELECT_REQUESTS = (
+    RowSelect(
+        *inspect(BillingRequest).columns,
+        col(Project.name).label("project_name"),
+        col(Project.owner_id),
+        col(User.display_name).label("owner_name"),
+        col(_AnsweringUser.display_name).label("answered_by_name"),
+        col(Invoice.id).label("invoice_id"),
+        col(Invoice.external_number).label("invoice_number"),
+    )
+    .join_from(BillingRequest, Project, col(Project.id) == BillingRequest.project_id)
     .join(User, col(User.id) == Project.owner_id)
     .outerjoin(_AnsweringUser, col(_AnsweringUser.id) == BillingRequest.answered_by_id)
     .outerjoin(Invoice, col(Invoice.id) == _HELD_JOBS_INVOICE_ID)
-    .where(col(BillingRequest.id) == any_(_REQUEST_IDS))
-    .order_by(*(column.desc() for column in _SORT_COLUMNS))
 )
+_SELECT_REQUEST = _SELECT_REQUESTS.where(col(BillingRequest.id) == bindparam("request_id"))
 
 _THUMBNAIL_ATTACHMENT_ID = (
     select(col(Attachment.id))
@@ -70,8 +71,9 @@ _HOLDING_REQUEST_ID = (
     .where(col(Job.id) == BillingRequestLine.job_id)
     .scalar_subquery()
 )
-_SELECT_LINES: Select[*tuple[Any, ...]] = (
-    Select(
+_REQUEST_IDS = bindparam("request_ids", type_=ARRAY(Uuid()))
+_SELECT_LINES = (
+    RowSelect(
         *inspect(BillingRequestLine).columns,
         _THUMBNAIL_ATTACHMENT_ID.label("thumbnail_attachment_id"),
         (col(BillingRequestLine.billing_request_id) == _HOLDING_REQUEST_ID).label("is_held"),
@@ -92,14 +94,9 @@ async def list_billing_requests(
     session: AsyncSession, user: User, query: BillingRequestQuery
 ) -> Page[BillingRequestRead]:
     """List visible requests, newest first. A `project_id` raises like `authorize_project`."""
-    definition = ListDefinition(
-        project_id_column=col(BillingRequest.project_id),
-        sort_columns=_SORT_COLUMNS,
-        conditions=[col(BillingRequest.state).in_(query.state)] if query.state else [],
-    )
-    id_page = await list_page_ids(session, user, query, definition)
-    requests = await _read_requests(session, user, id_page.items)
-    return Page(items=requests, next_cursor=id_page.next_cursor)
+    page = await fetch_page(session, user, query, _define_list(frozenset(query.state)))
+    requests = await _build_requests(session, user, page.items)
+    return Page(items=requests, next_cursor=page.next_cursor)
 
 
 async def get_billing_request(
@@ -114,46 +111,47 @@ async def read_authorized_request(
     session: AsyncSession, user: User, request_id: UUID
 ) -> BillingRequestRead:
     """Return a request of a project for which `user` is already authorized."""
-    requests = await _read_requests(session, user, [request_id])
-    if not requests:
+    rows = await fetch_rows(session, _SELECT_REQUEST, {"request_id": request_id})
+    if not rows:
         raise build_not_found_error()
-    return requests[0]
+    [request] = await _build_requests(session, user, rows)
+    return request
 
 
-async def _read_requests(
-    session: AsyncSession, user: User, request_ids: list[UUID]
+@lru_cache
+def _define_list(states: frozenset[BillingRequestState]) -> ListDefinition:
+    return ListDefinition(
+        statement=_SELECT_REQUESTS,
+        project_id_column=col(BillingRequest.project_id),
+        sort_columns={"created_at": col(BillingRequest.created_at), "id": col(BillingRequest.id)},
+        conditions=[col(BillingRequest.state).in_(states)] if states else [],
+    )
+
+
+async def _build_requests(
+    session: AsyncSession, user: User, rows: list[RowValues]
 ) -> list[BillingRequestRead]:
-    rows = (await session.exec(_SELECT_REQUESTS, params={"request_ids": request_ids})).all()
-    lines_by_request_id = await _read_lines(session, request_ids)
-    requests = []
-    for request, project, owner, answering_user, invoice in rows:
-        lines = lines_by_request_id[request.id]
-        approved_amount = sum_amounts(line.amount for line in lines.approved)
-        requests.append(
-            BillingRequestRead(
-                id=request.id,
-                project_id=project.id,
-                project_name=project.name,
-                owner=UserSummary.model_validate(owner),
-                role=get_role(owner.id, user.id),
-                state=request.state,
-                requested_job_ids=[line.job_id for line in lines.requested],
-                approved_job_ids=[line.job_id for line in lines.approved] or None,
-                held_job_ids=[line.job_id for line in lines.held],
-                lines=lines.requested,
-                requested_amount=sum_amounts(line.amount for line in lines.requested),
-                approved_amount=approved_amount if lines.approved else None,
-                reason=request.reason,
-                created_at=request.created_at,
-                reminded_at=request.reminded_at,
-                answered_at=request.answered_at,
-                answered_by=UserSummary.model_validate(answering_user) if answering_user else None,
-                cancelled_at=request.cancelled_at,
-                invoice_id=invoice.id if invoice else None,
-                invoice_number=invoice.external_number if invoice else None,
-            )
-        )
-    return requests
+    lines_by_request_id = await _read_lines(session, [row["id"] for row in rows])
+    return [_build_request(user, row, lines_by_request_id[row["id"]]) for row in rows]
+
+
+def _build_request(user: User, row: RowValues, lines: _RequestLines) -> BillingRequestRead:
+    answered_by = None
+    if row["answered_by_id"] is not None:
+        answered_by = UserSummary(id=row["answered_by_id"], display_name=row["answered_by_name"])
+    approved_amount = sum_amounts(line.amount for line in lines.approved)
+    return BillingRequestRead(
+        **row,
+        owner=UserSummary(id=row["owner_id"], display_name=row["owner_name"]),
+        role=get_role(row["owner_id"], user.id),
+        requested_job_ids=[line.job_id for line in lines.requested],
+        approved_job_ids=[line.job_id for line in lines.approved] or None,
+        held_job_ids=[line.job_id for line in lines.held],
+        lines=lines.requested,
+        requested_amount=sum_amounts(line.amount for line in lines.requested),
+        approved_amount=approved_amount if lines.approved else None,
+        answered_by=answered_by,
+    )
 
 
 async def _read_lines(session: AsyncSession, request_ids: list[UUID]) -> dict[UUID, _RequestLines]:

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.billing.access import lock_billing_request, require_state
+from app.billing.access import check_state, lock_billing_request
 from app.billing.models import BillingRequest, BillingRequestState
 from app.billing.queries import read_authorized_request
 from app.billing.schemas import BillingRequestRead
@@ -32,7 +32,7 @@ async def remind_billing_request(
     REMINDER_INTERVAL_HOURS of the previous reminder, manual or automatic.
     """
     request = await lock_billing_request(session, user, request_id, Role.PROVIDER)
-    require_state(request, [BillingRequestState.PENDING])
+    check_state(request, [BillingRequestState.PENDING])
     _check_reminder_interval(request)
     await _send_reminder(session, request, actor_id=user.id)
     return await read_authorized_request(session, user, request.id)

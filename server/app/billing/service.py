@@ -7,7 +7,7 @@ from sqlalchemy import func, insert, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.billing.access import lock_billing_request, require_state
+from app.billing.access import check_state, lock_billing_request
 from app.billing.eligibility import load_billable_jobs
 from app.billing.models import OPEN_STATES, BillingRequest, BillingRequestLine, BillingRequestState
 from app.billing.queries import read_authorized_request
@@ -53,7 +53,7 @@ async def create_billing_request(
         return await _read_retried_request(session, user, project_id, body.id)
 
     jobs = await load_billable_jobs(session, project_id, body.job_ids, [BillingStatus.ELIGIBLE])
-    await _require_active_member(session, project_id)
+    await _check_active_member(session, project_id)
     for job in jobs:
         job.billing_request_id = request.id
     await _copy_held_jobs_to_lines(session, request.id)
@@ -70,7 +70,7 @@ async def approve_billing_request(
     outside the request.
     """
     request = await lock_billing_request(session, user, request_id, Role.CUSTOMER)
-    require_state(request, [BillingRequestState.PENDING])
+    check_state(request, [BillingRequestState.PENDING])
     await _approve_lines(session, request.id, body.job_ids)
     await _release_jobs(session, request.id, excluded_job_ids=body.job_ids)
     _record_answer(request, await _derive_approved_state(session, request.id), user, body.reason)
@@ -83,7 +83,7 @@ async def reject_billing_request(
 ) -> BillingRequestRead:
     """Reject a request and free its jobs. Raises `invalid_state` unless it is pending."""
     request = await lock_billing_request(session, user, request_id, Role.CUSTOMER)
-    require_state(request, [BillingRequestState.PENDING])
+    check_state(request, [BillingRequestState.PENDING])
     await _release_jobs(session, request.id)
     _record_answer(request, BillingRequestState.REJECTED, user, body.reason)
     await _publish_state(session, user, request)
@@ -99,9 +99,9 @@ async def cancel_billing_request(
     state differs from a given `body.expected_state`.
     """
     request = await lock_billing_request(session, user, request_id, Role.PROVIDER)
-    require_state(request, OPEN_STATES)
+    check_state(request, OPEN_STATES)
     if body.expected_state is not None:
-        require_state(request, [body.expected_state])
+        check_state(request, [body.expected_state])
     await _release_jobs(session, request.id)
     request.state = BillingRequestState.CANCELLED
     request.cancelled_at = get_current_time()
@@ -135,7 +135,7 @@ async def _read_retried_request(
     return await read_authorized_request(session, user, request_id)
 
 
-async def _require_active_member(session: AsyncSession, project_id: UUID) -> None:
+async def _check_active_member(session: AsyncSession, project_id: UUID) -> None:
     statement = select(col(Membership.id)).where(
         col(Membership.project_id) == project_id, col(Membership.status) == MembershipStatus.ACTIVE
     )

@@ -19,7 +19,7 @@ from app.notifications.publishing import (
     publish_change,
     publish_event,
 )
-from app.pagination import Page, PageQuery, build_page, paginate_statement
+from app.pagination import Page, PageQuery, build_page, build_page_params, paginate_statement
 from app.projects.access import RESOURCE_ID, ProjectLookup, build_not_found_error, lock_project
 from app.schemas import UserSummary
 from app.users.models import User
@@ -43,9 +43,11 @@ async def list_comments(
     """List the comments that are not deleted, newest first."""
     await authorize_job(session, user, job_id)
     statement = paginate_statement(
-        _SELECT_COMMENTS_WITH_AUTHOR_NAME, page_query, [col(Comment.created_at), col(Comment.id)]
+        _SELECT_COMMENTS_WITH_AUTHOR_NAME,
+        [col(Comment.created_at), col(Comment.id)],
+        page_query.has_cursor,
     )
-    rows = await session.exec(statement, params={"job_id": job_id})
+    rows = await session.exec(statement, params={"job_id": job_id, **build_page_params(page_query)})
     comments = [_build_comment_read(comment, author_name) for comment, author_name in rows]
     return build_page(comments, page_query, lambda comment: (comment.created_at, comment.id))
 

@@ -1,6 +1,7 @@
 """The CSV export of invoiced jobs, in the dialect that Excel expects for the user's language."""
 
 import csv
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -25,6 +26,8 @@ from app.users.models import User
 
 # A spreadsheet evaluates a cell that starts with one of these as a formula.
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+# Excel converts such text to a number, date or time: 007 becomes 7, and 1/2027 becomes Jan-27.
+NUMERIC_TEXT_PATTERN = re.compile(r"[0-9][0-9/.,: -]*")
 
 
 @dataclass(frozen=True)
@@ -103,6 +106,8 @@ async def export_invoices(session: AsyncSession, user: User, query: InvoiceExpor
     if query.year is not None:
         statement = statement.where(extract("year", col(Invoice.invoice_date)) == query.year)
     rows = [ExportRow(*row) for row in await session.exec(statement)]
+    # The commit releases the connection before the file is rendered.
+    await session.commit()
     csv_format = CSV_FORMAT_BY_LANGUAGE[user.language]
     # The export is unpaged, so rendering it on the event loop would delay other calls.
     return await run_in_threadpool(_render_csv, rows, csv_format, ZoneInfo(query.time_zone))
@@ -115,11 +120,11 @@ def _render_csv(rows: Iterable[ExportRow], csv_format: CsvFormat, time_zone: Zon
     for row in rows:
         writer.writerow(
             [
-                _escape_formula(row.invoice_number),
+                _escape_text(row.invoice_number),
                 row.invoice_date.isoformat(),
-                _escape_formula(row.project_name),
-                _escape_formula(row.customer_company or ""),
-                _escape_formula(row.title),
+                _escape_text(row.project_name),
+                _escape_text(row.customer_company or ""),
+                _escape_text(row.title),
                 row.done_at.astimezone(time_zone).date().isoformat(),
                 _format_amount(row.amount, csv_format.decimal_separator),
             ]
@@ -128,7 +133,10 @@ def _render_csv(rows: Iterable[ExportRow], csv_format: CsvFormat, time_zone: Zon
     return output.getvalue().encode("utf-8-sig")
 
 
-def _escape_formula(text: str) -> str:
+def _escape_text(text: str) -> str:
+    if NUMERIC_TEXT_PATTERN.fullmatch(text):
+        # The pattern admits no quote, so this formula can only be a string literal.
+        return f'="{text}"'
     return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
 
 

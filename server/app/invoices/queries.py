@@ -2,17 +2,15 @@
 
 from collections import defaultdict
 from datetime import date
-from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, Uuid, any_, bindparam
-from sqlmodel import col, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, inspect
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.billing.amounts import sum_amounts
-from app.database import fetch_rows
+from app.database import RowSelect, RowValues, fetch_rows
 from app.invoices.access import BY_INVOICE_ID
 from app.invoices.models import Invoice
 from app.invoices.schemas import InvoiceJobRead, InvoiceRead
@@ -24,26 +22,27 @@ from app.projects.access import (
     get_role,
 )
 from app.projects.models import Project, Role
-from app.projects.paging import ListDefinition, ProjectPageQuery, list_page_ids
+from app.projects.paging import ListDefinition, ProjectPageQuery, fetch_page
 from app.schemas import TimestampInput
 from app.users.models import User
 
+_SELECT_INVOICES = RowSelect(
+    *inspect(Invoice).columns, col(Project.name).label("project_name"), col(Project.owner_id)
+).join(Project, col(Project.id) == Invoice.project_id)
+_SELECT_INVOICE = _SELECT_INVOICES.where(col(Invoice.id) == bindparam("invoice_id"))
 _INVOICE_LIST = ListDefinition(
+    statement=_SELECT_INVOICES,
     project_id_column=col(Invoice.project_id),
-    sort_columns=[col(Invoice.invoice_date), col(Invoice.created_at), col(Invoice.id)],
+    sort_columns={
+        "invoice_date": col(Invoice.invoice_date),
+        "created_at": col(Invoice.created_at),
+        "id": col(Invoice.id),
+    },
     sort_key_type=TypeAdapter(tuple[date, TimestampInput, UUID]),
 )
-
-_INVOICE_IDS = bindparam("invoice_ids", type_=ARRAY(Uuid()))
-_SELECT_INVOICES = (
-    select(Invoice, col(Project.name), col(Project.owner_id))
-    .join(Project, col(Project.id) == Invoice.project_id)
-    .where(col(Invoice.id) == any_(_INVOICE_IDS))
-    .order_by(*(column.desc() for column in _INVOICE_LIST.sort_columns))
-)
-_SELECT_INVOICED_JOBS: Select[*tuple[Any, ...]] = (
-    Select(col(Job.invoice_id), col(Job.id), col(Job.title), col(Job.amount), col(Job.done_at))
-    .where(col(Job.invoice_id) == any_(_INVOICE_IDS))
+_SELECT_INVOICED_JOBS = (
+    RowSelect(col(Job.invoice_id), col(Job.id), col(Job.title), col(Job.amount), col(Job.done_at))
+    .where(col(Job.invoice_id) == any_(bindparam("invoice_ids", type_=ARRAY(Uuid()))))
     .order_by(col(Job.done_at).desc(), col(Job.id).desc())
 )
 
@@ -52,9 +51,9 @@ async def list_invoices(
     session: AsyncSession, user: User, query: ProjectPageQuery
 ) -> Page[InvoiceRead]:
     """List visible invoices, latest date first. A `project_id` raises like `authorize_project`."""
-    id_page = await list_page_ids(session, user, query, _INVOICE_LIST)
-    invoices = await _read_invoices(session, user, id_page.items)
-    return Page(items=invoices, next_cursor=id_page.next_cursor)
+    page = await fetch_page(session, user, query, _INVOICE_LIST)
+    invoices = await _build_invoices(session, user, page.items)
+    return Page(items=invoices, next_cursor=page.next_cursor)
 
 
 async def get_invoice(session: AsyncSession, user: User, invoice_id: UUID) -> InvoiceRead:
@@ -67,37 +66,25 @@ async def read_authorized_invoice(
     session: AsyncSession, user: User, invoice_id: UUID
 ) -> InvoiceRead:
     """Return an invoice of a project for which `user` is already authorized."""
-    invoices = await _read_invoices(session, user, [invoice_id])
-    if not invoices:
+    rows = await fetch_rows(session, _SELECT_INVOICE, {"invoice_id": invoice_id})
+    if not rows:
         raise build_not_found_error()
-    return invoices[0]
+    [invoice] = await _build_invoices(session, user, rows)
+    return invoice
 
 
-async def _read_invoices(
-    session: AsyncSession, user: User, invoice_ids: list[UUID]
+async def _build_invoices(
+    session: AsyncSession, user: User, rows: list[RowValues]
 ) -> list[InvoiceRead]:
-    rows = (await session.exec(_SELECT_INVOICES, params={"invoice_ids": invoice_ids})).all()
-    jobs_by_invoice_id = await _read_invoiced_jobs(session, invoice_ids)
-    invoices = []
-    for invoice, project_name, owner_id in rows:
-        role = get_role(owner_id, user.id)
-        jobs = jobs_by_invoice_id[invoice.id]
-        invoices.append(
-            InvoiceRead(
-                id=invoice.id,
-                project_id=invoice.project_id,
-                project_name=project_name,
-                role=role,
-                external_number=invoice.external_number,
-                invoice_date=invoice.invoice_date,
-                note=invoice.note if role is Role.PROVIDER else None,
-                billing_request_id=invoice.billing_request_id,
-                jobs=jobs,
-                total_amount=sum_amounts(job.amount for job in jobs),
-                created_at=invoice.created_at,
-            )
-        )
-    return invoices
+    jobs_by_invoice_id = await _read_invoiced_jobs(session, [row["id"] for row in rows])
+    return [_build_invoice(user, row, jobs_by_invoice_id[row["id"]]) for row in rows]
+
+
+def _build_invoice(user: User, row: RowValues, jobs: list[InvoiceJobRead]) -> InvoiceRead:
+    role = get_role(row["owner_id"], user.id)
+    visible_row = row if role is Role.PROVIDER else row | {"note": None}
+    total_amount = sum_amounts(job.amount for job in jobs)
+    return InvoiceRead(**visible_row, role=role, jobs=jobs, total_amount=total_amount)
 
 
 async def _read_invoiced_jobs(

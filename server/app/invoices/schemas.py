@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 
 from app.billing.schemas import JobIds
 from app.projects.models import Role
-from app.schemas import EMPTY_AS_NULL, Amount, ApiModel, Omittable, Text
+from app.schemas import EMPTY_AS_NULL, Amount, ApiModel, DateInput, Omittable, Text
 
 MAX_INVOICE_NUMBER_LENGTH = 40
 MAX_INVOICE_NOTE_LENGTH = 500
@@ -30,13 +30,13 @@ class InvoiceCreate(ApiModel):
     id: UUID
     job_ids: JobIds
     external_number: InvoiceNumber
-    invoice_date: date
+    invoice_date: DateInput
     note: InvoiceNote = None
 
 
 class InvoiceUpdate(ApiModel):
     external_number: Omittable[InvoiceNumber] = None
-    invoice_date: Omittable[date] = None
+    invoice_date: Omittable[DateInput] = None
     note: InvoiceNote = None
 
 

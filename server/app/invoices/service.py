@@ -52,7 +52,7 @@ async def link_invoice(
         note=body.note,
         billing_request_id=request_ids[0] if len(request_ids) == 1 else None,
     )
-    await _require_unused_number(session, invoice, body.external_number, body.invoice_date)
+    await _check_unused_number(session, invoice, body.external_number, body.invoice_date)
     # The project lock does not stop a transaction in another project from taking the id.
     if not await insert_if_absent(session, invoice):
         raise _build_id_conflict_error(body.id, project_id)
@@ -80,7 +80,7 @@ async def update_invoice(
     invoice = await lock_invoice(session, user, invoice_id)
     external_number = body.external_number or invoice.external_number
     invoice_date = body.invoice_date or invoice.invoice_date
-    await _require_unused_number(session, invoice, external_number, invoice_date)
+    await _check_unused_number(session, invoice, external_number, invoice_date)
     invoice.sqlmodel_update(body.model_dump(exclude_unset=True))
     await publish_change(session, invoice.project_id)
     return await read_authorized_invoice(session, user, invoice.id)
@@ -103,7 +103,7 @@ async def unlink_invoice(session: AsyncSession, user: User, invoice_id: UUID) ->
     await publish_change(session, invoice.project_id)
 
 
-async def _require_unused_number(
+async def _check_unused_number(
     session: AsyncSession, invoice: Invoice, external_number: str, invoice_date: date
 ) -> None:
     statement = select(col(Invoice.id)).where(

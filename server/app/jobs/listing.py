@@ -1,16 +1,36 @@
 """The paged job list behind the feed, the totals tiles and search."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_
-from sqlmodel import col
+from functools import lru_cache
+from typing import NamedTuple
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, String, bindparam, func, or_
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job, JobStatus
-from app.jobs.queries import read_jobs
+from app.jobs.models import Job, JobAcceptance, JobPriority, JobStatus
+from app.jobs.queries import SELECT_JOBS, build_job_read
 from app.jobs.schemas import JobQuery, JobRead
 from app.pagination import Page
 from app.projects.models import Project
-from app.projects.paging import ListDefinition, list_page_ids
+from app.projects.paging import ListDefinition, SortColumns, fetch_page
 from app.users.models import User
+
+# The variants of an apostrophe and a space that unaccent does not map.
+SEARCH_REPLACEMENTS = {"\N{ACUTE ACCENT}": "'", "\N{GRAVE ACCENT}": "'", "\N{NO-BREAK SPACE}": " "}
+
+_BY_CREATED_AT: SortColumns = {"created_at": col(Job.created_at), "id": col(Job.id)}
+_BY_DONE_AT: SortColumns = {"done_at": col(Job.done_at), "id": col(Job.id)}
+
+
+class _JobFilters(NamedTuple):
+    """The part of a query that determines its statement."""
+
+    status: JobStatus | None
+    priority: JobPriority | None
+    acceptance: JobAcceptance | None
+    invoiced: bool | None
+    has_done_since: bool
+    has_search_text: bool
 
 
 async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> Page[JobRead]:
@@ -18,48 +38,70 @@ async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> P
 
     Raises like `authorize_project` for `job_query.project_id`.
     """
-    is_done_list = job_query.status is JobStatus.DONE
-    definition = ListDefinition(
+    filters = _JobFilters(
+        status=job_query.status,
+        priority=job_query.priority,
+        acceptance=job_query.acceptance,
+        invoiced=job_query.invoiced,
+        has_done_since=job_query.done_since is not None,
+        has_search_text=bool(job_query.query),
+    )
+    page = await fetch_page(
+        session,
+        user,
+        job_query,
+        _define_list(filters),
+        done_since=job_query.done_since,
+        search_text=job_query.query,
+    )
+    jobs = [build_job_read(row, user.id) for row in page.items]
+    return Page(items=jobs, next_cursor=page.next_cursor)
+
+
+@lru_cache
+def _define_list(filters: _JobFilters) -> ListDefinition:
+    sort_columns = _BY_DONE_AT if filters.status is JobStatus.DONE else _BY_CREATED_AT
+    return ListDefinition(
+        statement=SELECT_JOBS,
         project_id_column=col(Job.project_id),
-        sort_columns=[col(Job.done_at) if is_done_list else col(Job.created_at), col(Job.id)],
-        conditions=_build_filter_conditions(job_query),
+        sort_columns=sort_columns,
+        conditions=_build_filter_conditions(filters),
         project_conditions=[~col(Project.archived)],
     )
-    id_page = await list_page_ids(session, user, job_query, definition)
-    jobs = await read_jobs(session, user, id_page.items)
-    return Page(items=jobs, next_cursor=id_page.next_cursor)
 
 
-def _build_filter_conditions(job_query: JobQuery) -> list[ColumnElement[bool]]:
+def _build_filter_conditions(filters: _JobFilters) -> list[ColumnElement[bool]]:
     # The partial indexes are defined on these two conditions.
     is_done = col(Job.done_at).is_not(None)
     is_invoiced = col(Job.invoice_id).is_not(None)
 
     conditions: list[ColumnElement[bool]] = []
-    if job_query.status is not None:
-        conditions.append(is_done if job_query.status is JobStatus.DONE else ~is_done)
-    if job_query.invoiced is not None:
-        conditions.append(is_invoiced if job_query.invoiced else ~is_invoiced)
-    if job_query.priority is not None:
-        conditions.append(col(Job.priority) == job_query.priority)
-    if job_query.acceptance is not None:
-        conditions.append(col(Job.acceptance) == job_query.acceptance)
-    if job_query.done_since is not None:
-        conditions.append(col(Job.done_at) >= job_query.done_since)
-    if job_query.query:
-        conditions.append(_build_search_condition(job_query.query))
+    if filters.status is not None:
+        conditions.append(is_done if filters.status is JobStatus.DONE else ~is_done)
+    if filters.invoiced is not None:
+        conditions.append(is_invoiced if filters.invoiced else ~is_invoiced)
+    if filters.priority is not None:
+        conditions.append(col(Job.priority) == filters.priority)
+    if filters.acceptance is not None:
+        conditions.append(col(Job.acceptance) == filters.acceptance)
+    if filters.has_done_since:
+        conditions.append(col(Job.done_at) >= bindparam("done_since"))
+    if filters.has_search_text:
+        conditions.append(_build_search_condition())
     return conditions
 
 
-def _build_search_condition(search_text: str) -> ColumnElement[bool]:
-    # Unlike LIKE, strpos gives % and _ no special meaning.
-    normalized_search_text = _normalize_text(search_text)
+def _build_search_condition() -> ColumnElement[bool]:
+    # Unlike LIKE, strpos gives % and _ no special meaning. The subquery is evaluated once.
+    search_text = select(_normalize_text(bindparam("search_text", type_=String))).scalar_subquery()
     return or_(
-        func.strpos(_normalize_text(col(Job.title)), normalized_search_text) > 0,
-        func.strpos(_normalize_text(col(Job.description)), normalized_search_text) > 0,
+        func.strpos(_normalize_text(col(Job.title)), search_text) > 0,
+        func.strpos(_normalize_text(col(Job.description)), search_text) > 0,
     )
 
 
-def _normalize_text(text: str | SQLColumnExpression[str]) -> ColumnElement[str]:
+def _normalize_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
     """Remove case and accents. unaccent also maps typographic apostrophes to U+0027."""
+    for character, replacement in SEARCH_REPLACEMENTS.items():
+        text = func.replace(text, character, replacement)
     return func.lower(func.unaccent(text))

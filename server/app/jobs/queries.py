@@ -1,18 +1,15 @@
 """Reads jobs as the API returns them, with their counts, attachments and billing status."""
 
-from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, inspect
+from sqlalchemy import bindparam, func, inspect
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.attachments.queries import READY_ATTACHMENTS_OF_JOB
 from app.billing.models import BillingRequest
 from app.comments.models import Comment
-from app.database import RowValues, fetch_rows
+from app.database import RowSelect, RowValues, fetch_rows
 from app.invoices.models import Invoice
 from app.jobs.access import authorize_job
 from app.jobs.billing_status import derive_billing_status
@@ -30,7 +27,7 @@ _COUNT_COMMENTS = select(func.count()).where(
     col(Comment.job_id) == Job.id, col(Comment.deleted_at).is_(None)
 )
 
-_SELECT_JOB_COLUMNS: Select[*tuple[Any, ...]] = Select(
+_SELECT_JOB_COLUMNS = RowSelect(
     *inspect(Job).columns,
     col(Project.name).label("project_name"),
     col(Project.owner_id),
@@ -43,13 +40,13 @@ _SELECT_JOB_COLUMNS: Select[*tuple[Any, ...]] = Select(
     _COUNT_COMMENTS.label("comment_count"),
     READY_ATTACHMENTS_OF_JOB.label("attachments"),
 )
-_SELECT_JOBS = (
+SELECT_JOBS = (
     _SELECT_JOB_COLUMNS.join_from(Job, Project, col(Project.id) == Job.project_id)
     .join(User, col(User.id) == Project.owner_id)
     .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
     .outerjoin(Invoice, col(Invoice.id) == Job.invoice_id)
-    .where(col(Job.id) == any_(bindparam("job_ids", type_=ARRAY(Uuid))))
 )
+_SELECT_JOB = SELECT_JOBS.where(col(Job.id) == bindparam("job_id"))
 
 
 async def get_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
@@ -60,17 +57,10 @@ async def get_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
 
 async def read_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
     """Read a job that `user` is authorized for. Raises `not_found` if it was deleted since."""
-    jobs = await read_jobs(session, user, [job_id])
-    if not jobs:
+    rows = await fetch_rows(session, _SELECT_JOB, {"job_id": job_id, "user_id": user.id})
+    if not rows:
         raise build_not_found_error()
-    return jobs[0]
-
-
-async def read_jobs(session: AsyncSession, user: User, job_ids: Sequence[UUID]) -> list[JobRead]:
-    """Read jobs that `user` is authorized for, in the order of `job_ids`, without deleted ones."""
-    rows = await fetch_rows(session, _SELECT_JOBS, {"job_ids": job_ids, "user_id": user.id})
-    jobs_by_id = {row["id"]: _build_job_read(row, user) for row in rows}
-    return [jobs_by_id[job_id] for job_id in job_ids if job_id in jobs_by_id]
+    return build_job_read(rows[0], user.id)
 
 
 def build_new_job_read(job: Job, project: Project, owner: User) -> JobRead:
@@ -89,11 +79,12 @@ def build_new_job_read(job: Job, project: Project, owner: User) -> JobRead:
     )
 
 
-def _build_job_read(row: RowValues, user: User) -> JobRead:
+def build_job_read(row: RowValues, user_id: UUID) -> JobRead:
+    """Build the resource from a row of SELECT_JOBS."""
     return JobRead(
         **row,
         owner=UserSummary(id=row["owner_id"], display_name=row["owner_name"]),
-        role=get_role(row["owner_id"], user.id),
+        role=get_role(row["owner_id"], user_id),
         billing_status=derive_billing_status(
             row["status"], row["invoice_id"], row["request_state"]
         ),

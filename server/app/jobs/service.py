@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.files import delete_attachment_files
+from app.attachments.deletion import commit_and_delete_files
 from app.attachments.queries import list_job_attachment_ids
 from app.attachments.storage import FileStorage
 from app.clock import get_current_time
@@ -93,9 +93,7 @@ async def delete_job(session: AsyncSession, storage: FileStorage, user: User, jo
     attachment_ids = await list_job_attachment_ids(session, job_id)
     await session.delete(job)
     await publish_change(session, job.project_id, job_id=job_id)
-    # Commit first: a rollback after the files are gone would leave attachments without content.
-    await session.commit()
-    await delete_attachment_files(storage, attachment_ids)
+    await commit_and_delete_files(session, storage, attachment_ids)
 
 
 async def complete_job(

@@ -25,7 +25,10 @@ class MembershipAccess:
 async def lock_membership(session: AsyncSession, user: User, member_id: UUID) -> MembershipAccess:
     """Lock the membership's project for its owner. Raises like `lock_project`."""
     access = await lock_project(session, user, member_id, Role.PROVIDER, lookup=_BY_MEMBER_ID)
-    membership = await session.get(Membership, member_id, populate_existing=True)
+    # An invitee's sign-in or account deletion changes the row without the project lock.
+    membership = await session.get(
+        Membership, member_id, with_for_update=True, populate_existing=True
+    )
     if membership is None:
         raise build_not_found_error()
     return MembershipAccess(membership, access.project)

@@ -19,7 +19,8 @@ class ChangePayload(BaseModel):
 
 
 class PushPayload(BaseModel):
-    notification_ids: list[UUID]
+    notification_id: UUID
+    recipient_id: UUID
 
 
 class SessionEndPayload(BaseModel):

@@ -10,6 +10,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.database import SessionFactory
+from app.notifications.channels import PushPayload
 from app.notifications.models import Device
 from app.notifications.push import PushSender
 from app.notifications.queries import list_deliverable_details
@@ -31,9 +32,9 @@ class PushDispatcher:
         self._push_sender = push_sender
         self._queue: asyncio.Queue[UUID] = asyncio.Queue()
 
-    def enqueue_notifications(self, notification_ids: list[UUID]) -> None:
-        for notification_id in notification_ids:
-            self._queue.put_nowait(notification_id)
+    def enqueue_push(self, payload: PushPayload) -> None:
+        if self._push_sender.can_reach_user(payload.recipient_id):
+            self._queue.put_nowait(payload.notification_id)
 
     async def run_forever(self) -> None:
         """Push what is queued. A failed push is dropped: it stays in Activity and is emailed."""

@@ -24,6 +24,7 @@ from app.users.models import User
 
 # Longer than SMTP_TIMEOUT_SECONDS, so that a claim outlasts its send.
 CLAIM_TTL_SECONDS = 30
+MAX_RETRY_DAYS = 3
 
 logger = logging.getLogger(__name__)
 
@@ -63,9 +64,11 @@ def _build_due_condition(delay_seconds: int) -> ColumnElement[bool]:
     now = get_current_time()
     claimed_at = col(Notification.email_claimed_at)
     is_unclaimed = claimed_at.is_(None) | (claimed_at <= now - timedelta(seconds=CLAIM_TTL_SECONDS))
-    is_delay_over = col(Notification.created_at) <= now - timedelta(seconds=delay_seconds)
+    latest_created_at = now - timedelta(seconds=delay_seconds)
+    earliest_created_at = latest_created_at - timedelta(days=MAX_RETRY_DAYS)
+    is_in_period = col(Notification.created_at).between(earliest_created_at, latest_created_at)
     is_unread = col(Notification.read_at).is_(None)
-    return is_delay_over & is_unclaimed & is_unread & col(Notification.is_email_pending)
+    return is_in_period & is_unclaimed & is_unread & col(Notification.is_email_pending)
 
 
 async def _claim_next_recipient(
@@ -88,7 +91,9 @@ async def _claim_next_recipient(
         .values(email_claimed_at=claimed_at)
         .returning(col(Notification.id))
     )
-    return EmailClaim(recipient, list(result.scalars()), claimed_at)
+    notification_ids = list(result.scalars())
+    # With every row locked, the recipient stays due and is left to the next run.
+    return EmailClaim(recipient, notification_ids, claimed_at) if notification_ids else None
 
 
 async def _build_email(session: AsyncSession, claim: EmailClaim) -> Email | None:

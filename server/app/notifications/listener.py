@@ -89,7 +89,7 @@ class ChannelListener:
             self._send_change(ChangePayload.model_validate_json(notify.payload))
         elif notify.channel == PUSH_CHANNEL:
             payload = PushPayload.model_validate_json(notify.payload)
-            self._push_dispatcher.enqueue_notifications(payload.notification_ids)
+            self._push_dispatcher.enqueue_push(payload)
         else:
             self._end_session(SessionEndPayload.model_validate_json(notify.payload))
 

@@ -45,7 +45,7 @@ class Notification(SQLModel, table=True):
 
     __tablename__ = "notification"
     __table_args__ = (
-        Index("ix_notification_activity", "recipient_id", "created_at", "id"),
+        Index("ix_notification_activity", "recipient_id", "project_id", "created_at", "id"),
         Index(
             "ix_notification_unread",
             "recipient_id",

@@ -84,7 +84,12 @@ async def delete_comment_notifications(session: AsyncSession, comment_id: UUID) 
     await session.exec(delete(Notification).where(col(Notification.comment_id) == comment_id))
 
 
-def _build_insert_and_notify(kind: NotificationKind) -> SelectOfScalar[None]:
+async def delete_like_notifications(session: AsyncSession, actor_id: UUID) -> None:
+    is_like = col(Notification.kind) == NotificationKind.JOB_LIKED
+    await session.exec(delete(Notification).where(is_like, col(Notification.actor_id) == actor_id))
+
+
+def _build_insert_and_notify(kind: NotificationKind) -> SelectOfScalar[int]:
     is_emailed = kind is not NotificationKind.JOB_LIKED
     values = {
         "id": func.gen_random_uuid(),
@@ -110,13 +115,12 @@ def _build_insert_and_notify(kind: NotificationKind) -> SelectOfScalar[None]:
         .returning(col(Notification.id), col(Notification.recipient_id))
         .cte("inserted")
     )
-    payload = func.json_build_object("notification_ids", func.array_agg(inserted.c.id))
-    has_device = select(Device).where(col(Device.user_id) == inserted.c.recipient_id).exists()
-    return (
-        select(func.pg_notify(PUSH_CHANNEL, cast(payload, Text)))
-        .where(has_device)
-        .having(func.count() > 0)
+    payload = func.json_build_object(
+        "notification_id", inserted.c.id, "recipient_id", inserted.c.recipient_id
     )
+    has_device = select(Device).where(col(Device.user_id) == inserted.c.recipient_id).exists()
+    # The count reduces one NOTIFY per notification to a single row.
+    return select(func.count(func.pg_notify(PUSH_CHANNEL, cast(payload, Text)))).where(has_device)
 
 
 def _build_notify_change() -> SelectOfScalar[None]:

@@ -1,18 +1,18 @@
 """The statements that the Activity list, pushes and emails share."""
 
 from datetime import datetime
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Update, Uuid, any_, bindparam, func
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.attachments.models import Attachment
 from app.billing.models import BillingRequest, BillingRequestLine
 from app.comments.models import Comment
+from app.database import RowSelect
 from app.invoices.models import Invoice
 from app.jobs.models import Job, JobEvent
 from app.language import Language
@@ -38,7 +38,7 @@ class NotificationDetails(NamedTuple):
     project_name: str
     actor_name: str | None
     job_title: str | None
-    reject_reason: str | None
+    answer_reason: str | None
     comment_body: str | None
     attachment_mime: str | None
     billing_reason: str | None
@@ -49,19 +49,29 @@ class NotificationDetails(NamedTuple):
 
 
 _Actor = aliased(User, name="actor")
-_InvoicedJob = aliased(Job, name="invoiced_job")
+
+# As outer joins, these lookups take PostgreSQL over 20 ms to plan.
+_SELECT_ACTOR_NAME = select(_Actor.display_name).where(_Actor.id == Notification.actor_id)
+_SELECT_JOB_TITLE = select(Job.title).where(Job.id == Notification.job_id)
+_SELECT_ANSWER_REASON = select(JobEvent.reason).where(JobEvent.id == Notification.job_event_id)
+_SELECT_COMMENT_BODY = select(Comment.body).where(Comment.id == Notification.comment_id)
+_SELECT_ATTACHMENT_MIME = select(Attachment.mime).where(Attachment.id == Notification.attachment_id)
+_SELECT_BILLING_REASON = select(BillingRequest.reason).where(
+    BillingRequest.id == Notification.billing_request_id
+)
+_SELECT_INVOICE_NUMBER = select(Invoice.external_number).where(
+    Invoice.id == Notification.invoice_id
+)
 
 _COUNT_REQUESTED_JOBS = select(func.count()).where(
     col(BillingRequestLine.billing_request_id) == Notification.billing_request_id
 )
 _COUNT_APPROVED_JOBS = _COUNT_REQUESTED_JOBS.where(col(BillingRequestLine.is_approved))
-_COUNT_INVOICED_JOBS = select(func.count()).where(
-    col(_InvoicedJob.invoice_id) == Notification.invoice_id
-)
+_COUNT_INVOICED_JOBS = select(func.count()).where(col(Job.invoice_id) == Notification.invoice_id)
 
 # `User` is the recipient.
-SELECT_DETAILS: Select[*tuple[Any, ...]] = (
-    Select(
+SELECT_DETAILS = (
+    RowSelect(
         col(Notification.id),
         col(Notification.recipient_id),
         col(Notification.kind),
@@ -73,13 +83,13 @@ SELECT_DETAILS: Select[*tuple[Any, ...]] = (
         col(Notification.read_at),
         col(User.language),
         col(Project.name).label("project_name"),
-        col(_Actor.display_name).label("actor_name"),
-        col(Job.title).label("job_title"),
-        col(JobEvent.reason).label("reject_reason"),
-        col(Comment.body).label("comment_body"),
-        col(Attachment.mime).label("attachment_mime"),
-        col(BillingRequest.reason).label("billing_reason"),
-        col(Invoice.external_number).label("invoice_number"),
+        _SELECT_ACTOR_NAME.label("actor_name"),
+        _SELECT_JOB_TITLE.label("job_title"),
+        _SELECT_ANSWER_REASON.label("answer_reason"),
+        _SELECT_COMMENT_BODY.label("comment_body"),
+        _SELECT_ATTACHMENT_MIME.label("attachment_mime"),
+        _SELECT_BILLING_REASON.label("billing_reason"),
+        _SELECT_INVOICE_NUMBER.label("invoice_number"),
         _COUNT_REQUESTED_JOBS.label("requested_job_count"),
         _COUNT_APPROVED_JOBS.label("approved_job_count"),
         _COUNT_INVOICED_JOBS.label("invoiced_job_count"),
@@ -87,13 +97,6 @@ SELECT_DETAILS: Select[*tuple[Any, ...]] = (
     .select_from(Notification)
     .join(User, col(User.id) == Notification.recipient_id)
     .join(Project, col(Project.id) == Notification.project_id)
-    .outerjoin(_Actor, col(_Actor.id) == Notification.actor_id)
-    .outerjoin(Job, col(Job.id) == Notification.job_id)
-    .outerjoin(JobEvent, col(JobEvent.id) == Notification.job_event_id)
-    .outerjoin(Comment, col(Comment.id) == Notification.comment_id)
-    .outerjoin(Attachment, col(Attachment.id) == Notification.attachment_id)
-    .outerjoin(BillingRequest, col(BillingRequest.id) == Notification.billing_request_id)
-    .outerjoin(Invoice, col(Invoice.id) == Notification.invoice_id)
 )
 
 _IS_ENABLED_MEMBER = (
@@ -130,14 +133,13 @@ async def list_deliverable_details(
 def build_unread_update(recipient_id: UUID, condition: ColumnElement[bool]) -> Update:
     """Return an UPDATE of the recipient's unread notifications that match `condition`.
 
-    It locks them in id order, so that two updates of the same rows cannot deadlock.
+    It skips locked rows, because waiting for them can deadlock with a cascading delete.
     """
     locked_ids = (
         select(col(Notification.id))
         .where(col(Notification.recipient_id) == recipient_id)
         .where(col(Notification.read_at).is_(None), condition)
-        .order_by(col(Notification.id))
-        .with_for_update()
+        .with_for_update(skip_locked=True)
     )
     return (
         update(Notification)

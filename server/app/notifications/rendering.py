@@ -45,8 +45,8 @@ def _get_quote(details: NotificationDetails) -> str | None:
     match details.kind:
         case NotificationKind.COMMENT_ADDED:
             return details.comment_body
-        case NotificationKind.JOB_REJECTED:
-            return details.reject_reason
+        case NotificationKind.JOB_ACCEPTED | NotificationKind.JOB_REJECTED:
+            return details.answer_reason
         case (
             NotificationKind.BILLING_ACCEPTED
             | NotificationKind.BILLING_MODIFIED

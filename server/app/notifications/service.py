@@ -9,16 +9,22 @@ from app.notifications.models import Notification
 from app.notifications.queries import SELECT_DETAILS, NotificationDetails, build_unread_update
 from app.notifications.rendering import render_notification
 from app.notifications.schemas import NotificationFilter, NotificationPage
-from app.pagination import PageQuery, build_page, paginate_statement
+from app.pagination import PageQuery
 from app.projects.access import build_visibility_condition
 from app.projects.models import Project
+from app.projects.paging import ListDefinition, ProjectPageQuery, fetch_page
 from app.users.models import User
 
 _USER_ID = bindparam("user_id", type_=Uuid())
 _IS_RECIPIENT = col(Notification.recipient_id) == _USER_ID
 _IS_PROJECT_VISIBLE = build_visibility_condition(_USER_ID)
 
-_SELECT_ACTIVITY = SELECT_DETAILS.where(_IS_RECIPIENT, _IS_PROJECT_VISIBLE)
+_ACTIVITY_LIST = ListDefinition(
+    statement=SELECT_DETAILS,
+    project_id_column=col(Notification.project_id),
+    sort_columns={"created_at": col(Notification.created_at), "id": col(Notification.id)},
+    conditions=[_IS_RECIPIENT],
+)
 _COUNT_UNREAD = (
     select(func.count())
     .select_from(Notification)
@@ -31,15 +37,13 @@ async def list_notifications(
     session: AsyncSession, user: User, query: PageQuery
 ) -> NotificationPage:
     """Return a page of the user's notifications. Raises 422 for a malformed cursor."""
-    params = {"user_id": user.id}
-    sort_columns = (col(Notification.created_at), col(Notification.id))
-    statement = paginate_statement(_SELECT_ACTIVITY, query, sort_columns)
-    rows = await session.exec(statement, params=params)
-    notifications = [render_notification(NotificationDetails(*row)) for row in rows]
-    page = build_page(notifications, query, lambda item: (item.created_at, item.id))
-    unread_count = (await session.exec(_COUNT_UNREAD, params=params)).one()
+    page_query = ProjectPageQuery(cursor=query.cursor, limit=query.limit)
+    page = await fetch_page(session, user, page_query, _ACTIVITY_LIST)
+    unread_count = (await session.exec(_COUNT_UNREAD, params={"user_id": user.id})).one()
     return NotificationPage(
-        items=page.items, next_cursor=page.next_cursor, unread_count=unread_count
+        items=[render_notification(NotificationDetails(**row)) for row in page.items],
+        next_cursor=page.next_cursor,
+        unread_count=unread_count,
     )
 
 

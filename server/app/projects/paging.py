@@ -1,32 +1,34 @@
-"""Selects one page of a project's rows, or of the rows of all of a user's projects.
-
-The page is chosen from an index alone, so the caller's joins and counts run for its rows only.
-"""
+"""Reads one page of a project's rows, or of the rows of all of a user's projects."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, SQLColumnExpression, true
-from sqlmodel import col
+from sqlalchemy import ColumnElement, any_, bindparam, func, true
+from sqlalchemy.orm import Mapped
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
+from app.database import RowSelect, RowValues, fetch_rows
 from app.pagination import (
+    ROW_LIMIT,
     TIMESTAMP_AND_ID,
     Page,
     PageQuery,
     SortKey,
     build_page,
+    build_page_params,
     paginate_statement,
 )
 from app.projects.access import authorize_project, build_visibility_condition
 from app.projects.models import Project, Role
 from app.users.models import User
 
-_SortKeySelect = Select[*tuple[Any, ...]]
+# By column name, ending with "id". An index must cover them per project.
+SortColumns = dict[str, Mapped[Any]]
 
 
 class ProjectPageQuery(PageQuery):
@@ -34,51 +36,70 @@ class ProjectPageQuery(PageQuery):
     role: Role | None = None
 
 
-@dataclass(frozen=True)
+# eq=False makes a definition hashable by identity, for the cache of its statements.
+@dataclass(frozen=True, eq=False)
 class ListDefinition:
-    """The last of `sort_columns` is the row's id. An index must cover them per project."""
-
-    project_id_column: SQLColumnExpression[UUID]
-    sort_columns: Sequence[SQLColumnExpression[Any]]
+    # The columns and joins of a row. It must select `sort_columns`.
+    statement: RowSelect
+    project_id_column: Mapped[UUID]
+    sort_columns: SortColumns
     sort_key_type: TypeAdapter[SortKey] = TIMESTAMP_AND_ID
     conditions: Sequence[ColumnElement[bool]] = ()
     # Conditions on `Project` that apply when the query names no project.
     project_conditions: Sequence[ColumnElement[bool]] = ()
 
 
-async def list_page_ids(
-    session: AsyncSession, user: User, query: ProjectPageQuery, definition: ListDefinition
-) -> Page[UUID]:
-    """Return a page of ids that `user` may read. Raises like `authorize_project`."""
-    if query.project_id is None:
-        statement = _select_sort_keys_across_projects(user, query, definition)
-    else:
+async def fetch_page(
+    session: AsyncSession,
+    user: User,
+    query: ProjectPageQuery,
+    definition: ListDefinition,
+    **condition_params: object,
+) -> Page[RowValues]:
+    """Return rows that `user` may read. Raises like `authorize_project` and `build_page_params`."""
+    has_project_id = query.project_id is not None
+    if query.project_id is not None:
         access = await authorize_project(session, user, query.project_id)
-        statement = _select_sort_keys(query, definition, query.project_id)
         if query.role not in (None, access.role):
             return Page(items=[], next_cursor=None)
 
-    page = build_page((await session.exec(statement)).all(), query, tuple)
-    return Page(items=[sort_key[-1] for sort_key in page.items], next_cursor=page.next_cursor)
+    statement = _build_statement(definition, query.role, has_project_id, query.has_cursor)
+    params = {"user_id": user.id, "project_id": query.project_id, **condition_params}
+    page_params = build_page_params(query, definition.sort_key_type)
+    rows = await fetch_rows(session, statement, params | page_params)
+    return build_page(rows, query, lambda row: tuple(row[name] for name in definition.sort_columns))
 
 
-def _select_sort_keys(
-    query: PageQuery, definition: ListDefinition, project_id: UUID | SQLColumnExpression[UUID]
-) -> _SortKeySelect:
-    statement: _SortKeySelect = Select(*definition.sort_columns)
-    statement = statement.where(definition.project_id_column == project_id, *definition.conditions)
-    return paginate_statement(statement, query, definition.sort_columns, definition.sort_key_type)
+@lru_cache
+def _build_statement(
+    definition: ListDefinition, role: Role | None, has_project_id: bool, has_cursor: bool
+) -> RowSelect:
+    sort_columns = list(definition.sort_columns.values())
+    sort_keys = paginate_statement(
+        RowSelect(*sort_columns).where(*definition.conditions), sort_columns, has_cursor
+    )
+    if has_project_id:
+        sort_keys = sort_keys.where(definition.project_id_column == bindparam("project_id"))
+    else:
+        sort_keys = _merge_project_pages(sort_keys, definition, role)
+
+    # The page is chosen from an index alone, so joins and counts run for its rows only.
+    page_ids = func.array(select(sort_keys.subquery().c.id).scalar_subquery())
+    statement = definition.statement.where(definition.sort_columns["id"] == any_(page_ids))
+    return statement.order_by(*(column.desc() for column in sort_columns))
 
 
-def _select_sort_keys_across_projects(
-    user: User, query: ProjectPageQuery, definition: ListDefinition
-) -> _SortKeySelect:
+def _merge_project_pages(
+    sort_keys: RowSelect, definition: ListDefinition, role: Role | None
+) -> RowSelect:
     """Merge one page from each project, so that the cost does not grow with the row count."""
-    project_page = _select_sort_keys(query, definition, col(Project.id)).lateral()
-    statement: _SortKeySelect = Select(*project_page.columns)
+    project_sort_keys = sort_keys.where(definition.project_id_column == Project.id)
+    project_page = project_sort_keys.correlate(Project).lateral()
     return (
-        statement.join_from(Project, project_page, true())
-        .where(build_visibility_condition(user.id, query.role), *definition.project_conditions)
+        RowSelect(*project_page.columns)
+        .join_from(Project, project_page, true())
+        .where(build_visibility_condition(bindparam("user_id"), role))
+        .where(*definition.project_conditions)
         .order_by(*(column.desc() for column in project_page.columns))
-        .limit(query.limit + 1)
+        .limit(ROW_LIMIT)
     )

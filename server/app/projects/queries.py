@@ -1,15 +1,13 @@
 """Reads projects with their job and request counts, in one statement."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, true
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.billing.models import APPROVED_STATES, OPEN_STATES, BillingRequest, BillingRequestState
-from app.database import RowValues, fetch_rows
+from app.database import RowSelect, RowValues, fetch_rows
 from app.jobs.models import Job, JobAcceptance, JobStatus
 from app.projects.access import build_not_found_error, build_visibility_condition, get_role
 from app.projects.models import Project
@@ -43,8 +41,8 @@ _REQUEST_COUNTS = (
     .lateral()
 )
 
-_SELECT_PROJECTS: Select[*tuple[Any, ...]] = (
-    Select(
+_SELECT_PROJECTS = (
+    RowSelect(
         col(Project.id),
         col(Project.name),
         col(Project.customer_company),
@@ -65,9 +63,12 @@ _SELECT_PROJECTS: Select[*tuple[Any, ...]] = (
     .join(_UNINVOICED_JOB_COUNTS, true())
     .join(_REQUEST_COUNTS, true())
 )
+_NEWEST_JOB_CREATED_AT = (
+    select(func.max(Job.created_at)).where(col(Job.project_id) == Project.id).scalar_subquery()
+)
 _SELECT_VISIBLE_PROJECTS = _SELECT_PROJECTS.where(
     build_visibility_condition(bindparam("user_id"))
-).order_by(col(Project.created_at).desc(), col(Project.id).desc())
+).order_by(func.coalesce(_NEWEST_JOB_CREATED_AT, Project.created_at).desc(), col(Project.id).desc())
 _SELECT_PROJECT_BY_ID = _SELECT_PROJECTS.where(col(Project.id) == bindparam("project_id"))
 
 

@@ -16,7 +16,10 @@ from app.users.queries import lock_user
 
 
 async def list_projects(session: AsyncSession, user: User) -> list[ProjectRead]:
-    """Return the user's projects in both roles, archived ones included, newest first."""
+    """Return the user's projects in both roles, archived ones included.
+
+    The order is by the newest job, or by the project's creation if it has none, latest first.
+    """
     return await read_visible_projects(session, user)
 
 

@@ -3,8 +3,9 @@
 import math
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import get_current_time
@@ -23,8 +24,8 @@ class RateLimit:
 
 async def consume_rate_limit(
     session: AsyncSession, settings: Settings, limit: RateLimit, key: str
-) -> None:
-    """Count one call for `key`. Raises `rate_limited` when the window is full."""
+) -> UUID:
+    """Count one call for `key` and return the hit's id. Raises `rate_limited` at the limit."""
     key_hash = compute_keyed_hash(settings, limit.name, key)
     # The lock lasts until commit, so concurrent calls for one key are counted one at a time.
     await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key_hash, 0))))
@@ -40,4 +41,10 @@ async def consume_rate_limit(
             f"in window_seconds={limit.window.total_seconds():.0f}",
             retry_after_seconds=math.ceil((earliest_expiry - now).total_seconds()),
         )
-    session.add(RateLimitHit(key_hash=key_hash, expires_at=now + limit.window))
+    hit = RateLimitHit(key_hash=key_hash, expires_at=now + limit.window)
+    session.add(hit)
+    return hit.id
+
+
+async def delete_rate_limit_hits(session: AsyncSession, hit_ids: list[UUID]) -> None:
+    await session.exec(delete(RateLimitHit).where(col(RateLimitHit.id).in_(hit_ids)))

@@ -6,13 +6,17 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from app.attachments.files import delete_attachment_files
+from app.attachments.deletion import commit_and_delete_files
 from app.attachments.queries import list_account_attachment_ids
 from app.attachments.storage import FileStorage
 from app.auth.models import SignInCode
 from app.language import Language
 from app.members.models import Membership
-from app.notifications.publishing import publish_change, publish_session_end
+from app.notifications.publishing import (
+    delete_like_notifications,
+    publish_change,
+    publish_session_end,
+)
 from app.projects.access import build_visibility_condition
 from app.projects.models import Project
 from app.users.models import User
@@ -59,9 +63,9 @@ async def delete_account(session: AsyncSession, file_storage: FileStorage, user:
     await session.exec(delete(SignInCode).where(col(SignInCode.email) == user.email))
     # An invite that never became active holds the address without a user_id.
     await session.exec(delete(Membership).where(col(Membership.email) == user.email))
+    await delete_like_notifications(session, user.id)
     await session.exec(delete(User).where(col(User.id) == user.id))
-    await session.commit()
-    await delete_attachment_files(file_storage, attachment_ids)
+    await commit_and_delete_files(session, file_storage, attachment_ids)
 
 
 def _select_project_ids(user: User) -> SelectOfScalar[UUID]:

@@ -10,6 +10,11 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.create_table(
+        "file_tombstone",
+        sa.Column("key_prefix", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("key_prefix"),
+    )
+    op.create_table(
         "rate_limit_hit",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("key_hash", sa.String(), nullable=False),
@@ -446,7 +451,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_notification_activity",
         "notification",
-        ["recipient_id", "created_at", "id"],
+        ["recipient_id", "project_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -635,3 +640,4 @@ def downgrade() -> None:
     op.drop_table("sign_in_code")
     op.drop_index("ix_rate_limit_hit_key_hash_expires_at", table_name="rate_limit_hit")
     op.drop_table("rate_limit_hit")
+    op.drop_table("file_tombstone")

@@ -1,5 +1,6 @@
 """Replaces one field of each valid request with values that commonly cause a 500."""
 
+import reprlib
 from base64 import urlsafe_b64encode
 from collections.abc import AsyncIterator
 from dataclasses import replace
@@ -15,6 +16,7 @@ from tests.support.assertions import assert_error, assert_invalid_field
 
 CALLS_WITH_BODY = [call for call in CALLS if call.body]
 CALLS_WITH_FIELDS = [call for call in CALLS if call.body or call.query]
+CALLS_WITH_INVOICE_DATE = [call for call in CALLS_WITH_BODY if "invoiceDate" in call.body]
 JSON_HEADERS = {"Content-Type": "application/json"}
 EXTREME_VALUES = [
     None,
@@ -72,15 +74,15 @@ async def test_lone_surrogate_in_any_field_returns_422(clients: Clients, call: C
 
 
 @pytest.mark.parametrize("call", CALLS_WITH_FIELDS, ids=str)
+@pytest.mark.parametrize("value", EXTREME_VALUES, ids=reprlib.repr)
 async def test_extreme_value_in_any_field_causes_no_server_error(
-    clients: Clients, call: Call
+    clients: Clients, call: Call, value: object
 ) -> None:
     client = clients[call.authorized_callers[0]]
 
-    for value in EXTREME_VALUES:
-        for name, extreme_call in vary_each_field(call, value).items():
-            response = await extreme_call.send_request(client)
-            assert not response.is_server_error, f"{name}={value!r}"
+    for name, extreme_call in vary_each_field(call, value).items():
+        response = await extreme_call.send_request(client)
+        assert not response.is_server_error, name
 
 
 @pytest.mark.parametrize("path", PAGED_PATHS)
@@ -135,3 +137,22 @@ async def test_unknown_path_returns_error_body(anonymous_client: AsyncClient) ->
 
 async def test_unsupported_method_returns_error_body(anonymous_client: AsyncClient) -> None:
     assert_error(await anonymous_client.delete("/health"), 405, "method_not_allowed")
+
+
+@pytest.mark.parametrize("value", [0, "2026", "20260105"])
+async def test_number_as_timestamp_returns_422(clients: Clients, value: object) -> None:
+    body = {"version": 1, "doneAt": value}
+
+    response = await clients[Caller.OWNER].post(f"/jobs/{TODO_JOB_ID}/complete", json=body)
+
+    assert_invalid_field(response, "doneAt")
+
+
+@pytest.mark.parametrize("value", [0, "86400", "2027-01-01T00:00:00+01:00"])
+@pytest.mark.parametrize("call", CALLS_WITH_INVOICE_DATE, ids=str)
+async def test_number_or_timestamp_as_date_returns_422(
+    clients: Clients, call: Call, value: object
+) -> None:
+    invalid_call = vary_each_field(call, value)["invoiceDate"]
+
+    assert_invalid_field(await invalid_call.send_request(clients[Caller.OWNER]), "invoiceDate")

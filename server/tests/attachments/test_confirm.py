@@ -11,11 +11,8 @@ from tests.attachments.factories import (
     upload_attachment,
 )
 from tests.attachments.sample_media import build_video
+from tests.notifications.events import list_notification_titles
 from tests.support.assertions import assert_error
-
-
-async def list_notification_titles(client: AsyncClient) -> list[str]:
-    return [item["title"] for item in (await client.get("/notifications")).json()["items"]]
 
 
 async def test_confirm_reports_the_type_and_size_of_the_stored_bytes(

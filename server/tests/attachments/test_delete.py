@@ -60,32 +60,3 @@ async def test_job_deleted_during_an_upload_leaves_no_file(
 
     assert_error(response, 404, "not_found")
     assert file_storage.files == {}
-
-
-async def test_deleted_owner_account_leaves_no_file_of_its_projects(
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
-    job: Job,
-    file_storage: InMemoryFileStorage,
-) -> None:
-    await upload_attachment(owner_client, job)
-    await upload_attachment(member_client, job)
-
-    await owner_client.delete("/me")
-
-    assert file_storage.files == {}
-
-
-async def test_deleted_member_account_leaves_only_the_files_of_others(
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
-    job: Job,
-    file_storage: InMemoryFileStorage,
-) -> None:
-    await upload_attachment(owner_client, job)
-    owner_files = dict(file_storage.files)
-    await upload_attachment(member_client, job)
-
-    await member_client.delete("/me")
-
-    assert file_storage.files == owner_files

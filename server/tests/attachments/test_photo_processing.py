@@ -154,3 +154,21 @@ async def test_unsupported_or_undecodable_file_is_refused(content: bytes) -> Non
         await convert_media(content)
 
     assert refusal.value.code is ErrorCode.UNSUPPORTED_MEDIA_TYPE
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [((2560, 1920), (2560, 1920)), ((4000, 3000), (2000, 1500))]
+)
+async def test_jpeg_is_scaled_down_only_above_2560_pixels(
+    size: tuple[int, int], expected_size: tuple[int, int]
+) -> None:
+    result = await convert_media(encode_picture(build_picture(*size), "JPEG"))
+
+    assert Image.open(BytesIO(result.content)).size == expected_size
+
+
+@pytest.mark.parametrize("size", [(1920, 1), (4000, 2)])
+async def test_thumbnail_of_thin_image_is_one_pixel_high(size: tuple[int, int]) -> None:
+    result = await convert_media(encode_picture(build_picture(*size), "PNG"))
+
+    assert Image.open(BytesIO(result.thumbnail)).size == (THUMBNAIL_MAX_EDGE_PIXELS, 1)

@@ -14,9 +14,9 @@ from app.attachments.limits import MAX_ATTACHMENT_BYTES
 from app.config import Settings
 from app.jobs.models import Job
 from dev.databases import SERVER_DIRECTORY
+from dev.smtp_catcher import LOOPBACK_HOST
 from tests.attachments.factories import upload_attachment
-from tests.attachments.sample_media import build_large_video
-from tests.support.network import LOOPBACK_HOST
+from tests.attachments.sample_media import build_large_video, build_picture, encode_picture
 from tests.support.server_process import REQUEST_TIMEOUT_SECONDS, build_environment
 
 MAX_WORKER_MEMORY_BYTES = 250_000_000
@@ -46,20 +46,38 @@ async def worker(settings: Settings) -> AsyncIterator[Worker]:
         await process.wait()
 
 
-async def test_worker_memory_stays_low_while_ten_25_mb_videos_upload(
-    worker: Worker, owner_client: AsyncClient, job: Job
-) -> None:
-    video = build_large_video(MAX_ATTACHMENT_BYTES)
+async def measure_peak_memory_bytes(
+    worker: Worker, owner_client: AsyncClient, job: Job, contents: list[bytes]
+) -> int:
+    """Upload all of `contents` concurrently."""
     peak_memory_bytes = 0
 
     async with AsyncClient(
         base_url=worker.base_url, headers=owner_client.headers, timeout=REQUEST_TIMEOUT_SECONDS
     ) as client:
-        uploads = asyncio.gather(*(upload_attachment(client, job, video) for _ in range(10)))
+        uploads = asyncio.gather(*(upload_attachment(client, job, content) for content in contents))
         while not uploads.done():
             peak_memory_bytes = max(peak_memory_bytes, worker.process.memory_info().rss)
             await asyncio.sleep(SAMPLE_INTERVAL_SECONDS)
         await uploads
+    return peak_memory_bytes
 
-    print(f"{peak_memory_bytes=}")  # noqa: T201 (`pytest -s` shows the measured figure)
+
+async def test_worker_memory_stays_low_while_ten_25_mb_videos_upload(
+    worker: Worker, owner_client: AsyncClient, job: Job
+) -> None:
+    videos = [build_large_video(MAX_ATTACHMENT_BYTES)] * 10
+
+    peak_memory_bytes = await measure_peak_memory_bytes(worker, owner_client, job, videos)
+
+    assert peak_memory_bytes < MAX_WORKER_MEMORY_BYTES
+
+
+async def test_worker_memory_stays_low_while_an_80_megapixel_jpeg_uploads(
+    worker: Worker, owner_client: AsyncClient, job: Job
+) -> None:
+    photo = encode_picture(build_picture(10_000, 8000), "JPEG")
+
+    peak_memory_bytes = await measure_peak_memory_bytes(worker, owner_client, job, [photo])
+
     assert peak_memory_bytes < MAX_WORKER_MEMORY_BYTES

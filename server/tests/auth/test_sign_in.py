@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,6 +18,7 @@ from tests.auth.sign_in import (
     sign_in,
     verify_code,
 )
+from tests.notifications.fakes import RecordingMailer
 from tests.support.assertions import assert_error, assert_invalid_field
 from tests.support.clock import advance_clock
 from tests.support.database import count_rows
@@ -218,3 +220,21 @@ async def test_new_code_resets_failed_attempt_count(
     response = await sign_in(anonymous_client, sent_emails)
 
     assert response.status_code == 200
+
+
+async def test_failed_resend_keeps_delivered_code_valid(
+    app: FastAPI, anonymous_client: AsyncClient, code: str
+) -> None:
+    app.state.mailer = RecordingMailer(failing_address=EMAIL)
+
+    assert_error(await post_code_request(anonymous_client), 503, "mail_unavailable")
+
+    assert (await verify_code(anonymous_client, code)).status_code == 200
+
+
+async def test_code_request_trims_line_break_from_address(
+    anonymous_client: AsyncClient, sent_emails: list[Email]
+) -> None:
+    await post_code_request(anonymous_client, f"{EMAIL}\n")
+
+    assert [email.to for email in sent_emails] == [EMAIL]

@@ -2,7 +2,9 @@ import pytest
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
 
+from app.config import Settings
 from app.mail.mailer import Email
+from app.mail.smtp import SmtpMailer
 from tests.auth.sign_in import post_code_request, request_code, verify_code
 from tests.support.assertions import assert_error
 from tests.support.clock import advance_clock
@@ -82,3 +84,24 @@ async def test_ip_limit_does_not_affect_other_ips(app: FastAPI) -> None:
     response = await post_code_request(client)
 
     assert response.status_code == 204
+
+
+@pytest.mark.usefixtures("unavailable_smtp")
+async def test_failed_sends_do_not_count_toward_address_limit(
+    app: FastAPI, settings: Settings, anonymous_client: AsyncClient
+) -> None:
+    for _ in range(5):
+        assert_error(await post_code_request(anonymous_client), 503, "mail_unavailable")
+    app.state.mailer = SmtpMailer(settings)
+
+    response = await post_code_request(anonymous_client)
+
+    assert response.status_code == 204
+
+
+@pytest.mark.usefixtures("unavailable_smtp")
+async def test_failed_sends_count_toward_ip_limit(anonymous_client: AsyncClient) -> None:
+    for _ in range(30):
+        assert_error(await post_code_request(anonymous_client), 503, "mail_unavailable")
+
+    assert_error(await post_code_request(anonymous_client), 429, "rate_limited")

@@ -153,7 +153,7 @@ async def test_list_requests_authorizes_project_filter(
 
 
 @pytest.mark.parametrize("request_count", [1, 3])
-async def test_list_requests_runs_four_statements(
+async def test_list_requests_runs_three_statements(
     app: FastAPI,
     billing_factory: BillingFactory,
     owner_client: AsyncClient,
@@ -166,4 +166,4 @@ async def test_list_requests_runs_four_statements(
     with record_statements(app) as statements:
         await list_request_ids(owner_client)
 
-    assert len(statements) == 4
+    assert len(statements) == 3

@@ -1,12 +1,9 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
-import time_machine
 from httpx import AsyncClient
 
 from app.billing.reminders import send_automatic_reminders
-from app.clock import get_current_time
 from app.database import SessionFactory
 from app.jobs.models import Job
 from tests.billing.calls import (
@@ -17,14 +14,11 @@ from tests.billing.calls import (
 )
 from tests.billing.factories import BillingFactory
 from tests.support.assertions import assert_error
+from tests.support.clock import advance_clock
 
 
 async def count_reminders(client: AsyncClient) -> int:
     return (await fetch_notification_kinds(client)).count("billing_reminder")
-
-
-def advance_clock(duration: timedelta) -> time_machine.travel:
-    return time_machine.travel(get_current_time() + duration)
 
 
 async def test_remind_notifies_members(
@@ -41,7 +35,7 @@ async def test_remind_returns_429_within_24_hours(
 ) -> None:
     await post_reminder(owner_client, pending_request)
 
-    with advance_clock(timedelta(hours=23)):
+    with advance_clock(hours=23):
         response = await post_reminder(owner_client, pending_request)
 
     assert_error(response, 429, "rate_limited")
@@ -53,7 +47,7 @@ async def test_remind_notifies_again_after_24_hours(
 ) -> None:
     await post_reminder(owner_client, pending_request)
 
-    with advance_clock(timedelta(hours=24)):
+    with advance_clock(hours=24):
         await post_reminder(owner_client, pending_request)
 
     assert await count_reminders(member_client) == 2
@@ -83,7 +77,7 @@ async def test_remind_returns_403_for_member(
 async def test_automatic_reminder_is_due_after_3_days(
     session_factory: SessionFactory, member_client: AsyncClient, age_hours: int, expected_count: int
 ) -> None:
-    with advance_clock(timedelta(hours=age_hours)):
+    with advance_clock(hours=age_hours):
         await send_automatic_reminders(session_factory)
 
     assert await count_reminders(member_client) == expected_count
@@ -93,10 +87,10 @@ async def test_automatic_reminder_is_due_after_3_days(
 async def test_automatic_reminder_is_not_repeated(
     session_factory: SessionFactory, member_client: AsyncClient
 ) -> None:
-    with advance_clock(timedelta(days=3)):
+    with advance_clock(days=3):
         await send_automatic_reminders(session_factory)
 
-    with advance_clock(timedelta(days=10)):
+    with advance_clock(days=10):
         await send_automatic_reminders(session_factory)
 
     assert await count_reminders(member_client) == 1
@@ -110,7 +104,7 @@ async def test_automatic_reminder_skips_manually_reminded_request(
 ) -> None:
     await post_reminder(owner_client, pending_request)
 
-    with advance_clock(timedelta(days=4)):
+    with advance_clock(days=4):
         await send_automatic_reminders(session_factory)
 
     assert await count_reminders(member_client) == 1
@@ -121,7 +115,7 @@ async def test_automatic_reminder_skips_answered_request(
 ) -> None:
     await post_rejection(member_client, pending_request)
 
-    with advance_clock(timedelta(days=4)):
+    with advance_clock(days=4):
         await send_automatic_reminders(session_factory)
 
     assert await count_reminders(member_client) == 0
@@ -136,7 +130,7 @@ async def test_concurrent_workers_send_one_automatic_reminder_per_request(
     for job in done_jobs:
         await billing_factory.create_request([job])
 
-    with advance_clock(timedelta(days=4)):
+    with advance_clock(days=4):
         await asyncio.gather(*(send_automatic_reminders(session_factory) for _ in range(4)))
 
     assert await count_reminders(member_client) == len(done_jobs)

@@ -13,8 +13,9 @@ import pytest
 from httpx import AsyncClient
 
 from dev.databases import SERVER_DIRECTORY
+from dev.smtp_catcher import LOOPBACK_HOST
 from tests.auth.sign_in import EMAIL, post_code_request
-from tests.support.network import LOOPBACK_HOST, find_free_port, reserve_closed_port
+from tests.support.network import find_free_port, reserve_closed_port
 
 TIMEOUT_SECONDS = 120
 

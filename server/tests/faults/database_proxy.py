@@ -6,7 +6,8 @@ from contextlib import suppress
 import psycopg
 from sqlalchemy import make_url
 
-from tests.support.network import LOOPBACK_HOST, find_free_port
+from dev.smtp_catcher import LOOPBACK_HOST
+from tests.support.network import find_free_port
 
 CHUNK_SIZE_BYTES = 65536
 

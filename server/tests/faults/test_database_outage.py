@@ -1,9 +1,8 @@
 import asyncio
 from collections.abc import AsyncIterator
-from uuid import uuid4
 
 import pytest
-from httpx import AsyncClient, Response
+from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.storage import FileStorage
@@ -14,6 +13,7 @@ from app.jobs.models import Job
 from app.mail.smtp import SmtpMailer
 from app.projects.models import Project
 from tests.faults.database_proxy import DatabaseProxy
+from tests.jobs.calls import JOB_TITLE, post_job
 from tests.notifications.sockets import (
     get_token,
     open_ready_socket,
@@ -25,7 +25,6 @@ from tests.support.assertions import assert_error
 from tests.support.database import count_rows, listen_to_engine
 from tests.support.server_fixtures import LiveServer, serve_app
 
-JOB_TITLE = "Replace the fuse box"
 MAX_REFUSAL_SECONDS = POOL_TIMEOUT_SECONDS / 2
 
 
@@ -53,11 +52,6 @@ async def client(owner_client: AsyncClient, proxied_server: LiveServer) -> Async
     client = build_client(proxied_server.app, get_token(owner_client))
     (await client.get("/health")).raise_for_status()
     return client
-
-
-async def post_job(client: AsyncClient, project: Project) -> Response:
-    body = {"id": str(uuid4()), "title": JOB_TITLE}
-    return await client.post(f"/projects/{project.id}/jobs", json=body)
 
 
 @pytest.mark.parametrize("path", ["/health", "/projects"])

@@ -10,9 +10,9 @@ from app.config import Settings
 from app.database import POOL_SIZE
 from app.mail.smtp import SmtpMailer
 from app.projects.models import Project
+from dev.smtp_catcher import LOOPBACK_HOST
 from tests.auth.sign_in import post_code_request
 from tests.members.factories import post_invite
-from tests.support.network import LOOPBACK_HOST
 from tests.support.polling import wait_until
 
 SMTP_TIMEOUT_SECONDS = 60

@@ -5,6 +5,7 @@ from decimal import Decimal
 from io import StringIO
 
 import pytest
+from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -44,12 +45,12 @@ async def test_export_is_utf8_csv_with_bom(owner_client: AsyncClient) -> None:
         (
             "en",
             "Invoice number,Invoice date,Project,Company,Job,Completion date,Amount\r\n"
-            "2025/041,2025-06-30,Bakery,Forno Srl,Unità esterna,2025-06-20,1234.50\r\n",
+            '"=""2025/041""",2025-06-30,Bakery,Forno Srl,Unità esterna,2025-06-20,1234.50\r\n',
         ),
         (
             "it",
             "Numero fattura;Data fattura;Progetto;Azienda;Lavoro;Data di completamento;Importo\r\n"
-            "2025/041;2025-06-30;Bakery;Forno Srl;Unità esterna;2025-06-20;1234,50\r\n",
+            '"=""2025/041""";2025-06-30;Bakery;Forno Srl;Unità esterna;2025-06-20;1234,50\r\n',
         ),
     ],
     ids=["en", "it"],
@@ -195,3 +196,32 @@ async def test_export_returns_422_for_invalid_parameter(
     response = await owner_client.get("/invoices/export", params={name: value})
 
     assert_invalid_field(response, name)
+
+
+@pytest.mark.parametrize(
+    ("invoice_number", "expected_cell"),
+    [("007", '="007"'), ("1/2027", '="1/2027"'), ("FT 7", "FT 7"), ('7"&A1&"', '7"&A1&"')],
+)
+async def test_export_marks_only_numeric_invoice_number_as_text(
+    owner_client: AsyncClient,
+    project: Project,
+    done_jobs: list[Job],
+    invoice_number: str,
+    expected_cell: str,
+) -> None:
+    await post_invoice(owner_client, project, done_jobs[:1], externalNumber=invoice_number)
+
+    [row] = await fetch_english_rows(owner_client)
+
+    assert row["Invoice number"] == expected_cell
+
+
+async def test_export_holds_no_connection_while_rendering(
+    app: FastAPI, owner_client: AsyncClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    def render_connection_count(*_arguments: object) -> bytes:
+        return str(app.state.engine.pool.checkedout()).encode()
+
+    monkeypatch.setattr("app.invoices.csv_export._render_csv", render_connection_count)
+
+    assert await fetch_export(owner_client) == "0"

@@ -90,7 +90,7 @@ async def test_list_invoices_authorizes_project_filter(
 
 
 @pytest.mark.parametrize("invoice_count", [1, 3])
-async def test_list_invoices_runs_four_statements(
+async def test_list_invoices_runs_three_statements(
     app: FastAPI,
     billing_factory: BillingFactory,
     owner_client: AsyncClient,
@@ -103,7 +103,7 @@ async def test_list_invoices_runs_four_statements(
     with record_statements(app) as statements:
         await list_invoices(owner_client)
 
-    assert len(statements) == 4
+    assert len(statements) == 3
 
 
 async def test_owner_account_deletion_removes_requests_and_invoices(

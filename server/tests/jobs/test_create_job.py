@@ -2,12 +2,13 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from httpx import AsyncClient, Response
+from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.jobs.models import Job
 from app.projects.models import Project
 from app.users.models import User
+from tests.jobs.calls import post_job
 from tests.jobs.factories import (
     create_job,
 )
@@ -15,11 +16,6 @@ from tests.jobs.inspection import list_notification_kinds
 from tests.support.assertions import assert_error, assert_invalid_field
 from tests.support.database import count_rows, dump_all_rows
 from tests.support.factories import create_project
-
-
-async def post_job(client: AsyncClient, project: Project, **fields: object) -> Response:
-    body = {"id": str(uuid4()), "title": "Replace the fuse box"} | fields
-    return await client.post(f"/projects/{project.id}/jobs", json=body)
 
 
 async def test_create_job_returns_sent_values(owner_client: AsyncClient, project: Project) -> None:
@@ -152,7 +148,7 @@ async def test_retry_changes_no_row(
     job = (await post_job(owner_client, project)).json()
     rows_before_retry = await dump_all_rows(session)
 
-    await post_job(owner_client, project, id=job["id"])
+    (await post_job(owner_client, project, id=job["id"])).raise_for_status()
 
     assert await dump_all_rows(session) == rows_before_retry
 

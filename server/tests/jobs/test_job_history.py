@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import time_machine
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -7,16 +5,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.clock import get_current_time
 from app.projects.models import Project
 from app.users.models import User
+from tests.jobs.calls import publish_job
 from tests.jobs.factories import (
     create_job,
 )
 from tests.jobs.inspection import list_events
-
-
-async def publish_job(client: AsyncClient, project: Project, **fields: object) -> str:
-    body = {"id": str(uuid4()), "title": "Oven line"} | fields
-    response = await client.post(f"/projects/{project.id}/jobs", json=body)
-    return response.raise_for_status().json()["id"]
 
 
 async def test_history_keeps_amount_at_each_creation_edit_and_answer(

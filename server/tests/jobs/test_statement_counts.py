@@ -17,7 +17,7 @@ from tests.support.factories import create_membership, create_project, create_us
 
 
 @pytest.mark.parametrize("job_count", [1, 20])
-async def test_feed_runs_four_statements(
+async def test_feed_runs_three_statements(
     app: FastAPI,
     session: AsyncSession,
     member_client: AsyncClient,
@@ -30,11 +30,11 @@ async def test_feed_runs_four_statements(
     with record_statements(app) as statements:
         titles = await list_job_titles(member_client, projectId=project.id)
 
-    assert (len(titles), len(statements)) == (job_count, 4)
+    assert (len(titles), len(statements)) == (job_count, 3)
 
 
 @pytest.mark.parametrize("project_count", [1, 20])
-async def test_list_across_projects_runs_three_statements(
+async def test_list_across_projects_runs_two_statements(
     app: FastAPI, session: AsyncSession, owner_client: AsyncClient, owner: User, project_count: int
 ) -> None:
     for _ in range(project_count):
@@ -43,7 +43,7 @@ async def test_list_across_projects_runs_three_statements(
     with record_statements(app) as statements:
         titles = await list_job_titles(owner_client)
 
-    assert (len(titles), len(statements)) == (project_count, 3)
+    assert (len(titles), len(statements)) == (project_count, 2)
 
 
 @pytest.mark.parametrize("event_count", [1, 20])

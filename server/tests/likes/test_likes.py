@@ -3,17 +3,13 @@ import asyncio
 from httpx import AsyncClient
 
 from app.jobs.models import Job
+from tests.notifications.events import list_notification_titles
 from tests.support.assertions import assert_error
 
 
 async def get_like_state(client: AsyncClient, job: Job) -> dict[str, object]:
     stored_job = (await client.get(f"/jobs/{job.id}")).json()
     return {"likeCount": stored_job["likeCount"], "likedByMe": stored_job["likedByMe"]}
-
-
-async def list_notification_titles(client: AsyncClient) -> list[str]:
-    response = await client.get("/notifications")
-    return [notification["title"] for notification in response.json()["items"]]
 
 
 async def test_like_job_sets_liked_by_me_for_caller_only(
@@ -36,7 +32,7 @@ async def test_concurrent_likes_of_one_user_count_once(
 
 
 async def test_like_job_does_not_change_version(member_client: AsyncClient, job: Job) -> None:
-    await member_client.put(f"/jobs/{job.id}/like")
+    (await member_client.put(f"/jobs/{job.id}/like")).raise_for_status()
 
     assert (await member_client.get(f"/jobs/{job.id}")).json()["version"] == job.version
 

@@ -5,8 +5,8 @@ from httpx import AsyncClient
 
 from app.mail.mailer import Email
 from dev.inbox import serve_inbox
-from dev.smtp_catcher import SmtpCatcher
-from tests.support.network import LOOPBACK_HOST, find_free_port
+from dev.smtp_catcher import LOOPBACK_HOST, SmtpCatcher
+from tests.support.network import find_free_port
 
 
 @pytest.fixture(scope="module")

@@ -7,7 +7,8 @@ from app.config import Settings
 from app.mail.mailer import Email, MailDeliveryError
 from app.mail.mime import build_mime_message
 from app.mail.smtp import SmtpMailer
-from tests.support.network import LOOPBACK_HOST
+from dev.smtp_catcher import LOOPBACK_HOST
+from tests.support.network import reserve_closed_port
 
 EMAIL = Email(
     to="giulia@example.com",
@@ -54,9 +55,8 @@ async def test_user_text_in_subject_stays_in_one_header(
 
 
 async def test_send_email_raises_when_connection_is_refused(settings: Settings) -> None:
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind((LOOPBACK_HOST, 0))
-        smtp_settings = settings.model_copy(update={"smtp_port": reserved_socket.getsockname()[1]})
+    with reserve_closed_port() as port:
+        smtp_settings = settings.model_copy(update={"smtp_port": port})
 
         with pytest.raises(MailDeliveryError, match="SMTPConnectError"):
             await SmtpMailer(smtp_settings).send_email(EMAIL)

@@ -1,5 +1,4 @@
 import asyncio
-from uuid import uuid4
 
 import pytest
 from fastapi import FastAPI
@@ -11,16 +10,12 @@ from app.members.models import Membership, MembershipStatus
 from app.members.service import remove_member
 from app.projects.models import Project
 from app.users.models import User
+from tests.jobs.calls import publish_job
 from tests.members.factories import create_invites, post_invite
 from tests.support.assertions import assert_error
 from tests.support.database import is_blocking_another_transaction, record_statements
 from tests.support.factories import create_invite, create_membership, create_project
 from tests.support.polling import wait_until
-
-
-async def publish_job(client: AsyncClient, project: Project) -> None:
-    body = {"id": str(uuid4()), "title": "Replace the fuse box"}
-    (await client.post(f"/projects/{project.id}/jobs", json=body)).raise_for_status()
 
 
 @pytest.mark.usefixtures("removed_member")

@@ -23,6 +23,10 @@ async def list_notifications(client: AsyncClient) -> list[dict]:
     return response.raise_for_status().json()["items"]
 
 
+async def list_notification_titles(client: AsyncClient) -> list[str]:
+    return [notification["title"] for notification in await list_notifications(client)]
+
+
 @dataclass(frozen=True)
 class ProjectEvents:
     project_id: UUID

@@ -1,5 +1,6 @@
 import asyncio
 from dataclasses import dataclass
+from uuid import UUID
 
 from app.mail.mailer import Email, MailDeliveryError
 from app.notifications.models import Device
@@ -19,6 +20,10 @@ class RecordingPushSender:
     def __init__(self) -> None:
         self.pushes: list[RecordedPush] = []
         self.failing_push_token: str | None = None
+        self.unreachable_user_id: UUID | None = None
+
+    def can_reach_user(self, user_id: UUID) -> bool:
+        return user_id != self.unreachable_user_id
 
     async def send_push(self, device: Device, notification: NotificationRead) -> None:
         if device.push_token == self.failing_push_token:

@@ -7,7 +7,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.notifications.models import Device
 from app.users.models import User
+from tests.notifications.events import JOB_TITLE, ProjectEvents
 from tests.notifications.factories import register_device
+from tests.notifications.fakes import RecordingPushSender
 from tests.support.app_fixtures import ClientFactory
 from tests.support.assertions import assert_invalid_field
 from tests.support.database import count_rows
@@ -75,3 +77,16 @@ async def test_register_device_returns_422_for_invalid_field(
     response = await owner_client.put("/me/device", json=body)
 
     assert_invalid_field(response, name)
+
+
+async def test_worker_skips_push_to_user_that_it_cannot_reach(
+    events: ProjectEvents, owner: User, member: User, push_sender: RecordingPushSender
+) -> None:
+    await register_device(events.owner_client)
+    await register_device(events.member_client)
+    push_sender.unreachable_user_id = member.id
+
+    await events.accept_job()
+
+    await push_sender.wait_for_title(f"{member.display_name} accepted {JOB_TITLE}")
+    assert [push.device.user_id for push in push_sender.pushes] == [owner.id]

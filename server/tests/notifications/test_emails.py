@@ -1,14 +1,11 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from datetime import timedelta
 
 import pytest
-import time_machine
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
 from app.config import Settings
 from app.database import SessionFactory
 from app.factory import create_app
@@ -21,6 +18,7 @@ from app.users.models import User
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.notifications.events import ProjectEvents
 from tests.notifications.fakes import BlockingMailer, RecordingMailer
+from tests.support.clock import advance_clock
 from tests.support.factories import create_membership, create_user
 from tests.support.polling import wait_until
 from tests.support.server_fixtures import serve_app
@@ -31,7 +29,7 @@ DELAY_SECONDS = 600
 async def run_email_task(
     session_factory: SessionFactory, mailer: Mailer, elapsed_seconds: int = DELAY_SECONDS
 ) -> None:
-    with time_machine.travel(get_current_time() + timedelta(seconds=elapsed_seconds)):
+    with advance_clock(seconds=elapsed_seconds):
         await send_due_emails(session_factory, mailer, DELAY_SECONDS)
 
 
@@ -169,6 +167,22 @@ async def test_failed_email_is_retried_within_a_minute(
     await run_email_task(session_factory, mailer, elapsed_seconds=DELAY_SECONDS + 45)
 
     assert [email.to for email in mailer.emails] == [member.email]
+
+
+@pytest.mark.parametrize(("overdue_hours", "expected_count"), [(71, 1), (73, 0)])
+async def test_email_is_sent_until_it_is_three_days_overdue(
+    session_factory: SessionFactory,
+    events: ProjectEvents,
+    mailer: RecordingMailer,
+    overdue_hours: int,
+    expected_count: int,
+) -> None:
+    await events.create_job()
+
+    with advance_clock(hours=overdue_hours):
+        await run_email_task(session_factory, mailer)
+
+    assert len(mailer.emails) == expected_count
 
 
 async def test_failed_email_does_not_block_other_recipients(

@@ -1,7 +1,6 @@
 """The socket's behaviour when a worker loses PostgreSQL."""
 
 import json
-from socket import socket as create_tcp_socket
 
 from httpx import AsyncClient
 from sqlmodel import delete, text
@@ -11,6 +10,7 @@ from app.auth.models import SessionToken
 from app.config import Settings
 from app.factory import create_app
 from app.notifications.listener import APPLICATION_NAME
+from dev.smtp_catcher import LOOPBACK_HOST
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.notifications.events import ProjectEvents
 from tests.notifications.factories import register_device
@@ -24,7 +24,7 @@ from tests.notifications.sockets import (
     receive_frame_of_type,
     receive_push_title,
 )
-from tests.support.network import LOOPBACK_HOST
+from tests.support.network import reserve_closed_port
 from tests.support.server_fixtures import LiveServer, serve_app
 
 
@@ -80,9 +80,8 @@ async def test_socket_closes_with_1013_when_database_is_unreachable(
     mailer: RecordingMailer,
     member_client: AsyncClient,
 ) -> None:
-    with create_tcp_socket() as reserved_socket:
-        reserved_socket.bind((LOOPBACK_HOST, 0))
-        database_url = f"postgresql://{LOOPBACK_HOST}:{reserved_socket.getsockname()[1]}/absent"
+    with reserve_closed_port() as port:
+        database_url = f"postgresql://{LOOPBACK_HOST}:{port}/absent"
         worker_settings = settings.model_copy(update={"database_url": database_url})
         worker_app = create_app(worker_settings, file_storage=file_storage, mailer=mailer)
 

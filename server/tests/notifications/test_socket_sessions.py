@@ -2,14 +2,11 @@
 
 import json
 from contextlib import AsyncExitStack
-from datetime import timedelta
 
 import pytest
-import time_machine
 from httpx import AsyncClient
 
 from app.auth.tokens import TOKEN_TTL_DAYS
-from app.clock import get_current_time
 from app.database import POOL_SIZE
 from app.notifications.sessions import close_expired_sockets
 from app.users.models import User
@@ -24,6 +21,7 @@ from tests.notifications.sockets import (
     receive_frame,
 )
 from tests.support.app_fixtures import ClientFactory
+from tests.support.clock import advance_clock
 from tests.support.polling import wait_until
 from tests.support.server_fixtures import LiveServer
 
@@ -125,7 +123,7 @@ async def test_cleanup_closes_socket_of_expired_token(
 ) -> None:
     state = live_server.app.state
     async with open_ready_socket(live_server, owner_client) as socket:
-        with time_machine.travel(get_current_time() + timedelta(days=TOKEN_TTL_DAYS)):
+        with advance_clock(days=TOKEN_TTL_DAYS):
             await close_expired_sockets(state.session_factory, state.socket_registry)
 
         assert await receive_close_code(socket) == 4401

@@ -8,7 +8,13 @@ from app.attachments.models import Attachment
 from app.language import Language
 from app.notifications.models import NotificationKind
 from app.projects.models import Project
-from tests.notifications.events import COMMENT_BODY, REASON, ProjectEvents, list_notifications
+from tests.notifications.events import (
+    COMMENT_BODY,
+    REASON,
+    ProjectEvents,
+    list_notifications,
+    post_json,
+)
 from tests.notifications.expected_titles import ENGLISH_TITLE_BY_KIND, ITALIAN_TITLE_BY_KIND
 
 
@@ -144,3 +150,11 @@ async def test_request_does_not_take_reason_of_its_answer(
 
     notification = await find_notification(events, NotificationKind.BILLING_REQUESTED)
     assert notification["body"] == project.name
+
+
+async def test_body_is_the_reason_of_an_acceptance(events: ProjectEvents) -> None:
+    job = await events.create_job()
+
+    await post_json(events.member_client, f"/jobs/{job['id']}/accept", version=1, reason=REASON)
+
+    assert (await find_notification(events, NotificationKind.JOB_ACCEPTED))["body"] == REASON

@@ -32,6 +32,7 @@ def test_missing_setting_exits_with_its_name(monkeypatch: pytest.MonkeyPatch, na
     [
         ("DATABASE_URL", "mysql://user:password@localhost/benestare"),
         ("JWT_SECRET", "x" * 31),
+        pytest.param("MEDIA_DIRECTORY", str(ENV_EXAMPLE_PATH), id="MEDIA_DIRECTORY-regular_file"),
         ("SMTP_PORT", "65536"),
         ("SMTP_SECURITY", "ssl"),
     ],

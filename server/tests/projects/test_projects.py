@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.projects.models import Project
 from app.users.models import User
+from tests.jobs.factories import create_job
 from tests.support.assertions import assert_error, assert_invalid_field
 from tests.support.database import count_rows
 from tests.support.factories import create_invite, create_project
@@ -178,3 +179,14 @@ async def test_update_project_returns_422_for_null_in_required_field(
     response = await owner_client.patch(f"/projects/{project.id}", json={field_name: None})
 
     assert_invalid_field(response, field_name)
+
+
+async def test_list_projects_puts_project_with_newest_job_first(
+    session: AsyncSession, owner_client: AsyncClient, owner: User, project: Project
+) -> None:
+    newer_project = await create_project(session, owner)
+    await create_job(session, project)
+
+    response = await owner_client.get("/projects")
+
+    assert [item["id"] for item in response.json()] == [str(project.id), str(newer_project.id)]

@@ -13,10 +13,10 @@ from app.factory import create_app
 from app.mail.mailer import Email
 from app.mail.smtp import SmtpMailer
 from app.users.models import User
-from dev.smtp_catcher import SmtpCatcher
+from dev.smtp_catcher import LOOPBACK_HOST, SmtpCatcher
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.support.factories import create_token
-from tests.support.network import LOOPBACK_HOST, find_free_port, reserve_closed_port
+from tests.support.network import find_free_port, reserve_closed_port
 
 ClientFactory = Callable[[User], Awaitable[AsyncClient]]
 

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import SQLModel, delete, func, select, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.attachments.models import FileTombstone
 from app.auth.models import SignInCode
 from app.metadata import metadata
 from app.rate_limits.models import RateLimitHit
@@ -18,7 +19,7 @@ from app.users.models import User
 async def delete_all_rows(engine: AsyncEngine) -> None:
     async with engine.begin() as connection:
         # The rows of every other table cascade from user_account.
-        for model in (User, SignInCode, RateLimitHit):
+        for model in (User, SignInCode, RateLimitHit, FileTombstone):
             await connection.execute(delete(model))
 
 

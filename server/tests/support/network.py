@@ -2,7 +2,7 @@ import socket
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-LOOPBACK_HOST = "127.0.0.1"
+from dev.smtp_catcher import LOOPBACK_HOST
 
 
 def find_free_port() -> int:

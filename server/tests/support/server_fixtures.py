@@ -14,8 +14,8 @@ from app.config import Settings
 from app.database import SessionFactory
 from app.factory import create_app
 from app.mail.smtp import SmtpMailer
+from dev.smtp_catcher import LOOPBACK_HOST
 from tests.attachments.in_memory_storage import InMemoryFileStorage
-from tests.support.network import LOOPBACK_HOST
 from tests.support.polling import wait_until
 from tests.support.server_process import ServerProcess, run_server_process
 

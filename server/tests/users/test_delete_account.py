@@ -14,6 +14,7 @@ from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.auth.sign_in import post_code_request
 from tests.comments.factories import create_comment
 from tests.jobs.factories import create_done_job, create_job_with_billing_status
+from tests.notifications.events import list_notification_titles
 from tests.support.assertions import assert_error
 from tests.support.database import dump_all_rows
 from tests.support.factories import create_invite, create_project
@@ -137,3 +138,13 @@ async def test_delete_account_succeeds_alongside_concurrent_writes(
 
     assert deletion.status_code == 204
     assert {write.status_code for write in writes} <= {200, 201, 401, 404}
+
+
+async def test_delete_member_deletes_notifications_of_own_likes(
+    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+) -> None:
+    (await member_client.put(f"/jobs/{job.id}/like")).raise_for_status()
+
+    await member_client.delete("/me")
+
+    assert await list_notification_titles(owner_client) == []

@@ -1,0 +1,19 @@
+"""Creates jobs through the HTTP API."""
+
+from uuid import uuid4
+
+from httpx import AsyncClient, Response
+
+from app.projects.models import Project
+
+JOB_TITLE = "Replace the fuse box"
+
+
+async def post_job(client: AsyncClient, project: Project, **fields: object) -> Response:
+    body = {"id": str(uuid4()), "title": JOB_TITLE} | fields
+    return await client.post(f"/projects/{project.id}/jobs", json=body)
+
+
+async def publish_job(client: AsyncClient, project: Project, **fields: object) -> str:
+    """Create a job and return its id."""
+    return (await post_job(client, project, **fields)).raise_for_status().json()["id"]

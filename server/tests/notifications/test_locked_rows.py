@@ -1,0 +1,48 @@
+"""An update that waited for a locked notification could deadlock with a cascading delete."""
+
+import asyncio
+
+from httpx import AsyncClient
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.database import SessionFactory
+from app.notifications.emails import send_due_emails
+from app.projects.models import Project
+from app.users.models import User
+from tests.notifications.factories import create_notification
+from tests.notifications.fakes import RecordingMailer
+
+TIMEOUT_SECONDS = 10
+
+
+async def start_deletion(session: AsyncSession, project: Project, member: User) -> None:
+    """Delete a new notification of `member`, and leave the transaction open."""
+    notification = await create_notification(session, project, member, is_email_pending=True)
+    await session.delete(notification)
+    await session.flush()
+
+
+async def test_mark_read_does_not_wait_for_a_deletion(
+    session: AsyncSession, project: Project, member: User, member_client: AsyncClient
+) -> None:
+    await start_deletion(session, project, member)
+
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        response = await member_client.post("/notifications/read", json={})
+
+    assert response.status_code == 204
+
+
+async def test_email_task_does_not_wait_for_a_deletion(
+    session: AsyncSession,
+    session_factory: SessionFactory,
+    project: Project,
+    member: User,
+    mailer: RecordingMailer,
+) -> None:
+    await start_deletion(session, project, member)
+
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        await send_due_emails(session_factory, mailer, delay_seconds=0)
+
+    assert mailer.emails == []
