@@ -11,8 +11,8 @@ interface CommentScroll {
 }
 
 export function useCommentScroll(
-  scrollRef: RefObject<ScrollView | null>,
-  composerRef: RefObject<TextInput | null>,
+  scrollRef: RefObject<Pick<ScrollView, "scrollToEnd"> | null>,
+  composerRef: RefObject<Pick<TextInput, "isFocused"> | null>,
   startsAtComments: boolean,
 ): CommentScroll {
   const followDeadlineRef = useRef(0);

@@ -155,6 +155,19 @@ it("asks for the project when several of the user's own have uninvoiced work", a
   expect(screen.queryByText("Office garden")).not.toBeOnTheScreen();
 });
 
+it("shows no sum in the project picker for jobs without an amount", async () => {
+  mockProjects(
+    { ...flat, uninvoicedCount: 2 },
+    { ...bakery, uninvoicedCount: 1, uninvoicedAmount: "760.00" },
+  );
+  await renderInvoicingTab();
+
+  await pressButton("Choose jobs to invoice");
+
+  expect(await screen.findByText("2 jobs")).toBeOnTheScreen();
+  expect(screen.getByText("1 job · €760.00")).toBeOnTheScreen();
+});
+
 it("counts the requests that wait for the user on the tab", async () => {
   mockProjects(
     { ...flat, approvedRequestCount: 1, pendingRequestCount: 4 },

@@ -128,6 +128,15 @@ it("blocks the link when an amount changes while it is open", async () => {
   expect(screen.getByRole("button", { name: "Mark 1 job as invoiced" })).toBeDisabled();
 });
 
+it("does not offer to copy lines with an outdated amount", async () => {
+  const { fireLiveUpdate } = await renderSheet();
+
+  await fireLiveUpdate([{ ...intercom, amount: "900.00" }]);
+
+  await screen.findByText(/A job has just changed/);
+  expect(screen.queryByRole("button", { name: "Copy lines" })).not.toBeOnTheScreen();
+});
+
 it("returns to the checklist when the server refuses a job", async () => {
   server.use(http.post(LINK_PATH, () => buildErrorResponse(409, "job_not_eligible")));
   await renderSheet();

@@ -86,8 +86,7 @@ export function LinkInvoiceSheet({
         </>
       }
     >
-      <SelectedJobsSummary jobs={jobs} />
-      {isOutdated && <OutdatedJobsNotice onReview={onClose} />}
+      {isOutdated ? <OutdatedJobsNotice onReview={onClose} /> : <SelectedJobsSummary jobs={jobs} />}
       {notice ? <InlineNotice tone="warning" icon="info-outline" message={notice} /> : null}
       <InvoiceFormFields
         form={form}

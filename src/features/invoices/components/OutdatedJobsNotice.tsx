@@ -12,7 +12,7 @@ export function OutdatedJobsNotice({ onReview }: OutdatedJobsNoticeProps): React
 
   return (
     <InlineNotice
-      tone="error"
+      tone="warning"
       icon="sync-problem"
       message={t("invoices.outdatedJobs.message")}
       action={<TextButton inline label={t("invoices.outdatedJobs.action")} onPress={onReview} />}

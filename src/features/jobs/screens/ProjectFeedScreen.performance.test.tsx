@@ -32,9 +32,12 @@ it("shows a visited feed from the cache after a cold start", async () => {
   const job = buildJob();
   mockJobList([job]);
   const services = await renderRegisteredApp({ path: feedPath });
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem(QUERY_CACHE_STORAGE_KEY)).toContain(job.title),
-  );
+  // Writes are throttled, so the jobs and the project can be persisted in either order.
+  await waitFor(async () => {
+    const persistedCache = await AsyncStorage.getItem(QUERY_CACHE_STORAGE_KEY);
+    expect(persistedCache).toContain(job.title);
+    expect(persistedCache).toContain(project.customerCompany);
+  });
   await setOnline(services, false);
 
   await restartApp(services, feedPath);
