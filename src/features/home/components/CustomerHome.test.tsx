@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import type { BillingRequestRead, JobRead } from "@/shared/api/schema.generated";
 import {
@@ -10,6 +10,7 @@ import {
   CUSTOMER,
 } from "@test/factories";
 import { mockProjects } from "@test/mockProjects";
+import { firePushMessage } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
 import { http, server } from "@test/server";
 
@@ -91,13 +92,11 @@ it("lists a project with a pending job first", async () => {
 it("names the project from which the customer is removed", async () => {
   const project = buildProject({ name: "Via Roma flat", role: "customer" });
   mockProjects(project);
-  const { pushGateway } = await renderApp({ user: buildUser(CUSTOMER) });
+  const services = await renderApp({ user: buildUser(CUSTOMER) });
   await screen.findByText(project.name);
   mockProjects();
 
-  await act(async () =>
-    pushGateway.fireMessage({ type: "change", projectId: project.id, jobId: null }),
-  );
+  await firePushMessage(services, { type: "change", projectId: project.id, jobId: null });
 
   expect(await screen.findByText("You’re no longer a member of “Via Roma flat”")).toBeOnTheScreen();
 });

@@ -3,7 +3,9 @@ import { HttpResponse } from "msw";
 
 import type { ProjectCreate } from "@/shared/api/schema.generated";
 import { buildProject } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
+import { firePushMessage } from "@test/notifications";
 import { renderApp, setOnline } from "@test/renderApp";
 import { http, server } from "@test/server";
 
@@ -70,6 +72,23 @@ it("reuses the project id after a lost response", async () => {
 
   expect(await screen.findByText("Project created")).toBeOnTheScreen();
   expect(requestBodies[1]).toEqual(requestBodies[0]);
+});
+
+it("uses a new id once a project whose response was lost is listed", async () => {
+  const requestBodies = recordCreateRequests({ lostResponseCount: 1 });
+  const services = await renderEditor();
+  await submitName("Bakery refit");
+  await screen.findByRole("button", { name: "Retry" });
+  await pressButton("Close");
+  mockProjects(buildProject(requestBodies[0]));
+  await firePushMessage(services, { type: "ready" });
+  await screen.findByText("Bakery refit");
+  await pressButton("New project");
+
+  await submitName("Bakery refit");
+
+  await screen.findByRole("heading", { name: "Bakery refit" });
+  expect(new Set(requestBodies.map(({ id }) => id)).size).toBe(2);
 });
 
 it("saves the difference when the server returns an earlier attempt", async () => {

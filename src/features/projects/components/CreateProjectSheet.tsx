@@ -7,6 +7,7 @@ import { useRootNavigation } from "@/shared/navigation/routes";
 import { showToast } from "@/shared/ui";
 
 import { useCreateProjectMutation } from "../api/projectMutations";
+import { useProjectsQuery } from "../api/projectQueries";
 import { selectRole } from "../useActiveRole";
 import { ProjectFormSheet } from "./ProjectFormSheet";
 
@@ -18,8 +19,13 @@ interface CreateProjectSheetProps {
 export function CreateProjectSheet({ visible, onClose }: CreateProjectSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { data: projects = [] } = useProjectsQuery();
   const createMutation = useCreateProjectMutation();
   const [projectId, setProjectId] = useState(randomUUID);
+
+  // After a lost response `projectId` can exist. Reusing it later would rename that project.
+  const isProjectStored = projects.some(({ id }) => id === projectId);
+  if (isProjectStored && !visible) setProjectId(randomUUID());
 
   function handleCreated(project: ProjectRead): void {
     onClose();

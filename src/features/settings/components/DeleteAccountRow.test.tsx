@@ -1,12 +1,12 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import { useAccountDeletionStore } from "@/features/auth/accountDeletion";
 import { setCommentDraft } from "@/features/comments/commentDrafts";
 import { createDeferred } from "@test/createDeferred";
 import { buildJob, buildProject, buildUser } from "@test/factories";
-import type { FakeServices } from "@test/fakes/createFakeServices";
 import { mockProjects } from "@test/mockProjects";
+import { firePushMessage } from "@test/notifications";
 import { readStorage } from "@test/readStorage";
 import { renderApp, restartApp, SESSION_TOKEN, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
@@ -15,10 +15,6 @@ beforeEach(() => server.use(http.delete("/me", ({ response }) => response(204).e
 
 function failDeletion(failure: Response = buildErrorResponse(500, "internal_error")) {
   server.use(http.delete("/me", ({ response }) => response.untyped(failure)));
-}
-
-async function closeSocket({ pushGateway }: FakeServices) {
-  await act(async () => pushGateway.fireMessage({ type: "unauthenticated" }));
 }
 
 async function openDeletionDialog() {
@@ -115,7 +111,7 @@ describe("deletion", () => {
     const services = await openDeletionDialog();
     await confirmDeletion();
 
-    await closeSocket(services);
+    await firePushMessage(services, { type: "unauthenticated" });
 
     await screen.findByText("Your account was deleted.");
     expect(screen.getByLabelText("Email")).toHaveDisplayValue("");
@@ -154,7 +150,7 @@ describe("deletion", () => {
     await screen.findByLabelText("To do: 0");
     await waitFor(() => expect(useAccountDeletionStore.getState().isRequested).toBe(false));
 
-    await closeSocket(services);
+    await firePushMessage(services, { type: "unauthenticated" });
 
     expect(await screen.findByLabelText("Email")).toHaveDisplayValue(buildUser().email);
     expect(screen.getByText(/^You have been signed out/)).toBeOnTheScreen();
