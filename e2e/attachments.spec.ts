@@ -1,7 +1,6 @@
 import { createJob } from "./support/api";
 import {
   attachFiles,
-  buildOversizedVideo,
   chooseFromLibrary,
   CONTENT_URL_PATTERN,
   getDecodedWidth,
@@ -9,6 +8,7 @@ import {
   pinchOut,
   uploadPhotos,
   VIDEO_PATH,
+  writeOversizedVideo,
 } from "./support/attachments";
 import { expect, getVisibleText, test } from "./support/fixtures";
 
@@ -21,7 +21,7 @@ test("acceptance check 10: a 30 MB video is refused with a size message", async 
   const job = await createJob(provider, project);
   const page = await openApp(provider, `/jobs/${job.id}`);
 
-  await attachFiles(page, t, buildOversizedVideo());
+  await attachFiles(page, t, await writeOversizedVideo());
 
   await expect(getVisibleText(page, "This video is 30 MB. The limit is 25 MB.")).toBeVisible();
   const requests = await page.requests();

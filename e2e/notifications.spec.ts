@@ -118,7 +118,8 @@ test("a live update keeps the scroll position of Activity", async ({
   await page.mouse.wheel(0, 500);
   const row = getVisibleText(page, "New job: Socket 5");
   await expect(row).toBeInViewport();
-  await row.hover();
+  // FlashList records its anchor row 100 ms after the last scroll event.
+  await page.waitForTimeout(1000);
   const initialBox = await row.boundingBox();
 
   await createJob(provider, project, { title: "Hallway dimmer" });

@@ -5,13 +5,13 @@ import { MEDIA_PERMISSION_DENIED_KEY } from "@dev/preview/media/browserMediaPick
 import { createJob } from "../support/api";
 import {
   attachFiles,
-  buildOversizedVideo,
   chooseFromLibrary,
   CONTENT_URL_PATTERN,
   listPhotoPaths,
   pinchOut,
   uploadPhotos,
   VIDEO_PATH,
+  writeOversizedVideo,
 } from "../support/attachments";
 import { captureScreen } from "../support/captureScreen";
 import { getVisibleText, test } from "../support/fixtures";
@@ -46,7 +46,7 @@ test("media field", async ({ provider, project, openApp, t }) => {
   await captureScreen(page, "attachments-field");
 
   await chooseFromLibrary(page, t, VIDEO_PATH);
-  await chooseFromLibrary(page, t, buildOversizedVideo());
+  await chooseFromLibrary(page, t, await writeOversizedVideo());
   await page.getByRole("alert").evaluate((alert) => alert.scrollIntoView({ block: "center" }));
   await captureScreen(page, "attachments-field-refusal");
 
@@ -73,7 +73,7 @@ test("sources, refusal and permission", async ({ customer, provider, project, op
   await getButton(page, t("attachments.permission.dismiss")).click();
   await page.evaluate((key) => localStorage.removeItem(key), MEDIA_PERMISSION_DENIED_KEY);
 
-  await attachFiles(page, t, buildOversizedVideo());
+  await attachFiles(page, t, await writeOversizedVideo());
   await captureScreen(page, "attachments-sources-oversized");
 
   await uploadPhotos(provider, job, 10);

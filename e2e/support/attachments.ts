@@ -1,4 +1,6 @@
-import type { FileChooser, Locator, Page } from "@playwright/test";
+import { writeFile } from "node:fs/promises";
+
+import { type FileChooser, type Locator, type Page, test } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { JobRead } from "@/shared/api/schema.generated";
@@ -27,8 +29,11 @@ export function listPhotoPaths(count: number) {
   return listPhotoNames(count).map((name) => `${PHOTO_DIRECTORY}/${name}`);
 }
 
-export function buildOversizedVideo() {
-  return { name: "large.mp4", mimeType: "video/mp4", buffer: Buffer.alloc(30 * 1024 * 1024) };
+/** Returns the path of a 30 MB file. Playwright takes many seconds to pass a buffer of that size. */
+export async function writeOversizedVideo() {
+  const path = test.info().outputPath("large.mp4");
+  await writeFile(path, Buffer.alloc(30 * 1024 * 1024));
+  return path;
 }
 
 export async function uploadPhotos(uploader: Account, job: JobRead, count: number) {
