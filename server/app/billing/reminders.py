@@ -4,6 +4,7 @@ from datetime import timedelta
 from math import ceil
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, and_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -40,23 +41,34 @@ async def remind_billing_request(
 
 async def send_automatic_reminders(session_factory: SessionFactory) -> None:
     """Remind once of each request pending for AUTOMATIC_REMINDER_DELAY_DAYS with no reminder."""
-    async with session_factory() as session:
-        while request := await _claim_due_request(session):
-            await _send_reminder(session, request, actor_id=None)
-            await session.commit()
+    is_due = _build_due_condition()
+    while True:
+        async with session_factory.begin() as session:
+            project_id = await _lock_next_project(session, is_due)
+            if project_id is None:
+                return
+            # Read after the lock, as another worker may have sent the reminders meanwhile.
+            statement = select(BillingRequest).where(
+                is_due, col(BillingRequest.project_id) == project_id
+            )
+            for request in await session.exec(statement):
+                await _send_reminder(session, request, actor_id=None)
 
 
-async def _claim_due_request(session: AsyncSession) -> BillingRequest | None:
+def _build_due_condition() -> ColumnElement[bool]:
     latest_created_at = get_current_time() - timedelta(days=AUTOMATIC_REMINDER_DELAY_DAYS)
-    # The lock covers the joined project row too, which orders the reminder with other writes.
+    return and_(
+        col(BillingRequest.state) == BillingRequestState.PENDING,
+        col(BillingRequest.reminded_at).is_(None),
+        col(BillingRequest.created_at) <= latest_created_at,
+    )
+
+
+async def _lock_next_project(session: AsyncSession, is_due: ColumnElement[bool]) -> UUID | None:
+    """Lock a project that has a due request, skipping those that another transaction holds."""
     statement = (
-        select(BillingRequest)
-        .join(Project, col(Project.id) == BillingRequest.project_id)
-        .where(
-            col(BillingRequest.state) == BillingRequestState.PENDING,
-            col(BillingRequest.reminded_at).is_(None),
-            col(BillingRequest.created_at) <= latest_created_at,
-        )
+        select(col(Project.id))
+        .where(col(Project.id).in_(select(col(BillingRequest.project_id)).where(is_due)))
         .limit(1)
         .with_for_update(key_share=True, skip_locked=True)
     )
