@@ -6,6 +6,7 @@ import { createDeferred } from "@test/createDeferred";
 import { captureScreen } from "./captureScreen";
 import { getVisibleText } from "./fixtures";
 import { API_URL } from "./ports";
+import { recordSocketFrames } from "./sockets";
 
 /**
  * Opens `path`, and captures `<name>-loading` and `<name>-error` for the calls to `apiPath`.
@@ -22,6 +23,8 @@ export async function captureQueryStates(
     await route.fulfill({ status: 500 });
   });
   await page.goto(path);
+  // The `ready` frame causes a refetch, which would replace the error state with the skeleton.
+  await recordSocketFrames(page);
   await page.getByRole("progressbar").waitFor();
   await captureScreen(page, `${name}-loading`);
 
