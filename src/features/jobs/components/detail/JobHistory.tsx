@@ -26,9 +26,21 @@ export function JobHistory({ jobId }: JobHistoryProps): ReactElement {
     if (query.isPaused) return <AppText variant="caption">{t("jobs.history.offline")}</AppText>;
     if (query.isError) {
       const retryButton = (
-        <TextButton inline label={t("common.retry")} onPress={() => void query.refetch()} />
+        <TextButton
+          inline
+          color="error"
+          label={t("common.retry")}
+          onPress={() => void query.refetch()}
+        />
       );
-      return <InlineNotice message={t("jobs.history.loadFailed")} action={retryButton} />;
+      return (
+        <InlineNotice
+          tone="error"
+          icon="error-outline"
+          message={t("jobs.history.loadFailed")}
+          action={retryButton}
+        />
+      );
     }
     return (
       <Skeleton>
