@@ -5,6 +5,7 @@ import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
 import { LONGEST_DISPLAY_NAME } from "../support/longestTexts";
 import { API_URL } from "../support/ports";
+import { recordSocketFrames } from "../support/sockets";
 
 test("settings and their sheets", async ({ openApp, provider, t }) => {
   const page = await openApp(provider, "/settings");
@@ -83,7 +84,7 @@ test("account deletion without its counts", async ({ openApp, provider, t }) => 
   await captureScreen(page, "settings-deletion-loading");
 
   await page.route(`${API_URL}/projects`, (route) => route.abort());
-  await page.reload();
+  await recordSocketFrames(page);
   await deleteRow.tap();
   await page.getByText(t("settings.deletion.countsFailed")).waitFor();
   await captureScreen(page, "settings-deletion-error");
