@@ -40,6 +40,7 @@ export function buildTotals(overrides: Partial<TotalsRead> = {}): TotalsRead {
     todoCount: 0,
     uninvoicedCount: 0,
     uninvoicedAmount: "0.00",
+    missingAmountCount: 0,
     doneTodayCount: 0,
     doneWeekCount: 0,
     doneMonthCount: 0,

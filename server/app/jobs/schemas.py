@@ -119,6 +119,8 @@ class TotalsRead(ApiModel):
     todo_count: int
     uninvoiced_count: int
     uninvoiced_amount: Amount
+    # The jobs of uninvoiced_count that have no amount.
+    missing_amount_count: int
     done_today_count: int
     done_week_count: int
     done_month_count: int

@@ -18,6 +18,7 @@ _YEAR_START = bindparam("year_start", type_=DateTime(timezone=True))
 
 _IS_TODO = col(Job.done_at).is_(None)
 _IS_DONE = col(Job.done_at).is_not(None)
+_HAS_NO_AMOUNT = col(Job.amount).is_(None)
 _IS_HIGH_PRIORITY = col(Job.priority) == JobPriority.HIGH
 _IS_IN_COUNTED_PROJECT = col(Job.project_id).in_(
     select(col(Project.id)).where(
@@ -25,7 +26,7 @@ _IS_IN_COUNTED_PROJECT = col(Job.project_id).in_(
     )
 )
 
-# Each aggregate reads one partial index, which a single scan with eight filters could not.
+# Each aggregate reads one partial index, which a single scan with all the filters could not.
 _UNINVOICED_TOTALS = (
     select(
         func.count().filter(_IS_TODO, _IS_HIGH_PRIORITY).label("high_priority_count"),
@@ -33,6 +34,7 @@ _UNINVOICED_TOTALS = (
         func.count().filter(_IS_DONE).label("uninvoiced_count"),
         func.coalesce(func.sum(col(Job.amount)).filter(_IS_DONE), 0).label("uninvoiced_amount"),
     )
+    .add_columns(func.count().filter(_IS_DONE, _HAS_NO_AMOUNT).label("missing_amount_count"))
     .where(_IS_IN_COUNTED_PROJECT, col(Job.invoice_id).is_(None))
     .subquery()
 )

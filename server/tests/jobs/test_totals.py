@@ -29,6 +29,7 @@ ZERO_TOTALS = {
     "todoCount": 0,
     "uninvoicedCount": 0,
     "uninvoicedAmount": "0.00",
+    "missingAmountCount": 0,
     "doneTodayCount": 0,
     "doneWeekCount": 0,
     "doneMonthCount": 0,
@@ -161,6 +162,16 @@ async def test_uninvoiced_amount_is_exact_beyond_the_largest_job_amount(
         await create_done_job(session, project, amount=amount)
 
     assert (await get_totals(owner_client))["uninvoicedAmount"] == "100000000.01"
+
+
+async def test_missing_amount_count_includes_only_done_jobs_without_an_amount(
+    session: AsyncSession, owner_client: AsyncClient, project: Project
+) -> None:
+    await create_done_job(session, project, amount=None)
+    await create_done_job(session, project, amount=Decimal(0))
+    await create_job(session, project, amount=None)
+
+    assert (await get_totals(owner_client))["missingAmountCount"] == 1
 
 
 @pytest.mark.usefixtures("jobs_for_every_tile")

@@ -38,6 +38,16 @@ describe("list behind a tile", () => {
     expect(await screen.findByText("9 jobs · €3,465.00")).toBeOnTheScreen();
   });
 
+  it("says how many jobs of its sum have no amount", async () => {
+    const totals = buildTotals({ uninvoicedCount: 1, missingAmountCount: 1 });
+    server.use(http.get("/totals", ({ response }) => response(200).json(totals)));
+    mockJobList([buildJob({ amount: null })]);
+
+    await renderApp({ path: "/job-list/uninvoiced" });
+
+    expect(await screen.findByText("1 job has no amount")).toBeOnTheScreen();
+  });
+
   it("leads from uninvoiced jobs to the checklist", async () => {
     mockJobList([buildJob()]);
 

@@ -8,6 +8,7 @@ import { loadNextPage } from "@/shared/api/pagination";
 import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { RootScreenProps } from "@/shared/navigation/routes";
 import {
+  AppText,
   CardListItem,
   FooterBar,
   ListSkeleton,
@@ -42,9 +43,15 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
   const jobs = query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const jobCount = jobs?.length ?? 0;
   const includesProjects = kind === "search" && !projectId;
+  const missingAmountCount = totalsQuery.data?.missingAmountCount ?? 0;
 
   const footer = kind === "uninvoiced" && jobCount > 0 && (
     <FooterBar>
+      {missingAmountCount > 0 && !projectId && (
+        <AppText variant="caption" align="center">
+          {t("jobs.list.missingAmounts", { count: missingAmountCount })}
+        </AppText>
+      )}
       <ChooseJobsButton projectId={projectId} />
     </FooterBar>
   );

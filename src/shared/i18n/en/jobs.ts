@@ -36,6 +36,8 @@ export const jobs = {
     showAll: "Show all jobs",
   },
   list: {
+    missingAmounts_one: "{{count}} job has no amount",
+    missingAmounts_other: "{{count}} jobs have no amount",
     titles: {
       highPriority: "High priority",
       todo: "To do",

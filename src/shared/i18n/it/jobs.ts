@@ -43,6 +43,8 @@ export const jobs: typeof english = {
     showAll: "Mostra tutti i lavori",
   },
   list: {
+    missingAmounts_one: "{{count}} lavoro è senza importo",
+    missingAmounts_other: "{{count}} lavori sono senza importo",
     titles: {
       highPriority: "Priorità alta",
       todo: "Da fare",
