@@ -1,10 +1,14 @@
+import { z } from "zod";
+
 import { createPersistedUserStore } from "@/shared/session/userStores";
 
 /** The composer's text by job id. */
-const useDraftStore = createPersistedUserStore<Record<string, string | undefined>>(
-  "commentDrafts",
-  {},
-);
+const useDraftStore = createPersistedUserStore({
+  name: "commentDrafts",
+  version: 1,
+  schema: z.record(z.string(), z.string().optional().catch(undefined)),
+  initialState: {},
+});
 
 export function useCommentDraft(jobId: string): string {
   return useDraftStore((drafts) => drafts[jobId] ?? "");

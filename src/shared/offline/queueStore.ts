@@ -1,49 +1,57 @@
 import { randomUUID } from "expo-crypto";
+import { z } from "zod";
 
 import type { ApiErrorCode } from "@/shared/api/ApiError";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { createPersistedUserStore } from "@/shared/session/userStores";
 
-export interface QueuedComment {
-  kind: "comment";
+const queuedCommentSchema = z.object({
+  kind: z.literal("comment"),
   /** Also the comment's id on the server, which therefore stores a resent comment once. */
-  id: string;
-  jobId: string;
+  id: z.string(),
+  jobId: z.string(),
   /** Identifies the job to the user if it is deleted before the comment is sent. */
-  jobTitle: string;
-  body: string;
-}
+  jobTitle: z.string(),
+  body: z.string(),
+});
 
-export interface QueuedLike {
-  kind: "like";
-  id: string;
-  jobId: string;
-  isLiked: boolean;
-}
+const queuedLikeSchema = z.object({
+  kind: z.literal("like"),
+  id: z.string(),
+  jobId: z.string(),
+  isLiked: z.boolean(),
+});
 
 /** Deletes a withdrawn comment, which an attempt without a response may have stored. */
-export interface QueuedWithdrawal {
-  kind: "withdrawal";
-  id: string;
-  jobId: string;
-  commentId: string;
-}
+const queuedWithdrawalSchema = z.object({
+  kind: z.literal("withdrawal"),
+  id: z.string(),
+  jobId: z.string(),
+  commentId: z.string(),
+});
 
-export type QueuedItem = QueuedComment | QueuedLike | QueuedWithdrawal;
+const failedCommentSchema = queuedCommentSchema.extend({
+  errorCode: z.custom<ApiErrorCode>((code) => typeof code === "string"),
+});
 
-export interface FailedComment extends QueuedComment {
-  errorCode: ApiErrorCode;
-}
-
-export interface QueueState {
+const queueSchema = z.object({
   /** In send order. The first item may be in flight. */
-  pendingItems: QueuedItem[];
-  failedComments: FailedComment[];
-}
+  pendingItems: z.array(z.union([queuedCommentSchema, queuedLikeSchema, queuedWithdrawalSchema])),
+  failedComments: z.array(failedCommentSchema),
+});
 
-export const useQueueStore = createPersistedUserStore<QueueState>("offlineQueue", {
-  pendingItems: [],
-  failedComments: [],
+export type QueuedComment = z.infer<typeof queuedCommentSchema>;
+export type QueuedLike = z.infer<typeof queuedLikeSchema>;
+export type QueuedWithdrawal = z.infer<typeof queuedWithdrawalSchema>;
+export type QueuedItem = QueuedComment | QueuedLike | QueuedWithdrawal;
+export type FailedComment = z.infer<typeof failedCommentSchema>;
+export type QueueState = z.infer<typeof queueSchema>;
+
+export const useQueueStore = createPersistedUserStore({
+  name: "offlineQueue",
+  version: 1,
+  schema: queueSchema,
+  initialState: { pendingItems: [], failedComments: [] },
 });
 
 export function enqueueComment(job: Pick<JobRead, "id" | "title">, body: string): void {

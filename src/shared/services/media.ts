@@ -1,12 +1,16 @@
+import { z } from "zod";
+
 /** "camera" takes a photo. Android has no system camera with both modes. */
 export type MediaSource = "camera" | "videoCamera" | "library";
 
+export const pickedMediaSchema = z.object({
+  uri: z.string(),
+  mime: z.string(),
+  sizeBytes: z.number(),
+});
+
 /** A file on the phone. It is JSON-serializable, so a draft can store it. */
-export interface PickedMedia {
-  uri: string;
-  mime: string;
-  sizeBytes: number;
-}
+export type PickedMedia = z.infer<typeof pickedMediaSchema>;
 
 export interface PickResult {
   /** Empty when the user cancels. */

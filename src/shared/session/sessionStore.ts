@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Image } from "expo-image";
 import { getLocales } from "expo-localization";
+import { z } from "zod";
 import { create } from "zustand";
 
 import type { UserRead } from "@/shared/api/schema.generated";
@@ -28,9 +29,22 @@ export const useSessionStore = create<SessionState>(() => ({
   abortController: null,
 }));
 
+const userSchema: z.ZodType<UserRead> = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  language: z.enum(["en", "it"]),
+  notificationsEnabled: z.boolean(),
+  isProfileComplete: z.boolean(),
+  createdAt: z.string(),
+});
+
 /** The user whose data is on this phone. It outlives an expired token, but not a sign-out. */
-export const useProfileStore = createPersistedUserStore<{ user: UserRead | null }>("profile", {
-  user: null,
+export const useProfileStore = createPersistedUserStore({
+  name: "profile",
+  version: 1,
+  schema: z.object({ user: userSchema.nullable() }),
+  initialState: { user: null },
 });
 
 /** Applies the stored user's language, or the device's when no user is stored. */

@@ -1,8 +1,22 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 import { USER_STORAGE_KEY_PREFIX } from "./storageKeys";
+
+interface PersistedStoreOptions<State> {
+  name: string;
+  /** Raise it whenever `schema` changes. Release 1.0 stored version 0. */
+  version: number;
+  schema: z.ZodType<State>;
+  initialState: NoInfer<State>;
+  /**
+   * Converts the state of an earlier version to the input of `schema`.
+   * Omit it while every change is a new field with a `.default()`.
+   */
+  migrate?: (storedState: unknown, storedVersion: number) => unknown;
+}
 
 const resetCallbacks: (() => void)[] = [];
 const restoreCallbacks: (() => Promise<void> | void)[] = [];
@@ -14,16 +28,31 @@ export function createUserStore<State>(initialState: State): UseBoundStore<Store
   return store;
 }
 
-/** Like `createUserStore`, and also restored from AsyncStorage before the first screen renders. */
+/**
+ * Like `createUserStore`, and also restored from AsyncStorage before the first screen renders.
+ * A stored state that fails `schema` is replaced with `initialState`.
+ */
 export function createPersistedUserStore<State>(
-  name: string,
-  initialState: State,
+  ...parameters: [PersistedStoreOptions<State>] | [name: string, initialState: State]
 ): UseBoundStore<StoreApi<State>> {
+  const options: PersistedStoreOptions<State> =
+    parameters.length === 1
+      ? parameters[0]
+      : {
+          name: parameters[0],
+          version: 0,
+          schema: z.custom<State>(Boolean),
+          initialState: parameters[1],
+        };
+  const { name, version, schema, initialState, migrate = (storedState) => storedState } = options;
   const store = create<State>()(
-    persist(() => initialState, {
+    persist<State, [], [], unknown>(() => initialState, {
       name: USER_STORAGE_KEY_PREFIX + name,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
+      version,
+      migrate,
+      merge: (storedState) => schema.safeParse(storedState).data ?? initialState,
     }),
   );
   resetCallbacks.push(() => store.setState(initialState, true));
