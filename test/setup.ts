@@ -8,7 +8,7 @@ import { Image } from "expo-image";
 import { i18n } from "@/shared/i18n/i18n";
 import { closeSession } from "@/shared/session/sessionStore";
 import { clearUserStores } from "@/shared/session/userStores";
-import { dismissToast } from "@/shared/ui/toastStore";
+import { dismissToast } from "@/shared/toast/toastStore";
 
 import { server } from "./server";
 

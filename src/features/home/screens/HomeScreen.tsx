@@ -7,11 +7,10 @@ import { useStartOfToday } from "@/features/jobs/useStartOfToday";
 import { useProjectsQuery } from "@/features/projects/api/projectQueries";
 import { CreateProjectSheet } from "@/features/projects/components/CreateProjectSheet";
 import { hasRole, useActiveRole } from "@/features/projects/useActiveRole";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { useCurrentUser } from "@/shared/session/useSession";
-import { HeaderCard, IconButton, Screen } from "@/shared/ui";
+import { HeaderCard, IconButton, QueryFallback, Screen } from "@/shared/ui";
 
 import { CustomerHome } from "../components/CustomerHome";
 import { ProviderHome } from "../components/ProviderHome";

@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { loadNextPage } from "@/shared/api/pagination";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { EmptyState, ListSkeleton, Screen } from "@/shared/ui";
+import { EmptyState, ListSkeleton, QueryFallback, Screen } from "@/shared/ui";
 
 import { useActivityQuery } from "../api/notificationQueries";
 import { ActivityHeader } from "../components/ActivityHeader";

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type AccessibilityProps } from "react-native";
+
+import { colors, spacing, type ColorName, type TextVariant } from "@/shared/theme";
+
+import { AppIcon } from "../base/AppIcon";
+import { AppText } from "../base/AppText";
+import { SplitRow } from "../base/SplitRow";
+import { Touchable } from "../base/Touchable";
+
+export interface ListRowProps extends Pick<
+  AccessibilityProps,
+  "role" | "aria-label" | "aria-checked" | "aria-expanded"
+> {
+  title: string;
+  titleVariant?: TextVariant;
+  titleColor?: ColorName;
+  /** Truncates the title after this many lines. By default the whole title shows. */
+  titleLineCount?: number;
+  subtitle?: string | null;
+  subtitleLineCount?: number;
+  leading?: ReactNode;
+  /** An amount or tag beside the text. It moves below the text when the row is narrow. */
+  value?: ReactNode;
+  /** Stays at the end of the row. It may hold controls only when the row has no `onPress`. */
+  trailing?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+  /** Extra content below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleVariant = "bodyStrong",
+  titleColor,
+  titleLineCount,
+  subtitle,
+  subtitleLineCount = 3,
+  leading,
+  value,
+  trailing,
+  chevron = false,
+  onPress,
+  children,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <SplitRow end={value} style={styles.text}>
+        <AppText variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children ? <View style={styles.details}>{children}</View> : null}
+      </SplitRow>
+      {trailing}
+      {chevron && <AppIcon name="chevron-right" color={colors.outline} />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+
+  return (
+    <Touchable {...touchableProps} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.gap,
+    paddingHorizontal: spacing.page,
+    paddingVertical: 13,
+    backgroundColor: colors.surface,
+  },
+  text: { flex: 1 },
+  details: { marginTop: spacing.tiny },
+});

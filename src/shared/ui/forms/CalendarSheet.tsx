@@ -1,0 +1,94 @@
+import { parseISO } from "date-fns";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { Calendar, enGB, it, registerTranslation } from "react-native-paper-dates";
+
+import { useLanguage } from "@/shared/i18n/useLanguage";
+import { colors, paperTheme } from "@/shared/theme";
+import { toCalendarDate } from "@/shared/utils/dates";
+
+import { AppIcon, type IconName } from "../base/AppIcon";
+import { BottomSheet } from "../overlays/BottomSheet";
+
+registerTranslation("en", enGB);
+registerTranslation("it", it);
+
+/** Every date is a calendar date in the format "YYYY-MM-DD". */
+interface CalendarSheetProps {
+  visible: boolean;
+  title: string;
+  value: string;
+  maxDate?: string;
+  onSelect: (calendarDate: string) => void;
+  /** Also called when a day is selected. */
+  onClose: () => void;
+}
+
+const SIX_WEEK_CALENDAR_HEIGHT = 428;
+
+// The calendar draws the month in onSurfaceVariant at 70% opacity, which has too little contrast.
+const CALENDAR_THEME = {
+  ...paperTheme,
+  colors: { ...paperTheme.colors, onSurfaceVariant: colors.onSurface },
+};
+
+/** The MaterialIcons equivalent of each icon name that the calendar passes to Paper. */
+const CALENDAR_ICONS: Record<string, IconName> = {
+  "chevron-left": "chevron-left",
+  "chevron-right": "chevron-right",
+  "menu-down": "arrow-drop-down",
+  "menu-up": "arrow-drop-up",
+};
+
+function renderCalendarIcon({
+  name,
+  size,
+}: {
+  name: string;
+  size: number;
+}): ReactElement | undefined {
+  const iconName = CALENDAR_ICONS[name];
+  return iconName && <AppIcon name={iconName} size={size} color={colors.primary} />;
+}
+
+const CALENDAR_SETTINGS = { icon: renderCalendarIcon };
+
+export function CalendarSheet({
+  visible,
+  title,
+  value,
+  maxDate,
+  onSelect,
+  onClose,
+}: CalendarSheetProps): ReactElement {
+  const language = useLanguage();
+
+  function selectDate({ date }: { date: Date | undefined }): void {
+    if (date) {
+      onClose();
+      onSelect(toCalendarDate(date));
+    }
+  }
+
+  return (
+    <BottomSheet visible={visible} title={title} body="plain" onClose={onClose}>
+      <View style={styles.calendar}>
+        <PaperProvider theme={CALENDAR_THEME} settings={CALENDAR_SETTINGS}>
+          <Calendar
+            mode="single"
+            locale={language}
+            startWeekOnMonday
+            date={parseISO(value)}
+            validRange={{ endDate: maxDate ? parseISO(maxDate) : undefined }}
+            onChange={selectDate}
+          />
+        </PaperProvider>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { height: SIX_WEEK_CALENDAR_HEIGHT, flexShrink: 1 },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { colors, COMPACT_MAX_FONT_SCALE, radii, shadows, spacing } from "@/shared/theme";
+
+import { AppText } from "../base/AppText";
+import { Touchable } from "../base/Touchable";
+import { CountBadge } from "../content/CountBadge";
+
+interface SegmentedControlProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string; badgeCount?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="label"
+                color="onSurfaceVariant"
+                tone={isSelected ? "primary" : undefined}
+                align="center"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+              <CountBadge count={option.badgeCount ?? 0} variant="alert" />
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: "row",
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceVariant,
+  },
+  target: {
+    flex: 1,
+    padding: spacing.tiny,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceVariant,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: 38,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.tiny,
+    borderRadius: radii.input - spacing.tiny,
+  },
+  selected: { backgroundColor: colors.surface, boxShadow: shadows.segment },
+  label: { flexShrink: 1 },
+});
