@@ -5,19 +5,20 @@ from typing import Any
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+from app.account_deletion.router import router as account_deletion_router
 from app.attachments.router import router as attachments_router
-from app.auth.router import router as auth_router
 from app.billing.router import router as billing_router
 from app.comments.router import router as comments_router
-from app.error_handlers import register_error_handlers
-from app.errors import ErrorResponse
-from app.health import router as health_router
+from app.core.error_handlers import register_error_handlers
+from app.core.errors import ErrorResponse
+from app.health.router import router as health_router
 from app.invoices.router import router as invoices_router
 from app.jobs.router import router as jobs_router
 from app.likes.router import router as likes_router
 from app.members.router import router as members_router
 from app.notifications.router import router as notifications_router
 from app.projects.router import router as projects_router
+from app.sign_in.router import router as sign_in_router
 from app.users.router import router as users_router
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
@@ -34,7 +35,8 @@ ROUTERS = (
     invoices_router,
     members_router,
     users_router,
-    auth_router,
+    account_deletion_router,
+    sign_in_router,
     health_router,
 )
 

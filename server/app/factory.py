@@ -6,14 +6,14 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from app.api import create_api
-from app.attachments.storage import FileStorage
-from app.config import Settings
-from app.database import create_database_engine, create_session_factory
+from app.core.config import Settings
+from app.core.database import create_database_engine, create_session_factory
 from app.mail.mailer import Mailer
 from app.notifications.listener import run_listener
 from app.notifications.push import PushSender, WebSocketPushSender
 from app.notifications.registry import SocketRegistry
 from app.scheduler import run_scheduler
+from app.storage.file_storage import FileStorage
 
 
 def create_app(

@@ -1,10 +1,10 @@
 """The production entry point: `uvicorn app.main:app`."""
 
-from app.attachments.storage import DiskFileStorage
-from app.config import Settings, load_settings
+from app.core.config import Settings, load_settings
+from app.core.logs import configure_logging
 from app.factory import create_app
-from app.logs import configure_logging
 from app.mail.smtp import SmtpMailer
+from app.storage.file_storage import DiskFileStorage
 
 configure_logging()
 

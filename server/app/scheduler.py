@@ -7,17 +7,17 @@ from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from app.attachments.deletion import retry_file_deletions
-from app.attachments.storage import FileStorage
 from app.attachments.uploads import fail_expired_uploads
-from app.auth.cleanup import delete_expired_rows
 from app.billing.reminders import send_automatic_reminders
-from app.config import Settings
-from app.database import SessionFactory
+from app.core.config import Settings
+from app.core.database import SessionFactory
 from app.mail.mailer import Mailer
 from app.notifications.emails import send_due_emails
 from app.notifications.registry import SocketRegistry
 from app.notifications.sessions import close_expired_sockets
+from app.sign_in.cleanup import delete_expired_rows
+from app.storage.deletion import retry_file_deletions
+from app.storage.file_storage import FileStorage
 
 EMAIL_INTERVAL_SECONDS = 10
 REMINDER_INTERVAL_SECONDS = 60

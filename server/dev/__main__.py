@@ -12,10 +12,10 @@ import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
-from app.attachments.storage import DiskFileStorage
-from app.config import Settings
+from app.core.config import Settings
 from app.factory import create_app
 from app.mail.smtp import SmtpMailer
+from app.storage.file_storage import DiskFileStorage
 from dev.databases import DatabaseSetupError
 from dev.demo_data.users import LUCA, MARCO
 from dev.inbox import serve_inbox

@@ -12,7 +12,7 @@ from alembic.config import Config
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import make_url
 
-from app.database import CONNECT_TIMEOUT_SECONDS
+from app.core.database import CONNECT_TIMEOUT_SECONDS
 
 DEFAULT_DATABASE_URL = "postgresql:///benestare_dev"
 MAINTENANCE_DATABASE_NAME = "postgres"

@@ -4,11 +4,11 @@ import logging
 
 from sqlmodel import delete, select
 
-from app.attachments.storage import DiskFileStorage
-from app.config import Settings
-from app.database import SessionFactory, create_database_engine, create_session_factory
+from app.core.config import Settings
+from app.core.database import SessionFactory, create_database_engine, create_session_factory
 from app.members.invites import logger as invite_logger
-from app.users.models import User
+from app.models.user import User
+from app.storage.file_storage import DiskFileStorage
 from dev.demo_data.seed import seed_demo_data
 
 

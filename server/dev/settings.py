@@ -7,7 +7,7 @@ from tempfile import TemporaryDirectory
 
 from pydantic import SecretStr
 
-from app.config import Settings
+from app.core.config import Settings
 from dev.databases import (
     SERVER_DIRECTORY,
     create_database_if_missing,

@@ -6,9 +6,9 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine
 from sqlmodel import AutoString, UTCDateTime
 
-from app.config import DatabaseSettings, load_settings
-from app.database import build_driver_url
-from app.metadata import metadata
+from app.core.config import DatabaseSettings, load_settings
+from app.core.database import build_driver_url
+from app.models import metadata
 
 
 def render_item(_kind: str, item: object, _context: object) -> str | Literal[False]:

@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import Attachment
-from app.errors import ApiError, ErrorCode
-from app.jobs.models import Job
+from app.core.errors import ApiError, ErrorCode
+from app.models.attachment import Attachment
+from app.models.job import Job
+from app.models.user import User
 from app.projects.access import (
     RESOURCE_ID,
     ProjectAccess,
@@ -16,7 +17,6 @@ from app.projects.access import (
     build_not_found_error,
     lock_project,
 )
-from app.users.models import User
 
 _BY_ATTACHMENT_ID = ProjectLookup(
     select(col(Job.project_id))

@@ -5,7 +5,7 @@ from typing import IO
 from PIL import Image, ImageOps
 
 from app.attachments.limits import MAX_PIXEL_COUNT, check_pixel_count
-from app.errors import ApiError, ErrorCode
+from app.core.errors import ApiError, ErrorCode
 
 PHOTO_QUALITY = 90
 THUMBNAIL_QUALITY = 80

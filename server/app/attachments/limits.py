@@ -1,6 +1,6 @@
 """The limits on the type, size and number of attachments."""
 
-from app.errors import ApiError, ErrorCode
+from app.core.errors import ApiError, ErrorCode
 
 MAX_ATTACHMENTS_PER_JOB = 10
 MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024

@@ -11,7 +11,7 @@ from starlette.datastructures import UploadFile
 from starlette.requests import ClientDisconnect, Request
 
 from app.attachments.limits import MAX_ATTACHMENT_BYTES
-from app.errors import InvalidFieldError
+from app.core.errors import InvalidFieldError
 
 FILE_FIELD_NAME = "file"
 MULTIPART_OVERHEAD_BYTES = 16 * 1024

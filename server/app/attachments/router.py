@@ -4,16 +4,17 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response, status
 
 from app.attachments import service, uploads
-from app.attachments.files import FileVariant
 from app.attachments.multipart import (
     MAX_UPLOAD_BODY_BYTES,
     OPENAPI_REQUEST_BODY,
     receive_multipart_file,
 )
-from app.attachments.schemas import AttachmentCreate, AttachmentRead, UploadTarget
+from app.attachments.schemas import AttachmentCreate, UploadTarget
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
-from app.dependencies import FileStorageDep
+from app.core.database import SessionDep
+from app.jobs.attachments import AttachmentRead
+from app.storage.dependencies import FileStorageDep
+from app.storage.keys import FileVariant
 
 router = APIRouter(tags=["attachments"])
 

@@ -7,21 +7,22 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.responses import Response
 
 from app.attachments.access import authorize_attachment, check_uploader, lock_attachment
-from app.attachments.deletion import commit_and_delete_files
-from app.attachments.files import FileVariant, build_file_key
 from app.attachments.images import THUMBNAIL_MIME
 from app.attachments.limits import MAX_ATTACHMENTS_PER_JOB, check_mime, check_size_bytes
-from app.attachments.models import Attachment, AttachmentState, FileTombstone
-from app.attachments.schemas import AttachmentCreate, AttachmentRead, UploadTarget
-from app.attachments.storage import FileStorage
-from app.database import insert_if_absent
-from app.errors import ApiError, ErrorCode
+from app.attachments.schemas import AttachmentCreate, UploadTarget
+from app.core.database import insert_if_absent
+from app.core.errors import ApiError, ErrorCode
+from app.events.publishing import publish_change, publish_event
 from app.jobs.access import lock_job
-from app.notifications.models import NotificationKind
-from app.notifications.publishing import publish_change, publish_event
+from app.jobs.attachments import AttachmentRead
+from app.models.attachment import Attachment, AttachmentState, FileTombstone
+from app.models.notification import NotificationKind
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import build_not_found_error
-from app.projects.models import Role
-from app.users.models import User
+from app.storage.deletion import commit_and_delete_files
+from app.storage.file_storage import FileStorage
+from app.storage.keys import FileVariant, build_file_key
 
 CACHE_MAX_AGE_SECONDS = 24 * 60 * 60
 DOWNLOAD_HEADERS = {

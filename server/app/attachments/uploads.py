@@ -11,15 +11,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.attachments.access import authorize_attachment, check_uploader, lock_attachment
-from app.attachments.deletion import commit_and_delete_files, insert_tombstones, try_delete_files
-from app.attachments.files import FileVariant, build_file_key, generate_object_key
-from app.attachments.models import Attachment, AttachmentState
 from app.attachments.processing import ProcessedMedia, process_media
-from app.attachments.storage import FileStorage
-from app.clock import get_current_time
-from app.database import SessionFactory
-from app.errors import ApiError, ErrorCode
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.core.database import SessionFactory
+from app.core.errors import ApiError, ErrorCode
+from app.models.attachment import Attachment, AttachmentState
+from app.models.user import User
+from app.storage.deletion import commit_and_delete_files, insert_tombstones, try_delete_files
+from app.storage.file_storage import FileStorage
+from app.storage.keys import FileVariant, build_file_key, generate_object_key
 
 logger = logging.getLogger(__name__)
 

@@ -10,7 +10,7 @@ from PIL import Image
 
 from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS, scale_size
 from app.attachments.limits import MAX_PIXEL_COUNT, check_pixel_count
-from app.errors import ApiError, ErrorCode
+from app.core.errors import ApiError, ErrorCode
 
 # Opening a video decodes frames, which can be larger than its header declares.
 DECODER_OPTIONS = {"max_pixels": str(MAX_PIXEL_COUNT)}

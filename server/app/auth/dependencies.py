@@ -6,10 +6,10 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.auth.tokens import Authentication, authenticate_token
-from app.database import SessionDep
-from app.dependencies import SettingsDep
-from app.errors import ApiError, ErrorCode
-from app.users.models import User
+from app.core.database import SessionDep
+from app.core.dependencies import SettingsDep
+from app.core.errors import ApiError, ErrorCode
+from app.models.user import User
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))

@@ -9,11 +9,11 @@ from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.auth.models import SessionToken
-from app.clock import get_current_time
-from app.config import Settings
-from app.errors import ApiError, ErrorCode
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.core.config import Settings
+from app.core.errors import ApiError, ErrorCode
+from app.models.sign_in import SessionToken
+from app.models.user import User
 
 JWT_ALGORITHM = "HS256"
 TOKEN_TTL_DAYS = 180

@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.billing.models import BillingRequest, BillingRequestState
-from app.errors import ApiError, ErrorCode
+from app.core.errors import ApiError, ErrorCode
+from app.models.billing_request import BillingRequest, BillingRequestState
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import RESOURCE_ID, ProjectLookup, lock_project
-from app.projects.models import Role
-from app.users.models import User
 
 BY_REQUEST_ID = ProjectLookup(
     select(col(BillingRequest.project_id))

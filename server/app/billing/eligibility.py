@@ -7,15 +7,15 @@ from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.billing.models import BillingRequest
 from app.billing.schemas import UninvoicedJobRead
-from app.database import fetch_rows
-from app.errors import ApiError, ErrorCode
+from app.core.database import fetch_rows
+from app.core.errors import ApiError, ErrorCode
 from app.jobs.billing_status import BillingStatus, derive_billing_status
-from app.jobs.models import Job
+from app.models.billing_request import BillingRequest
+from app.models.job import Job
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import authorize_project
-from app.projects.models import Role
-from app.users.models import User
 
 _SELECT_UNINVOICED_JOBS = (
     select(Job, col(BillingRequest.state))

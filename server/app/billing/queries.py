@@ -10,24 +10,24 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import Attachment, AttachmentState
 from app.billing.access import BY_REQUEST_ID
 from app.billing.amounts import sum_amounts
-from app.billing.models import BillingRequest, BillingRequestLine, BillingRequestState
 from app.billing.schemas import BillingRequestLineRead, BillingRequestQuery, BillingRequestRead
-from app.database import RowSelect, RowValues, fetch_rows
-from app.invoices.models import Invoice
-from app.jobs.models import Job
-from app.pagination import Page
+from app.core.database import RowSelect, RowValues, fetch_rows
+from app.core.pagination import Page
+from app.core.schemas import UserSummary
+from app.models.attachment import Attachment, AttachmentState
+from app.models.billing_request import BillingRequest, BillingRequestLine, BillingRequestState
+from app.models.invoice import Invoice
+from app.models.job import Job
+from app.models.project import Project
+from app.models.user import User
 from app.projects.access import (
     authorize_project,
     build_not_found_error,
     get_role,
 )
-from app.projects.models import Project
 from app.projects.paging import ListDefinition, fetch_page
-from app.schemas import UserSummary
-from app.users.models import User
 
 _AnsweringUser = aliased(User, name="answering_user")
 

@@ -9,16 +9,16 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.access import check_state, lock_billing_request
-from app.billing.models import BillingRequest, BillingRequestState
 from app.billing.queries import read_authorized_request
 from app.billing.schemas import BillingRequestRead
-from app.clock import get_current_time
-from app.database import SessionFactory
-from app.errors import RateLimitError
-from app.notifications.models import NotificationKind
-from app.notifications.publishing import publish_event
-from app.projects.models import Project, Role
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.core.database import SessionFactory
+from app.core.errors import RateLimitError
+from app.events.publishing import publish_event
+from app.models.billing_request import BillingRequest, BillingRequestState
+from app.models.notification import NotificationKind
+from app.models.project import Project, Role
+from app.models.user import User
 
 REMINDER_INTERVAL_HOURS = 24
 AUTOMATIC_REMINDER_DELAY_DAYS = 3

@@ -14,8 +14,8 @@ from app.billing.schemas import (
     BillingRequestRejection,
     UninvoicedJobRead,
 )
-from app.database import SessionDep
-from app.pagination import Page
+from app.core.database import SessionDep
+from app.core.pagination import Page
 
 router = APIRouter(tags=["billing"])
 

@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.billing.models import BillingRequestState
+from app.core.schemas import Amount, ApiModel, Reason, UserSummary
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import JobAcceptance
-from app.projects.models import Role
+from app.models.billing_request import BillingRequestState
+from app.models.job import JobAcceptance
+from app.models.project import Role
 from app.projects.paging import ProjectPageQuery
-from app.schemas import Amount, ApiModel, Reason, UserSummary
 
 MAX_BILLED_JOB_COUNT = 500
 

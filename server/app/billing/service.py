@@ -9,7 +9,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.access import check_state, lock_billing_request
 from app.billing.eligibility import load_billable_jobs
-from app.billing.models import OPEN_STATES, BillingRequest, BillingRequestLine, BillingRequestState
 from app.billing.queries import read_authorized_request
 from app.billing.schemas import (
     BillingRequestApproval,
@@ -18,17 +17,23 @@ from app.billing.schemas import (
     BillingRequestRead,
     BillingRequestRejection,
 )
-from app.clock import get_current_time
-from app.database import insert_if_absent
-from app.errors import ApiError, ErrorCode, InvalidFieldError
+from app.core.clock import get_current_time
+from app.core.database import insert_if_absent
+from app.core.errors import ApiError, ErrorCode, InvalidFieldError
+from app.events.publishing import publish_event
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import Job
-from app.members.models import Membership, MembershipStatus
-from app.notifications.models import NotificationKind
-from app.notifications.publishing import publish_event
+from app.models.billing_request import (
+    OPEN_STATES,
+    BillingRequest,
+    BillingRequestLine,
+    BillingRequestState,
+)
+from app.models.job import Job
+from app.models.membership import Membership, MembershipStatus
+from app.models.notification import NotificationKind
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import lock_project
-from app.projects.models import Role
-from app.users.models import User
 
 NOTIFICATION_KIND_BY_STATE = {
     BillingRequestState.PENDING: NotificationKind.BILLING_REQUESTED,

@@ -6,8 +6,8 @@ from fastapi import APIRouter, Query
 from app.auth.dependencies import CurrentUser
 from app.comments import service
 from app.comments.schemas import CommentCreate, CommentRead
-from app.database import SessionDep
-from app.pagination import Page, PageQuery
+from app.core.database import SessionDep
+from app.core.pagination import Page, PageQuery
 
 router = APIRouter(tags=["comments"])
 

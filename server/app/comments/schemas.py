@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.schemas import ApiModel, Text, UserSummary
+from app.core.schemas import ApiModel, Text, UserSummary
 
 MAX_COMMENT_LENGTH = 2000
 

@@ -6,23 +6,23 @@ from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.comments.models import Comment
 from app.comments.schemas import CommentCreate, CommentRead
-from app.database import insert_if_absent
-from app.errors import ApiError, ErrorCode
-from app.jobs.access import authorize_job, lock_job
-from app.jobs.models import Job
-from app.notifications.models import NotificationKind
-from app.notifications.publishing import (
+from app.core.clock import get_current_time
+from app.core.database import insert_if_absent
+from app.core.errors import ApiError, ErrorCode
+from app.core.pagination import Page, PageQuery, build_page, build_page_params, paginate_statement
+from app.core.schemas import UserSummary
+from app.events.publishing import (
     delete_comment_notifications,
     publish_change,
     publish_event,
 )
-from app.pagination import Page, PageQuery, build_page, build_page_params, paginate_statement
+from app.jobs.access import authorize_job, lock_job
+from app.models.comment import Comment
+from app.models.job import Job
+from app.models.notification import NotificationKind
+from app.models.user import User
 from app.projects.access import RESOURCE_ID, ProjectLookup, build_not_found_error, lock_project
-from app.schemas import UserSummary
-from app.users.models import User
 
 _BY_COMMENT_ID = ProjectLookup(
     select(col(Job.project_id))

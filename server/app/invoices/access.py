@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.invoices.models import Invoice
+from app.models.invoice import Invoice
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import RESOURCE_ID, ProjectLookup, build_not_found_error, lock_project
-from app.projects.models import Role
-from app.users.models import User
 
 BY_INVOICE_ID = ProjectLookup(
     select(col(Invoice.project_id)).where(col(Invoice.id) == RESOURCE_ID).scalar_subquery()

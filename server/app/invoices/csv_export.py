@@ -16,13 +16,13 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from app.invoices.models import Invoice
+from app.core.language import Language
 from app.invoices.schemas import InvoiceExportQuery
-from app.jobs.models import Job
-from app.language import Language
+from app.models.invoice import Invoice
+from app.models.job import Job
+from app.models.project import Project, Role
+from app.models.user import User
 from app.projects.access import authorize_project, build_visibility_condition
-from app.projects.models import Project, Role
-from app.users.models import User
 
 # A spreadsheet evaluates a cell that starts with one of these as a formula.
 FORMULA_PREFIXES = ("=", "+", "-", "@")

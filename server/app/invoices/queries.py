@@ -10,21 +10,21 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.amounts import sum_amounts
-from app.database import RowSelect, RowValues, fetch_rows
+from app.core.database import RowSelect, RowValues, fetch_rows
+from app.core.pagination import Page
+from app.core.schemas import TimestampInput
 from app.invoices.access import BY_INVOICE_ID
-from app.invoices.models import Invoice
 from app.invoices.schemas import InvoiceJobRead, InvoiceRead
-from app.jobs.models import Job
-from app.pagination import Page
+from app.models.invoice import Invoice
+from app.models.job import Job
+from app.models.project import Project, Role
+from app.models.user import User
 from app.projects.access import (
     authorize_project,
     build_not_found_error,
     get_role,
 )
-from app.projects.models import Project, Role
 from app.projects.paging import ListDefinition, ProjectPageQuery, fetch_page
-from app.schemas import TimestampInput
-from app.users.models import User
 
 _SELECT_INVOICES = RowSelect(
     *inspect(Invoice).columns, col(Project.name).label("project_name"), col(Project.owner_id)

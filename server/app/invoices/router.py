@@ -4,7 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
+from app.core.database import SessionDep
+from app.core.pagination import Page
 from app.invoices import csv_export, queries, service
 from app.invoices.schemas import (
     InvoiceCreate,
@@ -12,7 +13,6 @@ from app.invoices.schemas import (
     InvoiceRead,
     InvoiceUpdate,
 )
-from app.pagination import Page
 from app.projects.paging import ProjectPageQuery
 
 router = APIRouter(tags=["invoices"])

@@ -6,8 +6,8 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field
 
 from app.billing.schemas import JobIds
-from app.projects.models import Role
-from app.schemas import EMPTY_AS_NULL, Amount, ApiModel, DateInput, Omittable, Text
+from app.core.schemas import EMPTY_AS_NULL, Amount, ApiModel, DateInput, Omittable, Text
+from app.models.project import Role
 
 MAX_INVOICE_NUMBER_LENGTH = 40
 MAX_INVOICE_NOTE_LENGTH = 500

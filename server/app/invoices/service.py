@@ -10,19 +10,19 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.eligibility import load_billable_jobs
 from app.billing.service import mark_request_invoiced, restore_request_approval
-from app.database import insert_if_absent
-from app.errors import ApiError, ErrorCode
+from app.core.database import insert_if_absent
+from app.core.errors import ApiError, ErrorCode
+from app.events.publishing import publish_change, publish_event
 from app.invoices.access import lock_invoice
-from app.invoices.models import Invoice
 from app.invoices.queries import read_authorized_invoice
 from app.invoices.schemas import InvoiceCreate, InvoiceRead, InvoiceUpdate
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import Job, JobEvent, JobEventKind
-from app.notifications.models import NotificationKind
-from app.notifications.publishing import publish_change, publish_event
+from app.models.invoice import Invoice
+from app.models.job import Job, JobEvent, JobEventKind
+from app.models.notification import NotificationKind
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import lock_project
-from app.projects.models import Role
-from app.users.models import User
 
 LINKABLE_STATUSES = (BillingStatus.ELIGIBLE, BillingStatus.APPROVED)
 

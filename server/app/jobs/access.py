@@ -7,7 +7,9 @@ from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
+from app.models.job import Job
+from app.models.project import Project, Role
+from app.models.user import User
 from app.projects.access import (
     RESOURCE_ID,
     ProjectLookup,
@@ -15,8 +17,6 @@ from app.projects.access import (
     build_not_found_error,
     lock_project,
 )
-from app.projects.models import Project, Role
-from app.users.models import User
 
 _BY_JOB_ID = ProjectLookup(
     select(col(Job.project_id)).where(col(Job.id) == RESOURCE_ID).scalar_subquery()

@@ -3,8 +3,8 @@
 from enum import StrEnum
 from uuid import UUID
 
-from app.billing.models import BillingRequestState
-from app.jobs.models import JobStatus
+from app.models.billing_request import BillingRequestState
+from app.models.job import JobStatus
 
 
 class BillingStatus(StrEnum):

@@ -6,12 +6,12 @@ from sqlalchemy import bindparam, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
+from app.core.clock import get_current_time
+from app.core.schemas import UserSummary
 from app.jobs.access import authorize_job
-from app.jobs.models import Job, JobEvent, JobEventKind
 from app.jobs.schemas import JobEventRead
-from app.schemas import UserSummary
-from app.users.models import User
+from app.models.job import Job, JobEvent, JobEventKind
+from app.models.user import User
 
 _KINDS_WITH_AMOUNT = frozenset(
     {JobEventKind.CREATED, JobEventKind.EDITED, JobEventKind.ACCEPTED, JobEventKind.REJECTED}

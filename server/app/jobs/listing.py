@@ -7,13 +7,13 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, String, bindparam, fu
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job, JobAcceptance, JobPriority, JobStatus
+from app.core.pagination import Page
 from app.jobs.queries import SELECT_JOBS, build_job_read
 from app.jobs.schemas import JobQuery, JobRead
-from app.pagination import Page
-from app.projects.models import Project
+from app.models.job import Job, JobAcceptance, JobPriority, JobStatus
+from app.models.project import Project
+from app.models.user import User
 from app.projects.paging import ListDefinition, SortColumns, fetch_page
-from app.users.models import User
 
 # The variants of an apostrophe and a space that unaccent does not map.
 SEARCH_REPLACEMENTS = {"\N{ACUTE ACCENT}": "'", "\N{GRAVE ACCENT}": "'", "\N{NO-BREAK SPACE}": " "}

@@ -6,20 +6,20 @@ from sqlalchemy import bindparam, func, inspect
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.queries import READY_ATTACHMENTS_OF_JOB
-from app.billing.models import BillingRequest
-from app.comments.models import Comment
-from app.database import RowSelect, RowValues, fetch_rows
-from app.invoices.models import Invoice
+from app.core.database import RowSelect, RowValues, fetch_rows
+from app.core.schemas import UserSummary
 from app.jobs.access import authorize_job
+from app.jobs.attachments import READY_ATTACHMENTS_OF_JOB
 from app.jobs.billing_status import derive_billing_status
-from app.jobs.models import Job
 from app.jobs.schemas import JobRead
-from app.likes.models import JobLike
+from app.models.billing_request import BillingRequest
+from app.models.comment import Comment
+from app.models.invoice import Invoice
+from app.models.job import Job
+from app.models.job_like import JobLike
+from app.models.project import Project, Role
+from app.models.user import User
 from app.projects.access import build_not_found_error, get_role
-from app.projects.models import Project, Role
-from app.schemas import UserSummary
-from app.users.models import User
 
 _COUNT_LIKES = select(func.count()).where(col(JobLike.job_id) == Job.id)
 _COUNT_OWN_LIKES = _COUNT_LIKES.where(col(JobLike.user_id) == bindparam("user_id"))

@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
-from app.dependencies import FileStorageDep
+from app.core.database import SessionDep
+from app.core.pagination import Page
 from app.jobs import history, listing, queries, service, totals
 from app.jobs.schemas import (
     JobAnswer,
@@ -19,7 +19,7 @@ from app.jobs.schemas import (
     TotalsQuery,
     TotalsRead,
 )
-from app.pagination import Page
+from app.storage.dependencies import FileStorageDep
 
 router = APIRouter(tags=["jobs"])
 

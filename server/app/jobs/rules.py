@@ -3,9 +3,9 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from app.clock import get_current_time
-from app.errors import ApiError, ErrorCode, InvalidFieldError
-from app.jobs.models import Job, JobAcceptance, JobStatus
+from app.core.clock import get_current_time
+from app.core.errors import ApiError, ErrorCode, InvalidFieldError
+from app.models.job import Job, JobAcceptance, JobStatus
 
 MAX_CLOCK_SKEW_MINUTES = 5
 

@@ -4,12 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.attachments.schemas import AttachmentRead
-from app.jobs.billing_status import BillingStatus
-from app.jobs.models import JobAcceptance, JobEventKind, JobPriority, JobStatus
-from app.projects.models import Role
-from app.projects.paging import ProjectPageQuery
-from app.schemas import (
+from app.core.schemas import (
     Amount,
     AmountInput,
     ApiModel,
@@ -19,6 +14,11 @@ from app.schemas import (
     TimestampInput,
     UserSummary,
 )
+from app.jobs.attachments import AttachmentRead
+from app.jobs.billing_status import BillingStatus
+from app.models.job import JobAcceptance, JobEventKind, JobPriority, JobStatus
+from app.models.project import Role
+from app.projects.paging import ProjectPageQuery
 
 MAX_TITLE_LENGTH = 120
 MAX_DESCRIPTION_LENGTH = 4000

@@ -4,23 +4,23 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.deletion import commit_and_delete_files
-from app.attachments.queries import list_job_attachment_ids
-from app.attachments.storage import FileStorage
-from app.clock import get_current_time
-from app.database import insert_if_absent
-from app.errors import ApiError, ErrorCode
+from app.core.clock import get_current_time
+from app.core.database import insert_if_absent
+from app.core.errors import ApiError, ErrorCode
+from app.events.publishing import publish_change, publish_event
 from app.jobs import rules
 from app.jobs.access import lock_job
+from app.jobs.attachments import list_job_attachment_ids
 from app.jobs.history import record_job_event
-from app.jobs.models import Job, JobAcceptance, JobEventKind, JobStatus
 from app.jobs.queries import build_new_job_read, read_job
 from app.jobs.schemas import JobAnswer, JobChange, JobCompletion, JobCreate, JobRead, JobUpdate
-from app.notifications.models import NotificationKind
-from app.notifications.publishing import publish_change, publish_event
+from app.models.job import Job, JobAcceptance, JobEventKind, JobStatus
+from app.models.notification import NotificationKind
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import lock_project
-from app.projects.models import Role
-from app.users.models import User
+from app.storage.deletion import commit_and_delete_files
+from app.storage.file_storage import FileStorage
 
 NOTIFICATION_KIND_BY_EVENT_KIND = {
     JobEventKind.CREATED: NotificationKind.JOB_CREATED,

@@ -5,11 +5,11 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from app.jobs.models import Job, JobPriority
 from app.jobs.schemas import TotalsQuery, TotalsRead
+from app.models.job import Job, JobPriority
+from app.models.project import Project, Role
+from app.models.user import User
 from app.projects.access import build_visibility_condition
-from app.projects.models import Project, Role
-from app.users.models import User
 
 _DAY_START = bindparam("day_start", type_=DateTime(timezone=True))
 _WEEK_START = bindparam("week_start", type_=DateTime(timezone=True))

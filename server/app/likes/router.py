@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
+from app.core.database import SessionDep
 from app.likes import service
 
 router = APIRouter(tags=["likes"])

@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import insert_if_absent
+from app.core.database import insert_if_absent
+from app.events.publishing import publish_change, publish_event
 from app.jobs.access import lock_job
-from app.likes.models import JobLike
-from app.notifications.models import NotificationKind
-from app.notifications.publishing import publish_change, publish_event
-from app.users.models import User
+from app.models.job_like import JobLike
+from app.models.notification import NotificationKind
+from app.models.user import User
 
 
 async def like_job(session: AsyncSession, user: User, job_id: UUID) -> None:

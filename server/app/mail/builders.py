@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
-from app.language import Language
+from app.core.language import Language
 from app.mail.logo import LOGO_CONTENT_ID
 from app.mail.mailer import Email
 from app.mail.texts import DIGEST_TEXTS, INVITE_TEXTS, SIGN_IN_CODE_TEXTS

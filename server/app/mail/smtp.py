@@ -4,7 +4,7 @@ import asyncio
 
 import aiosmtplib
 
-from app.config import Settings
+from app.core.config import Settings
 from app.mail.mailer import Email, MailDeliveryError
 from app.mail.mime import build_mime_message
 

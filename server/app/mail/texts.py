@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from app.language import Language
+from app.core.language import Language
 
 
 @dataclass(frozen=True)

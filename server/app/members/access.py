@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.members.models import Membership
+from app.models.membership import Membership
+from app.models.project import Project, Role
+from app.models.user import User
 from app.projects.access import RESOURCE_ID, ProjectLookup, build_not_found_error, lock_project
-from app.projects.models import Project, Role
-from app.users.models import User
 
 _BY_MEMBER_ID = ProjectLookup(
     select(col(Membership.project_id)).where(col(Membership.id) == RESOURCE_ID).scalar_subquery()

@@ -7,21 +7,21 @@ from uuid import UUID
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.config import Settings
-from app.errors import ApiError, ErrorCode
+from app.auth.accounts import find_user_by_email
+from app.core.clock import get_current_time
+from app.core.config import Settings
+from app.core.errors import ApiError, ErrorCode
+from app.events.publishing import publish_change
 from app.mail.builders import build_invite_email
 from app.mail.mailer import MailDeliveryError, Mailer
 from app.members.access import MembershipAccess, lock_membership
-from app.members.models import Membership, MembershipStatus
 from app.members.queries import count_current_members, find_membership, read_member
 from app.members.schemas import MemberCreate, MemberRead
-from app.notifications.publishing import publish_change
+from app.models.membership import Membership, MembershipStatus
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import lock_project
-from app.projects.models import Role
 from app.rate_limits.service import RateLimit, consume_rate_limit
-from app.users.models import User
-from app.users.queries import find_user_by_email
 
 logger = logging.getLogger(__name__)
 

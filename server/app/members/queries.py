@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.members.models import Membership, MembershipStatus
+from app.core.schemas import UserSummary
 from app.members.schemas import MemberRead
+from app.models.membership import Membership, MembershipStatus
+from app.models.user import User
 from app.projects.access import build_not_found_error
-from app.schemas import UserSummary
-from app.users.models import User
 
 _IS_CURRENT = col(Membership.status) != MembershipStatus.REMOVED
 

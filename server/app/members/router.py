@@ -3,8 +3,9 @@ from uuid import UUID
 from fastapi import APIRouter, status
 
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
-from app.dependencies import MailerDep, SettingsDep
+from app.core.database import SessionDep
+from app.core.dependencies import SettingsDep
+from app.mail.dependencies import MailerDep
 from app.members import invites, service
 from app.members.schemas import MemberCreate, MemberRead, MemberUpdate
 

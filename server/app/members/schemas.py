@@ -1,8 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from app.members.models import MembershipStatus
-from app.schemas import ApiModel, EmailAddress, Omittable, UserSummary
+from app.core.schemas import ApiModel, EmailAddress, Omittable, UserSummary
+from app.models.membership import MembershipStatus
 
 
 class MemberCreate(ApiModel):

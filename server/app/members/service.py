@@ -5,15 +5,15 @@ from uuid import UUID
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.events.publishing import publish_change
 from app.members.access import lock_membership
-from app.members.models import Membership, MembershipStatus
 from app.members.queries import read_current_members, read_member
 from app.members.schemas import MemberRead, MemberUpdate
-from app.notifications.models import Notification
-from app.notifications.publishing import publish_change
+from app.models.membership import Membership, MembershipStatus
+from app.models.notification import Notification
+from app.models.project import Role
+from app.models.user import User
 from app.projects.access import authorize_project, build_not_found_error, lock_project
-from app.projects.models import Role
-from app.users.models import User
 
 
 async def list_members(session: AsyncSession, user: User, project_id: UUID) -> list[MemberRead]:

@@ -4,12 +4,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.auth.models import SessionToken
+from app.auth.accounts import lock_user
 from app.auth.tokens import Authentication
-from app.errors import ApiError, ErrorCode
-from app.notifications.models import Device
+from app.core.errors import ApiError, ErrorCode
+from app.models.notification import Device
+from app.models.sign_in import SessionToken
 from app.notifications.schemas import DeviceUpdate
-from app.users.queries import lock_user
 
 
 async def register_device(

@@ -9,9 +9,9 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import SessionFactory
-from app.notifications.channels import PushPayload
-from app.notifications.models import Device
+from app.core.database import SessionFactory
+from app.events.channels import PushPayload
+from app.models.notification import Device
 from app.notifications.push import PushSender
 from app.notifications.queries import list_deliverable_details
 from app.notifications.rendering import render_notification

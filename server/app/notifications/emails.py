@@ -13,14 +13,14 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.database import SessionFactory
+from app.core.clock import get_current_time
+from app.core.database import SessionFactory
 from app.mail.builders import DigestEntry, build_digest_email
 from app.mail.mailer import Email, MailDeliveryError, Mailer
-from app.notifications.models import Notification
+from app.models.notification import Notification
+from app.models.user import User
 from app.notifications.queries import build_unread_update, list_deliverable_details
 from app.notifications.rendering import render_notification
-from app.users.models import User
 
 # Longer than SMTP_TIMEOUT_SECONDS, so that a claim outlasts its send.
 CLAIM_TTL_SECONDS = 30

@@ -4,8 +4,8 @@ from enum import IntEnum
 from typing import Literal
 from uuid import UUID
 
+from app.core.schemas import ApiModel
 from app.notifications.schemas import NotificationRead
-from app.schemas import ApiModel
 
 
 class CloseCode(IntEnum):

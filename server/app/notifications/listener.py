@@ -8,8 +8,8 @@ from contextlib import asynccontextmanager
 from psycopg import AsyncConnection, Notify
 from psycopg.sql import SQL, Identifier
 
-from app.database import CONNECT_TIMEOUT_SECONDS, TCP_USER_TIMEOUT_MS, SessionFactory
-from app.notifications.channels import (
+from app.core.database import CONNECT_TIMEOUT_SECONDS, TCP_USER_TIMEOUT_MS, SessionFactory
+from app.events.channels import (
     CHANGE_CHANNEL,
     PUSH_CHANNEL,
     SESSION_END_CHANNEL,

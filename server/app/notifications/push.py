@@ -3,8 +3,8 @@
 from typing import Protocol
 from uuid import UUID
 
+from app.models.notification import Device
 from app.notifications.frames import PushFrame
-from app.notifications.models import Device
 from app.notifications.registry import SocketRegistry
 from app.notifications.schemas import NotificationRead
 

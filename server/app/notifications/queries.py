@@ -9,17 +9,17 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import Attachment
-from app.billing.models import BillingRequest, BillingRequestLine
-from app.comments.models import Comment
-from app.database import RowSelect
-from app.invoices.models import Invoice
-from app.jobs.models import Job, JobEvent
-from app.language import Language
-from app.members.models import Membership, MembershipStatus
-from app.notifications.models import Notification, NotificationKind
-from app.projects.models import Project
-from app.users.models import User
+from app.core.database import RowSelect
+from app.core.language import Language
+from app.models.attachment import Attachment
+from app.models.billing_request import BillingRequest, BillingRequestLine
+from app.models.comment import Comment
+from app.models.invoice import Invoice
+from app.models.job import Job, JobEvent
+from app.models.membership import Membership, MembershipStatus
+from app.models.notification import Notification, NotificationKind
+from app.models.project import Project
+from app.models.user import User
 
 
 class NotificationDetails(NamedTuple):

@@ -1,6 +1,6 @@
 """Renders a notification's text in its recipient's language."""
 
-from app.notifications.models import NotificationKind
+from app.models.notification import NotificationKind
 from app.notifications.queries import NotificationDetails
 from app.notifications.schemas import NotificationRead
 from app.notifications.titles import TITLE_CATALOGS

@@ -3,12 +3,12 @@ from typing import Annotated
 from fastapi import APIRouter, Query, WebSocket
 
 from app.auth.dependencies import AuthenticationDep, CurrentUser
-from app.database import SessionDep
-from app.dependencies import SessionFactoryDep, SettingsDep
+from app.core.database import SessionDep
+from app.core.dependencies import SessionFactoryDep, SettingsDep
+from app.core.pagination import PageQuery
 from app.notifications import devices, service
 from app.notifications.schemas import DeviceUpdate, NotificationFilter, NotificationPage
 from app.notifications.websocket import serve_websocket
-from app.pagination import PageQuery
 
 router = APIRouter(tags=["notifications"])
 

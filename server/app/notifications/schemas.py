@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, model_validator
 
-from app.notifications.models import DevicePlatform, NotificationKind
-from app.pagination import Page
-from app.schemas import ApiModel, Omittable, Text
+from app.core.pagination import Page
+from app.core.schemas import ApiModel, Omittable, Text
+from app.models.notification import DevicePlatform, NotificationKind
 
 MAX_PUSH_TOKEN_LENGTH = 512
 MAX_NOTIFICATION_IDS = 500

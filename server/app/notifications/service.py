@@ -4,16 +4,16 @@ from sqlalchemy import ColumnElement, Uuid, bindparam, func, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.notifications.models import Notification
+from app.core.clock import get_current_time
+from app.core.pagination import PageQuery
+from app.models.notification import Notification
+from app.models.project import Project
+from app.models.user import User
 from app.notifications.queries import SELECT_DETAILS, NotificationDetails, build_unread_update
 from app.notifications.rendering import render_notification
 from app.notifications.schemas import NotificationFilter, NotificationPage
-from app.pagination import PageQuery
 from app.projects.access import build_visibility_condition
-from app.projects.models import Project
 from app.projects.paging import ListDefinition, ProjectPageQuery, fetch_page
-from app.users.models import User
 
 _USER_ID = bindparam("user_id", type_=Uuid())
 _IS_RECIPIENT = col(Notification.recipient_id) == _USER_ID

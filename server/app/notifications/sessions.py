@@ -4,9 +4,9 @@ from collections.abc import Sequence
 
 from sqlmodel import col, select
 
-from app.auth.models import SessionToken
-from app.clock import get_current_time
-from app.database import SessionFactory
+from app.core.clock import get_current_time
+from app.core.database import SessionFactory
+from app.models.sign_in import SessionToken
 from app.notifications.frames import CloseCode
 from app.notifications.registry import SocketClient, SocketRegistry
 

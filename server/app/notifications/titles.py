@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass
 
-from app.language import Language
-from app.notifications.models import NotificationKind
+from app.core.language import Language
+from app.models.notification import NotificationKind
 
 
 @dataclass(frozen=True)

@@ -8,9 +8,9 @@ from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from app.auth.tokens import authenticate_token
-from app.config import Settings
-from app.database import SessionFactory
-from app.errors import ApiError
+from app.core.config import Settings
+from app.core.database import SessionFactory
+from app.core.errors import ApiError
 from app.notifications.frames import AuthenticationFrame, CloseCode, ReadyFrame
 from app.notifications.registry import SocketClient, SocketRegistry
 from app.notifications.sessions import close_unauthenticated_clients

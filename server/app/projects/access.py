@@ -7,11 +7,12 @@ from sqlalchemy import BindParameter, ColumnElement, Uuid, bindparam, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
-from app.errors import ApiError, ErrorCode
-from app.members.models import Membership, MembershipStatus
-from app.projects.models import Project, Role
-from app.users.models import User
+from app.core.errors import ApiError, ErrorCode
+from app.models.membership import Membership, MembershipStatus
+from app.models.project import Project, Role
+from app.models.user import User
 
 RESOURCE_ID = bindparam("resource_id", type_=Uuid())
 
@@ -106,6 +107,10 @@ def build_visibility_condition(
     # UNION ALL uses both indexes, where OR would scan the projects of all users.
     owned_project_ids = select(col(_OwnedProject.id)).where(col(_OwnedProject.owner_id) == user_id)
     return col(Project.id).in_(union_all(owned_project_ids, member_project_ids))
+
+
+def select_visible_project_ids(user_id: UUID) -> SelectOfScalar[UUID]:
+    return select(Project.id).where(build_visibility_condition(user_id)).order_by(col(Project.id))
 
 
 def get_role(owner_id: UUID, user_id: UUID) -> Role:

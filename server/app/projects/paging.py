@@ -12,8 +12,8 @@ from sqlalchemy.orm import Mapped
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import RowSelect, RowValues, fetch_rows
-from app.pagination import (
+from app.core.database import RowSelect, RowValues, fetch_rows
+from app.core.pagination import (
     ROW_LIMIT,
     TIMESTAMP_AND_ID,
     Page,
@@ -23,9 +23,9 @@ from app.pagination import (
     build_page_params,
     paginate_statement,
 )
+from app.models.project import Project, Role
+from app.models.user import User
 from app.projects.access import authorize_project, build_visibility_condition
-from app.projects.models import Project, Role
-from app.users.models import User
 
 # By column name, ending with "id". An index must cover them per project.
 SortColumns = dict[str, Mapped[Any]]

@@ -6,14 +6,19 @@ from sqlalchemy import bindparam, true
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.billing.models import APPROVED_STATES, OPEN_STATES, BillingRequest, BillingRequestState
-from app.database import RowSelect, RowValues, fetch_rows
-from app.jobs.models import Job, JobAcceptance, JobStatus
+from app.core.database import RowSelect, RowValues, fetch_rows
+from app.core.schemas import UserSummary
+from app.models.billing_request import (
+    APPROVED_STATES,
+    OPEN_STATES,
+    BillingRequest,
+    BillingRequestState,
+)
+from app.models.job import Job, JobAcceptance, JobStatus
+from app.models.project import Project
+from app.models.user import User
 from app.projects.access import build_not_found_error, build_visibility_condition, get_role
-from app.projects.models import Project
 from app.projects.schemas import ProjectRead
-from app.schemas import UserSummary
-from app.users.models import User
 
 _IS_DONE = col(Job.status) == JobStatus.DONE
 

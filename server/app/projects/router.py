@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, status
 
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
+from app.core.database import SessionDep
 from app.projects import service
 from app.projects.schemas import ProjectCreate, ProjectRead, ProjectUpdate
 

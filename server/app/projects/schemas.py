@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.projects.models import Role
-from app.schemas import EMPTY_AS_NULL, Amount, ApiModel, Omittable, Text, UserSummary
+from app.core.schemas import EMPTY_AS_NULL, Amount, ApiModel, Omittable, Text, UserSummary
+from app.models.project import Role
 
 MAX_PROJECT_NAME_LENGTH = 80
 MAX_COMPANY_NAME_LENGTH = 80

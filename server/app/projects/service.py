@@ -4,15 +4,15 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import insert_if_absent
-from app.errors import ApiError, ErrorCode
-from app.notifications.publishing import publish_change
+from app.auth.accounts import lock_user
+from app.core.database import insert_if_absent
+from app.core.errors import ApiError, ErrorCode
+from app.events.publishing import publish_change
+from app.models.project import Project, Role
+from app.models.user import User
 from app.projects.access import authorize_project, lock_project
-from app.projects.models import Project, Role
 from app.projects.queries import read_project, read_visible_projects
 from app.projects.schemas import ProjectCreate, ProjectRead, ProjectUpdate
-from app.users.models import User
-from app.users.queries import lock_user
 
 
 async def list_projects(session: AsyncSession, user: User) -> list[ProjectRead]:

@@ -8,11 +8,11 @@ from uuid import UUID
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.config import Settings
-from app.errors import RateLimitError
-from app.hashing import compute_keyed_hash
-from app.rate_limits.models import RateLimitHit
+from app.core.clock import get_current_time
+from app.core.config import Settings
+from app.core.errors import RateLimitError
+from app.core.hashing import compute_keyed_hash
+from app.models.rate_limit_hit import RateLimitHit
 
 
 @dataclass(frozen=True)

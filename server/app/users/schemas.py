@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.language import Language
-from app.schemas import ApiModel, Omittable, Text
+from app.core.language import Language
+from app.core.schemas import ApiModel, Omittable, Text
 
 MAX_DISPLAY_NAME_LENGTH = 60
 

@@ -1,26 +1,14 @@
-"""Creating, editing and deleting accounts."""
+"""Creating and editing accounts."""
 
-from uuid import UUID
-
-from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
-from app.attachments.deletion import commit_and_delete_files
-from app.attachments.queries import list_account_attachment_ids
-from app.attachments.storage import FileStorage
-from app.auth.models import SignInCode
-from app.language import Language
-from app.members.models import Membership
-from app.notifications.publishing import (
-    delete_like_notifications,
+from app.auth.accounts import find_user_by_email, lock_user
+from app.core.language import Language
+from app.events.publishing import (
     publish_change,
-    publish_session_end,
 )
-from app.projects.access import build_visibility_condition
-from app.projects.models import Project
-from app.users.models import User
-from app.users.queries import find_user_by_email, lock_user
+from app.models.user import User
+from app.projects.access import select_visible_project_ids
 from app.users.schemas import MAX_DISPLAY_NAME_LENGTH, UserRead, UserUpdate
 
 
@@ -42,31 +30,6 @@ async def update_profile(session: AsyncSession, user: User, body: UserUpdate) ->
     user.sqlmodel_update(body.model_dump(exclude_unset=True))
     if body.display_name is not None:
         user.is_profile_complete = True
-        for project_id in await session.exec(_select_project_ids(user)):
+        for project_id in await session.exec(select_visible_project_ids(user.id)):
             await publish_change(session, project_id)
     return UserRead.model_validate(user)
-
-
-async def delete_account(session: AsyncSession, file_storage: FileStorage, user: User) -> None:
-    """Delete the account and commit, then delete its files.
-
-    Foreign keys delete the user's projects, memberships, comments, likes, attachments and
-    sessions, and set the actor of the user's answers in other projects to null.
-    """
-    # Locking in id order keeps two concurrent deletions from deadlocking.
-    project_ids = await session.exec(_select_project_ids(user).with_for_update(key_share=True))
-    for project_id in project_ids:
-        await publish_change(session, project_id)
-    await publish_session_end(session, user.id)
-    attachment_ids = await list_account_attachment_ids(session, user.id)
-
-    await session.exec(delete(SignInCode).where(col(SignInCode.email) == user.email))
-    # An invite that never became active holds the address without a user_id.
-    await session.exec(delete(Membership).where(col(Membership.email) == user.email))
-    await delete_like_notifications(session, user.id)
-    await session.exec(delete(User).where(col(User.id) == user.id))
-    await commit_and_delete_files(session, file_storage, attachment_ids)
-
-
-def _select_project_ids(user: User) -> SelectOfScalar[UUID]:
-    return select(Project.id).where(build_visibility_condition(user.id)).order_by(col(Project.id))

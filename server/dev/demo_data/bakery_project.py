@@ -1,6 +1,6 @@
 """A project with a rejected job, and with rejected, cancelled and pending requests."""
 
-from app.jobs.models import JobPriority
+from app.models.job import JobPriority
 from dev.demo_data.definitions import (
     DemoComment,
     DemoInvoice,

@@ -8,10 +8,10 @@ from datetime import datetime
 import time_machine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.storage import FileStorage
-from app.config import Settings
-from app.database import SessionFactory
-from app.users.models import User
+from app.core.config import Settings
+from app.core.database import SessionFactory
+from app.models.user import User
+from app.storage.file_storage import FileStorage
 from dev.demo_data.definitions import DemoUser
 
 

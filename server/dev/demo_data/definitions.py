@@ -3,8 +3,8 @@
 from dataclasses import dataclass, field
 from datetime import datetime
 
-from app.jobs.models import JobPriority
-from app.language import Language
+from app.core.language import Language
+from app.models.job import JobPriority
 
 
 @dataclass(frozen=True)

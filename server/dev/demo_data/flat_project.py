@@ -1,6 +1,6 @@
 """The main demo project, with jobs in every billing status."""
 
-from app.jobs.models import JobPriority
+from app.models.job import JobPriority
 from dev.demo_data.definitions import (
     DemoComment,
     DemoInvoice,

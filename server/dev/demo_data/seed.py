@@ -2,13 +2,13 @@
 
 from sqlmodel import col, select
 
-from app.attachments.storage import FileStorage
-from app.config import Settings
-from app.database import SessionFactory
-from app.notifications.models import Notification
+from app.core.config import Settings
+from app.core.database import SessionFactory
+from app.models.notification import Notification
+from app.models.user import User
 from app.notifications.schemas import NotificationFilter
 from app.notifications.service import mark_notifications_read
-from app.users.models import User
+from app.storage.file_storage import FileStorage
 from app.users.schemas import UserUpdate
 from app.users.service import get_or_create_user, update_profile
 from dev.demo_data.bakery_project import build_bakery_project

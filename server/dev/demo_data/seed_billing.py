@@ -19,7 +19,7 @@ from app.billing.service import (
 )
 from app.invoices.schemas import InvoiceCreate
 from app.invoices.service import link_invoice
-from app.users.models import User
+from app.models.user import User
 from dev.demo_data.context import SeedContext
 from dev.demo_data.definitions import DemoInvoice, DemoRequest, DemoRequestAnswer
 

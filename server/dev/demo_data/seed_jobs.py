@@ -15,7 +15,7 @@ from app.comments.service import create_comment
 from app.jobs.schemas import JobAnswer, JobCompletion, JobCreate, JobRead
 from app.jobs.service import accept_job, complete_job, create_job, reject_job
 from app.likes.service import like_job
-from app.users.models import User
+from app.models.user import User
 from dev.demo_data.context import SeedContext
 from dev.demo_data.definitions import DemoComment, DemoJob, DemoJobAnswer, DemoLike, DemoPhoto
 

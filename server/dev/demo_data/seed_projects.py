@@ -5,9 +5,9 @@ from uuid import UUID, uuid4
 from app.members.invites import invite_member
 from app.members.schemas import MemberCreate, MemberUpdate
 from app.members.service import update_member
+from app.models.user import User
 from app.projects.schemas import ProjectCreate, ProjectUpdate
 from app.projects.service import create_project, update_project
-from app.users.models import User
 from dev.demo_data.context import SeedContext
 from dev.demo_data.definitions import DemoProject
 from dev.demo_data.mailer import SeedMailer

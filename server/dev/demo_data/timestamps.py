@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from app.clock import get_current_time
+from app.core.clock import get_current_time
 
 
 def get_past_time(days_ago: int, hour: int, minute: int = 0) -> datetime:

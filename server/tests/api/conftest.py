@@ -2,10 +2,10 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.storage import FileStorage
-from app.config import Settings
-from app.projects.models import Project
-from app.users.models import User
+from app.core.config import Settings
+from app.models.project import Project
+from app.models.user import User
+from app.storage.file_storage import FileStorage
 from tests.api.policies import Caller, Clients
 from tests.api.scenario import PROJECT_ID, PROJECT_NAME, build_sign_in_code, populate_project
 from tests.support.app_fixtures import ClientFactory

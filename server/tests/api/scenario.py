@@ -8,20 +8,20 @@ from uuid import UUID
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.files import FileVariant, build_file_key, generate_object_key
-from app.attachments.models import Attachment, AttachmentState
-from app.attachments.storage import FileStorage
-from app.auth.models import SignInCode
-from app.auth.service import hash_code
-from app.billing.models import BillingRequest, BillingRequestLine
-from app.clock import get_current_time
-from app.comments.models import Comment
-from app.config import Settings
-from app.invoices.models import Invoice
-from app.jobs.models import Job, JobEvent, JobEventKind, JobStatus
-from app.members.models import Membership
-from app.notifications.models import Notification, NotificationKind
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.core.config import Settings
+from app.models.attachment import Attachment, AttachmentState
+from app.models.billing_request import BillingRequest, BillingRequestLine
+from app.models.comment import Comment
+from app.models.invoice import Invoice
+from app.models.job import Job, JobEvent, JobEventKind, JobStatus
+from app.models.membership import Membership
+from app.models.notification import Notification, NotificationKind
+from app.models.sign_in import SignInCode
+from app.models.user import User
+from app.sign_in.service import hash_code
+from app.storage.file_storage import FileStorage
+from app.storage.keys import FileVariant, build_file_key, generate_object_key
 from tests.attachments.factories import PHOTO
 
 PROJECT_ID = UUID(int=1)

@@ -3,7 +3,7 @@ from pathlib import Path
 import pytest
 from fastapi import FastAPI
 
-from app.attachments.storage import DiskFileStorage
+from app.storage.file_storage import DiskFileStorage
 
 
 @pytest.fixture

@@ -6,10 +6,10 @@ from httpx import AsyncClient, Response
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.files import generate_object_key
-from app.attachments.models import Attachment, AttachmentState
-from app.jobs.models import Job
-from app.users.models import User
+from app.models.attachment import Attachment, AttachmentState
+from app.models.job import Job
+from app.models.user import User
+from app.storage.keys import generate_object_key
 from tests.attachments.sample_media import build_photo
 from tests.support.factories import save_row
 

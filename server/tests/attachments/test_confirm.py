@@ -1,9 +1,9 @@
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import AttachmentState
-from app.jobs.models import Job
-from app.users.models import User
+from app.models.attachment import AttachmentState
+from app.models.job import Job
+from app.models.user import User
 from tests.attachments.factories import (
     create_attachment,
     put_content,

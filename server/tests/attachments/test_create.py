@@ -6,10 +6,10 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.limits import MAX_ATTACHMENTS_PER_JOB
-from app.attachments.models import AttachmentState
-from app.jobs.models import Job
-from app.projects.models import Project
-from app.users.models import User
+from app.models.attachment import AttachmentState
+from app.models.job import Job
+from app.models.project import Project
+from app.models.user import User
 from tests.attachments.factories import create_attachment, post_attachment, start_upload
 from tests.jobs.factories import create_job
 from tests.support.assertions import assert_error, assert_invalid_field

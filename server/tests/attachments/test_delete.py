@@ -1,6 +1,6 @@
 from httpx import AsyncClient
 
-from app.jobs.models import Job
+from app.models.job import Job
 from tests.attachments.factories import start_upload, upload_attachment
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.attachments.streamed_upload import put_streamed_content

@@ -1,7 +1,7 @@
 from io import BytesIO
 from pathlib import Path
 
-from app.attachments.storage import DiskFileStorage
+from app.storage.file_storage import DiskFileStorage
 
 
 def read_files(directory: Path) -> dict[str, bytes]:

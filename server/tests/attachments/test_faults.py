@@ -10,13 +10,13 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.files import FileVariant, build_file_key, generate_object_key
-from app.attachments.models import Attachment, AttachmentState
 from app.attachments.uploads import fail_expired_uploads
-from app.clock import get_current_time
-from app.database import SessionFactory
-from app.jobs.models import Job
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.core.database import SessionFactory
+from app.models.attachment import Attachment, AttachmentState
+from app.models.job import Job
+from app.models.user import User
+from app.storage.keys import FileVariant, build_file_key, generate_object_key
 from tests.attachments.factories import (
     PHOTO,
     create_attachment,

@@ -8,10 +8,10 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.deletion import retry_file_deletions
-from app.attachments.models import FileTombstone
-from app.database import SessionFactory
-from app.jobs.models import Job
+from app.core.database import SessionFactory
+from app.models.attachment import FileTombstone
+from app.models.job import Job
+from app.storage.deletion import retry_file_deletions
 from tests.attachments.factories import (
     post_attachment,
     put_content,

@@ -5,7 +5,7 @@ from PIL import ExifTags, Image, ImageCms
 from PIL.PngImagePlugin import PngInfo
 
 from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS
-from app.errors import ApiError, ErrorCode
+from app.core.errors import ApiError, ErrorCode
 from tests.attachments.conversion import convert_media
 from tests.attachments.sample_media import (
     HEIGHT,

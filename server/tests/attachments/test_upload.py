@@ -6,8 +6,8 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.limits import MAX_ATTACHMENT_BYTES
-from app.attachments.models import AttachmentState
-from app.jobs.models import Job
+from app.models.attachment import AttachmentState
+from app.models.job import Job
 from tests.attachments.factories import (
     PHOTO,
     get_attachment_state,

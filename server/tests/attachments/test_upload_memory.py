@@ -11,8 +11,8 @@ import pytest
 from httpx import AsyncClient
 
 from app.attachments.limits import MAX_ATTACHMENT_BYTES
-from app.config import Settings
-from app.jobs.models import Job
+from app.core.config import Settings
+from app.models.job import Job
 from dev.databases import SERVER_DIRECTORY
 from dev.smtp_catcher import LOOPBACK_HOST
 from tests.attachments.factories import upload_attachment

@@ -4,7 +4,7 @@ import av
 import pytest
 from PIL import Image
 
-from app.errors import ApiError, ErrorCode
+from app.core.errors import ApiError, ErrorCode
 from tests.attachments.conversion import convert_media
 from tests.attachments.sample_media import (
     HEIGHT,

@@ -5,10 +5,10 @@ from httpx import AsyncClient
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.auth.cleanup import delete_expired_rows
-from app.auth.models import SessionToken, SignInCode
-from app.database import SessionFactory
-from app.rate_limits.models import RateLimitHit
+from app.core.database import SessionFactory
+from app.models.rate_limit_hit import RateLimitHit
+from app.models.sign_in import SessionToken, SignInCode
+from app.sign_in.cleanup import delete_expired_rows
 from tests.auth.sign_in import post_code_request
 from tests.support.clock import advance_clock
 from tests.support.database import count_rows

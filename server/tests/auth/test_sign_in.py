@@ -5,11 +5,11 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.auth.models import SignInCode
-from app.auth.service import hash_code
-from app.config import Settings
+from app.core.config import Settings
 from app.mail.mailer import Email
-from app.users.models import User
+from app.models.sign_in import SignInCode
+from app.models.user import User
+from app.sign_in.service import hash_code
 from tests.auth.sign_in import (
     EMAIL,
     INCORRECT_CODE,

@@ -2,7 +2,7 @@ import pytest
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
 
-from app.config import Settings
+from app.core.config import Settings
 from app.mail.mailer import Email
 from app.mail.smtp import SmtpMailer
 from tests.auth.sign_in import post_code_request, request_code, verify_code

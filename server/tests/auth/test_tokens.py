@@ -6,9 +6,9 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.config import Settings
-from app.notifications.models import Device
-from app.users.models import User
+from app.core.config import Settings
+from app.models.notification import Device
+from app.models.user import User
 from tests.support.app_fixtures import build_client
 from tests.support.assertions import assert_error
 from tests.support.clock import advance_clock

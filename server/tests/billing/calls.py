@@ -6,8 +6,8 @@ from uuid import uuid4
 
 from httpx import AsyncClient, Response
 
-from app.jobs.models import Job
-from app.projects.models import Project
+from app.models.job import Job
+from app.models.project import Project
 
 Json = dict[str, Any]
 

@@ -8,8 +8,8 @@ from decimal import Decimal
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
-from app.projects.models import Project
+from app.models.job import Job
+from app.models.project import Project
 from tests.billing.calls import (
     Json,
     fetch_request,

@@ -4,8 +4,8 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
-from app.projects.models import Project
+from app.models.job import Job
+from app.models.project import Project
 from tests.billing.calls import Json
 from tests.billing.factories import BillingFactory, create_three_done_jobs
 

@@ -3,9 +3,9 @@ from datetime import datetime
 import pytest
 from httpx import AsyncClient
 
-from app.clock import get_current_time
-from app.jobs.models import Job
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.models.job import Job
+from app.models.user import User
 from tests.billing.calls import (
     Json,
     fetch_billing_statuses,

@@ -1,8 +1,8 @@
 import pytest
 from httpx import AsyncClient, Response
 
-from app.jobs.models import Job
-from app.projects.models import Project
+from app.models.job import Job
+from app.models.project import Project
 from tests.billing.calls import fetch_billing_statuses, fetch_job, post_invoice, post_request
 from tests.billing.factories import BillingFactory
 

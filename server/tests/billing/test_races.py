@@ -7,9 +7,9 @@ from httpx import AsyncClient, Response
 from sqlmodel import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import SessionFactory
-from app.jobs.models import Job
-from app.projects.models import Project
+from app.core.database import SessionFactory
+from app.models.job import Job
+from app.models.project import Project
 from tests.billing.calls import (
     Json,
     fetch_billing_statuses,

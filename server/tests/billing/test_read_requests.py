@@ -5,10 +5,10 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import Attachment, AttachmentState
-from app.jobs.models import Job
-from app.projects.models import Project
-from app.users.models import User
+from app.models.attachment import Attachment, AttachmentState
+from app.models.job import Job
+from app.models.project import Project
+from app.models.user import User
 from tests.billing.calls import Json, fetch_request
 from tests.billing.factories import BillingFactory
 from tests.support.assertions import assert_error

@@ -4,8 +4,8 @@ import pytest
 from httpx import AsyncClient
 
 from app.billing.reminders import send_automatic_reminders
-from app.database import SessionFactory
-from app.jobs.models import Job
+from app.core.database import SessionFactory
+from app.models.job import Job
 from tests.billing.calls import (
     Json,
     fetch_notification_kinds,

@@ -19,9 +19,9 @@ from hypothesis.stateful import (
 )
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.config import Settings
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.core.config import Settings
+from app.models.user import User
 from tests.billing.calls import Json
 from tests.support.factories import create_token, create_user
 from tests.support.server_fixtures import LiveServer

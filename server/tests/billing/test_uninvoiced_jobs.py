@@ -3,9 +3,9 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import Job
+from app.models.project import Project
+from app.models.user import User
 from tests.billing.calls import Json
 from tests.billing.factories import BillingFactory
 from tests.jobs.factories import create_done_job

@@ -4,10 +4,10 @@ from uuid import uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.comments.models import Comment
-from app.jobs.models import Job
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.models.comment import Comment
+from app.models.job import Job
+from app.models.user import User
 from tests.support.factories import save_row
 
 

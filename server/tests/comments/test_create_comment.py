@@ -6,13 +6,13 @@ from fastapi import FastAPI
 from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.comments.models import Comment
 from app.comments.schemas import MAX_COMMENT_LENGTH
-from app.jobs.models import Job
-from app.members.models import Membership
-from app.notifications.models import Notification
-from app.projects.models import Project
-from app.users.models import User
+from app.models.comment import Comment
+from app.models.job import Job
+from app.models.membership import Membership
+from app.models.notification import Notification
+from app.models.project import Project
+from app.models.user import User
 from tests.comments.factories import create_comment, create_deleted_comment
 from tests.jobs.factories import create_job
 from tests.support.assertions import assert_error, assert_invalid_field

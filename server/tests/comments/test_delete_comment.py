@@ -3,8 +3,8 @@ from uuid import uuid4
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
-from app.users.models import User
+from app.models.job import Job
+from app.models.user import User
 from tests.comments.factories import create_comment, create_deleted_comment
 from tests.support.assertions import assert_error
 

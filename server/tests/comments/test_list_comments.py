@@ -5,10 +5,10 @@ from fastapi import FastAPI
 from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.jobs.models import Job
-from app.projects.models import Project
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.models.job import Job
+from app.models.project import Project
+from app.models.user import User
 from tests.comments.factories import create_comment, create_deleted_comment
 from tests.jobs.factories import create_job
 from tests.support.assertions import assert_invalid_field

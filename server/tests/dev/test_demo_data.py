@@ -8,20 +8,20 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import Attachment, AttachmentState
-from app.billing.models import BillingRequest, BillingRequestState
-from app.clock import get_current_time
-from app.config import Settings
-from app.database import create_session_factory
+from app.core.clock import get_current_time
+from app.core.config import Settings
+from app.core.database import create_session_factory
+from app.core.pagination import MAX_PAGE_SIZE, PageQuery
 from app.jobs.billing_status import BillingStatus
 from app.jobs.listing import list_jobs
-from app.jobs.models import Job, JobAcceptance, JobEvent
 from app.jobs.schemas import JobQuery
+from app.models.attachment import Attachment, AttachmentState
+from app.models.billing_request import BillingRequest, BillingRequestState
+from app.models.job import Job, JobAcceptance, JobEvent
+from app.models.project import Role
+from app.models.user import User
 from app.notifications.service import list_notifications
-from app.pagination import MAX_PAGE_SIZE, PageQuery
-from app.projects.models import Role
 from app.projects.service import list_projects
-from app.users.models import User
 from dev.demo_data.definitions import DemoUser
 from dev.demo_data.seed import seed_demo_data
 from dev.demo_data.users import GIULIA, MARCO

@@ -5,13 +5,13 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.storage import FileStorage
-from app.config import Settings
-from app.database import POOL_SIZE, POOL_TIMEOUT_SECONDS
+from app.core.config import Settings
+from app.core.database import POOL_SIZE, POOL_TIMEOUT_SECONDS
 from app.factory import create_app
-from app.jobs.models import Job
 from app.mail.smtp import SmtpMailer
-from app.projects.models import Project
+from app.models.job import Job
+from app.models.project import Project
+from app.storage.file_storage import FileStorage
 from tests.faults.database_proxy import DatabaseProxy
 from tests.jobs.calls import JOB_TITLE, post_job
 from tests.notifications.sockets import (

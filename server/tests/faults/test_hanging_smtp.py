@@ -6,10 +6,10 @@ import pytest
 from fastapi import FastAPI
 from httpx import AsyncClient
 
-from app.config import Settings
-from app.database import POOL_SIZE
+from app.core.config import Settings
+from app.core.database import POOL_SIZE
 from app.mail.smtp import SmtpMailer
-from app.projects.models import Project
+from app.models.project import Project
 from dev.smtp_catcher import LOOPBACK_HOST
 from tests.auth.sign_in import post_code_request
 from tests.members.factories import post_invite

@@ -9,9 +9,9 @@ from httpx import AsyncClient, TransportError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job, JobEvent
-from app.notifications.models import Notification
-from app.projects.models import Project
+from app.models.job import Job, JobEvent
+from app.models.notification import Notification
+from app.models.project import Project
 from tests.support.polling import wait_until
 from tests.support.server_process import ServerProcess
 

@@ -4,9 +4,9 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job, JobAcceptance
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import Job, JobAcceptance
+from app.models.project import Project
+from app.models.user import User
 from tests.billing.calls import (
     fetch_billing_statuses,
     fetch_job,

@@ -3,11 +3,11 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.billing.models import BillingRequest
-from app.invoices.models import Invoice
-from app.jobs.models import Job
-from app.projects.models import Project
-from app.users.models import User
+from app.models.billing_request import BillingRequest
+from app.models.invoice import Invoice
+from app.models.job import Job
+from app.models.project import Project
+from app.models.user import User
 from tests.billing.calls import Json
 from tests.billing.factories import BillingFactory
 from tests.support.assertions import assert_error

@@ -1,7 +1,7 @@
 import pytest
 from httpx import AsyncClient
 
-from app.jobs.models import Job
+from app.models.job import Job
 from tests.billing.calls import Json, fetch_job
 from tests.billing.factories import BillingFactory
 from tests.support.assertions import assert_error, assert_invalid_field

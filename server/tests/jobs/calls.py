@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from httpx import AsyncClient, Response
 
-from app.projects.models import Project
+from app.models.project import Project
 
 JOB_TITLE = "Replace the fuse box"
 

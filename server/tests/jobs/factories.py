@@ -5,12 +5,12 @@ from uuid import uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.billing.models import BillingRequest, BillingRequestState
-from app.clock import get_current_time
-from app.invoices.models import Invoice
+from app.core.clock import get_current_time
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import Job, JobStatus
-from app.projects.models import Project
+from app.models.billing_request import BillingRequest, BillingRequestState
+from app.models.invoice import Invoice
+from app.models.job import Job, JobStatus
+from app.models.project import Project
 from tests.support.factories import save_row
 
 LOCKED_BILLING_STATUSES = [BillingStatus.REQUESTED, BillingStatus.APPROVED, BillingStatus.INVOICED]

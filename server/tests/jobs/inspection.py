@@ -7,8 +7,8 @@ from httpx import AsyncClient
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.notifications.models import Notification
-from app.users.models import User
+from app.models.notification import Notification
+from app.models.user import User
 
 
 async def list_events(client: AsyncClient, job_id: UUID | str) -> list[dict[str, Any]]:

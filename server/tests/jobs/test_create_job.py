@@ -5,9 +5,9 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import Job
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.calls import post_job
 from tests.jobs.factories import (
     create_job,

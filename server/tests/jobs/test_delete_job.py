@@ -1,10 +1,10 @@
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
-from app.likes.models import JobLike
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import Job
+from app.models.job_like import JobLike
+from app.models.project import Project
+from app.models.user import User
 from tests.attachments.factories import create_attachment
 from tests.comments.factories import create_comment
 from tests.jobs.factories import (

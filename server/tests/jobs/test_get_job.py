@@ -5,14 +5,14 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import AttachmentState
-from app.billing.models import BillingRequest, BillingRequestState
-from app.clock import get_current_time
+from app.core.clock import get_current_time
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import Job
-from app.likes.models import JobLike
-from app.projects.models import Project
-from app.users.models import User
+from app.models.attachment import AttachmentState
+from app.models.billing_request import BillingRequest, BillingRequestState
+from app.models.job import Job
+from app.models.job_like import JobLike
+from app.models.project import Project
+from app.models.user import User
 from tests.attachments.factories import create_attachment
 from tests.comments.factories import create_comment
 from tests.jobs.factories import (

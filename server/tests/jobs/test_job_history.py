@@ -2,9 +2,9 @@ import time_machine
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.projects.models import Project
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.calls import publish_job
 from tests.jobs.factories import (
     create_job,

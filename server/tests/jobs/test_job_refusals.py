@@ -5,8 +5,8 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import JobAcceptance
-from app.projects.models import Project
+from app.models.job import JobAcceptance
+from app.models.project import Project
 from tests.jobs.factories import (
     LOCKED_BILLING_STATUSES,
     create_done_job,

@@ -5,10 +5,10 @@ import time_machine
 from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.jobs.models import Job, JobAcceptance
-from app.projects.models import Project
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.models.job import Job, JobAcceptance
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.factories import (
     create_done_job,
     create_job,

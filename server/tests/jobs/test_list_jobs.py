@@ -5,9 +5,9 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import JobAcceptance, JobPriority
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import JobAcceptance, JobPriority
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.factories import (
     create_done_job,
     create_job,

@@ -2,7 +2,7 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.projects.models import Project
+from app.models.project import Project
 from tests.jobs.factories import (
     create_job,
 )

@@ -5,9 +5,9 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import JobEvent
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import JobEvent
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.factories import (
     create_job,
 )

@@ -9,8 +9,8 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import JobPriority
-from app.projects.models import Project
+from app.models.job import JobPriority
+from app.models.project import Project
 from tests.jobs.factories import (
     create_done_job,
     create_job,

@@ -5,9 +5,9 @@ import pytest
 from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job, JobAcceptance
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import Job, JobAcceptance
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.factories import (
     create_job,
 )

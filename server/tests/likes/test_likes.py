@@ -2,7 +2,7 @@ import asyncio
 
 from httpx import AsyncClient
 
-from app.jobs.models import Job
+from app.models.job import Job
 from tests.notifications.events import list_notification_titles
 from tests.support.assertions import assert_error
 

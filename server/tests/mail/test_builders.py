@@ -1,6 +1,6 @@
 import pytest
 
-from app.language import Language
+from app.core.language import Language
 from app.mail.builders import (
     DigestEntry,
     build_digest_email,

@@ -3,7 +3,7 @@ from dataclasses import replace
 
 import pytest
 
-from app.config import Settings
+from app.core.config import Settings
 from app.mail.mailer import Email, MailDeliveryError
 from app.mail.mime import build_mime_message
 from app.mail.smtp import SmtpMailer

@@ -3,12 +3,12 @@
 from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.config import Settings
+from app.core.config import Settings
 from app.members.invites import INVITES_PER_OWNER
-from app.members.models import Membership
-from app.projects.models import Project
+from app.models.membership import Membership
+from app.models.project import Project
+from app.models.user import User
 from app.rate_limits.service import consume_rate_limit
-from app.users.models import User
 
 
 async def post_invite(client: AsyncClient, project: Project, email: str) -> Response:

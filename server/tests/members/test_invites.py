@@ -4,11 +4,11 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.config import Settings
+from app.core.config import Settings
 from app.mail.mailer import Email
-from app.members.models import Membership, MembershipStatus
-from app.projects.models import Project
-from app.users.models import User
+from app.models.membership import Membership, MembershipStatus
+from app.models.project import Project
+from app.models.user import User
 from tests.auth.sign_in import EMAIL, sign_in
 from tests.members.factories import create_invites, post_invite, record_invite_emails
 from tests.support.assertions import assert_error

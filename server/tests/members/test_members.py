@@ -5,11 +5,11 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
-from app.members.models import Membership, MembershipStatus
 from app.members.service import remove_member
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import Job
+from app.models.membership import Membership, MembershipStatus
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.calls import publish_job
 from tests.members.factories import create_invites, post_invite
 from tests.support.assertions import assert_error

@@ -4,7 +4,7 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.projects.models import Project
+from app.models.project import Project
 from tests.support.assertions import assert_error
 from tests.support.database import is_blocking_another_transaction
 from tests.support.factories import create_invite

@@ -3,9 +3,9 @@ from collections.abc import AsyncIterator
 import pytest
 from httpx import AsyncClient
 
-from app.config import Settings
+from app.core.config import Settings
 from app.factory import create_app
-from app.projects.models import Project
+from app.models.project import Project
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.notifications.events import ProjectEvents
 from tests.notifications.fakes import RecordingMailer, RecordingPushSender

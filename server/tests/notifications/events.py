@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from httpx import AsyncClient
 
-from app.notifications.models import NotificationKind
+from app.models.notification import NotificationKind
 from tests.attachments.sample_media import build_photo
 
 JOB_TITLE = "Hallway dimmer"

@@ -1,6 +1,6 @@
 """The titles of the notifications that `ProjectEvents.trigger_kind` causes."""
 
-from app.notifications.models import NotificationKind
+from app.models.notification import NotificationKind
 
 ENGLISH_TITLE_BY_KIND = {
     NotificationKind.JOB_CREATED: "New job: Hallway dimmer",

@@ -3,9 +3,9 @@ from uuid import uuid4
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.notifications.models import Notification, NotificationKind
-from app.projects.models import Project
-from app.users.models import User
+from app.models.notification import Notification, NotificationKind
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.factories import create_job
 from tests.support.factories import save_row
 

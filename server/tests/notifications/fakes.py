@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from app.mail.mailer import Email, MailDeliveryError
-from app.notifications.models import Device
+from app.models.notification import Device
 from app.notifications.schemas import NotificationRead
 from tests.support.polling import wait_until
 

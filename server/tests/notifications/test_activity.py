@@ -5,10 +5,10 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clock import get_current_time
-from app.members.models import Membership
-from app.projects.models import Project
-from app.users.models import User
+from app.core.clock import get_current_time
+from app.models.membership import Membership
+from app.models.project import Project
+from app.models.user import User
 from tests.notifications.events import ProjectEvents, list_notifications
 from tests.notifications.factories import create_notification
 from tests.support.assertions import assert_error, assert_invalid_field

@@ -4,9 +4,9 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.storage import FileStorage
-from app.projects.models import Project
-from app.users.models import User
+from app.models.project import Project
+from app.models.user import User
+from app.storage.file_storage import FileStorage
 from tests.api.call import Call
 from tests.api.calls import CALLS
 from tests.api.policies import MEMBER, OWNER, PARTICIPANT

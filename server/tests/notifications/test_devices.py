@@ -5,8 +5,8 @@ from httpx import AsyncClient
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.notifications.models import Device
-from app.users.models import User
+from app.models.notification import Device
+from app.models.user import User
 from tests.notifications.events import JOB_TITLE, ProjectEvents
 from tests.notifications.factories import register_device
 from tests.notifications.fakes import RecordingPushSender

@@ -6,15 +6,15 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.config import Settings
-from app.database import SessionFactory
+from app.core.config import Settings
+from app.core.database import SessionFactory
 from app.factory import create_app
 from app.mail.mailer import Email, Mailer
 from app.mail.smtp import SmtpMailer
-from app.members.models import Membership
+from app.models.membership import Membership
+from app.models.project import Project
+from app.models.user import User
 from app.notifications.emails import send_due_emails
-from app.projects.models import Project
-from app.users.models import User
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.notifications.events import ProjectEvents
 from tests.notifications.fakes import BlockingMailer, RecordingMailer

@@ -4,10 +4,10 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.members.models import Membership
-from app.notifications.publishing import publish_change
-from app.projects.models import Project
-from app.users.models import User
+from app.events.publishing import publish_change
+from app.models.membership import Membership
+from app.models.project import Project
+from app.models.user import User
 from tests.notifications.events import ProjectEvents, list_notifications
 from tests.notifications.factories import register_device
 from tests.notifications.sockets import (

@@ -6,9 +6,9 @@ from httpx import AsyncClient
 from sqlmodel import delete, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.auth.models import SessionToken
-from app.config import Settings
+from app.core.config import Settings
 from app.factory import create_app
+from app.models.sign_in import SessionToken
 from app.notifications.listener import APPLICATION_NAME
 from dev.smtp_catcher import LOOPBACK_HOST
 from tests.attachments.in_memory_storage import InMemoryFileStorage

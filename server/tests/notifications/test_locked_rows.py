@@ -5,10 +5,10 @@ import asyncio
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import SessionFactory
+from app.core.database import SessionFactory
+from app.models.project import Project
+from app.models.user import User
 from app.notifications.emails import send_due_emails
-from app.projects.models import Project
-from app.users.models import User
 from tests.notifications.factories import create_notification
 from tests.notifications.fakes import RecordingMailer
 

@@ -2,9 +2,9 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import SessionFactory
+from app.core.database import SessionFactory
+from app.models.project import Project
 from app.notifications.emails import send_due_emails
-from app.projects.models import Project
 from tests.notifications.events import ProjectEvents, list_notifications
 from tests.notifications.factories import register_device
 from tests.notifications.fakes import RecordingMailer, RecordingPushSender

@@ -7,12 +7,12 @@ from httpx import AsyncClient
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import SessionFactory
-from app.members.models import MembershipStatus
+from app.core.database import SessionFactory
+from app.models.membership import MembershipStatus
+from app.models.notification import Notification, NotificationKind
+from app.models.project import Project
+from app.models.user import User
 from app.notifications.emails import send_due_emails
-from app.notifications.models import Notification, NotificationKind
-from app.projects.models import Project
-from app.users.models import User
 from tests.notifications.events import ProjectEvents, post_json
 from tests.notifications.expected_titles import ENGLISH_TITLE_BY_KIND
 from tests.notifications.factories import register_device

@@ -7,9 +7,9 @@ import pytest
 from httpx import AsyncClient
 
 from app.auth.tokens import TOKEN_TTL_DAYS
-from app.database import POOL_SIZE
+from app.core.database import POOL_SIZE
+from app.models.user import User
 from app.notifications.sessions import close_expired_sockets
-from app.users.models import User
 from tests.notifications.events import ProjectEvents
 from tests.notifications.factories import register_device
 from tests.notifications.fakes import RecordingPushSender

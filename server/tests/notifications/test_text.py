@@ -4,10 +4,10 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import Attachment
-from app.language import Language
-from app.notifications.models import NotificationKind
-from app.projects.models import Project
+from app.core.language import Language
+from app.models.attachment import Attachment
+from app.models.notification import NotificationKind
+from app.models.project import Project
 from tests.notifications.events import (
     COMMENT_BODY,
     REASON,

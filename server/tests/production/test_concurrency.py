@@ -9,11 +9,11 @@ import pytest
 from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.auth.models import SignInCode
-from app.config import Settings
-from app.jobs.models import Job
-from app.projects.models import Project
-from app.users.models import User
+from app.core.config import Settings
+from app.models.job import Job
+from app.models.project import Project
+from app.models.sign_in import SignInCode
+from app.models.user import User
 from tests.attachments.factories import post_attachment
 from tests.auth.sign_in import EMAIL, INCORRECT_CODE, post_code_request, verify_code
 from tests.billing.calls import post_request

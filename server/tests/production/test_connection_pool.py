@@ -3,8 +3,8 @@ import asyncio
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import create_async_engine
 
-from app.connection_pool import BoundedCheckoutPool
-from app.database import build_driver_url
+from app.core.connection_pool import BoundedCheckoutPool
+from app.core.database import build_driver_url
 
 
 async def test_every_waiter_times_out_while_the_pool_is_exhausted(database_url: str) -> None:

@@ -3,8 +3,8 @@ from uuid import uuid4
 from httpx import AsyncClient
 
 from app.mail.mailer import Email
-from app.projects.models import Project
-from app.users.models import User
+from app.models.project import Project
+from app.models.user import User
 from tests.auth.sign_in import request_code, verify_code
 from tests.support.server_process import ServerProcess
 

@@ -5,8 +5,8 @@ import pytest
 from alembic import command
 from sqlalchemy import NullPool, create_engine
 
-from app.database import build_driver_url
-from app.metadata import metadata
+from app.core.database import build_driver_url
+from app.models import metadata
 from dev.databases import build_alembic_config, create_temporary_database
 
 # Unlike `alembic check`, the catalog also covers check constraints and index predicates.

@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from app.config import DatabaseSettings, Settings, load_settings
+from app.core.config import DatabaseSettings, Settings, load_settings
 from dev.databases import SERVER_DIRECTORY
 from tests.support.server_process import build_environment
 

@@ -7,11 +7,11 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.billing.models import BillingRequest, BillingRequestState
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import JobAcceptance
-from app.projects.models import Project
-from app.users.models import User
+from app.models.billing_request import BillingRequest, BillingRequestState
+from app.models.job import JobAcceptance
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.factories import create_done_job, create_job, create_job_with_billing_status
 from tests.support.database import record_statements
 from tests.support.factories import create_project, save_row

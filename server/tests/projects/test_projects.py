@@ -6,8 +6,8 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.projects.models import Project
-from app.users.models import User
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.factories import create_job
 from tests.support.assertions import assert_error, assert_invalid_field
 from tests.support.database import count_rows

@@ -7,12 +7,12 @@ from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.config import Settings
-from app.database import SessionFactory
+from app.core.config import Settings
+from app.core.database import SessionFactory
 from app.factory import create_app
 from app.mail.mailer import Email
 from app.mail.smtp import SmtpMailer
-from app.users.models import User
+from app.models.user import User
 from dev.smtp_catcher import LOOPBACK_HOST, SmtpCatcher
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.support.factories import create_token

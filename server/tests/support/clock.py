@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import time_machine
 
-from app.clock import get_current_time
+from app.core.clock import get_current_time
 
 
 def advance_clock(**duration: float) -> time_machine.travel:

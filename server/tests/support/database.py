@@ -9,11 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import SQLModel, delete, func, select, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.models import FileTombstone
-from app.auth.models import SignInCode
-from app.metadata import metadata
-from app.rate_limits.models import RateLimitHit
-from app.users.models import User
+from app.models import metadata
+from app.models.attachment import FileTombstone
+from app.models.rate_limit_hit import RateLimitHit
+from app.models.sign_in import SignInCode
+from app.models.user import User
 
 
 async def delete_all_rows(engine: AsyncEngine) -> None:

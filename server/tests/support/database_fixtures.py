@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.database import SessionFactory, create_database_engine, create_session_factory
+from app.core.database import SessionFactory, create_database_engine, create_session_factory
 from dev.databases import DatabaseSetupError, create_temporary_database
 from tests.support.database import delete_all_rows
 

@@ -7,10 +7,10 @@ from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.tokens import issue_token
-from app.config import Settings
-from app.members.models import Membership, MembershipStatus
-from app.projects.models import Project
-from app.users.models import User
+from app.core.config import Settings
+from app.models.membership import Membership, MembershipStatus
+from app.models.project import Project
+from app.models.user import User
 
 RowT = TypeVar("RowT", bound=SQLModel)
 

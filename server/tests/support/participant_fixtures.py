@@ -4,10 +4,10 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.jobs.models import Job
-from app.members.models import Membership, MembershipStatus
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import Job
+from app.models.membership import Membership, MembershipStatus
+from app.models.project import Project
+from app.models.user import User
 from tests.jobs.factories import create_job
 from tests.support.app_fixtures import ClientFactory
 from tests.support.factories import create_membership, create_project, create_user

@@ -10,8 +10,8 @@ import pytest
 import uvicorn
 from fastapi import FastAPI
 
-from app.config import Settings
-from app.database import SessionFactory
+from app.core.config import Settings
+from app.core.database import SessionFactory
 from app.factory import create_app
 from app.mail.smtp import SmtpMailer
 from dev.smtp_catcher import LOOPBACK_HOST

@@ -13,7 +13,7 @@ from pathlib import Path
 
 from httpx import AsyncClient, Limits
 
-from app.config import Settings
+from app.core.config import Settings
 from dev.databases import SERVER_DIRECTORY
 from dev.smtp_catcher import LOOPBACK_HOST
 from tests.support.network import find_free_port, is_port_open

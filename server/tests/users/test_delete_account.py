@@ -6,9 +6,9 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.jobs.billing_status import BillingStatus
-from app.jobs.models import Job
-from app.projects.models import Project
-from app.users.models import User
+from app.models.job import Job
+from app.models.project import Project
+from app.models.user import User
 from tests.attachments.factories import upload_attachment
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.auth.sign_in import post_code_request

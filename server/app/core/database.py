@@ -1,0 +1,104 @@
+"""The engine, the per-request session and the column helpers."""
+
+from collections.abc import AsyncIterator, Mapping
+from enum import StrEnum
+from functools import cache
+from typing import Annotated, Any
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import URL, Enum, Executable, make_url
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from app.core.connection_pool import BoundedCheckoutPool
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 15
+CONNECT_TIMEOUT_SECONDS = 3
+TCP_USER_TIMEOUT_MS = 5000
+
+SessionFactory = async_sessionmaker[AsyncSession]
+# The values of one row, by column name.
+RowValues = dict[str, Any]
+RowSelect = Select[*tuple[Any, ...]]
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        poolclass=BoundedCheckoutPool,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        # Statement parameters hold users' text, which must stay out of logged exceptions.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
+        },
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    """Commit reads too, with `begin()`: a rollback makes psycopg drop its prepared statements."""
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def open_request_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Commit when the route returns; roll back when it raises."""
+    async with connection.app.state.session_factory() as session:
+        yield session
+        await session.commit()
+
+
+# scope="function" commits before the response is sent, so a failed commit is never a 2xx.
+SessionDep = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
+
+
+def build_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Return a VARCHAR column type that stores the values of `enum_class`."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, params: Mapping[str, object]
+) -> list[RowValues]:
+    """Return the rows as dicts, which cost a fraction of ORM instances in a long list."""
+    await session.flush()
+    connection = await session.connection()
+    result = await connection.execute(statement, params)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result]
+
+
+async def insert_if_absent(session: AsyncSession, row: SQLModel) -> bool:
+    """Insert `row` and return True, or return False if a unique key of it is taken.
+
+    Unlike `session.add`, this raises nothing when a concurrent transaction takes the key.
+    `row` is not attached to the session.
+    """
+    result = await session.exec(
+        _build_insert_if_absent(type(row)),
+        params=row.model_dump(),
+        execution_options={"dml_strategy": "raw", "preserve_rowcount": True},
+    )
+    return result.rowcount == 1
+
+
+@cache
+def _build_insert_if_absent(model: type[SQLModel]) -> Insert:
+    return insert(model).on_conflict_do_nothing()

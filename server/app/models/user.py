@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlmodel import Field, SQLModel, String
+
+from app.core.clock import get_current_time
+from app.core.language import Language
+
+
+class User(SQLModel, table=True):
+    __tablename__ = "user_account"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    email: str = Field(unique=True)
+    display_name: str
+    language: Language = Field(sa_type=String)
+    notifications_enabled: bool = True
+    is_profile_complete: bool = False
+    created_at: datetime = Field(default_factory=get_current_time)
