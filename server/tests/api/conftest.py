@@ -13,8 +13,8 @@ from tests.support.factories import create_membership, create_project
 
 
 @pytest.fixture
-async def project(session: AsyncSession, owner: User) -> Project:
-    return await create_project(session, owner, id=PROJECT_ID, name=PROJECT_NAME)
+async def project(session: AsyncSession, provider: User) -> Project:
+    return await create_project(session, provider, id=PROJECT_ID, name=PROJECT_NAME)
 
 
 @pytest.fixture
@@ -24,20 +24,20 @@ async def clients(
     file_storage: FileStorage,
     create_client: ClientFactory,
     anonymous_client: AsyncClient,
-    owner: User,
-    member: User,
-    removed_member: User,
+    provider: User,
+    customer: User,
+    removed_customer: User,
     non_member: User,
 ) -> Clients:
     """Store the scenario, and return a client for each caller."""
     session.add(build_sign_in_code(settings))
-    await populate_project(session, file_storage, owner, member, removed_member)
-    # Membership of another project of the same owner must grant nothing in this one.
-    await create_membership(session, await create_project(session, owner), non_member)
+    await populate_project(session, file_storage, provider, customer, removed_customer)
+    # Membership of another project of the same provider must grant nothing in this one.
+    await create_membership(session, await create_project(session, provider), non_member)
     return {
-        Caller.OWNER: await create_client(owner),
-        Caller.MEMBER: await create_client(member),
-        Caller.REMOVED_MEMBER: await create_client(removed_member),
+        Caller.PROVIDER: await create_client(provider),
+        Caller.CUSTOMER: await create_client(customer),
+        Caller.REMOVED_CUSTOMER: await create_client(removed_customer),
         Caller.NON_MEMBER: await create_client(non_member),
         Caller.ANONYMOUS: anonymous_client,
     }

@@ -6,9 +6,9 @@ from httpx import AsyncClient
 
 
 class Caller(StrEnum):
-    OWNER = "owner"
-    MEMBER = "member"
-    REMOVED_MEMBER = "removed_member"
+    PROVIDER = "provider"
+    CUSTOMER = "customer"
+    REMOVED_CUSTOMER = "removed_customer"
     NON_MEMBER = "non_member"
     ANONYMOUS = "anonymous"
 
@@ -19,8 +19,8 @@ Policy = dict[Caller, str | None]
 ANYONE: Policy = dict.fromkeys(Caller)
 ANY_USER: Policy = ANYONE | {Caller.ANONYMOUS: "unauthenticated"}
 PARTICIPANT: Policy = ANY_USER | {
-    Caller.REMOVED_MEMBER: "membership_removed",
+    Caller.REMOVED_CUSTOMER: "membership_removed",
     Caller.NON_MEMBER: "not_found",
 }
-OWNER: Policy = PARTICIPANT | {Caller.MEMBER: "forbidden"}
-MEMBER: Policy = PARTICIPANT | {Caller.OWNER: "forbidden"}
+PROVIDER: Policy = PARTICIPANT | {Caller.CUSTOMER: "forbidden"}
+CUSTOMER: Policy = PARTICIPANT | {Caller.PROVIDER: "forbidden"}

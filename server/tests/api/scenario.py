@@ -32,10 +32,10 @@ REQUESTED_JOB_ID = UUID(int=5)
 INVOICED_JOB_ID = UUID(int=6)
 REQUEST_ID = UUID(int=7)
 INVOICE_ID = UUID(int=8)
-MEMBER_COMMENT_ID = UUID(int=9)
-MEMBER_UPLOAD_ID = UUID(int=10)
-MEMBER_ATTACHMENT_ID = UUID(int=11)
-OWNER_ATTACHMENT_ID = UUID(int=12)
+CUSTOMER_COMMENT_ID = UUID(int=9)
+CUSTOMER_UPLOAD_ID = UUID(int=10)
+CUSTOMER_ATTACHMENT_ID = UUID(int=11)
+PROVIDER_ATTACHMENT_ID = UUID(int=12)
 UNUSED_ID = UUID(int=100)
 
 PROJECT_NAME = "Confidential project"
@@ -47,9 +47,9 @@ SIGN_IN_CODE = "123456"
 async def populate_project(
     session: AsyncSession,
     file_storage: FileStorage,
-    owner: User,
-    member: User,
-    removed_member: User,
+    provider: User,
+    customer: User,
+    removed_customer: User,
 ) -> None:
     project_rows = [
         Membership(id=INVITE_ID, project_id=PROJECT_ID, email="invited@example.com"),
@@ -76,14 +76,14 @@ async def populate_project(
             amount=Decimal(100),
             done_at=get_current_time(),
         ),
-        JobEvent(job_id=TODO_JOB_ID, actor_id=owner.id, kind=JobEventKind.CREATED),
-        Comment(id=MEMBER_COMMENT_ID, job_id=TODO_JOB_ID, author_id=member.id, body="Thanks"),
-        build_notification(owner),
-        build_notification(member),
-        build_notification(removed_member),
-        build_upload(MEMBER_UPLOAD_ID, member),
-        await store_attachment(file_storage, MEMBER_ATTACHMENT_ID, member),
-        await store_attachment(file_storage, OWNER_ATTACHMENT_ID, owner),
+        JobEvent(job_id=TODO_JOB_ID, actor_id=provider.id, kind=JobEventKind.CREATED),
+        Comment(id=CUSTOMER_COMMENT_ID, job_id=TODO_JOB_ID, author_id=customer.id, body="Thanks"),
+        build_notification(provider),
+        build_notification(customer),
+        build_notification(removed_customer),
+        build_upload(CUSTOMER_UPLOAD_ID, customer),
+        await store_attachment(file_storage, CUSTOMER_ATTACHMENT_ID, customer),
+        await store_attachment(file_storage, PROVIDER_ATTACHMENT_ID, provider),
     ]
     for rows in (project_rows, jobs, job_rows):
         session.add_all(rows)

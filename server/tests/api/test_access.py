@@ -1,4 +1,4 @@
-"""Calls every operation as owner, member, removed member, non-member and anonymous caller."""
+"""Calls every operation as provider, customer, removed customer, non-member and anonymous caller."""
 
 from dataclasses import replace
 
@@ -65,13 +65,13 @@ async def test_cross_project_list_hides_project_from_non_participants(
 ) -> None:
     texts = {caller: (await call.send_request(client)).text for caller, client in clients.items()}
 
-    assert PROJECT_NAME in texts[Caller.OWNER]
-    assert PROJECT_NAME not in texts[Caller.REMOVED_MEMBER]
+    assert PROJECT_NAME in texts[Caller.PROVIDER]
+    assert PROJECT_NAME not in texts[Caller.REMOVED_CUSTOMER]
     assert PROJECT_NAME not in texts[Caller.NON_MEMBER]
 
 
-@pytest.mark.parametrize("caller", [Caller.MEMBER, Caller.REMOVED_MEMBER, Caller.NON_MEMBER])
-async def test_totals_omit_projects_of_other_owners(clients: Clients, caller: Caller) -> None:
+@pytest.mark.parametrize("caller", [Caller.CUSTOMER, Caller.REMOVED_CUSTOMER, Caller.NON_MEMBER])
+async def test_totals_omit_projects_of_other_providers(clients: Clients, caller: Caller) -> None:
     response = await clients[caller].get("/totals", params=PERIOD_STARTS)
 
     assert set(response.json().values()) == {0, "0.00"}
@@ -79,7 +79,7 @@ async def test_totals_omit_projects_of_other_owners(clients: Clients, caller: Ca
 
 @pytest.mark.parametrize("call", PROJECT_READS, ids=str)
 async def test_member_reads_no_email_address_or_invoice_note(clients: Clients, call: Call) -> None:
-    response = await call.send_request(clients[Caller.MEMBER])
+    response = await call.send_request(clients[Caller.CUSTOMER])
 
     assert "@example.com" not in response.text
     assert INVOICE_NOTE not in response.text

@@ -88,7 +88,7 @@ async def test_extreme_value_in_any_field_causes_no_server_error(
 @pytest.mark.parametrize("path", PAGED_PATHS)
 async def test_malformed_cursor_returns_422(clients: Clients, path: str) -> None:
     for cursor in MALFORMED_CURSORS:
-        response = await clients[Caller.OWNER].get(path, params={"cursor": cursor})
+        response = await clients[Caller.PROVIDER].get(path, params={"cursor": cursor})
         assert_invalid_field(response, "cursor")
 
 
@@ -103,8 +103,10 @@ async def test_malformed_cursor_returns_422(clients: Clients, path: str) -> None
         pytest.param(b"9" * 5000, id="oversized_integer"),
     ],
 )
-async def test_malformed_json_returns_422(owner_client: AsyncClient, content: bytes) -> None:
-    response = await owner_client.post("/notifications/read", content=content, headers=JSON_HEADERS)
+async def test_malformed_json_returns_422(provider_client: AsyncClient, content: bytes) -> None:
+    response = await provider_client.post(
+        "/notifications/read", content=content, headers=JSON_HEADERS
+    )
 
     assert_error(response, 422, "validation_failed")
 
@@ -113,20 +115,20 @@ async def test_malformed_json_returns_422(owner_client: AsyncClient, content: by
     ("size_bytes", "expected_status"), [(1024 * 1024, 200), (1024 * 1024 + 1, 413)]
 )
 async def test_json_body_is_limited_to_1_mib(
-    owner_client: AsyncClient, size_bytes: int, expected_status: int
+    provider_client: AsyncClient, size_bytes: int, expected_status: int
 ) -> None:
     content = b"{}".ljust(size_bytes)
 
-    response = await owner_client.patch("/me", content=content, headers=JSON_HEADERS)
+    response = await provider_client.patch("/me", content=content, headers=JSON_HEADERS)
 
     assert response.status_code == expected_status
 
 
-async def test_body_limit_applies_without_content_length(owner_client: AsyncClient) -> None:
+async def test_body_limit_applies_without_content_length(provider_client: AsyncClient) -> None:
     async def stream_body() -> AsyncIterator[bytes]:
         yield b"{}".ljust(1024 * 1024 + 1)
 
-    response = await owner_client.patch("/me", content=stream_body(), headers=JSON_HEADERS)
+    response = await provider_client.patch("/me", content=stream_body(), headers=JSON_HEADERS)
 
     assert response.status_code == 413
 
@@ -143,7 +145,7 @@ async def test_unsupported_method_returns_error_body(anonymous_client: AsyncClie
 async def test_number_as_timestamp_returns_422(clients: Clients, value: object) -> None:
     body = {"version": 1, "doneAt": value}
 
-    response = await clients[Caller.OWNER].post(f"/jobs/{TODO_JOB_ID}/complete", json=body)
+    response = await clients[Caller.PROVIDER].post(f"/jobs/{TODO_JOB_ID}/complete", json=body)
 
     assert_invalid_field(response, "doneAt")
 
@@ -155,4 +157,4 @@ async def test_number_or_timestamp_as_date_returns_422(
 ) -> None:
     invalid_call = vary_each_field(call, value)["invoiceDate"]
 
-    assert_invalid_field(await invalid_call.send_request(clients[Caller.OWNER]), "invoiceDate")
+    assert_invalid_field(await invalid_call.send_request(clients[Caller.PROVIDER]), "invoiceDate")

@@ -16,76 +16,76 @@ from tests.support.assertions import assert_error
 
 
 async def test_confirm_reports_the_type_and_size_of_the_stored_bytes(
-    owner_client: AsyncClient, job: Job
+    provider_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
-    await put_content(owner_client, attachment_id, build_video())
+    attachment_id = await start_upload(provider_client, job)
+    await put_content(provider_client, attachment_id, build_video())
 
-    attachment = (await owner_client.post(f"/attachments/{attachment_id}/confirm")).json()
+    attachment = (await provider_client.post(f"/attachments/{attachment_id}/confirm")).json()
 
-    download = await owner_client.get(f"/attachments/{attachment_id}/content")
+    download = await provider_client.get(f"/attachments/{attachment_id}/content")
     assert attachment["state"] == "ready"
     assert attachment["mime"] == "video/mp4"
     assert attachment["sizeBytes"] == len(download.content)
 
 
-async def test_confirm_without_content_is_refused(owner_client: AsyncClient, job: Job) -> None:
-    attachment_id = await start_upload(owner_client, job)
+async def test_confirm_without_content_is_refused(provider_client: AsyncClient, job: Job) -> None:
+    attachment_id = await start_upload(provider_client, job)
 
-    response = await owner_client.post(f"/attachments/{attachment_id}/confirm")
+    response = await provider_client.post(f"/attachments/{attachment_id}/confirm")
 
     assert_error(response, 409, "invalid_state")
 
 
 async def test_only_the_uploader_can_confirm(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await start_upload(member_client, job)
-    await put_content(member_client, attachment_id)
+    attachment_id = await start_upload(customer_client, job)
+    await put_content(customer_client, attachment_id)
 
-    response = await owner_client.post(f"/attachments/{attachment_id}/confirm")
+    response = await provider_client.post(f"/attachments/{attachment_id}/confirm")
 
     assert_error(response, 403, "forbidden")
 
 
-async def test_repeated_confirm_notifies_the_owner_once(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+async def test_repeated_confirm_notifies_the_provider_once(
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await upload_attachment(member_client, job)
+    attachment_id = await upload_attachment(customer_client, job)
 
-    response = await member_client.post(f"/attachments/{attachment_id}/confirm")
+    response = await customer_client.post(f"/attachments/{attachment_id}/confirm")
 
     assert response.status_code == 200
-    assert await list_notification_titles(owner_client) == [
+    assert await list_notification_titles(provider_client) == [
         "Giulia Rossi added a photo to Replace the fuse box"
     ]
 
 
-async def test_attachment_of_the_owner_notifies_nobody(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+async def test_attachment_of_the_provider_notifies_nobody(
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    await upload_attachment(owner_client, job)
+    await upload_attachment(provider_client, job)
 
-    assert await list_notification_titles(owner_client) == []
-    assert await list_notification_titles(member_client) == []
+    assert await list_notification_titles(provider_client) == []
+    assert await list_notification_titles(customer_client) == []
 
 
 async def test_job_lists_only_ready_attachments_oldest_first(
-    member_client: AsyncClient, session: AsyncSession, owner: User, job: Job
+    customer_client: AsyncClient, session: AsyncSession, provider: User, job: Job
 ) -> None:
-    first = await create_attachment(session, job, owner)
-    await create_attachment(session, job, owner, state=AttachmentState.UPLOADING)
-    await create_attachment(session, job, owner, state=AttachmentState.FAILED)
-    last = await create_attachment(session, job, owner)
+    first = await create_attachment(session, job, provider)
+    await create_attachment(session, job, provider, state=AttachmentState.UPLOADING)
+    await create_attachment(session, job, provider, state=AttachmentState.FAILED)
+    last = await create_attachment(session, job, provider)
 
-    response = await member_client.get(f"/jobs/{job.id}")
+    response = await customer_client.get(f"/jobs/{job.id}")
 
     assert [item["id"] for item in response.json()["attachments"]] == [str(first.id), str(last.id)]
 
 
 async def test_attachment_does_not_change_the_job_version(
-    owner_client: AsyncClient, job: Job
+    provider_client: AsyncClient, job: Job
 ) -> None:
-    await upload_attachment(owner_client, job)
+    await upload_attachment(provider_client, job)
 
-    assert (await owner_client.get(f"/jobs/{job.id}")).json()["version"] == job.version
+    assert (await provider_client.get(f"/jobs/{job.id}")).json()["version"] == job.version

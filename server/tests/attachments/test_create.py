@@ -16,102 +16,108 @@ from tests.support.assertions import assert_error, assert_invalid_field
 
 
 async def test_create_attachment_returns_an_upload_target(
-    member_client: AsyncClient, member: User, job: Job
+    customer_client: AsyncClient, customer: User, job: Job
 ) -> None:
     attachment_id = str(uuid4())
 
-    response = await post_attachment(member_client, job, id=attachment_id)
+    response = await post_attachment(customer_client, job, id=attachment_id)
 
     assert response.status_code == 201
     assert response.json()["uploadUrl"] == f"/attachments/{attachment_id}/content"
     assert response.json()["attachment"]["state"] == "uploading"
-    assert response.json()["attachment"]["uploaderId"] == str(member.id)
+    assert response.json()["attachment"]["uploaderId"] == str(customer.id)
 
 
 @pytest.mark.parametrize(("size_bytes", "expected_status"), [(26_214_400, 201), (26_214_401, 413)])
 async def test_create_attachment_limits_the_declared_size(
-    owner_client: AsyncClient, job: Job, size_bytes: int, expected_status: int
+    provider_client: AsyncClient, job: Job, size_bytes: int, expected_status: int
 ) -> None:
-    response = await post_attachment(owner_client, job, sizeBytes=size_bytes)
+    response = await post_attachment(provider_client, job, sizeBytes=size_bytes)
 
     assert response.status_code == expected_status
 
 
 @pytest.mark.parametrize("mime", ["image/svg+xml", "image/heic", "application/pdf"])
 async def test_create_attachment_refuses_an_unsupported_declared_type(
-    owner_client: AsyncClient, job: Job, mime: str
+    provider_client: AsyncClient, job: Job, mime: str
 ) -> None:
-    response = await post_attachment(owner_client, job, mime=mime)
+    response = await post_attachment(provider_client, job, mime=mime)
 
     assert_error(response, 415, "unsupported_media_type")
 
 
-async def test_create_attachment_refuses_an_empty_file(owner_client: AsyncClient, job: Job) -> None:
-    response = await post_attachment(owner_client, job, sizeBytes=0)
+async def test_create_attachment_refuses_an_empty_file(
+    provider_client: AsyncClient, job: Job
+) -> None:
+    response = await post_attachment(provider_client, job, sizeBytes=0)
 
     assert_invalid_field(response, "sizeBytes")
 
 
 @pytest.mark.parametrize("state", [AttachmentState.UPLOADING, AttachmentState.READY])
 async def test_eleventh_attachment_is_refused(
-    owner_client: AsyncClient, session: AsyncSession, member: User, job: Job, state: AttachmentState
+    provider_client: AsyncClient,
+    session: AsyncSession,
+    customer: User,
+    job: Job,
+    state: AttachmentState,
 ) -> None:
     for _ in range(MAX_ATTACHMENTS_PER_JOB):
-        await create_attachment(session, job, member, state=state)
+        await create_attachment(session, job, customer, state=state)
 
-    response = await post_attachment(owner_client, job)
+    response = await post_attachment(provider_client, job)
 
     assert_error(response, 409, "attachment_limit_reached")
 
 
 async def test_failed_attachments_do_not_count_toward_the_limit(
-    owner_client: AsyncClient, session: AsyncSession, owner: User, job: Job
+    provider_client: AsyncClient, session: AsyncSession, provider: User, job: Job
 ) -> None:
     for _ in range(MAX_ATTACHMENTS_PER_JOB):
-        await create_attachment(session, job, owner, state=AttachmentState.FAILED)
+        await create_attachment(session, job, provider, state=AttachmentState.FAILED)
 
-    response = await post_attachment(owner_client, job)
+    response = await post_attachment(provider_client, job)
 
     assert response.status_code == 201
 
 
 async def test_attachment_limit_holds_under_concurrent_calls(
-    owner_client: AsyncClient, job: Job
+    provider_client: AsyncClient, job: Job
 ) -> None:
-    responses = await asyncio.gather(*(post_attachment(owner_client, job) for _ in range(14)))
+    responses = await asyncio.gather(*(post_attachment(provider_client, job) for _ in range(14)))
 
     assert sorted(response.status_code for response in responses) == [201] * 10 + [409] * 4
 
 
 async def test_retry_returns_the_stored_attachment_even_at_the_limit(
-    owner_client: AsyncClient, session: AsyncSession, owner: User, job: Job
+    provider_client: AsyncClient, session: AsyncSession, provider: User, job: Job
 ) -> None:
     for _ in range(MAX_ATTACHMENTS_PER_JOB - 1):
-        await create_attachment(session, job, owner)
-    attachment_id = str(await start_upload(owner_client, job))
+        await create_attachment(session, job, provider)
+    attachment_id = str(await start_upload(provider_client, job))
 
-    response = await post_attachment(owner_client, job, id=attachment_id)
+    response = await post_attachment(provider_client, job, id=attachment_id)
 
     assert response.status_code == 201
     assert response.json()["attachment"]["id"] == attachment_id
 
 
 async def test_id_of_another_uploader_is_refused(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
 
-    response = await post_attachment(member_client, job, id=str(attachment_id))
+    response = await post_attachment(customer_client, job, id=str(attachment_id))
 
     assert_error(response, 409, "id_conflict")
 
 
 async def test_id_from_another_job_is_refused(
-    owner_client: AsyncClient, session: AsyncSession, project: Project, job: Job
+    provider_client: AsyncClient, session: AsyncSession, project: Project, job: Job
 ) -> None:
-    attachment_id = await start_upload(owner_client, await create_job(session, project))
+    attachment_id = await start_upload(provider_client, await create_job(session, project))
 
-    response = await post_attachment(owner_client, job, id=str(attachment_id))
+    response = await post_attachment(provider_client, job, id=str(attachment_id))
 
     assert_error(response, 409, "id_conflict")
 
@@ -123,6 +129,6 @@ async def test_non_member_cannot_create_an_attachment(
 
 
 async def test_removed_member_cannot_create_an_attachment(
-    removed_member_client: AsyncClient, job: Job
+    removed_customer_client: AsyncClient, job: Job
 ) -> None:
-    assert_error(await post_attachment(removed_member_client, job), 403, "membership_removed")
+    assert_error(await post_attachment(removed_customer_client, job), 403, "membership_removed")

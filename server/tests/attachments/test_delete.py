@@ -8,54 +8,54 @@ from tests.support.assertions import assert_error
 
 
 async def test_uploader_deletes_an_attachment_and_its_files(
-    member_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
+    customer_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
 ) -> None:
-    attachment_id = await upload_attachment(member_client, job)
+    attachment_id = await upload_attachment(customer_client, job)
 
-    response = await member_client.delete(f"/attachments/{attachment_id}")
+    response = await customer_client.delete(f"/attachments/{attachment_id}")
 
     assert response.status_code == 204
-    assert (await member_client.get(f"/jobs/{job.id}")).json()["attachments"] == []
+    assert (await customer_client.get(f"/jobs/{job.id}")).json()["attachments"] == []
     assert file_storage.files == {}
 
 
-async def test_owner_deletes_the_attachment_of_a_member(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+async def test_provider_deletes_the_attachment_of_a_member(
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await upload_attachment(member_client, job)
+    attachment_id = await upload_attachment(customer_client, job)
 
-    response = await owner_client.delete(f"/attachments/{attachment_id}")
+    response = await provider_client.delete(f"/attachments/{attachment_id}")
 
     assert response.status_code == 204
 
 
 async def test_member_cannot_delete_the_attachment_of_another_user(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await upload_attachment(owner_client, job)
+    attachment_id = await upload_attachment(provider_client, job)
 
-    response = await member_client.delete(f"/attachments/{attachment_id}")
+    response = await customer_client.delete(f"/attachments/{attachment_id}")
 
     assert_error(response, 403, "forbidden")
 
 
 async def test_deleted_job_leaves_no_file(
-    owner_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
+    provider_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
 ) -> None:
-    await upload_attachment(owner_client, job)
+    await upload_attachment(provider_client, job)
 
-    await owner_client.delete(f"/jobs/{job.id}")
+    await provider_client.delete(f"/jobs/{job.id}")
 
     assert file_storage.files == {}
 
 
 async def test_job_deleted_during_an_upload_leaves_no_file(
-    owner_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
+    provider_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
 
     response = await put_streamed_content(
-        owner_client, attachment_id, lambda: owner_client.delete(f"/jobs/{job.id}")
+        provider_client, attachment_id, lambda: provider_client.delete(f"/jobs/{job.id}")
     )
 
     assert_error(response, 404, "not_found")

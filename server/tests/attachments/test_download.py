@@ -20,15 +20,15 @@ VARIANTS = ["content", "thumbnail"]
     ("variant", "expected_mime"), [("content", "video/mp4"), ("thumbnail", "image/jpeg")]
 )
 async def test_member_downloads_a_file_with_nosniff_and_private_caching(
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     job: Job,
     variant: str,
     expected_mime: str,
 ) -> None:
-    attachment_id = await upload_attachment(owner_client, job, build_video())
+    attachment_id = await upload_attachment(provider_client, job, build_video())
 
-    response = await member_client.get(f"/attachments/{attachment_id}/{variant}")
+    response = await customer_client.get(f"/attachments/{attachment_id}/{variant}")
 
     assert response.status_code == 200
     assert response.headers["Content-Type"] == expected_mime
@@ -38,11 +38,13 @@ async def test_member_downloads_a_file_with_nosniff_and_private_caching(
 
 @pytest.mark.usefixtures("media_directory")
 @pytest.mark.parametrize("variant", VARIANTS)
-async def test_download_honours_a_range(owner_client: AsyncClient, job: Job, variant: str) -> None:
-    path = f"/attachments/{await upload_attachment(owner_client, job, build_video())}/{variant}"
-    content = (await owner_client.get(path)).content
+async def test_download_honours_a_range(
+    provider_client: AsyncClient, job: Job, variant: str
+) -> None:
+    path = f"/attachments/{await upload_attachment(provider_client, job, build_video())}/{variant}"
+    content = (await provider_client.get(path)).content
 
-    response = await owner_client.get(path, headers={"Range": "bytes=10-19"})
+    response = await provider_client.get(path, headers={"Range": "bytes=10-19"})
 
     assert response.status_code == 206
     assert response.headers["Content-Range"] == f"bytes 10-19/{len(content)}"
@@ -51,9 +53,9 @@ async def test_download_honours_a_range(owner_client: AsyncClient, job: Job, var
 
 @pytest.mark.parametrize("variant", VARIANTS)
 async def test_anonymous_download_is_refused(
-    owner_client: AsyncClient, anonymous_client: AsyncClient, job: Job, variant: str
+    provider_client: AsyncClient, anonymous_client: AsyncClient, job: Job, variant: str
 ) -> None:
-    attachment_id = await upload_attachment(owner_client, job)
+    attachment_id = await upload_attachment(provider_client, job)
 
     response = await anonymous_client.get(f"/attachments/{attachment_id}/{variant}")
 
@@ -62,9 +64,9 @@ async def test_anonymous_download_is_refused(
 
 @pytest.mark.parametrize("variant", VARIANTS)
 async def test_non_member_download_is_refused(
-    owner_client: AsyncClient, non_member_client: AsyncClient, job: Job, variant: str
+    provider_client: AsyncClient, non_member_client: AsyncClient, job: Job, variant: str
 ) -> None:
-    attachment_id = await upload_attachment(owner_client, job)
+    attachment_id = await upload_attachment(provider_client, job)
 
     response = await non_member_client.get(f"/attachments/{attachment_id}/{variant}")
 
@@ -73,33 +75,33 @@ async def test_non_member_download_is_refused(
 
 @pytest.mark.parametrize("variant", VARIANTS)
 async def test_removed_member_download_is_refused(
-    owner_client: AsyncClient, removed_member_client: AsyncClient, job: Job, variant: str
+    provider_client: AsyncClient, removed_customer_client: AsyncClient, job: Job, variant: str
 ) -> None:
-    attachment_id = await upload_attachment(owner_client, job)
+    attachment_id = await upload_attachment(provider_client, job)
 
-    response = await removed_member_client.get(f"/attachments/{attachment_id}/{variant}")
+    response = await removed_customer_client.get(f"/attachments/{attachment_id}/{variant}")
 
     assert_error(response, 403, "membership_removed")
 
 
 @pytest.mark.parametrize("variant", VARIANTS)
 async def test_unconfirmed_attachment_cannot_be_downloaded(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job, variant: str
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job, variant: str
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
-    await put_content(owner_client, attachment_id)
+    attachment_id = await start_upload(provider_client, job)
+    await put_content(provider_client, attachment_id)
 
-    response = await member_client.get(f"/attachments/{attachment_id}/{variant}")
+    response = await customer_client.get(f"/attachments/{attachment_id}/{variant}")
 
     assert_error(response, 404, "not_found")
 
 
 @pytest.mark.usefixtures("media_directory")
 async def test_download_returns_404_when_the_file_is_missing(
-    owner_client: AsyncClient, session: AsyncSession, owner: User, job: Job
+    provider_client: AsyncClient, session: AsyncSession, provider: User, job: Job
 ) -> None:
-    attachment = await create_attachment(session, job, owner)
+    attachment = await create_attachment(session, job, provider)
 
-    response = await owner_client.get(f"/attachments/{attachment.id}/content")
+    response = await provider_client.get(f"/attachments/{attachment.id}/content")
 
     assert_error(response, 404, "not_found")

@@ -44,17 +44,17 @@ def list_files(directory: Path) -> list[Path]:
 
 
 async def test_full_media_disk_fails_the_attachment_and_leaves_no_file(
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     session: AsyncSession,
     job: Job,
     media_directory: Path,
     monkeypatch: pytest.MonkeyPatch,
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
     # The content is written, and the thumbnail fails.
     monkeypatch.setattr(os, "fsync", Mock(side_effect=[None, DISK_FULL_ERROR]))
 
-    response = await put_content(owner_client, attachment_id)
+    response = await put_content(provider_client, attachment_id)
 
     assert_error(response, 503, "storage_unavailable")
     assert await get_attachment_state(session, attachment_id) is AttachmentState.FAILED
@@ -63,24 +63,24 @@ async def test_full_media_disk_fails_the_attachment_and_leaves_no_file(
 
 @pytest.mark.parametrize("content", [PHOTO, build_video()], ids=["photo", "video"])
 async def test_full_temporary_disk_is_not_reported_as_a_bad_file(
-    owner_client: AsyncClient, job: Job, monkeypatch: pytest.MonkeyPatch, content: bytes
+    provider_client: AsyncClient, job: Job, monkeypatch: pytest.MonkeyPatch, content: bytes
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
     monkeypatch.setattr("app.attachments.processing.TemporaryFile", FullDiskFile)
 
-    response = await put_content(owner_client, attachment_id, content)
+    response = await put_content(provider_client, attachment_id, content)
 
     assert_error(response, 503, "storage_unavailable")
 
 
 async def test_connection_lost_during_an_upload_fails_the_attachment(
     live_server: LiveServer,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     session: AsyncSession,
     job: Job,
     file_storage: InMemoryFileStorage,
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
 
     async def drop_connection() -> None:
         raise asyncio.CancelledError
@@ -88,7 +88,9 @@ async def test_connection_lost_during_an_upload_fails_the_attachment(
     async def has_failed() -> bool:
         return await get_attachment_state(session, attachment_id) is AttachmentState.FAILED
 
-    async with AsyncClient(base_url=live_server.base_url, headers=owner_client.headers) as client:
+    async with AsyncClient(
+        base_url=live_server.base_url, headers=provider_client.headers
+    ) as client:
         with pytest.raises(asyncio.CancelledError):
             await put_streamed_content(client, attachment_id, drop_connection)
 
@@ -108,14 +110,14 @@ async def test_upload_unconfirmed_after_an_hour_fails(
     session: AsyncSession,
     session_factory: SessionFactory,
     file_storage: InMemoryFileStorage,
-    owner: User,
+    provider: User,
     job: Job,
     state: AttachmentState,
     age_minutes: int,
     expected_state: AttachmentState,
 ) -> None:
     created_at = get_current_time() - timedelta(minutes=age_minutes)
-    attachment = await create_attachment(session, job, owner, state=state, created_at=created_at)
+    attachment = await create_attachment(session, job, provider, state=state, created_at=created_at)
 
     await fail_expired_uploads(session_factory, file_storage)
 
@@ -123,10 +125,10 @@ async def test_upload_unconfirmed_after_an_hour_fails(
 
 
 @pytest.fixture
-async def expired_attachment(session: AsyncSession, owner: User, job: Job) -> Attachment:
+async def expired_attachment(session: AsyncSession, provider: User, job: Job) -> Attachment:
     created_at = get_current_time() - timedelta(hours=2)
     return await create_attachment(
-        session, job, owner, state=AttachmentState.UPLOADING, created_at=created_at
+        session, job, provider, state=AttachmentState.UPLOADING, created_at=created_at
     )
 
 
@@ -144,13 +146,13 @@ async def test_expiry_deletes_a_file_that_a_killed_worker_never_recorded(
 
 
 async def test_expired_upload_cannot_be_confirmed(
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     session_factory: SessionFactory,
     file_storage: InMemoryFileStorage,
     expired_attachment: Attachment,
 ) -> None:
     await fail_expired_uploads(session_factory, file_storage)
 
-    response = await owner_client.post(f"/attachments/{expired_attachment.id}/confirm")
+    response = await provider_client.post(f"/attachments/{expired_attachment.id}/confirm")
 
     assert_error(response, 409, "invalid_state")

@@ -31,8 +31,8 @@ def fail_file_deletions(file_storage: InMemoryFileStorage) -> Iterator[None]:
 
 
 @pytest.fixture
-async def attachment_id(owner_client: AsyncClient, job: Job) -> UUID:
-    return await upload_attachment(owner_client, job)
+async def attachment_id(provider_client: AsyncClient, job: Job) -> UUID:
+    return await upload_attachment(provider_client, job)
 
 
 @pytest.fixture(params=["/attachments/{attachment_id}", "/jobs/{job_id}", "/me"])
@@ -41,22 +41,22 @@ def deletion_path(request: pytest.FixtureRequest, job: Job, attachment_id: UUID)
 
 
 async def test_deletion_returns_204_when_its_files_cannot_be_deleted(
-    owner_client: AsyncClient, file_storage: InMemoryFileStorage, deletion_path: str
+    provider_client: AsyncClient, file_storage: InMemoryFileStorage, deletion_path: str
 ) -> None:
     with fail_file_deletions(file_storage):
-        response = await owner_client.delete(deletion_path)
+        response = await provider_client.delete(deletion_path)
 
     assert response.status_code == 204
 
 
 async def test_retry_deletes_the_files_that_a_deletion_left(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     file_storage: InMemoryFileStorage,
     deletion_path: str,
 ) -> None:
     with fail_file_deletions(file_storage):
-        await owner_client.delete(deletion_path)
+        await provider_client.delete(deletion_path)
 
     await retry_file_deletions(session_factory, file_storage)
 
@@ -65,14 +65,14 @@ async def test_retry_deletes_the_files_that_a_deletion_left(
 
 async def test_retry_deletes_the_files_of_an_upload_to_a_deleted_job(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     job: Job,
     file_storage: InMemoryFileStorage,
 ) -> None:
-    upload_id = await start_upload(owner_client, job)
+    upload_id = await start_upload(provider_client, job)
     with fail_file_deletions(file_storage):
         await put_streamed_content(
-            owner_client, upload_id, lambda: owner_client.delete(f"/jobs/{job.id}")
+            provider_client, upload_id, lambda: provider_client.delete(f"/jobs/{job.id}")
         )
 
     await retry_file_deletions(session_factory, file_storage)
@@ -82,15 +82,15 @@ async def test_retry_deletes_the_files_of_an_upload_to_a_deleted_job(
 
 async def test_retry_deletes_only_the_replaced_files_of_a_repeated_upload(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     job: Job,
     file_storage: InMemoryFileStorage,
 ) -> None:
-    upload_id = await start_upload(owner_client, job)
-    (await put_content(owner_client, upload_id)).raise_for_status()
+    upload_id = await start_upload(provider_client, job)
+    (await put_content(provider_client, upload_id)).raise_for_status()
     replaced_keys = set(file_storage.files)
     with fail_file_deletions(file_storage):
-        (await put_content(owner_client, upload_id)).raise_for_status()
+        (await put_content(provider_client, upload_id)).raise_for_status()
     current_keys = set(file_storage.files) - replaced_keys
 
     await retry_file_deletions(session_factory, file_storage)
@@ -99,19 +99,19 @@ async def test_retry_deletes_only_the_replaced_files_of_a_repeated_upload(
 
 
 async def test_successful_deletion_leaves_no_tombstone(
-    session: AsyncSession, owner_client: AsyncClient, deletion_path: str
+    session: AsyncSession, provider_client: AsyncClient, deletion_path: str
 ) -> None:
-    (await owner_client.delete(deletion_path)).raise_for_status()
+    (await provider_client.delete(deletion_path)).raise_for_status()
 
     assert await count_rows(session, FileTombstone) == 0
 
 
 async def test_id_with_a_tombstone_cannot_be_reused(
-    owner_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage, attachment_id: UUID
+    provider_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage, attachment_id: UUID
 ) -> None:
     with fail_file_deletions(file_storage):
-        await owner_client.delete(f"/attachments/{attachment_id}")
+        await provider_client.delete(f"/attachments/{attachment_id}")
 
-    response = await post_attachment(owner_client, job, id=str(attachment_id))
+    response = await post_attachment(provider_client, job, id=str(attachment_id))
 
     assert_error(response, 409, "id_conflict")

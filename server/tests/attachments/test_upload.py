@@ -24,11 +24,11 @@ SVG = b'<svg xmlns="http://www.w3.org/2000/svg"/>'
 
 
 async def test_file_refused_for_its_content_fails_the_attachment(
-    owner_client: AsyncClient, session: AsyncSession, job: Job, file_storage: InMemoryFileStorage
+    provider_client: AsyncClient, session: AsyncSession, job: Job, file_storage: InMemoryFileStorage
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
 
-    response = await put_content(owner_client, attachment_id, SVG)
+    response = await put_content(provider_client, attachment_id, SVG)
 
     assert_error(response, 415, "unsupported_media_type")
     assert await get_attachment_state(session, attachment_id) is AttachmentState.FAILED
@@ -44,29 +44,29 @@ async def test_file_refused_for_its_content_fails_the_attachment(
     ],
 )
 async def test_upload_limits_the_actual_size_whatever_was_declared(
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     session: AsyncSession,
     job: Job,
     size_bytes: int,
     expected_status: int,
     expected_state: AttachmentState,
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
 
-    response = await put_content(owner_client, attachment_id, PHOTO.ljust(size_bytes, b"\0"))
+    response = await put_content(provider_client, attachment_id, PHOTO.ljust(size_bytes, b"\0"))
 
     assert response.status_code == expected_status
     assert await get_attachment_state(session, attachment_id) is expected_state
 
 
 async def test_oversized_upload_is_refused_before_its_body_is_read(
-    owner_client: AsyncClient, job: Job
+    provider_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
     on_first_part_read = AsyncMock()
 
     response = await put_streamed_content(
-        owner_client, attachment_id, on_first_part_read, content=bytes(30 * 1024 * 1024)
+        provider_client, attachment_id, on_first_part_read, content=bytes(30 * 1024 * 1024)
     )
 
     assert response.status_code == 413
@@ -74,9 +74,9 @@ async def test_oversized_upload_is_refused_before_its_body_is_read(
 
 
 async def test_anonymous_upload_is_refused_before_its_body_is_read(
-    owner_client: AsyncClient, anonymous_client: AsyncClient, job: Job
+    provider_client: AsyncClient, anonymous_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
     on_first_part_read = AsyncMock()
 
     response = await put_streamed_content(anonymous_client, attachment_id, on_first_part_read)
@@ -86,22 +86,22 @@ async def test_anonymous_upload_is_refused_before_its_body_is_read(
 
 
 async def test_only_the_uploader_can_upload(
-    owner_client: AsyncClient, member_client: AsyncClient, session: AsyncSession, job: Job
+    provider_client: AsyncClient, customer_client: AsyncClient, session: AsyncSession, job: Job
 ) -> None:
-    attachment_id = await start_upload(member_client, job)
+    attachment_id = await start_upload(customer_client, job)
 
-    response = await put_content(owner_client, attachment_id)
+    response = await put_content(provider_client, attachment_id)
 
     assert_error(response, 403, "forbidden")
     assert await get_attachment_state(session, attachment_id) is AttachmentState.UPLOADING
 
 
 async def test_upload_without_the_file_field_is_refused(
-    owner_client: AsyncClient, job: Job
+    provider_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
 
-    response = await owner_client.put(
+    response = await provider_client.put(
         f"/attachments/{attachment_id}/content", files={"photo": PHOTO}
     )
 
@@ -109,43 +109,43 @@ async def test_upload_without_the_file_field_is_refused(
 
 
 async def test_repeated_upload_replaces_the_files(
-    owner_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
+    provider_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
-    await put_content(owner_client, attachment_id)
+    attachment_id = await start_upload(provider_client, job)
+    await put_content(provider_client, attachment_id)
     first_keys = set(file_storage.files)
 
-    response = await put_content(owner_client, attachment_id)
+    response = await put_content(provider_client, attachment_id)
 
     assert response.status_code == 204
     assert len(file_storage.files) == 2
     assert first_keys.isdisjoint(file_storage.files)
 
 
-async def test_ready_attachment_cannot_be_replaced(owner_client: AsyncClient, job: Job) -> None:
-    attachment_id = await upload_attachment(owner_client, job)
+async def test_ready_attachment_cannot_be_replaced(provider_client: AsyncClient, job: Job) -> None:
+    attachment_id = await upload_attachment(provider_client, job)
 
-    assert_error(await put_content(owner_client, attachment_id), 409, "invalid_state")
+    assert_error(await put_content(provider_client, attachment_id), 409, "invalid_state")
 
 
-async def test_failed_attachment_takes_no_content(owner_client: AsyncClient, job: Job) -> None:
-    attachment_id = await start_upload(owner_client, job)
-    await put_content(owner_client, attachment_id, SVG)
+async def test_failed_attachment_takes_no_content(provider_client: AsyncClient, job: Job) -> None:
+    attachment_id = await start_upload(provider_client, job)
+    await put_content(provider_client, attachment_id, SVG)
 
-    assert_error(await put_content(owner_client, attachment_id), 409, "invalid_state")
+    assert_error(await put_content(provider_client, attachment_id), 409, "invalid_state")
 
 
 async def test_upload_that_ends_after_the_confirmation_keeps_the_confirmed_files(
-    owner_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
+    provider_client: AsyncClient, job: Job, file_storage: InMemoryFileStorage
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
-    await put_content(owner_client, attachment_id)
+    attachment_id = await start_upload(provider_client, job)
+    await put_content(provider_client, attachment_id)
     expected_files = dict(file_storage.files)
 
     response = await put_streamed_content(
-        owner_client,
+        provider_client,
         attachment_id,
-        lambda: owner_client.post(f"/attachments/{attachment_id}/confirm"),
+        lambda: provider_client.post(f"/attachments/{attachment_id}/confirm"),
         content=build_photo("PNG"),
     )
 
@@ -154,14 +154,14 @@ async def test_upload_that_ends_after_the_confirmation_keeps_the_confirmed_files
 
 
 async def test_upload_holds_no_database_connection_during_the_transfer(
-    app: FastAPI, owner_client: AsyncClient, job: Job
+    app: FastAPI, provider_client: AsyncClient, job: Job
 ) -> None:
-    attachment_id = await start_upload(owner_client, job)
+    attachment_id = await start_upload(provider_client, job)
     connection_counts = []
 
     async def record_connection_count() -> None:
         connection_counts.append(app.state.engine.pool.checkedout())
 
-    await put_streamed_content(owner_client, attachment_id, record_connection_count)
+    await put_streamed_content(provider_client, attachment_id, record_connection_count)
 
     assert connection_counts == [0]

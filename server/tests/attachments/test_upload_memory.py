@@ -47,13 +47,13 @@ async def worker(settings: Settings) -> AsyncIterator[Worker]:
 
 
 async def measure_peak_memory_bytes(
-    worker: Worker, owner_client: AsyncClient, job: Job, contents: list[bytes]
+    worker: Worker, provider_client: AsyncClient, job: Job, contents: list[bytes]
 ) -> int:
     """Upload all of `contents` concurrently."""
     peak_memory_bytes = 0
 
     async with AsyncClient(
-        base_url=worker.base_url, headers=owner_client.headers, timeout=REQUEST_TIMEOUT_SECONDS
+        base_url=worker.base_url, headers=provider_client.headers, timeout=REQUEST_TIMEOUT_SECONDS
     ) as client:
         uploads = asyncio.gather(*(upload_attachment(client, job, content) for content in contents))
         while not uploads.done():
@@ -64,20 +64,20 @@ async def measure_peak_memory_bytes(
 
 
 async def test_worker_memory_stays_low_while_ten_25_mb_videos_upload(
-    worker: Worker, owner_client: AsyncClient, job: Job
+    worker: Worker, provider_client: AsyncClient, job: Job
 ) -> None:
     videos = [build_large_video(MAX_ATTACHMENT_BYTES)] * 10
 
-    peak_memory_bytes = await measure_peak_memory_bytes(worker, owner_client, job, videos)
+    peak_memory_bytes = await measure_peak_memory_bytes(worker, provider_client, job, videos)
 
     assert peak_memory_bytes < MAX_WORKER_MEMORY_BYTES
 
 
 async def test_worker_memory_stays_low_while_an_80_megapixel_jpeg_uploads(
-    worker: Worker, owner_client: AsyncClient, job: Job
+    worker: Worker, provider_client: AsyncClient, job: Job
 ) -> None:
     photo = encode_picture(build_picture(10_000, 8000), "JPEG")
 
-    peak_memory_bytes = await measure_peak_memory_bytes(worker, owner_client, job, [photo])
+    peak_memory_bytes = await measure_peak_memory_bytes(worker, provider_client, job, [photo])
 
     assert peak_memory_bytes < MAX_WORKER_MEMORY_BYTES

@@ -26,14 +26,14 @@ from tests.support.database import count_rows
     ],
 )
 async def test_cleanup_deletes_only_expired_rows(
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     session_factory: SessionFactory,
     session: AsyncSession,
     model: type[SQLModel],
     age: timedelta,
     expected_row_count: int,
 ) -> None:
-    await post_code_request(owner_client)
+    await post_code_request(provider_client)
 
     with advance_clock(seconds=age.total_seconds()):
         await delete_expired_rows(session_factory)

@@ -39,9 +39,9 @@ async def test_code_request_emails_normalized_address(
 
 
 async def test_code_request_response_is_identical_for_existing_and_unknown_account(
-    anonymous_client: AsyncClient, owner: User
+    anonymous_client: AsyncClient, provider: User
 ) -> None:
-    existing = await post_code_request(anonymous_client, owner.email)
+    existing = await post_code_request(anonymous_client, provider.email)
     unknown = await post_code_request(anonymous_client, EMAIL)
 
     assert existing.status_code == unknown.status_code
@@ -131,19 +131,19 @@ async def test_new_account_takes_language_of_code_request(
 
 
 async def test_existing_account_keeps_its_language(
-    anonymous_client: AsyncClient, sent_emails: list[Email], owner: User
+    anonymous_client: AsyncClient, sent_emails: list[Email], provider: User
 ) -> None:
-    response = await sign_in(anonymous_client, sent_emails, owner.email, language="it")
+    response = await sign_in(anonymous_client, sent_emails, provider.email, language="it")
 
     assert response.json()["user"]["language"] == "en"
 
 
 async def test_verify_finds_account_ignoring_case_and_whitespace(
-    anonymous_client: AsyncClient, sent_emails: list[Email], owner: User
+    anonymous_client: AsyncClient, sent_emails: list[Email], provider: User
 ) -> None:
-    response = await sign_in(anonymous_client, sent_emails, f" {owner.email.upper()} ")
+    response = await sign_in(anonymous_client, sent_emails, f" {provider.email.upper()} ")
 
-    assert response.json()["user"]["id"] == str(owner.id)
+    assert response.json()["user"]["id"] == str(provider.id)
 
 
 async def test_verify_accepts_code_with_spaces(anonymous_client: AsyncClient, code: str) -> None:

@@ -17,8 +17,8 @@ from tests.support.factories import create_token
 
 
 @pytest.fixture
-async def token(session: AsyncSession, settings: Settings, owner: User) -> str:
-    return await create_token(session, settings, owner)
+async def token(session: AsyncSession, settings: Settings, provider: User) -> str:
+    return await create_token(session, settings, provider)
 
 
 def read_claims(token: str) -> dict[str, object]:
@@ -35,10 +35,10 @@ async def assert_token_rejected(app: FastAPI, token: str) -> None:
 
 @pytest.mark.parametrize(("age_days", "expected_status"), [(179, 200), (180, 401)])
 async def test_token_expires_after_180_days(
-    owner_client: AsyncClient, age_days: int, expected_status: int
+    provider_client: AsyncClient, age_days: int, expected_status: int
 ) -> None:
     with advance_clock(days=age_days):
-        response = await owner_client.get("/me")
+        response = await provider_client.get("/me")
 
     assert response.status_code == expected_status
 
@@ -84,17 +84,17 @@ async def test_logout_revokes_token(app: FastAPI, token: str) -> None:
 
 
 async def test_logout_keeps_other_tokens_of_the_user(
-    app: FastAPI, owner_client: AsyncClient, token: str
+    app: FastAPI, provider_client: AsyncClient, token: str
 ) -> None:
     await build_client(app, token).post("/auth/logout")
 
-    assert (await owner_client.get("/me")).status_code == 200
+    assert (await provider_client.get("/me")).status_code == 200
 
 
-async def test_logout_deletes_device(owner_client: AsyncClient, session: AsyncSession) -> None:
+async def test_logout_deletes_device(provider_client: AsyncClient, session: AsyncSession) -> None:
     device = {"pushToken": str(uuid4()), "platform": "ios"}
-    (await owner_client.put("/me/device", json=device)).raise_for_status()
+    (await provider_client.put("/me/device", json=device)).raise_for_status()
 
-    await owner_client.post("/auth/logout")
+    await provider_client.post("/auth/logout")
 
     assert await count_rows(session, Device) == 0

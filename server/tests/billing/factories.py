@@ -45,31 +45,31 @@ async def create_three_done_jobs(session: AsyncSession, project: Project) -> lis
 class BillingFactory:
     session: AsyncSession
     project: Project
-    owner_client: AsyncClient
-    member_client: AsyncClient
+    provider_client: AsyncClient
+    customer_client: AsyncClient
 
     async def create_request(self, jobs: Sequence[Job], state: str = "pending") -> Json:
         """Create a request in `state`. A modified one approves all of `jobs` but the last."""
-        response = await post_request(self.owner_client, self.project, jobs)
+        response = await post_request(self.provider_client, self.project, jobs)
         request = response.raise_for_status().json()
         match state:
             case "accepted":
-                await post_approval(self.member_client, request, jobs)
+                await post_approval(self.customer_client, request, jobs)
             case "modified":
-                await post_approval(self.member_client, request, jobs[:-1])
+                await post_approval(self.customer_client, request, jobs[:-1])
             case "rejected":
-                await post_rejection(self.member_client, request)
+                await post_rejection(self.customer_client, request)
             case "cancelled":
-                await post_cancellation(self.owner_client, request)
+                await post_cancellation(self.provider_client, request)
             case "invoiced":
-                await post_approval(self.member_client, request, jobs)
+                await post_approval(self.customer_client, request, jobs)
                 await self.create_invoice(jobs)
-        request = await fetch_request(self.owner_client, request)
+        request = await fetch_request(self.provider_client, request)
         assert request["state"] == state
         return request
 
     async def create_invoice(self, jobs: Sequence[Job], **fields: object) -> Json:
-        response = await post_invoice(self.owner_client, self.project, jobs, **fields)
+        response = await post_invoice(self.provider_client, self.project, jobs, **fields)
         return response.raise_for_status().json()
 
     async def create_job(self, billing_status: str) -> Job:

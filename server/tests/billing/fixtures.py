@@ -12,9 +12,12 @@ from tests.billing.factories import BillingFactory, create_three_done_jobs
 
 @pytest.fixture
 def billing_factory(
-    session: AsyncSession, project: Project, owner_client: AsyncClient, member_client: AsyncClient
+    session: AsyncSession,
+    project: Project,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
 ) -> BillingFactory:
-    return BillingFactory(session, project, owner_client, member_client)
+    return BillingFactory(session, project, provider_client, customer_client)
 
 
 @pytest.fixture

@@ -22,9 +22,9 @@ NON_PENDING_STATES = ["accepted", "modified", "rejected", "cancelled", "invoiced
 
 
 async def test_approve_all_jobs_accepts_request(
-    member_client: AsyncClient, done_jobs: list[Job], pending_request: Json
+    customer_client: AsyncClient, done_jobs: list[Job], pending_request: Json
 ) -> None:
-    request = (await post_approval(member_client, pending_request, done_jobs)).json()
+    request = (await post_approval(customer_client, pending_request, done_jobs)).json()
 
     assert request["state"] == "accepted"
     assert request["approvedJobIds"] == list_job_ids(done_jobs)
@@ -32,9 +32,11 @@ async def test_approve_all_jobs_accepts_request(
 
 
 async def test_approve_subset_modifies_request_with_reason(
-    member_client: AsyncClient, done_jobs: list[Job], pending_request: Json
+    customer_client: AsyncClient, done_jobs: list[Job], pending_request: Json
 ) -> None:
-    response = await post_approval(member_client, pending_request, done_jobs[:2], reason=" Later ")
+    response = await post_approval(
+        customer_client, pending_request, done_jobs[:2], reason=" Later "
+    )
 
     request = response.json()
     assert request["state"] == "modified"
@@ -44,145 +46,145 @@ async def test_approve_subset_modifies_request_with_reason(
 
 
 async def test_approve_subset_frees_other_jobs(
-    member_client: AsyncClient, done_jobs: list[Job], pending_request: Json
+    customer_client: AsyncClient, done_jobs: list[Job], pending_request: Json
 ) -> None:
-    await post_approval(member_client, pending_request, done_jobs[:2])
+    await post_approval(customer_client, pending_request, done_jobs[:2])
 
-    statuses = await fetch_billing_statuses(member_client, done_jobs)
+    statuses = await fetch_billing_statuses(customer_client, done_jobs)
     assert statuses == ["approved", "approved", "eligible"]
 
 
 async def test_approve_counts_repeated_job_id_once(
-    member_client: AsyncClient, done_jobs: list[Job], pending_request: Json
+    customer_client: AsyncClient, done_jobs: list[Job], pending_request: Json
 ) -> None:
-    request = (await post_approval(member_client, pending_request, [done_jobs[0]] * 3)).json()
+    request = (await post_approval(customer_client, pending_request, [done_jobs[0]] * 3)).json()
 
     assert (request["state"], request["approvedAmount"]) == ("modified", "320.00")
 
 
 async def test_answer_records_member_and_time(
-    member_client: AsyncClient, member: User, done_jobs: list[Job], pending_request: Json
+    customer_client: AsyncClient, customer: User, done_jobs: list[Job], pending_request: Json
 ) -> None:
     started_at = get_current_time()
 
-    request = (await post_approval(member_client, pending_request, done_jobs)).json()
+    request = (await post_approval(customer_client, pending_request, done_jobs)).json()
 
-    assert request["answeredBy"] == {"id": str(member.id), "displayName": member.display_name}
+    assert request["answeredBy"] == {"id": str(customer.id), "displayName": customer.display_name}
     assert started_at <= datetime.fromisoformat(request["answeredAt"]) <= get_current_time()
 
 
 @pytest.mark.parametrize(
     ("approved_count", "expected_kind"), [(3, "billing_accepted"), (2, "billing_modified")]
 )
-async def test_approve_notifies_owner(
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+async def test_approve_notifies_provider(
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     done_jobs: list[Job],
     pending_request: Json,
     approved_count: int,
     expected_kind: str,
 ) -> None:
-    await post_approval(member_client, pending_request, done_jobs[:approved_count])
+    await post_approval(customer_client, pending_request, done_jobs[:approved_count])
 
-    assert await fetch_notification_kinds(owner_client) == [expected_kind]
+    assert await fetch_notification_kinds(provider_client) == [expected_kind]
 
 
 async def test_approve_returns_422_for_empty_list(
-    member_client: AsyncClient, pending_request: Json
+    customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    response = await post_approval(member_client, pending_request, [])
+    response = await post_approval(customer_client, pending_request, [])
 
     assert_invalid_field(response, "jobIds")
 
 
 async def test_approve_returns_422_for_job_outside_request(
-    billing_factory: BillingFactory, member_client: AsyncClient, done_jobs: list[Job]
+    billing_factory: BillingFactory, customer_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     request = await billing_factory.create_request(done_jobs[:2])
 
-    response = await post_approval(member_client, request, done_jobs[1:])
+    response = await post_approval(customer_client, request, done_jobs[1:])
 
     assert_invalid_field(response, "jobIds")
-    assert await fetch_request(billing_factory.owner_client, request) == request
+    assert await fetch_request(billing_factory.provider_client, request) == request
 
 
 async def test_reject_stores_reason_and_no_approval(
-    member_client: AsyncClient, pending_request: Json
+    customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    request = (await post_rejection(member_client, pending_request, reason="Too early")).json()
+    request = (await post_rejection(customer_client, pending_request, reason="Too early")).json()
 
     assert (request["state"], request["reason"]) == ("rejected", "Too early")
     assert (request["approvedJobIds"], request["approvedAmount"]) == (None, None)
 
 
-async def test_reject_needs_no_body(member_client: AsyncClient, pending_request: Json) -> None:
-    response = await member_client.post(f"/billing-requests/{pending_request['id']}/reject")
+async def test_reject_needs_no_body(customer_client: AsyncClient, pending_request: Json) -> None:
+    response = await customer_client.post(f"/billing-requests/{pending_request['id']}/reject")
 
     assert (response.json()["state"], response.json()["reason"]) == ("rejected", None)
 
 
 async def test_reject_frees_all_jobs(
-    member_client: AsyncClient, done_jobs: list[Job], pending_request: Json
+    customer_client: AsyncClient, done_jobs: list[Job], pending_request: Json
 ) -> None:
-    await post_rejection(member_client, pending_request)
+    await post_rejection(customer_client, pending_request)
 
-    assert await fetch_billing_statuses(member_client, done_jobs) == ["eligible"] * 3
+    assert await fetch_billing_statuses(customer_client, done_jobs) == ["eligible"] * 3
 
 
-async def test_reject_notifies_owner(
-    owner_client: AsyncClient, member_client: AsyncClient, pending_request: Json
+async def test_reject_notifies_provider(
+    provider_client: AsyncClient, customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    await post_rejection(member_client, pending_request)
+    await post_rejection(customer_client, pending_request)
 
-    assert await fetch_notification_kinds(owner_client) == ["billing_rejected"]
+    assert await fetch_notification_kinds(provider_client) == ["billing_rejected"]
 
 
 async def test_reject_returns_422_for_reason_over_500_characters(
-    member_client: AsyncClient, pending_request: Json
+    customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    response = await post_rejection(member_client, pending_request, reason="x" * 501)
+    response = await post_rejection(customer_client, pending_request, reason="x" * 501)
 
     assert_invalid_field(response, "reason")
 
 
 @pytest.mark.parametrize("state", NON_PENDING_STATES)
 async def test_approve_returns_409_unless_pending(
-    billing_factory: BillingFactory, member_client: AsyncClient, done_jobs: list[Job], state: str
+    billing_factory: BillingFactory, customer_client: AsyncClient, done_jobs: list[Job], state: str
 ) -> None:
     request = await billing_factory.create_request(done_jobs, state)
 
-    response = await post_approval(member_client, request, done_jobs)
+    response = await post_approval(customer_client, request, done_jobs)
 
     assert_error(response, 409, "invalid_state")
 
 
 @pytest.mark.parametrize("state", NON_PENDING_STATES)
 async def test_reject_returns_409_unless_pending(
-    billing_factory: BillingFactory, member_client: AsyncClient, done_jobs: list[Job], state: str
+    billing_factory: BillingFactory, customer_client: AsyncClient, done_jobs: list[Job], state: str
 ) -> None:
     request = await billing_factory.create_request(done_jobs, state)
 
-    response = await post_rejection(member_client, request)
+    response = await post_rejection(customer_client, request)
 
     assert_error(response, 409, "invalid_state")
 
 
-async def test_approve_returns_403_for_owner(
-    owner_client: AsyncClient, done_jobs: list[Job], pending_request: Json
+async def test_approve_returns_403_for_provider(
+    provider_client: AsyncClient, done_jobs: list[Job], pending_request: Json
 ) -> None:
-    response = await post_approval(owner_client, pending_request, done_jobs)
+    response = await post_approval(provider_client, pending_request, done_jobs)
 
     assert_error(response, 403, "forbidden")
 
 
 async def test_answer_outlives_deleted_account(
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     done_jobs: list[Job],
 ) -> None:
     request = await billing_factory.create_request(done_jobs, "modified")
 
-    await member_client.delete("/me")
+    await customer_client.delete("/me")
 
-    assert await fetch_request(owner_client, request) == request | {"answeredBy": None}
+    assert await fetch_request(provider_client, request) == request | {"answeredBy": None}

@@ -17,11 +17,11 @@ def get_outcome(response: Response) -> Outcome:
 
 @pytest.mark.parametrize("status", ["not_done", "eligible", "requested", "approved", "invoiced"])
 async def test_job_reports_billing_status(
-    billing_factory: BillingFactory, member_client: AsyncClient, status: str
+    billing_factory: BillingFactory, customer_client: AsyncClient, status: str
 ) -> None:
     job = await billing_factory.create_job(status)
 
-    assert await fetch_billing_statuses(member_client, [job]) == [status]
+    assert await fetch_billing_statuses(customer_client, [job]) == [status]
 
 
 @pytest.mark.parametrize(
@@ -36,14 +36,14 @@ async def test_job_reports_billing_status(
 )
 async def test_create_request_by_billing_status(
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     status: str,
     expected: Outcome,
 ) -> None:
     job = await billing_factory.create_job(status)
 
-    response = await post_request(owner_client, project, [job])
+    response = await post_request(provider_client, project, [job])
 
     assert get_outcome(response) == expected
 
@@ -60,14 +60,14 @@ async def test_create_request_by_billing_status(
 )
 async def test_link_invoice_by_billing_status(
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     status: str,
     expected: Outcome,
 ) -> None:
     job = await billing_factory.create_job(status)
 
-    response = await post_invoice(owner_client, project, [job])
+    response = await post_invoice(provider_client, project, [job])
 
     assert get_outcome(response) == expected
 
@@ -83,11 +83,11 @@ async def test_link_invoice_by_billing_status(
     ],
 )
 async def test_edit_job_by_billing_status(
-    billing_factory: BillingFactory, owner_client: AsyncClient, status: str, expected: Outcome
+    billing_factory: BillingFactory, provider_client: AsyncClient, status: str, expected: Outcome
 ) -> None:
     job = await billing_factory.create_job(status)
 
-    response = await owner_client.patch(
+    response = await provider_client.patch(
         f"/jobs/{job.id}", json={"version": job.version, "amount": "1.00"}
     )
 
@@ -105,11 +105,11 @@ async def test_edit_job_by_billing_status(
     ],
 )
 async def test_reopen_job_by_billing_status(
-    billing_factory: BillingFactory, owner_client: AsyncClient, status: str, expected: Outcome
+    billing_factory: BillingFactory, provider_client: AsyncClient, status: str, expected: Outcome
 ) -> None:
     job = await billing_factory.create_job(status)
 
-    response = await owner_client.post(f"/jobs/{job.id}/reopen", json={"version": job.version})
+    response = await provider_client.post(f"/jobs/{job.id}/reopen", json={"version": job.version})
 
     assert get_outcome(response) == expected
 
@@ -125,30 +125,30 @@ async def test_reopen_job_by_billing_status(
     ],
 )
 async def test_delete_job_by_billing_status(
-    billing_factory: BillingFactory, owner_client: AsyncClient, status: str, expected: Outcome
+    billing_factory: BillingFactory, provider_client: AsyncClient, status: str, expected: Outcome
 ) -> None:
     job = await billing_factory.create_job(status)
 
-    response = await owner_client.delete(f"/jobs/{job.id}")
+    response = await provider_client.delete(f"/jobs/{job.id}")
 
     assert get_outcome(response) == expected
 
 
 @pytest.mark.parametrize("status", ["eligible", "requested", "approved"])
 async def test_reject_job_keeps_billing_status(
-    billing_factory: BillingFactory, member_client: AsyncClient, status: str
+    billing_factory: BillingFactory, customer_client: AsyncClient, status: str
 ) -> None:
     job = await billing_factory.create_job(status)
 
-    response = await member_client.post(f"/jobs/{job.id}/reject", json={"version": job.version})
+    response = await customer_client.post(f"/jobs/{job.id}/reject", json={"version": job.version})
 
     assert response.json()["billingStatus"] == status
 
 
 @pytest.mark.parametrize("state", ["pending", "accepted", "modified", "rejected", "cancelled"])
 async def test_request_keeps_job_versions(
-    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job], state: str
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job], state: str
 ) -> None:
     await billing_factory.create_request(done_jobs, state)
 
-    assert [(await fetch_job(owner_client, job))["version"] for job in done_jobs] == [1, 1, 1]
+    assert [(await fetch_job(provider_client, job))["version"] for job in done_jobs] == [1, 1, 1]

@@ -62,57 +62,57 @@ def post_reopen(client: AsyncClient, job: Job) -> PendingCall:
     return client.post(f"/jobs/{job.id}/reopen", json={"version": job.version})
 
 
-@pytest.mark.usefixtures("member")
+@pytest.mark.usefixtures("customer")
 async def test_first_of_two_overlapping_requests_wins(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_request(owner_client, project, done_jobs[:2]),
-        post_request(owner_client, project, done_jobs[1:]),
+        post_request(provider_client, project, done_jobs[:2]),
+        post_request(provider_client, project, done_jobs[1:]),
     )
 
     assert winner.status_code == 201
     assert_error(loser, 409, "job_not_eligible")
-    statuses = await fetch_billing_statuses(owner_client, done_jobs)
+    statuses = await fetch_billing_statuses(provider_client, done_jobs)
     assert statuses == ["requested", "requested", "eligible"]
 
 
 async def test_first_of_two_overlapping_links_wins(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_invoice(owner_client, project, done_jobs[:2], externalNumber="1"),
-        post_invoice(owner_client, project, done_jobs[1:], externalNumber="2"),
+        post_invoice(provider_client, project, done_jobs[:2], externalNumber="1"),
+        post_invoice(provider_client, project, done_jobs[1:], externalNumber="2"),
     )
 
     assert winner.status_code == 201
     assert_error(loser, 409, "job_not_eligible")
-    statuses = await fetch_billing_statuses(owner_client, done_jobs)
+    statuses = await fetch_billing_statuses(provider_client, done_jobs)
     assert statuses == ["invoiced", "invoiced", "eligible"]
 
 
-@pytest.mark.usefixtures("member")
+@pytest.mark.usefixtures("customer")
 async def test_request_wins_against_overlapping_link(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_request(owner_client, project, done_jobs[:2]),
-        post_invoice(owner_client, project, done_jobs[1:]),
+        post_request(provider_client, project, done_jobs[:2]),
+        post_invoice(provider_client, project, done_jobs[1:]),
     )
 
     assert winner.status_code == 201
@@ -121,7 +121,7 @@ async def test_request_wins_against_overlapping_link(
 
 async def test_link_wins_against_reopen(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
@@ -130,18 +130,18 @@ async def test_link_wins_against_reopen(
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_invoice(owner_client, project, [job]),
-        post_reopen(owner_client, job),
+        post_invoice(provider_client, project, [job]),
+        post_reopen(provider_client, job),
     )
 
     assert winner.status_code == 201
     assert_error(loser, 409, "version_conflict")
-    assert await fetch_billing_statuses(owner_client, [job]) == ["invoiced"]
+    assert await fetch_billing_statuses(provider_client, [job]) == ["invoiced"]
 
 
 async def test_reopen_wins_against_link(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
@@ -150,32 +150,32 @@ async def test_reopen_wins_against_link(
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_reopen(owner_client, job),
-        post_invoice(owner_client, project, [job]),
+        post_reopen(provider_client, job),
+        post_invoice(provider_client, project, [job]),
     )
 
     assert winner.status_code == 200
     assert_error(loser, 409, "job_not_eligible")
-    assert await fetch_billing_statuses(owner_client, [job]) == ["not_done"]
+    assert await fetch_billing_statuses(provider_client, [job]) == ["not_done"]
 
 
 async def test_first_of_two_answers_wins(
     session_factory: SessionFactory,
     session: AsyncSession,
     create_client: ClientFactory,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
     pending_request: Json,
 ) -> None:
-    second_member = await create_user(session)
-    await create_membership(session, project, second_member)
-    second_client = await create_client(second_member)
+    second_customer = await create_user(session)
+    await create_membership(session, project, second_customer)
+    second_client = await create_client(second_customer)
 
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_approval(member_client, pending_request, done_jobs[:2]),
+        post_approval(customer_client, pending_request, done_jobs[:2]),
         post_rejection(second_client, pending_request),
     )
 
@@ -186,8 +186,8 @@ async def test_first_of_two_answers_wins(
 
 async def test_cancel_wins_against_approval(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
     pending_request: Json,
@@ -195,27 +195,27 @@ async def test_cancel_wins_against_approval(
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_cancellation(owner_client, pending_request),
-        post_approval(member_client, pending_request, done_jobs),
+        post_cancellation(provider_client, pending_request),
+        post_approval(customer_client, pending_request, done_jobs),
     )
 
     assert winner.status_code == 200
     assert_error(loser, 409, "invalid_state")
-    assert await fetch_billing_statuses(owner_client, done_jobs) == ["eligible"] * 3
+    assert await fetch_billing_statuses(provider_client, done_jobs) == ["eligible"] * 3
 
 
 async def test_rejection_wins_against_cancel(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     pending_request: Json,
 ) -> None:
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_rejection(member_client, pending_request),
-        post_cancellation(owner_client, pending_request),
+        post_rejection(customer_client, pending_request),
+        post_cancellation(provider_client, pending_request),
     )
 
     assert winner.status_code == 200
@@ -224,8 +224,8 @@ async def test_rejection_wins_against_cancel(
 
 async def test_approval_wins_against_cancel_of_pending_request(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
     pending_request: Json,
@@ -233,19 +233,19 @@ async def test_approval_wins_against_cancel_of_pending_request(
     winner, loser = await race_calls(
         session_factory,
         project,
-        post_approval(member_client, pending_request, done_jobs),
-        post_cancellation(owner_client, pending_request, expectedState="pending"),
+        post_approval(customer_client, pending_request, done_jobs),
+        post_cancellation(provider_client, pending_request, expectedState="pending"),
     )
 
     assert winner.status_code == 200
     assert_error(loser, 409, "invalid_state")
-    assert await fetch_billing_statuses(owner_client, done_jobs) == ["approved"] * 3
+    assert await fetch_billing_statuses(provider_client, done_jobs) == ["approved"] * 3
 
 
 async def test_concurrent_retries_store_one_request(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
@@ -254,25 +254,25 @@ async def test_concurrent_retries_store_one_request(
     responses = await race_calls(
         session_factory,
         project,
-        post_request(owner_client, project, done_jobs, id=request_id),
-        post_request(owner_client, project, done_jobs, id=request_id),
+        post_request(provider_client, project, done_jobs, id=request_id),
+        post_request(provider_client, project, done_jobs, id=request_id),
     )
 
     assert [response.status_code for response in responses] == [201, 201]
-    assert await fetch_notification_kinds(member_client) == ["billing_requested"]
+    assert await fetch_notification_kinds(customer_client) == ["billing_requested"]
 
 
 async def test_second_of_two_unlinks_returns_404(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
-    invoice = (await post_invoice(owner_client, project, done_jobs)).json()
+    invoice = (await post_invoice(provider_client, project, done_jobs)).json()
     path = f"/invoices/{invoice['id']}"
 
     winner, loser = await race_calls(
-        session_factory, project, owner_client.delete(path), owner_client.delete(path)
+        session_factory, project, provider_client.delete(path), provider_client.delete(path)
     )
 
     assert winner.status_code == 204

@@ -22,9 +22,9 @@ async def list_request_ids(client: AsyncClient, **params: object) -> list[str]:
 
 
 async def test_member_reads_request_as_customer(
-    member_client: AsyncClient, pending_request: Json
+    customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    request = await fetch_request(member_client, pending_request)
+    request = await fetch_request(customer_client, pending_request)
 
     assert request == pending_request | {"role": "customer"}
 
@@ -49,7 +49,7 @@ async def test_line_holds_job_as_sent(done_jobs: list[Job], pending_request: Jso
 )
 async def test_later_job_change_keeps_request(
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     done_jobs: list[Job],
     method: str,
     path_suffix: str,
@@ -58,16 +58,18 @@ async def test_later_job_change_keeps_request(
     request = await billing_factory.create_request(done_jobs, "modified")
     freed_job = done_jobs[-1]
 
-    response = await owner_client.request(method, f"/jobs/{freed_job.id}{path_suffix}", json=body)
+    response = await provider_client.request(
+        method, f"/jobs/{freed_job.id}{path_suffix}", json=body
+    )
 
     assert response.is_success
-    assert await fetch_request(owner_client, request) == request
+    assert await fetch_request(provider_client, request) == request
 
 
 async def test_line_thumbnail_is_oldest_ready_attachment(
     session: AsyncSession,
-    owner_client: AsyncClient,
-    owner: User,
+    provider_client: AsyncClient,
+    provider: User,
     done_jobs: list[Job],
     pending_request: Json,
 ) -> None:
@@ -75,7 +77,7 @@ async def test_line_thumbnail_is_oldest_ready_attachment(
         Attachment(
             id=uuid4(),
             job_id=done_jobs[0].id,
-            uploader_id=owner.id,
+            uploader_id=provider.id,
             object_key=uuid4().hex,
             mime="image/jpeg",
             size_bytes=1,
@@ -86,31 +88,31 @@ async def test_line_thumbnail_is_oldest_ready_attachment(
     session.add_all(attachments)
     await session.commit()
 
-    request = await fetch_request(owner_client, pending_request)
+    request = await fetch_request(provider_client, pending_request)
 
     assert request["lines"][0]["thumbnailAttachmentId"] == str(attachments[1].id)
 
 
 async def test_list_requests_pages_newest_first(
-    billing_factory: BillingFactory, member_client: AsyncClient, done_jobs: list[Job]
+    billing_factory: BillingFactory, customer_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     request_ids = [(await billing_factory.create_request([job]))["id"] for job in done_jobs]
 
-    first_page = (await member_client.get("/billing-requests", params={"limit": 2})).json()
-    second_page_ids = await list_request_ids(member_client, cursor=first_page["nextCursor"])
+    first_page = (await customer_client.get("/billing-requests", params={"limit": 2})).json()
+    second_page_ids = await list_request_ids(customer_client, cursor=first_page["nextCursor"])
 
     assert [request["id"] for request in first_page["items"]] == [request_ids[2], request_ids[1]]
     assert second_page_ids == [request_ids[0]]
 
 
 async def test_list_requests_filters_by_several_states(
-    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job]
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     rejected_request = await billing_factory.create_request(done_jobs, "rejected")
     await billing_factory.create_request(done_jobs, "cancelled")
     accepted_request = await billing_factory.create_request(done_jobs, "accepted")
 
-    request_ids = await list_request_ids(owner_client, state=["accepted", "rejected"])
+    request_ids = await list_request_ids(provider_client, state=["accepted", "rejected"])
 
     assert request_ids == [accepted_request["id"], rejected_request["id"]]
 
@@ -118,25 +120,25 @@ async def test_list_requests_filters_by_several_states(
 @pytest.mark.usefixtures("pending_request")
 @pytest.mark.parametrize(("role", "expected_count"), [("provider", 1), ("customer", 0)])
 async def test_list_requests_filters_by_role(
-    owner_client: AsyncClient, role: str, expected_count: int
+    provider_client: AsyncClient, role: str, expected_count: int
 ) -> None:
-    assert len(await list_request_ids(owner_client, role=role)) == expected_count
+    assert len(await list_request_ids(provider_client, role=role)) == expected_count
 
 
 @pytest.mark.usefixtures("pending_request")
 async def test_list_requests_filters_by_project(
-    session: AsyncSession, owner_client: AsyncClient, owner: User
+    session: AsyncSession, provider_client: AsyncClient, provider: User
 ) -> None:
-    other_project = await create_project(session, owner)
+    other_project = await create_project(session, provider)
 
-    assert await list_request_ids(owner_client, projectId=other_project.id) == []
+    assert await list_request_ids(provider_client, projectId=other_project.id) == []
 
 
 @pytest.mark.usefixtures("pending_request")
 async def test_list_requests_is_empty_for_removed_member(
-    removed_member_client: AsyncClient,
+    removed_customer_client: AsyncClient,
 ) -> None:
-    assert await list_request_ids(removed_member_client) == []
+    assert await list_request_ids(removed_customer_client) == []
 
 
 @pytest.mark.usefixtures("pending_request")
@@ -156,7 +158,7 @@ async def test_list_requests_authorizes_project_filter(
 async def test_list_requests_runs_three_statements(
     app: FastAPI,
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     done_jobs: list[Job],
     request_count: int,
 ) -> None:
@@ -164,6 +166,6 @@ async def test_list_requests_runs_three_statements(
         await billing_factory.create_request([job], "accepted")
 
     with record_statements(app) as statements:
-        await list_request_ids(owner_client)
+        await list_request_ids(provider_client)
 
     assert len(statements) == 3

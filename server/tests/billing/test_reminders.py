@@ -22,52 +22,52 @@ async def count_reminders(client: AsyncClient) -> int:
 
 
 async def test_remind_notifies_members(
-    owner_client: AsyncClient, member_client: AsyncClient, pending_request: Json
+    provider_client: AsyncClient, customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    response = await post_reminder(owner_client, pending_request)
+    response = await post_reminder(provider_client, pending_request)
 
     assert response.json()["remindedAt"] is not None
-    assert await count_reminders(member_client) == 1
+    assert await count_reminders(customer_client) == 1
 
 
 async def test_remind_returns_429_within_24_hours(
-    owner_client: AsyncClient, pending_request: Json
+    provider_client: AsyncClient, pending_request: Json
 ) -> None:
-    await post_reminder(owner_client, pending_request)
+    await post_reminder(provider_client, pending_request)
 
     with advance_clock(hours=23):
-        response = await post_reminder(owner_client, pending_request)
+        response = await post_reminder(provider_client, pending_request)
 
     assert_error(response, 429, "rate_limited")
     assert int(response.headers["Retry-After"]) == pytest.approx(3600, abs=60)
 
 
 async def test_remind_notifies_again_after_24_hours(
-    owner_client: AsyncClient, member_client: AsyncClient, pending_request: Json
+    provider_client: AsyncClient, customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    await post_reminder(owner_client, pending_request)
+    await post_reminder(provider_client, pending_request)
 
     with advance_clock(hours=24):
-        await post_reminder(owner_client, pending_request)
+        await post_reminder(provider_client, pending_request)
 
-    assert await count_reminders(member_client) == 2
+    assert await count_reminders(customer_client) == 2
 
 
 @pytest.mark.parametrize("state", ["accepted", "modified", "rejected", "cancelled", "invoiced"])
 async def test_remind_returns_409_unless_pending(
-    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job], state: str
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job], state: str
 ) -> None:
     request = await billing_factory.create_request(done_jobs, state)
 
-    response = await post_reminder(owner_client, request)
+    response = await post_reminder(provider_client, request)
 
     assert_error(response, 409, "invalid_state")
 
 
 async def test_remind_returns_403_for_member(
-    member_client: AsyncClient, pending_request: Json
+    customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    response = await post_reminder(member_client, pending_request)
+    response = await post_reminder(customer_client, pending_request)
 
     assert_error(response, 403, "forbidden")
 
@@ -75,17 +75,20 @@ async def test_remind_returns_403_for_member(
 @pytest.mark.usefixtures("pending_request")
 @pytest.mark.parametrize(("age_hours", "expected_count"), [(71, 0), (72, 1)])
 async def test_automatic_reminder_is_due_after_3_days(
-    session_factory: SessionFactory, member_client: AsyncClient, age_hours: int, expected_count: int
+    session_factory: SessionFactory,
+    customer_client: AsyncClient,
+    age_hours: int,
+    expected_count: int,
 ) -> None:
     with advance_clock(hours=age_hours):
         await send_automatic_reminders(session_factory)
 
-    assert await count_reminders(member_client) == expected_count
+    assert await count_reminders(customer_client) == expected_count
 
 
 @pytest.mark.usefixtures("pending_request")
 async def test_automatic_reminder_is_not_repeated(
-    session_factory: SessionFactory, member_client: AsyncClient
+    session_factory: SessionFactory, customer_client: AsyncClient
 ) -> None:
     with advance_clock(days=3):
         await send_automatic_reminders(session_factory)
@@ -93,38 +96,38 @@ async def test_automatic_reminder_is_not_repeated(
     with advance_clock(days=10):
         await send_automatic_reminders(session_factory)
 
-    assert await count_reminders(member_client) == 1
+    assert await count_reminders(customer_client) == 1
 
 
 async def test_automatic_reminder_skips_manually_reminded_request(
     session_factory: SessionFactory,
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     pending_request: Json,
 ) -> None:
-    await post_reminder(owner_client, pending_request)
+    await post_reminder(provider_client, pending_request)
 
     with advance_clock(days=4):
         await send_automatic_reminders(session_factory)
 
-    assert await count_reminders(member_client) == 1
+    assert await count_reminders(customer_client) == 1
 
 
 async def test_automatic_reminder_skips_answered_request(
-    session_factory: SessionFactory, member_client: AsyncClient, pending_request: Json
+    session_factory: SessionFactory, customer_client: AsyncClient, pending_request: Json
 ) -> None:
-    await post_rejection(member_client, pending_request)
+    await post_rejection(customer_client, pending_request)
 
     with advance_clock(days=4):
         await send_automatic_reminders(session_factory)
 
-    assert await count_reminders(member_client) == 0
+    assert await count_reminders(customer_client) == 0
 
 
 async def test_concurrent_workers_send_one_automatic_reminder_per_request(
     session_factory: SessionFactory,
     billing_factory: BillingFactory,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     done_jobs: list[Job],
 ) -> None:
     for job in done_jobs:
@@ -133,4 +136,4 @@ async def test_concurrent_workers_send_one_automatic_reminder_per_request(
     with advance_clock(days=4):
         await asyncio.gather(*(send_automatic_reminders(session_factory) for _ in range(4)))
 
-    assert await count_reminders(member_client) == len(done_jobs)
+    assert await count_reminders(customer_client) == len(done_jobs)

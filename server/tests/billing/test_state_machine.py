@@ -251,16 +251,20 @@ def open_client(server: LiveServer, token: str) -> httpx.Client:
 
 
 async def test_invariants_hold_under_random_operations(
-    live_server: LiveServer, session: AsyncSession, settings: Settings, owner: User
+    live_server: LiveServer, session: AsyncSession, settings: Settings, provider: User
 ) -> None:
     customer = await create_user(session, email=CUSTOMER_EMAIL)
     with (
-        open_client(live_server, await create_token(session, settings, owner)) as provider_client,
-        open_client(live_server, await create_token(session, settings, customer)) as member_client,
+        open_client(
+            live_server, await create_token(session, settings, provider)
+        ) as provider_client,
+        open_client(
+            live_server, await create_token(session, settings, customer)
+        ) as customer_client,
     ):
         # Hypothesis is synchronous, and the server needs this thread's event loop.
         await asyncio.to_thread(
             run_state_machine_as_test,
-            lambda: InvoicingStateMachine(provider_client, member_client),
+            lambda: InvoicingStateMachine(provider_client, customer_client),
             settings=HYPOTHESIS_SETTINGS,
         )

@@ -19,20 +19,20 @@ async def fetch_uninvoiced_jobs(client: AsyncClient, project: Project) -> list[J
 
 
 async def test_uninvoiced_jobs_lists_done_uninvoiced_jobs_latest_first(
-    billing_factory: BillingFactory, owner_client: AsyncClient, project: Project
+    billing_factory: BillingFactory, provider_client: AsyncClient, project: Project
 ) -> None:
     for status in ["not_done", "eligible", "requested", "approved", "invoiced"]:
         await billing_factory.create_job(status)
 
-    jobs = await fetch_uninvoiced_jobs(owner_client, project)
+    jobs = await fetch_uninvoiced_jobs(provider_client, project)
 
     assert [job["billingStatus"] for job in jobs] == ["approved", "requested", "eligible"]
 
 
 async def test_uninvoiced_job_has_checklist_fields(
-    owner_client: AsyncClient, project: Project, done_jobs: list[Job], pending_request: Json
+    provider_client: AsyncClient, project: Project, done_jobs: list[Job], pending_request: Json
 ) -> None:
-    jobs = await fetch_uninvoiced_jobs(owner_client, project)
+    jobs = await fetch_uninvoiced_jobs(provider_client, project)
 
     assert jobs[0] == {
         "id": str(done_jobs[0].id),
@@ -47,29 +47,33 @@ async def test_uninvoiced_job_has_checklist_fields(
 
 @pytest.mark.usefixtures("done_jobs")
 async def test_uninvoiced_jobs_excludes_other_projects(
-    session: AsyncSession, owner_client: AsyncClient, owner: User
+    session: AsyncSession, provider_client: AsyncClient, provider: User
 ) -> None:
-    other_project = await create_project(session, owner)
+    other_project = await create_project(session, provider)
 
-    assert await fetch_uninvoiced_jobs(owner_client, other_project) == []
+    assert await fetch_uninvoiced_jobs(provider_client, other_project) == []
 
 
 async def test_uninvoiced_jobs_returns_403_for_member(
-    member_client: AsyncClient, project: Project
+    customer_client: AsyncClient, project: Project
 ) -> None:
-    response = await member_client.get(f"/projects/{project.id}/uninvoiced-jobs")
+    response = await customer_client.get(f"/projects/{project.id}/uninvoiced-jobs")
 
     assert_error(response, 403, "forbidden")
 
 
 @pytest.mark.parametrize("job_count", [1, 120])
 async def test_uninvoiced_jobs_reads_all_jobs_in_three_statements(
-    app: FastAPI, session: AsyncSession, owner_client: AsyncClient, project: Project, job_count: int
+    app: FastAPI,
+    session: AsyncSession,
+    provider_client: AsyncClient,
+    project: Project,
+    job_count: int,
 ) -> None:
     for _ in range(job_count):
         await create_done_job(session, project)
 
     with record_statements(app) as statements:
-        jobs = await fetch_uninvoiced_jobs(owner_client, project)
+        jobs = await fetch_uninvoiced_jobs(provider_client, project)
 
     assert (len(jobs), len(statements)) == (job_count, 3)

@@ -27,48 +27,51 @@ async def post_comment(
 
 
 async def test_create_comment_returns_trimmed_body_and_author(
-    member_client: AsyncClient, member: User, job: Job
+    customer_client: AsyncClient, customer: User, job: Job
 ) -> None:
-    response = await post_comment(member_client, job, "  Monday works\n")
+    response = await post_comment(customer_client, job, "  Monday works\n")
 
     assert response.status_code == 201
     assert response.json()["body"] == "Monday works"
-    assert response.json()["author"] == {"id": str(member.id), "displayName": member.display_name}
+    assert response.json()["author"] == {
+        "id": str(customer.id),
+        "displayName": customer.display_name,
+    }
 
 
 async def test_create_comment_increments_comment_count_but_not_version(
-    member_client: AsyncClient, job: Job
+    customer_client: AsyncClient, job: Job
 ) -> None:
-    await post_comment(member_client, job)
+    await post_comment(customer_client, job)
 
-    stored_job = (await member_client.get(f"/jobs/{job.id}")).json()
+    stored_job = (await customer_client.get(f"/jobs/{job.id}")).json()
     assert stored_job["commentCount"] == 1
     assert stored_job["version"] == job.version
 
 
-async def test_create_comment_notifies_owner_with_its_text(
-    member_client: AsyncClient, owner_client: AsyncClient, job: Job
+async def test_create_comment_notifies_provider_with_its_text(
+    customer_client: AsyncClient, provider_client: AsyncClient, job: Job
 ) -> None:
-    await post_comment(member_client, job, "Monday works")
+    await post_comment(customer_client, job, "Monday works")
 
-    [notification] = (await owner_client.get("/notifications")).json()["items"]
+    [notification] = (await provider_client.get("/notifications")).json()["items"]
     assert notification["title"] == "Giulia Rossi commented on Replace the fuse box"
     assert notification["body"] == "Monday works"
 
 
 async def test_disabled_member_can_create_comment(
-    session: AsyncSession, membership: Membership, member_client: AsyncClient, job: Job
+    session: AsyncSession, membership: Membership, customer_client: AsyncClient, job: Job
 ) -> None:
     membership.notifications_enabled = False
     await session.commit()
 
-    response = await post_comment(member_client, job)
+    response = await post_comment(customer_client, job)
 
     assert response.status_code == 201
 
 
-async def test_comment_length_counts_code_points(member_client: AsyncClient, job: Job) -> None:
-    response = await post_comment(member_client, job, "\N{ELECTRIC PLUG}" * MAX_COMMENT_LENGTH)
+async def test_comment_length_counts_code_points(customer_client: AsyncClient, job: Job) -> None:
+    response = await post_comment(customer_client, job, "\N{ELECTRIC PLUG}" * MAX_COMMENT_LENGTH)
 
     assert response.status_code == 201
 
@@ -77,30 +80,30 @@ async def test_comment_length_counts_code_points(member_client: AsyncClient, job
     "body", ["", " \n ", "a" * (MAX_COMMENT_LENGTH + 1)], ids=["empty", "whitespace", "too_long"]
 )
 async def test_create_comment_returns_422_for_invalid_length(
-    member_client: AsyncClient, job: Job, body: str
+    customer_client: AsyncClient, job: Job, body: str
 ) -> None:
-    response = await post_comment(member_client, job, body)
+    response = await post_comment(customer_client, job, body)
 
     assert_invalid_field(response, "body")
 
 
-async def test_retry_returns_stored_comment(member_client: AsyncClient, job: Job) -> None:
+async def test_retry_returns_stored_comment(customer_client: AsyncClient, job: Job) -> None:
     comment_id = uuid4()
-    first_response = await post_comment(member_client, job, "First text", comment_id)
+    first_response = await post_comment(customer_client, job, "First text", comment_id)
 
-    response = await post_comment(member_client, job, "Second text", comment_id)
+    response = await post_comment(customer_client, job, "Second text", comment_id)
 
     assert response.status_code == 201
     assert response.json() == first_response.json()
 
 
 async def test_concurrent_retries_store_one_comment_and_one_notification(
-    session: AsyncSession, member_client: AsyncClient, job: Job
+    session: AsyncSession, customer_client: AsyncClient, job: Job
 ) -> None:
     comment_id = uuid4()
 
     responses = await asyncio.gather(
-        *(post_comment(member_client, job, comment_id=comment_id) for _ in range(4))
+        *(post_comment(customer_client, job, comment_id=comment_id) for _ in range(4))
     )
 
     assert [response.status_code for response in responses] == [201] * 4
@@ -109,52 +112,52 @@ async def test_concurrent_retries_store_one_comment_and_one_notification(
 
 
 async def test_retry_does_not_restore_deleted_comment(
-    session: AsyncSession, member_client: AsyncClient, member: User, job: Job
+    session: AsyncSession, customer_client: AsyncClient, customer: User, job: Job
 ) -> None:
-    comment = await create_deleted_comment(session, job, member)
+    comment = await create_deleted_comment(session, job, customer)
 
-    response = await post_comment(member_client, job, comment_id=comment.id)
+    response = await post_comment(customer_client, job, comment_id=comment.id)
 
     assert response.status_code == 201
     assert response.json()["body"] == ""
-    assert (await member_client.get(f"/jobs/{job.id}/comments")).json()["items"] == []
+    assert (await customer_client.get(f"/jobs/{job.id}/comments")).json()["items"] == []
 
 
 async def test_create_comment_returns_409_for_id_of_another_author(
-    session: AsyncSession, member_client: AsyncClient, owner: User, job: Job
+    session: AsyncSession, customer_client: AsyncClient, provider: User, job: Job
 ) -> None:
-    comment = await create_comment(session, job, owner)
+    comment = await create_comment(session, job, provider)
 
-    response = await post_comment(member_client, job, comment_id=comment.id)
+    response = await post_comment(customer_client, job, comment_id=comment.id)
 
     assert_error(response, 409, "id_conflict")
 
 
 async def test_create_comment_returns_409_for_id_in_another_job(
-    session: AsyncSession, member_client: AsyncClient, member: User, project: Project, job: Job
+    session: AsyncSession, customer_client: AsyncClient, customer: User, project: Project, job: Job
 ) -> None:
-    comment = await create_comment(session, await create_job(session, project), member)
+    comment = await create_comment(session, await create_job(session, project), customer)
 
-    response = await post_comment(member_client, job, comment_id=comment.id)
+    response = await post_comment(customer_client, job, comment_id=comment.id)
 
     assert_error(response, 409, "id_conflict")
 
 
 async def test_create_comment_returns_404_for_deleted_job(
-    member_client: AsyncClient, owner_client: AsyncClient, job: Job
+    customer_client: AsyncClient, provider_client: AsyncClient, job: Job
 ) -> None:
-    await owner_client.delete(f"/jobs/{job.id}")
+    await provider_client.delete(f"/jobs/{job.id}")
 
-    response = await post_comment(member_client, job)
+    response = await post_comment(customer_client, job)
 
     assert_error(response, 404, "not_found")
 
 
 async def test_create_comment_executes_at_most_six_statements(
-    app: FastAPI, member_client: AsyncClient, job: Job
+    app: FastAPI, customer_client: AsyncClient, job: Job
 ) -> None:
     with record_statements(app) as statements:
-        response = await post_comment(member_client, job)
+        response = await post_comment(customer_client, job)
 
     assert response.status_code == 201
     assert len(statements) <= 6

@@ -20,60 +20,60 @@ def get_bodies(response: Response) -> list[str]:
 
 
 async def test_list_comments_returns_newest_first_with_authors(
-    session: AsyncSession, member_client: AsyncClient, owner: User, member: User, job: Job
+    session: AsyncSession, customer_client: AsyncClient, provider: User, customer: User, job: Job
 ) -> None:
     yesterday = get_current_time() - timedelta(days=1)
-    await create_comment(session, job, owner, body="Answer")
-    await create_comment(session, job, member, body="Question", created_at=yesterday)
+    await create_comment(session, job, provider, body="Answer")
+    await create_comment(session, job, customer, body="Question", created_at=yesterday)
 
-    response = await member_client.get(f"/jobs/{job.id}/comments")
+    response = await customer_client.get(f"/jobs/{job.id}/comments")
 
     assert [(item["author"]["displayName"], item["body"]) for item in response.json()["items"]] == [
-        (owner.display_name, "Answer"),
-        (member.display_name, "Question"),
+        (provider.display_name, "Answer"),
+        (customer.display_name, "Question"),
     ]
 
 
 async def test_list_comments_omits_deleted_comments(
-    session: AsyncSession, owner_client: AsyncClient, owner: User, job: Job
+    session: AsyncSession, provider_client: AsyncClient, provider: User, job: Job
 ) -> None:
-    await create_comment(session, job, owner, body="Visible")
-    await create_deleted_comment(session, job, owner)
+    await create_comment(session, job, provider, body="Visible")
+    await create_deleted_comment(session, job, provider)
 
-    response = await owner_client.get(f"/jobs/{job.id}/comments")
+    response = await provider_client.get(f"/jobs/{job.id}/comments")
 
     assert get_bodies(response) == ["Visible"]
 
 
 async def test_list_comments_omits_comments_of_other_jobs(
-    session: AsyncSession, owner_client: AsyncClient, owner: User, project: Project, job: Job
+    session: AsyncSession, provider_client: AsyncClient, provider: User, project: Project, job: Job
 ) -> None:
-    await create_comment(session, await create_job(session, project), owner)
+    await create_comment(session, await create_job(session, project), provider)
 
-    response = await owner_client.get(f"/jobs/{job.id}/comments")
+    response = await provider_client.get(f"/jobs/{job.id}/comments")
 
     assert response.json() == {"items": [], "nextCursor": None}
 
 
 async def test_next_page_is_unaffected_by_new_comment(
-    session: AsyncSession, owner_client: AsyncClient, owner: User, job: Job
+    session: AsyncSession, provider_client: AsyncClient, provider: User, job: Job
 ) -> None:
     for body in ("First", "Second", "Third"):
-        await create_comment(session, job, owner, body=body)
+        await create_comment(session, job, provider, body=body)
     path = f"/jobs/{job.id}/comments"
-    cursor = (await owner_client.get(path, params={"limit": 2})).json()["nextCursor"]
-    await create_comment(session, job, owner, body="Fourth")
+    cursor = (await provider_client.get(path, params={"limit": 2})).json()["nextCursor"]
+    await create_comment(session, job, provider, body="Fourth")
 
-    response = await owner_client.get(path, params={"limit": 2, "cursor": cursor})
+    response = await provider_client.get(path, params={"limit": 2, "cursor": cursor})
 
     assert get_bodies(response) == ["First"]
     assert response.json()["nextCursor"] is None
 
 
 async def test_list_comments_returns_422_for_malformed_cursor(
-    owner_client: AsyncClient, job: Job
+    provider_client: AsyncClient, job: Job
 ) -> None:
-    response = await owner_client.get(f"/jobs/{job.id}/comments", params={"cursor": "invalid"})
+    response = await provider_client.get(f"/jobs/{job.id}/comments", params={"cursor": "invalid"})
 
     assert_invalid_field(response, "cursor")
 
@@ -82,16 +82,16 @@ async def test_list_comments_returns_422_for_malformed_cursor(
 async def test_list_comments_executes_three_statements(
     app: FastAPI,
     session: AsyncSession,
-    owner_client: AsyncClient,
-    member: User,
+    provider_client: AsyncClient,
+    customer: User,
     job: Job,
     comment_count: int,
 ) -> None:
     for _ in range(comment_count):
-        await create_comment(session, job, member)
+        await create_comment(session, job, customer)
 
     with record_statements(app) as statements:
-        response = await owner_client.get(f"/jobs/{job.id}/comments")
+        response = await provider_client.get(f"/jobs/{job.id}/comments")
 
     assert len(response.json()["items"]) == comment_count
     assert len(statements) == 3

@@ -47,9 +47,9 @@ async def proxied_server(
 
 
 @pytest.fixture
-async def client(owner_client: AsyncClient, proxied_server: LiveServer) -> AsyncClient:
-    """The owner's client of the proxied server, whose pool holds an open connection."""
-    client = build_client(proxied_server.app, get_token(owner_client))
+async def client(provider_client: AsyncClient, proxied_server: LiveServer) -> AsyncClient:
+    """The provider's client of the proxied server, whose pool holds an open connection."""
+    client = build_client(proxied_server.app, get_token(provider_client))
     (await client.get("/health")).raise_for_status()
     return client
 
@@ -91,13 +91,13 @@ async def test_first_call_after_outage_succeeds(client: AsyncClient, proxy: Data
 
 async def test_pushes_resume_after_outage(
     client: AsyncClient,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     proxy: DatabaseProxy,
     proxied_server: LiveServer,
 ) -> None:
-    await member_client.put("/me/device", json={"pushToken": "installation", "platform": "ios"})
-    async with open_ready_socket(proxied_server, member_client) as socket:
+    await customer_client.put("/me/device", json={"pushToken": "installation", "platform": "ios"})
+    async with open_ready_socket(proxied_server, customer_client) as socket:
         proxy.stop_listening()
         await proxy.start_listening()
         # The listener sends `ready` again once it has reconnected.

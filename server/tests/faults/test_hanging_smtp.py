@@ -20,7 +20,7 @@ SMTP_TIMEOUT_SECONDS = 60
 
 @pytest.fixture
 async def hanging_calls(
-    app: FastAPI, settings: Settings, owner_client: AsyncClient, project: Project
+    app: FastAPI, settings: Settings, provider_client: AsyncClient, project: Project
 ) -> AsyncIterator[list[asyncio.Task]]:
     """Twice as many calls as pooled connections, all waiting for the greeting of an SMTP server."""
     writers: list[asyncio.StreamWriter] = []
@@ -30,8 +30,8 @@ async def hanging_calls(
     calls = []
     for index in range(POOL_SIZE):
         email = f"{index}@example.com"
-        calls.append(asyncio.create_task(post_code_request(owner_client, email)))
-        calls.append(asyncio.create_task(post_invite(owner_client, project, email)))
+        calls.append(asyncio.create_task(post_code_request(provider_client, email)))
+        calls.append(asyncio.create_task(post_invite(provider_client, project, email)))
 
     async def are_all_calls_connected() -> bool:
         return len(writers) == len(calls)
@@ -50,11 +50,11 @@ async def test_hanging_smtp_holds_no_database_connection(app: FastAPI) -> None:
 
 
 async def test_hanging_smtp_does_not_block_writes_in_the_same_project(
-    owner_client: AsyncClient, project: Project, hanging_calls: list[asyncio.Task]
+    provider_client: AsyncClient, project: Project, hanging_calls: list[asyncio.Task]
 ) -> None:
     body = {"id": str(uuid4()), "title": "Replace the fuse box"}
 
-    response = await owner_client.post(f"/projects/{project.id}/jobs", json=body)
+    response = await provider_client.post(f"/projects/{project.id}/jobs", json=body)
 
     assert response.status_code == 201
     assert not any(call.done() for call in hanging_calls)

@@ -57,14 +57,14 @@ async def kill_workers_during_writes(server: ServerProcess, writer: JobWriter) -
         writer.is_stopped = True
 
 
-@pytest.mark.usefixtures("member")
+@pytest.mark.usefixtures("customer")
 async def test_writes_stay_durable_and_atomic_when_workers_are_killed(
     server_process: ServerProcess,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     session: AsyncSession,
     project: Project,
 ) -> None:
-    async with server_process.connect_client(owner_client) as client:
+    async with server_process.connect_client(provider_client) as client:
         writer = JobWriter(client, project)
         await kill_workers_during_writes(server_process, writer)
 

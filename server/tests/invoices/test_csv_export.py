@@ -32,8 +32,8 @@ async def fetch_english_rows(client: AsyncClient, **params: object) -> list[dict
     return list(csv.DictReader(StringIO(await fetch_export(client, **params))))
 
 
-async def test_export_is_utf8_csv_with_bom(owner_client: AsyncClient) -> None:
-    response = await owner_client.get("/invoices/export")
+async def test_export_is_utf8_csv_with_bom(provider_client: AsyncClient) -> None:
+    response = await provider_client.get("/invoices/export")
 
     assert response.headers["Content-Type"] == "text/csv; charset=utf-8"
     assert response.content.startswith(BOM_UTF8)
@@ -74,38 +74,38 @@ async def test_export_uses_format_of_user_language(
 
 
 async def test_export_has_one_row_per_invoiced_job_oldest_first(
-    owner_client: AsyncClient, project: Project, done_jobs: list[Job]
+    provider_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
-    await post_invoice(owner_client, project, done_jobs[:2])
+    await post_invoice(provider_client, project, done_jobs[:2])
 
-    rows = await fetch_english_rows(owner_client)
+    rows = await fetch_english_rows(provider_client)
 
     assert [row["Job"] for row in rows] == ["Three worktop sockets", "Kitchen pendant lights"]
 
 
 @pytest.mark.parametrize("formula", ["=1+1", "+39 02", "-2+3", "@SUM(A1)"])
 async def test_export_escapes_formula_in_every_text_column(
-    session: AsyncSession, owner_client: AsyncClient, owner: User, formula: str
+    session: AsyncSession, provider_client: AsyncClient, provider: User, formula: str
 ) -> None:
-    project = await create_project(session, owner, name=formula, customer_company=formula)
+    project = await create_project(session, provider, name=formula, customer_company=formula)
     job = await create_done_job(session, project, title=formula)
-    await post_invoice(owner_client, project, [job], externalNumber=formula)
+    await post_invoice(provider_client, project, [job], externalNumber=formula)
 
-    [row] = await fetch_english_rows(owner_client)
+    [row] = await fetch_english_rows(provider_client)
 
     text_cells = [row["Invoice number"], row["Project"], row["Company"], row["Job"]]
     assert text_cells == [f"'{formula}"] * 4
 
 
 async def test_export_quotes_delimiters_and_line_breaks(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     title = 'Cable 3", grey\n=1+1'
     await post_invoice(
-        owner_client, project, [await create_done_job(session, project, title=title)]
+        provider_client, project, [await create_done_job(session, project, title=title)]
     )
 
-    [row] = await fetch_english_rows(owner_client)
+    [row] = await fetch_english_rows(provider_client)
 
     assert row["Job"] == title
 
@@ -113,15 +113,15 @@ async def test_export_quotes_delimiters_and_line_breaks(
 @pytest.mark.parametrize(("amount", "expected_cell"), [(None, ""), (Decimal(0), "0.00")])
 async def test_export_distinguishes_missing_amount_from_zero(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     amount: Decimal | None,
     expected_cell: str,
 ) -> None:
     job = await create_done_job(session, project, amount=amount)
-    await post_invoice(owner_client, project, [job])
+    await post_invoice(provider_client, project, [job])
 
-    [row] = await fetch_english_rows(owner_client)
+    [row] = await fetch_english_rows(provider_client)
 
     assert row["Amount"] == expected_cell
 
@@ -132,7 +132,7 @@ async def test_export_distinguishes_missing_amount_from_zero(
 )
 async def test_export_applies_time_zone_to_completion_date_only(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     time_zone: str,
     expected_date: str,
@@ -140,49 +140,49 @@ async def test_export_applies_time_zone_to_completion_date_only(
     job = await create_done_job(
         session, project, done_at=datetime(2026, 12, 31, 23, 30, tzinfo=UTC)
     )
-    await post_invoice(owner_client, project, [job], invoiceDate="2027-01-01")
+    await post_invoice(provider_client, project, [job], invoiceDate="2027-01-01")
 
-    [row] = await fetch_english_rows(owner_client, timeZone=time_zone)
+    [row] = await fetch_english_rows(provider_client, timeZone=time_zone)
 
     assert (row["Invoice date"], row["Completion date"]) == ("2027-01-01", expected_date)
 
 
 async def test_export_filters_by_year(
-    owner_client: AsyncClient, project: Project, done_jobs: list[Job]
+    provider_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
-    await post_invoice(owner_client, project, done_jobs[:1], invoiceDate="2025-12-31")
-    await post_invoice(owner_client, project, done_jobs[1:], invoiceDate="2026-01-01")
+    await post_invoice(provider_client, project, done_jobs[:1], invoiceDate="2025-12-31")
+    await post_invoice(provider_client, project, done_jobs[1:], invoiceDate="2026-01-01")
 
-    rows = await fetch_english_rows(owner_client, year=2025)
+    rows = await fetch_english_rows(provider_client, year=2025)
 
     assert [row["Invoice date"] for row in rows] == ["2025-12-31"]
 
 
 async def test_export_filters_by_project(
     session: AsyncSession,
-    owner_client: AsyncClient,
-    owner: User,
+    provider_client: AsyncClient,
+    provider: User,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
-    await post_invoice(owner_client, project, done_jobs)
-    other_project = await create_project(session, owner)
+    await post_invoice(provider_client, project, done_jobs)
+    other_project = await create_project(session, provider)
 
-    assert await fetch_english_rows(owner_client, projectId=other_project.id) == []
+    assert await fetch_english_rows(provider_client, projectId=other_project.id) == []
 
 
-async def test_export_excludes_projects_of_other_owners(
-    billing_factory: BillingFactory, member_client: AsyncClient, done_jobs: list[Job]
+async def test_export_excludes_projects_of_other_providers(
+    billing_factory: BillingFactory, customer_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     await billing_factory.create_invoice(done_jobs)
 
-    assert await fetch_english_rows(member_client) == []
+    assert await fetch_english_rows(customer_client) == []
 
 
 async def test_export_of_project_returns_403_for_member(
-    member_client: AsyncClient, project: Project
+    customer_client: AsyncClient, project: Project
 ) -> None:
-    response = await member_client.get("/invoices/export", params={"projectId": project.id})
+    response = await customer_client.get("/invoices/export", params={"projectId": project.id})
 
     assert_error(response, 403, "forbidden")
 
@@ -191,9 +191,9 @@ async def test_export_of_project_returns_403_for_member(
     ("name", "value"), [("timeZone", "Europe/Nowhere"), ("timeZone", "Europe"), ("year", "0")]
 )
 async def test_export_returns_422_for_invalid_parameter(
-    owner_client: AsyncClient, name: str, value: str
+    provider_client: AsyncClient, name: str, value: str
 ) -> None:
-    response = await owner_client.get("/invoices/export", params={name: value})
+    response = await provider_client.get("/invoices/export", params={name: value})
 
     assert_invalid_field(response, name)
 
@@ -203,25 +203,25 @@ async def test_export_returns_422_for_invalid_parameter(
     [("007", '="007"'), ("1/2027", '="1/2027"'), ("FT 7", "FT 7"), ('7"&A1&"', '7"&A1&"')],
 )
 async def test_export_marks_only_numeric_invoice_number_as_text(
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
     invoice_number: str,
     expected_cell: str,
 ) -> None:
-    await post_invoice(owner_client, project, done_jobs[:1], externalNumber=invoice_number)
+    await post_invoice(provider_client, project, done_jobs[:1], externalNumber=invoice_number)
 
-    [row] = await fetch_english_rows(owner_client)
+    [row] = await fetch_english_rows(provider_client)
 
     assert row["Invoice number"] == expected_cell
 
 
 async def test_export_holds_no_connection_while_rendering(
-    app: FastAPI, owner_client: AsyncClient, monkeypatch: pytest.MonkeyPatch
+    app: FastAPI, provider_client: AsyncClient, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     def render_connection_count(*_arguments: object) -> bytes:
         return str(app.state.engine.pool.checkedout()).encode()
 
     monkeypatch.setattr("app.invoices.csv_export._render_csv", render_connection_count)
 
-    assert await fetch_export(owner_client) == "0"
+    assert await fetch_export(provider_client) == "0"

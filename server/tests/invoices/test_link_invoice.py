@@ -23,10 +23,10 @@ from tests.support.factories import create_project
 
 
 async def test_link_invoice_without_request_returns_invoice(
-    owner_client: AsyncClient, project: Project, done_jobs: list[Job]
+    provider_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
     response = await post_invoice(
-        owner_client, project, done_jobs[:2], externalNumber=" 2025/041 ", note="Due in 30 days"
+        provider_client, project, done_jobs[:2], externalNumber=" 2025/041 ", note="Due in 30 days"
     )
 
     assert response.status_code == 201
@@ -39,65 +39,68 @@ async def test_link_invoice_without_request_returns_invoice(
 
 
 async def test_link_invoice_sets_invoice_and_version_of_job(
-    owner_client: AsyncClient, project: Project, done_jobs: list[Job]
+    provider_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
-    invoice = (await post_invoice(owner_client, project, done_jobs)).json()
+    invoice = (await post_invoice(provider_client, project, done_jobs)).json()
 
-    job = await fetch_job(owner_client, done_jobs[0])
+    job = await fetch_job(provider_client, done_jobs[0])
     assert (job["invoiceId"], job["invoiceNumber"]) == (invoice["id"], "2025/041")
     assert job["version"] == 2
 
 
 async def test_link_invoice_notifies_members(
-    owner_client: AsyncClient, member_client: AsyncClient, project: Project, done_jobs: list[Job]
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    project: Project,
+    done_jobs: list[Job],
 ) -> None:
-    await post_invoice(owner_client, project, done_jobs)
+    await post_invoice(provider_client, project, done_jobs)
 
-    assert await fetch_notification_kinds(member_client) == ["invoice_linked"]
+    assert await fetch_notification_kinds(customer_client) == ["invoice_linked"]
 
 
 async def test_link_invoice_accepts_job_rejected_by_customer(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_done_job(session, project, acceptance=JobAcceptance.REJECTED)
 
-    response = await post_invoice(owner_client, project, [job])
+    response = await post_invoice(provider_client, project, [job])
 
     assert response.status_code == 201
 
 
 @pytest.mark.parametrize("state", ["accepted", "modified"])
 async def test_link_approved_job_moves_request_to_invoiced(
-    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job], state: str
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job], state: str
 ) -> None:
     request = await billing_factory.create_request(done_jobs, state)
 
     invoice = await billing_factory.create_invoice(done_jobs[:1])
 
-    request = await fetch_request(owner_client, request)
+    request = await fetch_request(provider_client, request)
     assert request["state"] == "invoiced"
     assert (request["invoiceId"], request["invoiceNumber"]) == (invoice["id"], "2025/041")
 
 
 async def test_link_invoice_frees_omitted_approved_jobs(
-    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job]
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     await billing_factory.create_request(done_jobs, "accepted")
 
     await billing_factory.create_invoice(done_jobs[:1])
 
-    statuses = await fetch_billing_statuses(owner_client, done_jobs)
+    statuses = await fetch_billing_statuses(provider_client, done_jobs)
     assert statuses == ["invoiced", "eligible", "eligible"]
 
 
 async def test_link_unapproved_job_keeps_modified_request(
-    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job]
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     request = await billing_factory.create_request(done_jobs, "modified")
 
     await billing_factory.create_invoice(done_jobs[2:])
 
-    assert await fetch_request(owner_client, request) == request
+    assert await fetch_request(provider_client, request) == request
 
 
 async def test_invoice_names_request_of_all_its_approved_jobs(
@@ -111,59 +114,61 @@ async def test_invoice_names_request_of_all_its_approved_jobs(
 
 
 async def test_invoice_over_several_requests_closes_all_and_names_none(
-    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job]
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     requests = [await billing_factory.create_request([job], "accepted") for job in done_jobs]
 
     invoice = await billing_factory.create_invoice(done_jobs)
 
-    states = [(await fetch_request(owner_client, request))["state"] for request in requests]
+    states = [(await fetch_request(provider_client, request))["state"] for request in requests]
     assert states == ["invoiced"] * 3
     assert invoice["billingRequestId"] is None
 
 
 async def test_link_invoice_returns_409_for_same_number_in_other_case(
-    owner_client: AsyncClient, project: Project, done_jobs: list[Job]
+    provider_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
-    await post_invoice(owner_client, project, done_jobs[:1], externalNumber="FT-1")
+    await post_invoice(provider_client, project, done_jobs[:1], externalNumber="FT-1")
 
     response = await post_invoice(
-        owner_client, project, done_jobs[1:], externalNumber="ft-1", invoiceDate="2025-12-31"
+        provider_client, project, done_jobs[1:], externalNumber="ft-1", invoiceDate="2025-12-31"
     )
 
     assert_error(response, 409, "duplicate_invoice_number")
 
 
 async def test_link_invoice_accepts_same_number_in_other_year(
-    owner_client: AsyncClient, project: Project, done_jobs: list[Job]
+    provider_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
-    await post_invoice(owner_client, project, done_jobs[:1], invoiceDate="2025-12-31")
+    await post_invoice(provider_client, project, done_jobs[:1], invoiceDate="2025-12-31")
 
-    response = await post_invoice(owner_client, project, done_jobs[1:], invoiceDate="2026-01-01")
+    response = await post_invoice(provider_client, project, done_jobs[1:], invoiceDate="2026-01-01")
 
     assert response.status_code == 201
 
 
 async def test_link_invoice_accepts_same_number_in_other_project(
     session: AsyncSession,
-    owner_client: AsyncClient,
-    owner: User,
+    provider_client: AsyncClient,
+    provider: User,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
-    await post_invoice(owner_client, project, done_jobs)
-    other_project = await create_project(session, owner)
+    await post_invoice(provider_client, project, done_jobs)
+    other_project = await create_project(session, provider)
     other_job = await create_done_job(session, other_project)
 
-    response = await post_invoice(owner_client, other_project, [other_job])
+    response = await post_invoice(provider_client, other_project, [other_job])
 
     assert response.status_code == 201
 
 
 async def test_link_invoice_returns_409_for_job_of_other_project(
-    session: AsyncSession, owner_client: AsyncClient, owner: User, done_jobs: list[Job]
+    session: AsyncSession, provider_client: AsyncClient, provider: User, done_jobs: list[Job]
 ) -> None:
-    response = await post_invoice(owner_client, await create_project(session, owner), done_jobs)
+    response = await post_invoice(
+        provider_client, await create_project(session, provider), done_jobs
+    )
 
     assert_error(response, 409, "job_not_eligible")
 
@@ -182,9 +187,9 @@ async def test_link_invoice_returns_409_for_job_of_other_project(
     ],
 )
 async def test_link_invoice_returns_422_for_invalid_field(
-    owner_client: AsyncClient, project: Project, done_jobs: list[Job], name: str, value: object
+    provider_client: AsyncClient, project: Project, done_jobs: list[Job], name: str, value: object
 ) -> None:
-    response = await post_invoice(owner_client, project, done_jobs, **{name: value})
+    response = await post_invoice(provider_client, project, done_jobs, **{name: value})
 
     assert_invalid_field(response, name)
 
@@ -192,7 +197,7 @@ async def test_link_invoice_returns_422_for_invalid_field(
 async def test_refused_link_changes_no_row(
     session: AsyncSession,
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
@@ -200,7 +205,7 @@ async def test_refused_link_changes_no_row(
     await billing_factory.create_request(done_jobs[1:], "accepted")
     rows_before = await dump_all_rows(session)
 
-    response = await post_invoice(owner_client, project, done_jobs[1:])
+    response = await post_invoice(provider_client, project, done_jobs[1:])
 
     assert_error(response, 409, "duplicate_invoice_number")
     assert await dump_all_rows(session) == rows_before
@@ -209,14 +214,14 @@ async def test_refused_link_changes_no_row(
 async def test_retried_link_returns_stored_invoice_and_changes_no_row(
     session: AsyncSession,
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
     invoice = await billing_factory.create_invoice(done_jobs)
     rows_before = await dump_all_rows(session)
 
-    response = await post_invoice(owner_client, project, done_jobs, id=invoice["id"])
+    response = await post_invoice(provider_client, project, done_jobs, id=invoice["id"])
 
     assert (response.status_code, response.json()) == (201, invoice)
     assert await dump_all_rows(session) == rows_before
@@ -224,23 +229,23 @@ async def test_retried_link_returns_stored_invoice_and_changes_no_row(
 
 async def test_link_invoice_returns_409_for_id_of_other_project(
     session: AsyncSession,
-    owner_client: AsyncClient,
-    owner: User,
+    provider_client: AsyncClient,
+    provider: User,
     project: Project,
     done_jobs: list[Job],
 ) -> None:
-    invoice = (await post_invoice(owner_client, project, done_jobs)).json()
-    other_project = await create_project(session, owner)
+    invoice = (await post_invoice(provider_client, project, done_jobs)).json()
+    other_project = await create_project(session, provider)
     other_job = await create_done_job(session, other_project)
 
-    response = await post_invoice(owner_client, other_project, [other_job], id=invoice["id"])
+    response = await post_invoice(provider_client, other_project, [other_job], id=invoice["id"])
 
     assert_error(response, 409, "id_conflict")
 
 
 async def test_link_invoice_returns_403_for_member(
-    member_client: AsyncClient, project: Project, done_jobs: list[Job]
+    customer_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
-    response = await post_invoice(member_client, project, done_jobs)
+    response = await post_invoice(customer_client, project, done_jobs)
 
     assert_error(response, 403, "forbidden")

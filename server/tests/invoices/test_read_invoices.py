@@ -24,20 +24,22 @@ async def invoice(billing_factory: BillingFactory, done_jobs: list[Job]) -> Json
     return await billing_factory.create_invoice(done_jobs, note="Pays late")
 
 
-async def test_member_reads_invoice_without_note(member_client: AsyncClient, invoice: Json) -> None:
-    response = await member_client.get(f"/invoices/{invoice['id']}")
+async def test_member_reads_invoice_without_note(
+    customer_client: AsyncClient, invoice: Json
+) -> None:
+    response = await customer_client.get(f"/invoices/{invoice['id']}")
 
     assert response.json() == invoice | {"role": "customer", "note": None}
 
 
 async def test_member_lists_invoices_without_note(
-    member_client: AsyncClient, invoice: Json
+    customer_client: AsyncClient, invoice: Json
 ) -> None:
-    assert await list_invoices(member_client) == [invoice | {"role": "customer", "note": None}]
+    assert await list_invoices(customer_client) == [invoice | {"role": "customer", "note": None}]
 
 
 async def test_list_invoices_pages_by_date_then_creation(
-    billing_factory: BillingFactory, owner_client: AsyncClient, done_jobs: list[Job]
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     await billing_factory.create_invoice(
         done_jobs[:1], externalNumber="A", invoiceDate="2025-07-01"
@@ -45,8 +47,8 @@ async def test_list_invoices_pages_by_date_then_creation(
     await billing_factory.create_invoice(done_jobs[1:2], externalNumber="B")
     await billing_factory.create_invoice(done_jobs[2:], externalNumber="C")
 
-    first_page = (await owner_client.get("/invoices", params={"limit": 2})).json()
-    second_page_items = await list_invoices(owner_client, cursor=first_page["nextCursor"])
+    first_page = (await provider_client.get("/invoices", params={"limit": 2})).json()
+    second_page_items = await list_invoices(provider_client, cursor=first_page["nextCursor"])
 
     assert [invoice["externalNumber"] for invoice in first_page["items"]] == ["A", "C"]
     assert [invoice["externalNumber"] for invoice in second_page_items] == ["B"]
@@ -55,25 +57,25 @@ async def test_list_invoices_pages_by_date_then_creation(
 @pytest.mark.usefixtures("invoice")
 @pytest.mark.parametrize(("role", "expected_count"), [("provider", 1), ("customer", 0)])
 async def test_list_invoices_filters_by_role(
-    owner_client: AsyncClient, role: str, expected_count: int
+    provider_client: AsyncClient, role: str, expected_count: int
 ) -> None:
-    assert len(await list_invoices(owner_client, role=role)) == expected_count
+    assert len(await list_invoices(provider_client, role=role)) == expected_count
 
 
 @pytest.mark.usefixtures("invoice")
 async def test_list_invoices_filters_by_project(
-    session: AsyncSession, owner_client: AsyncClient, owner: User
+    session: AsyncSession, provider_client: AsyncClient, provider: User
 ) -> None:
-    other_project = await create_project(session, owner)
+    other_project = await create_project(session, provider)
 
-    assert await list_invoices(owner_client, projectId=other_project.id) == []
+    assert await list_invoices(provider_client, projectId=other_project.id) == []
 
 
 @pytest.mark.usefixtures("invoice")
 async def test_list_invoices_is_empty_for_removed_member(
-    removed_member_client: AsyncClient,
+    removed_customer_client: AsyncClient,
 ) -> None:
-    assert await list_invoices(removed_member_client) == []
+    assert await list_invoices(removed_customer_client) == []
 
 
 @pytest.mark.usefixtures("invoice")
@@ -82,9 +84,9 @@ async def test_list_invoices_is_empty_for_non_member(non_member_client: AsyncCli
 
 
 async def test_list_invoices_authorizes_project_filter(
-    removed_member_client: AsyncClient, project: Project
+    removed_customer_client: AsyncClient, project: Project
 ) -> None:
-    response = await removed_member_client.get("/invoices", params={"projectId": project.id})
+    response = await removed_customer_client.get("/invoices", params={"projectId": project.id})
 
     assert_error(response, 403, "membership_removed")
 
@@ -93,7 +95,7 @@ async def test_list_invoices_authorizes_project_filter(
 async def test_list_invoices_runs_three_statements(
     app: FastAPI,
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     done_jobs: list[Job],
     invoice_count: int,
 ) -> None:
@@ -101,20 +103,20 @@ async def test_list_invoices_runs_three_statements(
         await billing_factory.create_invoice([job], externalNumber=str(index))
 
     with record_statements(app) as statements:
-        await list_invoices(owner_client)
+        await list_invoices(provider_client)
 
     assert len(statements) == 3
 
 
-async def test_owner_account_deletion_removes_requests_and_invoices(
+async def test_provider_account_deletion_removes_requests_and_invoices(
     session: AsyncSession,
     billing_factory: BillingFactory,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     done_jobs: list[Job],
 ) -> None:
     await billing_factory.create_request(done_jobs, "invoiced")
 
-    await owner_client.delete("/me")
+    await provider_client.delete("/me")
 
     assert await count_rows(session, BillingRequest) == 0
     assert await count_rows(session, Invoice) == 0

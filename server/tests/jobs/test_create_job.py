@@ -18,7 +18,9 @@ from tests.support.database import count_rows, dump_all_rows
 from tests.support.factories import create_project
 
 
-async def test_create_job_returns_sent_values(owner_client: AsyncClient, project: Project) -> None:
+async def test_create_job_returns_sent_values(
+    provider_client: AsyncClient, project: Project
+) -> None:
     fields = {
         "title": "Oven line",
         "description": "6 mm² cable",
@@ -26,14 +28,14 @@ async def test_create_job_returns_sent_values(owner_client: AsyncClient, project
         "amount": "680.00",
     }
 
-    response = await post_job(owner_client, project, **fields)
+    response = await post_job(provider_client, project, **fields)
 
     assert response.status_code == 201
     assert response.json().items() >= fields.items()
 
 
-async def test_create_job_applies_defaults(owner_client: AsyncClient, project: Project) -> None:
-    response = await post_job(owner_client, project)
+async def test_create_job_applies_defaults(provider_client: AsyncClient, project: Project) -> None:
+    response = await post_job(provider_client, project)
 
     expected = {
         "description": "",
@@ -49,25 +51,25 @@ async def test_create_job_applies_defaults(owner_client: AsyncClient, project: P
 
 @pytest.mark.parametrize("status", ["todo", "done"])
 async def test_create_job_returns_same_resource_as_get(
-    owner_client: AsyncClient, project: Project, status: str
+    provider_client: AsyncClient, project: Project, status: str
 ) -> None:
-    job = (await post_job(owner_client, project, status=status, amount="12.5")).json()
+    job = (await post_job(provider_client, project, status=status, amount="12.5")).json()
 
-    assert (await owner_client.get(f"/jobs/{job['id']}")).json() == job
+    assert (await provider_client.get(f"/jobs/{job['id']}")).json() == job
 
 
-async def test_create_job_keeps_zero_amount(owner_client: AsyncClient, project: Project) -> None:
-    response = await post_job(owner_client, project, amount="0")
+async def test_create_job_keeps_zero_amount(provider_client: AsyncClient, project: Project) -> None:
+    response = await post_job(provider_client, project, amount="0")
 
     assert response.json()["amount"] == "0.00"
 
 
 async def test_title_length_counts_code_points_after_trimming(
-    owner_client: AsyncClient, project: Project
+    provider_client: AsyncClient, project: Project
 ) -> None:
     longest_title = "🔌" * 120
 
-    response = await post_job(owner_client, project, title=f"  {longest_title}  ")
+    response = await post_job(provider_client, project, title=f"  {longest_title}  ")
 
     assert response.json()["title"] == longest_title
 
@@ -87,101 +89,101 @@ async def test_title_length_counts_code_points_after_trimming(
     ],
 )
 async def test_create_job_returns_422_for_invalid_field(
-    owner_client: AsyncClient, project: Project, name: str, value: str | None
+    provider_client: AsyncClient, project: Project, name: str, value: str | None
 ) -> None:
-    response = await post_job(owner_client, project, **{name: value})
+    response = await post_job(provider_client, project, **{name: value})
 
     assert_invalid_field(response, name)
 
 
 async def test_create_job_notifies_members(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, member: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, customer: User
 ) -> None:
-    await post_job(owner_client, project)
+    await post_job(provider_client, project)
 
-    assert await list_notification_kinds(session, member) == ["job_created"]
+    assert await list_notification_kinds(session, customer) == ["job_created"]
 
 
 async def test_job_published_as_done_is_eligible(
-    owner_client: AsyncClient, project: Project
+    provider_client: AsyncClient, project: Project
 ) -> None:
-    job = (await post_job(owner_client, project, status="done")).json()
+    job = (await post_job(provider_client, project, status="done")).json()
 
     assert job["doneAt"] == job["createdAt"]
     assert job["billingStatus"] == "eligible"
 
 
 async def test_job_published_as_done_notifies_creation_then_completion(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, member: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, customer: User
 ) -> None:
-    await post_job(owner_client, project, status="done")
+    await post_job(provider_client, project, status="done")
 
-    assert await list_notification_kinds(session, member) == ["job_created", "job_completed"]
+    assert await list_notification_kinds(session, customer) == ["job_created", "job_completed"]
 
 
 async def test_archived_project_takes_no_new_job(
-    session: AsyncSession, owner_client: AsyncClient, owner: User
+    session: AsyncSession, provider_client: AsyncClient, provider: User
 ) -> None:
-    archived_project = await create_project(session, owner, archived=True)
+    archived_project = await create_project(session, provider, archived=True)
 
-    response = await post_job(owner_client, archived_project)
+    response = await post_job(provider_client, archived_project)
 
     assert_error(response, 409, "project_archived")
     assert await count_rows(session, Job) == 0
 
 
 async def test_retry_returns_stored_job_whatever_its_content(
-    owner_client: AsyncClient, project: Project
+    provider_client: AsyncClient, project: Project
 ) -> None:
-    job = (await post_job(owner_client, project)).json()
+    job = (await post_job(provider_client, project)).json()
 
-    response = await post_job(owner_client, project, id=job["id"], title="Changed title")
+    response = await post_job(provider_client, project, id=job["id"], title="Changed title")
 
     assert response.status_code == 201
     assert response.json() == job
 
 
-@pytest.mark.usefixtures("member")
+@pytest.mark.usefixtures("customer")
 async def test_retry_changes_no_row(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
-    job = (await post_job(owner_client, project)).json()
+    job = (await post_job(provider_client, project)).json()
     rows_before_retry = await dump_all_rows(session)
 
-    (await post_job(owner_client, project, id=job["id"])).raise_for_status()
+    (await post_job(provider_client, project, id=job["id"])).raise_for_status()
 
     assert await dump_all_rows(session) == rows_before_retry
 
 
 async def test_concurrent_retries_publish_once(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, member: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, customer: User
 ) -> None:
     job_id = str(uuid4())
 
     responses = await asyncio.gather(
-        *(post_job(owner_client, project, id=job_id) for _ in range(4))
+        *(post_job(provider_client, project, id=job_id) for _ in range(4))
     )
 
     assert [response.status_code for response in responses] == [201] * 4
-    assert await list_notification_kinds(session, member) == ["job_created"]
+    assert await list_notification_kinds(session, customer) == ["job_created"]
 
 
 async def test_retry_succeeds_after_project_is_archived(
-    session: AsyncSession, owner_client: AsyncClient, owner: User
+    session: AsyncSession, provider_client: AsyncClient, provider: User
 ) -> None:
-    archived_project = await create_project(session, owner, archived=True)
+    archived_project = await create_project(session, provider, archived=True)
     job = await create_job(session, archived_project)
 
-    response = await post_job(owner_client, archived_project, id=str(job.id))
+    response = await post_job(provider_client, archived_project, id=str(job.id))
 
     assert response.status_code == 201
 
 
 async def test_create_job_returns_409_for_id_of_another_project(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, non_member: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, non_member: User
 ) -> None:
     other_job = await create_job(session, await create_project(session, non_member))
 
-    response = await post_job(owner_client, project, id=str(other_job.id))
+    response = await post_job(provider_client, project, id=str(other_job.id))
 
     assert_error(response, 409, "id_conflict")

@@ -15,11 +15,11 @@ from tests.support.factories import save_row
 
 
 async def test_delete_job_removes_job(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
 
-    response = await owner_client.delete(f"/jobs/{job.id}")
+    response = await provider_client.delete(f"/jobs/{job.id}")
 
     assert response.status_code == 204
     assert await count_rows(session, Job) == 0
@@ -27,18 +27,18 @@ async def test_delete_job_removes_job(
 
 async def test_delete_job_removes_every_dependent_row(
     session: AsyncSession,
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
-    member: User,
+    customer: User,
 ) -> None:
     rows_without_job = await dump_all_rows(session)
     job = await create_job(session, project)
-    await create_comment(session, job, member)
-    await create_attachment(session, job, member)
-    await save_row(session, JobLike(job_id=job.id, user_id=member.id))
-    await member_client.post(f"/jobs/{job.id}/accept", json={"version": 1})
+    await create_comment(session, job, customer)
+    await create_attachment(session, job, customer)
+    await save_row(session, JobLike(job_id=job.id, user_id=customer.id))
+    await customer_client.post(f"/jobs/{job.id}/accept", json={"version": 1})
 
-    await owner_client.delete(f"/jobs/{job.id}")
+    await provider_client.delete(f"/jobs/{job.id}")
 
     assert await dump_all_rows(session) == rows_without_job

@@ -27,87 +27,87 @@ async def get_job(client: AsyncClient, job: Job) -> dict[str, Any]:
     return (await client.get(f"/jobs/{job.id}")).raise_for_status().json()
 
 
-async def test_member_sees_project_owner_and_own_role(
-    session: AsyncSession, member_client: AsyncClient, project: Project, owner: User
+async def test_member_sees_project_provider_and_own_role(
+    session: AsyncSession, customer_client: AsyncClient, project: Project, provider: User
 ) -> None:
     job = await create_job(session, project)
 
-    resource = await get_job(member_client, job)
+    resource = await get_job(customer_client, job)
 
     assert resource["projectName"] == project.name
-    assert resource["owner"] == {"id": str(owner.id), "displayName": owner.display_name}
+    assert resource["owner"] == {"id": str(provider.id), "displayName": provider.display_name}
     assert resource["role"] == "customer"
 
 
 @pytest.mark.parametrize("billing_status", list(BillingStatus))
 async def test_billing_status_derives_from_status_request_and_invoice(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     billing_status: BillingStatus,
 ) -> None:
     job = await create_job_with_billing_status(session, project, billing_status)
 
-    assert (await get_job(owner_client, job))["billingStatus"] == billing_status
+    assert (await get_job(provider_client, job))["billingStatus"] == billing_status
 
 
 async def test_job_held_by_modified_request_is_approved(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     request = BillingRequest(id=uuid4(), project_id=project.id, state=BillingRequestState.MODIFIED)
     await save_row(session, request)
     job = await create_done_job(session, project, billing_request_id=request.id)
 
-    assert (await get_job(owner_client, job))["billingStatus"] == "approved"
+    assert (await get_job(provider_client, job))["billingStatus"] == "approved"
 
 
 async def test_invoiced_job_has_invoice_number(
-    session: AsyncSession, member_client: AsyncClient, project: Project
+    session: AsyncSession, customer_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job_with_billing_status(session, project, BillingStatus.INVOICED)
 
-    assert (await get_job(member_client, job))["invoiceNumber"] == "2025/041"
+    assert (await get_job(customer_client, job))["invoiceNumber"] == "2025/041"
 
 
 async def test_own_like_is_counted_and_marked(
-    session: AsyncSession, member_client: AsyncClient, project: Project, member: User
+    session: AsyncSession, customer_client: AsyncClient, project: Project, customer: User
 ) -> None:
     job = await create_job(session, project)
-    await save_row(session, JobLike(job_id=job.id, user_id=member.id))
+    await save_row(session, JobLike(job_id=job.id, user_id=customer.id))
 
-    resource = await get_job(member_client, job)
+    resource = await get_job(customer_client, job)
 
     assert (resource["likeCount"], resource["likedByMe"]) == (1, True)
 
 
 async def test_like_of_another_user_is_only_counted(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, member: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, customer: User
 ) -> None:
     job = await create_job(session, project)
-    await save_row(session, JobLike(job_id=job.id, user_id=member.id))
+    await save_row(session, JobLike(job_id=job.id, user_id=customer.id))
 
-    resource = await get_job(owner_client, job)
+    resource = await get_job(provider_client, job)
 
     assert (resource["likeCount"], resource["likedByMe"]) == (1, False)
 
 
 async def test_comment_count_excludes_deleted_comments(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, owner: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, provider: User
 ) -> None:
     job = await create_job(session, project)
-    await create_comment(session, job, owner)
-    await create_comment(session, job, owner, body="", deleted_at=get_current_time())
+    await create_comment(session, job, provider)
+    await create_comment(session, job, provider, body="", deleted_at=get_current_time())
 
-    assert (await get_job(owner_client, job))["commentCount"] == 1
+    assert (await get_job(provider_client, job))["commentCount"] == 1
 
 
 async def test_job_lists_only_ready_attachments(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, owner: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, provider: User
 ) -> None:
     job = await create_job(session, project)
-    ready_attachment = await create_attachment(session, job, owner)
-    await create_attachment(session, job, owner, state=AttachmentState.UPLOADING)
+    ready_attachment = await create_attachment(session, job, provider)
+    await create_attachment(session, job, provider, state=AttachmentState.UPLOADING)
 
-    attachments = (await get_job(owner_client, job))["attachments"]
+    attachments = (await get_job(provider_client, job))["attachments"]
 
     assert [attachment["id"] for attachment in attachments] == [str(ready_attachment.id)]

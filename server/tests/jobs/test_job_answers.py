@@ -26,14 +26,14 @@ async def post_answer(client: AsyncClient, job: Job, action: str, **fields: obje
 @pytest.mark.parametrize(("action", "acceptance"), [("accept", "accepted"), ("reject", "rejected")])
 async def test_answer_sets_acceptance_and_increments_version(
     session: AsyncSession,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     action: str,
     acceptance: str,
 ) -> None:
     job = await create_job(session, project)
 
-    response = await post_answer(member_client, job, action)
+    response = await post_answer(customer_client, job, action)
 
     assert response.json().items() >= {"acceptance": acceptance, "version": 2}.items()
 
@@ -44,7 +44,7 @@ async def test_answer_sets_acceptance_and_increments_version(
 )
 async def test_reject_reason_holds_only_the_reason_of_a_rejection(
     session: AsyncSession,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     action: str,
     reason: str,
@@ -52,17 +52,17 @@ async def test_reject_reason_holds_only_the_reason_of_a_rejection(
 ) -> None:
     job = await create_job(session, project)
 
-    response = await post_answer(member_client, job, action, reason=reason)
+    response = await post_answer(customer_client, job, action, reason=reason)
 
     assert response.json()["rejectReason"] == expected_reject_reason
 
 
 async def test_reject_job_returns_422_for_reason_over_500_characters(
-    session: AsyncSession, member_client: AsyncClient, project: Project
+    session: AsyncSession, customer_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
 
-    response = await post_answer(member_client, job, "reject", reason="x" * 501)
+    response = await post_answer(customer_client, job, "reject", reason="x" * 501)
 
     assert_invalid_field(response, "reason")
 
@@ -70,29 +70,29 @@ async def test_reject_job_returns_422_for_reason_over_500_characters(
 @pytest.mark.parametrize(
     ("action", "kind"), [("accept", "job_accepted"), ("reject", "job_rejected")]
 )
-async def test_answer_notifies_owner(
+async def test_answer_notifies_provider(
     session: AsyncSession,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
-    owner: User,
+    provider: User,
     action: str,
     kind: str,
 ) -> None:
     job = await create_job(session, project)
 
-    await post_answer(member_client, job, action)
+    await post_answer(customer_client, job, action)
 
-    assert await list_notification_kinds(session, owner) == [kind]
+    assert await list_notification_kinds(session, provider) == [kind]
 
 
 async def test_disabled_member_can_answer(
     session: AsyncSession, create_client: ClientFactory, project: Project
 ) -> None:
-    disabled_member = await create_user(session)
-    await create_membership(session, project, disabled_member, notifications_enabled=False)
+    disabled_customer = await create_user(session)
+    await create_membership(session, project, disabled_customer, notifications_enabled=False)
     job = await create_job(session, project)
 
-    response = await post_answer(await create_client(disabled_member), job, "accept")
+    response = await post_answer(await create_client(disabled_customer), job, "accept")
 
     assert response.json()["acceptance"] == "accepted"
 
@@ -101,25 +101,25 @@ async def test_disabled_member_can_answer(
 @pytest.mark.parametrize("acceptance", [JobAcceptance.ACCEPTED, JobAcceptance.REJECTED])
 async def test_answer_returns_409_when_already_answered(
     session: AsyncSession,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     acceptance: JobAcceptance,
     action: str,
 ) -> None:
     job = await create_job(session, project, acceptance=acceptance)
 
-    response = await post_answer(member_client, job, action)
+    response = await post_answer(customer_client, job, action)
 
     assert_error(response, 409, "invalid_state")
 
 
 async def test_concurrent_answers_have_one_winner(
-    session: AsyncSession, member_client: AsyncClient, project: Project
+    session: AsyncSession, customer_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
 
     responses = await asyncio.gather(
-        post_answer(member_client, job, "accept"), post_answer(member_client, job, "reject")
+        post_answer(customer_client, job, "accept"), post_answer(customer_client, job, "reject")
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
@@ -127,12 +127,15 @@ async def test_concurrent_answers_have_one_winner(
 
 
 async def test_accept_job_returns_409_after_unseen_amount_change(
-    session: AsyncSession, owner_client: AsyncClient, member_client: AsyncClient, project: Project
+    session: AsyncSession,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    project: Project,
 ) -> None:
     job = await create_job(session, project)
-    await owner_client.patch(f"/jobs/{job.id}", json={"version": 1, "amount": "900.00"})
+    await provider_client.patch(f"/jobs/{job.id}", json={"version": 1, "amount": "900.00"})
 
-    response = await post_answer(member_client, job, "accept", version=1)
+    response = await post_answer(customer_client, job, "accept", version=1)
 
     assert_error(response, 409, "version_conflict")
 
@@ -141,13 +144,13 @@ async def test_accept_job_returns_409_after_unseen_amount_change(
 @pytest.mark.parametrize("billing_status", list(BillingStatus))
 async def test_answer_keeps_billing_status(
     session: AsyncSession,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     billing_status: BillingStatus,
     action: str,
 ) -> None:
     job = await create_job_with_billing_status(session, project, billing_status)
 
-    response = await post_answer(member_client, job, action)
+    response = await post_answer(customer_client, job, action)
 
     assert response.json()["billingStatus"] == billing_status

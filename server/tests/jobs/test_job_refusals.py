@@ -28,53 +28,53 @@ STALE_BODY = {"version": 0, "amount": "900.00"}
 
 @pytest.mark.parametrize(("method", "suffix"), ALL_CALLS)
 async def test_call_returns_404_for_unknown_job(
-    owner_client: AsyncClient, method: str, suffix: str
+    provider_client: AsyncClient, method: str, suffix: str
 ) -> None:
-    response = await owner_client.request(method, f"/jobs/{uuid4()}{suffix}", json=STALE_BODY)
+    response = await provider_client.request(method, f"/jobs/{uuid4()}{suffix}", json=STALE_BODY)
 
     assert_error(response, 404, "not_found")
 
 
 @pytest.mark.parametrize(("method", "suffix"), PROVIDER_WRITES)
 async def test_provider_write_returns_403_for_member(
-    session: AsyncSession, member_client: AsyncClient, project: Project, method: str, suffix: str
+    session: AsyncSession, customer_client: AsyncClient, project: Project, method: str, suffix: str
 ) -> None:
     job = await create_job(session, project)
 
-    response = await member_client.request(method, f"/jobs/{job.id}{suffix}", json=STALE_BODY)
+    response = await customer_client.request(method, f"/jobs/{job.id}{suffix}", json=STALE_BODY)
 
     assert_error(response, 403, "forbidden")
 
 
 @pytest.mark.parametrize(("method", "suffix"), CUSTOMER_WRITES)
-async def test_answer_returns_403_for_owner(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, method: str, suffix: str
+async def test_answer_returns_403_for_provider(
+    session: AsyncSession, provider_client: AsyncClient, project: Project, method: str, suffix: str
 ) -> None:
     job = await create_job(session, project)
 
-    response = await owner_client.request(method, f"/jobs/{job.id}{suffix}", json=STALE_BODY)
+    response = await provider_client.request(method, f"/jobs/{job.id}{suffix}", json=STALE_BODY)
 
     assert_error(response, 403, "forbidden")
 
 
 @pytest.mark.parametrize(("method", "suffix"), PROVIDER_UPDATES)
 async def test_version_conflict_precedes_other_conflicts_of_provider(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, method: str, suffix: str
+    session: AsyncSession, provider_client: AsyncClient, project: Project, method: str, suffix: str
 ) -> None:
     job = await create_job_with_billing_status(session, project, BillingStatus.INVOICED)
 
-    response = await owner_client.request(method, f"/jobs/{job.id}{suffix}", json=STALE_BODY)
+    response = await provider_client.request(method, f"/jobs/{job.id}{suffix}", json=STALE_BODY)
 
     assert_error(response, 409, "version_conflict")
 
 
 @pytest.mark.parametrize(("method", "suffix"), CUSTOMER_WRITES)
 async def test_version_conflict_precedes_already_answered(
-    session: AsyncSession, member_client: AsyncClient, project: Project, method: str, suffix: str
+    session: AsyncSession, customer_client: AsyncClient, project: Project, method: str, suffix: str
 ) -> None:
     job = await create_job(session, project, acceptance=JobAcceptance.ACCEPTED)
 
-    response = await member_client.request(method, f"/jobs/{job.id}{suffix}", json=STALE_BODY)
+    response = await customer_client.request(method, f"/jobs/{job.id}{suffix}", json=STALE_BODY)
 
     assert_error(response, 409, "version_conflict")
 
@@ -83,7 +83,7 @@ async def test_version_conflict_precedes_already_answered(
 @pytest.mark.parametrize("billing_status", LOCKED_BILLING_STATUSES)
 async def test_write_returns_409_when_locked(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     billing_status: BillingStatus,
     method: str,
@@ -91,17 +91,17 @@ async def test_write_returns_409_when_locked(
 ) -> None:
     job = await create_job_with_billing_status(session, project, billing_status)
 
-    response = await owner_client.request(method, f"/jobs/{job.id}{suffix}", json=CURRENT_BODY)
+    response = await provider_client.request(method, f"/jobs/{job.id}{suffix}", json=CURRENT_BODY)
 
     assert_error(response, 409, "job_locked")
 
 
 @pytest.mark.parametrize(("method", "suffix"), LOCKABLE_WRITES)
 async def test_write_succeeds_when_eligible(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, method: str, suffix: str
+    session: AsyncSession, provider_client: AsyncClient, project: Project, method: str, suffix: str
 ) -> None:
     job = await create_done_job(session, project)
 
-    response = await owner_client.request(method, f"/jobs/{job.id}{suffix}", json=CURRENT_BODY)
+    response = await provider_client.request(method, f"/jobs/{job.id}{suffix}", json=CURRENT_BODY)
 
     assert response.is_success

@@ -22,23 +22,23 @@ async def post_completion(client: AsyncClient, job: Job, **fields: object) -> Re
 
 
 async def test_complete_job_sets_status_and_increments_version(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
 
-    response = await post_completion(owner_client, job)
+    response = await post_completion(provider_client, job)
 
     assert response.json().items() >= {"status": "done", "version": 2}.items()
 
 
 async def test_done_at_defaults_to_current_time(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
     now = get_current_time().replace(microsecond=0)
 
     with time_machine.travel(now, tick=False):
-        response = await post_completion(owner_client, job)
+        response = await post_completion(provider_client, job)
 
     assert datetime.fromisoformat(response.json()["doneAt"]) == now
 
@@ -52,7 +52,7 @@ async def test_done_at_defaults_to_current_time(
 )
 async def test_sent_done_at_is_stored_no_later_than_now(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     sent_offset: timedelta,
     stored_offset: timedelta,
@@ -61,77 +61,79 @@ async def test_sent_done_at_is_stored_no_later_than_now(
     now = get_current_time().replace(microsecond=0)
 
     with time_machine.travel(now, tick=False):
-        response = await post_completion(owner_client, job, doneAt=(now + sent_offset).isoformat())
+        response = await post_completion(
+            provider_client, job, doneAt=(now + sent_offset).isoformat()
+        )
 
     assert datetime.fromisoformat(response.json()["doneAt"]) == now + stored_offset
 
 
 async def test_complete_job_returns_422_beyond_clock_skew(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
     future_time = get_current_time() + timedelta(minutes=6)
 
-    response = await post_completion(owner_client, job, doneAt=future_time.isoformat())
+    response = await post_completion(provider_client, job, doneAt=future_time.isoformat())
 
     assert_invalid_field(response, "doneAt")
 
 
 async def test_complete_job_returns_422_for_done_at_without_offset(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
 
-    response = await post_completion(owner_client, job, doneAt="2025-01-05T10:00:00")
+    response = await post_completion(provider_client, job, doneAt="2025-01-05T10:00:00")
 
     assert_invalid_field(response, "doneAt")
 
 
 async def test_complete_job_notifies_members(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, member: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, customer: User
 ) -> None:
     job = await create_job(session, project)
 
-    await post_completion(owner_client, job)
+    await post_completion(provider_client, job)
 
-    assert await list_notification_kinds(session, member) == ["job_completed"]
+    assert await list_notification_kinds(session, customer) == ["job_completed"]
 
 
 async def test_complete_job_returns_409_when_done(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_done_job(session, project)
 
-    response = await post_completion(owner_client, job)
+    response = await post_completion(provider_client, job)
 
     assert_error(response, 409, "invalid_state")
 
 
 async def test_reopen_job_clears_done_at_and_increments_version(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_done_job(session, project)
 
-    response = await owner_client.post(f"/jobs/{job.id}/reopen", json={"version": 1})
+    response = await provider_client.post(f"/jobs/{job.id}/reopen", json={"version": 1})
 
     assert response.json().items() >= {"status": "todo", "doneAt": None, "version": 2}.items()
 
 
 async def test_reopen_job_keeps_acceptance(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_done_job(session, project, acceptance=JobAcceptance.ACCEPTED)
 
-    response = await owner_client.post(f"/jobs/{job.id}/reopen", json={"version": 1})
+    response = await provider_client.post(f"/jobs/{job.id}/reopen", json={"version": 1})
 
     assert response.json()["acceptance"] == "accepted"
 
 
 async def test_reopen_job_returns_409_when_not_done(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
 
-    response = await owner_client.post(f"/jobs/{job.id}/reopen", json={"version": 1})
+    response = await provider_client.post(f"/jobs/{job.id}/reopen", json={"version": 1})
 
     assert_error(response, 409, "invalid_state")

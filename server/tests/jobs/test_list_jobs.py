@@ -31,32 +31,32 @@ async def list_all_job_ids(client: AsyncClient, **params: object) -> list[str]:
 
 
 async def test_feed_lists_jobs_of_its_project_newest_first(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, owner: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, provider: User
 ) -> None:
     await create_job(session, project, title="Older")
-    await create_job(session, await create_project(session, owner), title="Other project")
+    await create_job(session, await create_project(session, provider), title="Other project")
     await create_job(session, project, title="Newer")
 
-    assert await list_job_titles(owner_client, projectId=project.id) == ["Newer", "Older"]
+    assert await list_job_titles(provider_client, projectId=project.id) == ["Newer", "Older"]
 
 
 async def test_list_merges_projects_newest_first(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, owner: User
+    session: AsyncSession, provider_client: AsyncClient, project: Project, provider: User
 ) -> None:
     await create_job(session, project, title="First")
-    await create_job(session, await create_project(session, owner), title="Second")
+    await create_job(session, await create_project(session, provider), title="Second")
     await create_job(session, project, title="Third")
 
-    assert await list_job_titles(owner_client) == ["Third", "Second", "First"]
+    assert await list_job_titles(provider_client) == ["Third", "Second", "First"]
 
 
 async def test_done_jobs_are_ordered_by_done_at(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     await create_done_job(session, project, title="Tuesday", done_at=TUESDAY)
     await create_done_job(session, project, title="Monday", done_at=MONDAY)
 
-    assert await list_job_titles(owner_client, status="done") == ["Tuesday", "Monday"]
+    assert await list_job_titles(provider_client, status="done") == ["Tuesday", "Monday"]
 
 
 @pytest.mark.parametrize(
@@ -73,7 +73,7 @@ async def test_done_jobs_are_ordered_by_done_at(
 )
 async def test_filter_selects_matching_jobs(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     params: dict[str, object],
     expected_titles: set[str],
@@ -85,7 +85,7 @@ async def test_filter_selects_matching_jobs(
         session, project, BillingStatus.INVOICED, title="Invoiced", done_at=MONDAY
     )
 
-    assert set(await list_job_titles(owner_client, **params)) == expected_titles
+    assert set(await list_job_titles(provider_client, **params)) == expected_titles
 
 
 @pytest.mark.parametrize(
@@ -94,41 +94,41 @@ async def test_filter_selects_matching_jobs(
 )
 async def test_role_selects_owned_or_shared_projects(
     session: AsyncSession,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
-    member: User,
+    customer: User,
     params: dict[str, str],
     expected_titles: list[str],
 ) -> None:
     await create_job(session, project, title="Shared")
-    await create_job(session, await create_project(session, member), title="Own")
+    await create_job(session, await create_project(session, customer), title="Own")
 
-    assert await list_job_titles(member_client, **params) == expected_titles
+    assert await list_job_titles(customer_client, **params) == expected_titles
 
 
 async def test_role_also_filters_one_project(
-    session: AsyncSession, member_client: AsyncClient, project: Project
+    session: AsyncSession, customer_client: AsyncClient, project: Project
 ) -> None:
     await create_job(session, project)
 
-    assert await list_job_titles(member_client, projectId=project.id, role="provider") == []
+    assert await list_job_titles(customer_client, projectId=project.id, role="provider") == []
 
 
 async def test_list_excludes_archived_projects(
-    session: AsyncSession, owner_client: AsyncClient, owner: User
+    session: AsyncSession, provider_client: AsyncClient, provider: User
 ) -> None:
-    await create_job(session, await create_project(session, owner, archived=True))
+    await create_job(session, await create_project(session, provider, archived=True))
 
-    assert await list_job_titles(owner_client) == []
+    assert await list_job_titles(provider_client) == []
 
 
 async def test_feed_of_archived_project_stays_readable(
-    session: AsyncSession, owner_client: AsyncClient, owner: User
+    session: AsyncSession, provider_client: AsyncClient, provider: User
 ) -> None:
-    archived_project = await create_project(session, owner, archived=True)
+    archived_project = await create_project(session, provider, archived=True)
     job = await create_job(session, archived_project)
 
-    assert await list_job_titles(owner_client, projectId=archived_project.id) == [job.title]
+    assert await list_job_titles(provider_client, projectId=archived_project.id) == [job.title]
 
 
 async def test_list_is_empty_for_non_member(
@@ -140,11 +140,11 @@ async def test_list_is_empty_for_non_member(
 
 
 async def test_list_is_empty_for_removed_member(
-    session: AsyncSession, removed_member_client: AsyncClient, project: Project
+    session: AsyncSession, removed_customer_client: AsyncClient, project: Project
 ) -> None:
     await create_job(session, project)
 
-    assert await list_job_titles(removed_member_client) == []
+    assert await list_job_titles(removed_customer_client) == []
 
 
 async def test_feed_returns_404_for_non_member(
@@ -156,9 +156,9 @@ async def test_feed_returns_404_for_non_member(
 
 
 async def test_feed_returns_403_for_removed_member(
-    removed_member_client: AsyncClient, project: Project
+    removed_customer_client: AsyncClient, project: Project
 ) -> None:
-    response = await removed_member_client.get("/jobs", params={"projectId": str(project.id)})
+    response = await removed_customer_client.get("/jobs", params={"projectId": str(project.id)})
 
     assert_error(response, 403, "membership_removed")
 
@@ -166,32 +166,32 @@ async def test_feed_returns_403_for_removed_member(
 @pytest.mark.parametrize("params", [{}, {"status": "done"}], ids=str)
 async def test_pages_hold_each_job_once_when_sort_times_are_equal(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
-    owner: User,
+    provider: User,
     params: dict[str, str],
 ) -> None:
-    other_project = await create_project(session, owner)
+    other_project = await create_project(session, provider)
     jobs = [
         await create_done_job(session, job_project, created_at=MONDAY, done_at=TUESDAY)
         for job_project in [project, other_project] * 4
     ]
 
-    job_ids = await list_all_job_ids(owner_client, limit=3, **params)
+    job_ids = await list_all_job_ids(provider_client, limit=3, **params)
 
     assert sorted(job_ids) == sorted(str(job.id) for job in jobs)
 
 
 async def test_new_job_does_not_shift_next_page(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     await create_job(session, project, title="First")
     await create_job(session, project, title="Second")
     params = {"projectId": str(project.id), "limit": 1}
-    cursor = (await owner_client.get("/jobs", params=params)).json()["nextCursor"]
+    cursor = (await provider_client.get("/jobs", params=params)).json()["nextCursor"]
     await create_job(session, project, title="Third")
 
-    assert await list_job_titles(owner_client, cursor=cursor, **params) == ["First"]
+    assert await list_job_titles(provider_client, cursor=cursor, **params) == ["First"]
 
 
 @pytest.mark.parametrize(
@@ -204,8 +204,8 @@ async def test_new_job_does_not_shift_next_page(
     ],
 )
 async def test_list_returns_422_for_invalid_parameter(
-    owner_client: AsyncClient, name: str, value: str
+    provider_client: AsyncClient, name: str, value: str
 ) -> None:
-    response = await owner_client.get("/jobs", params={name: value})
+    response = await provider_client.get("/jobs", params={name: value})
 
     assert_invalid_field(response, name)

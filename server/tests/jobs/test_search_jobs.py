@@ -29,7 +29,7 @@ from tests.jobs.inspection import list_job_titles
 )
 async def test_search_matches_part_of_text(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     stored_text: str,
     search_text: str,
@@ -38,21 +38,21 @@ async def test_search_matches_part_of_text(
     job = await create_job(session, project, **{field: stored_text})
     await create_job(session, project, title="Prese cucina")
 
-    assert await list_job_titles(owner_client, query=search_text) == [job.title]
+    assert await list_job_titles(provider_client, query=search_text) == [job.title]
 
 
 @pytest.mark.parametrize("search_text", ["%", "_", "P%a", "Pr_se", "' OR '1'='1"])
 async def test_search_treats_sql_syntax_as_plain_text(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, search_text: str
+    session: AsyncSession, provider_client: AsyncClient, project: Project, search_text: str
 ) -> None:
     await create_job(session, project, title="Prese cucina")
 
-    assert await list_job_titles(owner_client, query=search_text) == []
+    assert await list_job_titles(provider_client, query=search_text) == []
 
 
 async def test_blank_search_matches_every_job(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project, title="Videocitofono")
 
-    assert await list_job_titles(owner_client, query="  ") == [job.title]
+    assert await list_job_titles(provider_client, query="  ") == [job.title]

@@ -20,7 +20,7 @@ from tests.support.factories import create_membership, create_project, create_us
 async def test_feed_runs_three_statements(
     app: FastAPI,
     session: AsyncSession,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     project: Project,
     job_count: int,
 ) -> None:
@@ -28,20 +28,24 @@ async def test_feed_runs_three_statements(
         await create_job(session, project)
 
     with record_statements(app) as statements:
-        titles = await list_job_titles(member_client, projectId=project.id)
+        titles = await list_job_titles(customer_client, projectId=project.id)
 
     assert (len(titles), len(statements)) == (job_count, 3)
 
 
 @pytest.mark.parametrize("project_count", [1, 20])
 async def test_list_across_projects_runs_two_statements(
-    app: FastAPI, session: AsyncSession, owner_client: AsyncClient, owner: User, project_count: int
+    app: FastAPI,
+    session: AsyncSession,
+    provider_client: AsyncClient,
+    provider: User,
+    project_count: int,
 ) -> None:
     for _ in range(project_count):
-        await create_job(session, await create_project(session, owner))
+        await create_job(session, await create_project(session, provider))
 
     with record_statements(app) as statements:
-        titles = await list_job_titles(owner_client)
+        titles = await list_job_titles(provider_client)
 
     assert (len(titles), len(statements)) == (project_count, 2)
 
@@ -50,17 +54,17 @@ async def test_list_across_projects_runs_two_statements(
 async def test_history_runs_three_statements(
     app: FastAPI,
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
-    owner: User,
+    provider: User,
     event_count: int,
 ) -> None:
     job = await create_job(session, project)
     for _ in range(event_count):
-        await save_row(session, JobEvent(job_id=job.id, actor_id=owner.id, kind="edited"))
+        await save_row(session, JobEvent(job_id=job.id, actor_id=provider.id, kind="edited"))
 
     with record_statements(app) as statements:
-        events = await list_events(owner_client, job.id)
+        events = await list_events(provider_client, job.id)
 
     assert (len(events), len(statements)) == (event_count, 3)
 
@@ -69,7 +73,7 @@ async def test_history_runs_three_statements(
 async def test_create_job_runs_five_statements(
     app: FastAPI,
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     member_count: int,
 ) -> None:
@@ -78,6 +82,6 @@ async def test_create_job_runs_five_statements(
     body = {"id": str(uuid4()), "title": "Oven line"}
 
     with record_statements(app) as statements:
-        response = await owner_client.post(f"/projects/{project.id}/jobs", json=body)
+        response = await provider_client.post(f"/projects/{project.id}/jobs", json=body)
 
     assert (response.status_code, len(statements)) == (201, 5)

@@ -62,8 +62,8 @@ async def jobs_for_every_tile(session: AsyncSession, project: Project) -> None:
         await create_done_job(session, project, priority=JobPriority.HIGH, done_at=done_at)
 
 
-async def test_totals_are_zero_for_new_account(owner_client: AsyncClient) -> None:
-    assert await get_totals(owner_client) == ZERO_TOTALS
+async def test_totals_are_zero_for_new_account(provider_client: AsyncClient) -> None:
+    assert await get_totals(provider_client) == ZERO_TOTALS
 
 
 @pytest.mark.usefixtures("jobs_for_every_tile")
@@ -80,10 +80,13 @@ async def test_totals_are_zero_for_new_account(owner_client: AsyncClient) -> Non
     ],
 )
 async def test_tile_agrees_with_its_list(
-    owner_client: AsyncClient, count_name: str, list_params: dict[str, object], expected_count: int
+    provider_client: AsyncClient,
+    count_name: str,
+    list_params: dict[str, object],
+    expected_count: int,
 ) -> None:
-    totals = await get_totals(owner_client)
-    titles = await list_job_titles(owner_client, role="provider", **list_params)
+    totals = await get_totals(provider_client)
+    titles = await list_job_titles(provider_client, role="provider", **list_params)
 
     assert totals[count_name] == len(titles) == expected_count
 
@@ -119,7 +122,7 @@ async def test_tile_agrees_with_its_list(
 )
 async def test_done_counts_follow_local_periods(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     now: datetime,
     done_times: list[str],
@@ -128,7 +131,7 @@ async def test_done_counts_follow_local_periods(
     for done_time in done_times:
         await create_done_job(session, project, done_at=datetime.fromisoformat(done_time))
 
-    totals = await get_totals(owner_client, now)
+    totals = await get_totals(provider_client, now)
 
     assert [totals[name] for name in PERIOD_COUNT_NAMES] == expected_counts
 
@@ -145,62 +148,62 @@ async def test_done_counts_follow_local_periods(
 )
 async def test_uninvoiced_amount_covers_done_jobs_without_invoice(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     billing_status: BillingStatus,
     expected_amount: str,
 ) -> None:
     await create_job_with_billing_status(session, project, billing_status, amount=Decimal("12.50"))
 
-    assert (await get_totals(owner_client))["uninvoicedAmount"] == expected_amount
+    assert (await get_totals(provider_client))["uninvoicedAmount"] == expected_amount
 
 
 async def test_uninvoiced_amount_is_exact_beyond_the_largest_job_amount(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     for amount in [Decimal("99999999.99"), Decimal("0.02"), None]:
         await create_done_job(session, project, amount=amount)
 
-    assert (await get_totals(owner_client))["uninvoicedAmount"] == "100000000.01"
+    assert (await get_totals(provider_client))["uninvoicedAmount"] == "100000000.01"
 
 
 async def test_missing_amount_count_includes_only_done_jobs_without_an_amount(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     await create_done_job(session, project, amount=None)
     await create_done_job(session, project, amount=Decimal(0))
     await create_job(session, project, amount=None)
 
-    assert (await get_totals(owner_client))["missingAmountCount"] == 1
+    assert (await get_totals(provider_client))["missingAmountCount"] == 1
 
 
 @pytest.mark.usefixtures("jobs_for_every_tile")
 async def test_totals_exclude_archived_projects(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     project.archived = True
     await save_row(session, project)
 
-    assert await get_totals(owner_client) == ZERO_TOTALS
+    assert await get_totals(provider_client) == ZERO_TOTALS
 
 
 @pytest.mark.usefixtures("jobs_for_every_tile")
-async def test_totals_exclude_projects_of_other_owners(member_client: AsyncClient) -> None:
-    assert await get_totals(member_client) == ZERO_TOTALS
+async def test_totals_exclude_projects_of_other_providers(customer_client: AsyncClient) -> None:
+    assert await get_totals(customer_client) == ZERO_TOTALS
 
 
-async def test_totals_return_422_for_start_without_offset(owner_client: AsyncClient) -> None:
+async def test_totals_return_422_for_start_without_offset(provider_client: AsyncClient) -> None:
     params = build_period_starts(NOW) | {"dayStart": "2026-07-15T00:00:00"}
 
-    response = await owner_client.get("/totals", params=params)
+    response = await provider_client.get("/totals", params=params)
 
     assert_invalid_field(response, "dayStart")
 
 
 async def test_totals_run_one_statement_after_authentication(
-    app: FastAPI, owner_client: AsyncClient
+    app: FastAPI, provider_client: AsyncClient
 ) -> None:
     with record_statements(app) as statements:
-        await get_totals(owner_client)
+        await get_totals(provider_client)
 
     assert len(statements) == 2

@@ -30,55 +30,55 @@ async def patch_job(client: AsyncClient, job: Job, **fields: object) -> Response
 
 @pytest.mark.parametrize("edit", [*CONTENT_EDITS, PRIORITY_EDIT], ids=str)
 async def test_edit_stores_value_and_increments_version(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, edit: dict[str, object]
+    session: AsyncSession, provider_client: AsyncClient, project: Project, edit: dict[str, object]
 ) -> None:
     job = await create_job(session, project)
 
-    response = await patch_job(owner_client, job, **edit)
+    response = await patch_job(provider_client, job, **edit)
 
     assert response.json().items() >= (edit | {"version": 2}).items()
 
 
 async def test_edit_of_title_keeps_amount(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project, amount=Decimal("250.00"))
 
-    response = await patch_job(owner_client, job, title="New title")
+    response = await patch_job(provider_client, job, title="New title")
 
     assert response.json()["amount"] == "250.00"
 
 
 async def test_null_clears_description(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project, description="Old description")
 
-    response = await patch_job(owner_client, job, description=None)
+    response = await patch_job(provider_client, job, description=None)
 
     assert response.json()["description"] == ""
 
 
 @pytest.mark.parametrize("name", ["title", "priority", "version"])
 async def test_edit_returns_422_for_null_in_required_field(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, name: str
+    session: AsyncSession, provider_client: AsyncClient, project: Project, name: str
 ) -> None:
     job = await create_job(session, project)
 
-    response = await patch_job(owner_client, job, **{name: None})
+    response = await patch_job(provider_client, job, **{name: None})
 
     assert_invalid_field(response, name)
 
 
 @pytest.mark.parametrize("edit", [*CONTENT_EDITS, PRIORITY_EDIT], ids=str)
 async def test_any_edit_resets_rejected_job(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, edit: dict[str, object]
+    session: AsyncSession, provider_client: AsyncClient, project: Project, edit: dict[str, object]
 ) -> None:
     job = await create_job(
         session, project, acceptance=JobAcceptance.REJECTED, reject_reason="Not needed"
     )
 
-    edited_job = (await patch_job(owner_client, job, **edit)).json()
+    edited_job = (await patch_job(provider_client, job, **edit)).json()
 
     assert edited_job["acceptance"] == "pending"
     assert edited_job["rejectReason"] is None
@@ -86,31 +86,31 @@ async def test_any_edit_resets_rejected_job(
 
 @pytest.mark.parametrize("edit", CONTENT_EDITS, ids=str)
 async def test_edit_of_content_resets_accepted_job(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, edit: dict[str, object]
+    session: AsyncSession, provider_client: AsyncClient, project: Project, edit: dict[str, object]
 ) -> None:
     job = await create_job(session, project, acceptance=JobAcceptance.ACCEPTED)
 
-    response = await patch_job(owner_client, job, **edit)
+    response = await patch_job(provider_client, job, **edit)
 
     assert response.json()["acceptance"] == "pending"
 
 
 async def test_edit_of_priority_keeps_job_accepted(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project, acceptance=JobAcceptance.ACCEPTED)
 
-    response = await patch_job(owner_client, job, title=job.title, **PRIORITY_EDIT)
+    response = await patch_job(provider_client, job, title=job.title, **PRIORITY_EDIT)
 
     assert response.json()["acceptance"] == "accepted"
 
 
 async def test_zero_amount_differs_from_no_amount(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project, amount=None, acceptance=JobAcceptance.ACCEPTED)
 
-    response = await patch_job(owner_client, job, amount="0")
+    response = await patch_job(provider_client, job, amount="0")
 
     assert response.json()["acceptance"] == "pending"
 
@@ -125,27 +125,27 @@ async def test_zero_amount_differs_from_no_amount(
 )
 async def test_edit_notifies_members_only_when_acceptance_is_reset(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
-    member: User,
+    customer: User,
     acceptance: JobAcceptance,
     expected_kinds: list[str],
 ) -> None:
     job = await create_job(session, project, acceptance=acceptance)
 
-    await patch_job(owner_client, job, title="New title")
+    await patch_job(provider_client, job, title="New title")
 
-    assert await list_notification_kinds(session, member) == expected_kinds
+    assert await list_notification_kinds(session, customer) == expected_kinds
 
 
-@pytest.mark.usefixtures("member")
+@pytest.mark.usefixtures("customer")
 @pytest.mark.parametrize(
     "fields",
     [{}, {"amount": "250"}, {"amount": "250.0"}, {"title": " Oven line "}, {"description": None}],
     ids=str,
 )
 async def test_save_of_equal_values_is_not_an_edit(
-    session: AsyncSession, owner_client: AsyncClient, project: Project, fields: dict[str, object]
+    session: AsyncSession, provider_client: AsyncClient, project: Project, fields: dict[str, object]
 ) -> None:
     job = await create_job(
         session,
@@ -156,19 +156,20 @@ async def test_save_of_equal_values_is_not_an_edit(
     )
     rows_before_save = await dump_all_rows(session)
 
-    response = await patch_job(owner_client, job, **fields)
+    response = await patch_job(provider_client, job, **fields)
 
     assert response.status_code == 200
     assert await dump_all_rows(session) == rows_before_save
 
 
 async def test_concurrent_edits_have_one_winner(
-    session: AsyncSession, owner_client: AsyncClient, project: Project
+    session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
     job = await create_job(session, project)
 
     responses = await asyncio.gather(
-        patch_job(owner_client, job, title="First"), patch_job(owner_client, job, title="Second")
+        patch_job(provider_client, job, title="First"),
+        patch_job(provider_client, job, title="Second"),
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]

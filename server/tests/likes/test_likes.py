@@ -13,74 +13,76 @@ async def get_like_state(client: AsyncClient, job: Job) -> dict[str, object]:
 
 
 async def test_like_job_sets_liked_by_me_for_caller_only(
-    member_client: AsyncClient, owner_client: AsyncClient, job: Job
+    customer_client: AsyncClient, provider_client: AsyncClient, job: Job
 ) -> None:
-    response = await member_client.put(f"/jobs/{job.id}/like")
+    response = await customer_client.put(f"/jobs/{job.id}/like")
 
     assert response.status_code == 204
-    assert await get_like_state(member_client, job) == {"likeCount": 1, "likedByMe": True}
-    assert await get_like_state(owner_client, job) == {"likeCount": 1, "likedByMe": False}
+    assert await get_like_state(customer_client, job) == {"likeCount": 1, "likedByMe": True}
+    assert await get_like_state(provider_client, job) == {"likeCount": 1, "likedByMe": False}
 
 
 async def test_concurrent_likes_of_one_user_count_once(
-    member_client: AsyncClient, job: Job
+    customer_client: AsyncClient, job: Job
 ) -> None:
-    responses = await asyncio.gather(*(member_client.put(f"/jobs/{job.id}/like") for _ in range(4)))
+    responses = await asyncio.gather(
+        *(customer_client.put(f"/jobs/{job.id}/like") for _ in range(4))
+    )
 
     assert [response.status_code for response in responses] == [204] * 4
-    assert await get_like_state(member_client, job) == {"likeCount": 1, "likedByMe": True}
+    assert await get_like_state(customer_client, job) == {"likeCount": 1, "likedByMe": True}
 
 
-async def test_like_job_does_not_change_version(member_client: AsyncClient, job: Job) -> None:
-    (await member_client.put(f"/jobs/{job.id}/like")).raise_for_status()
+async def test_like_job_does_not_change_version(customer_client: AsyncClient, job: Job) -> None:
+    (await customer_client.put(f"/jobs/{job.id}/like")).raise_for_status()
 
-    assert (await member_client.get(f"/jobs/{job.id}")).json()["version"] == job.version
+    assert (await customer_client.get(f"/jobs/{job.id}")).json()["version"] == job.version
 
 
-async def test_like_job_notifies_owner(
-    member_client: AsyncClient, owner_client: AsyncClient, job: Job
+async def test_like_job_notifies_provider(
+    customer_client: AsyncClient, provider_client: AsyncClient, job: Job
 ) -> None:
-    await member_client.put(f"/jobs/{job.id}/like")
+    await customer_client.put(f"/jobs/{job.id}/like")
 
-    assert await list_notification_titles(owner_client) == [
+    assert await list_notification_titles(provider_client) == [
         "Giulia Rossi liked Replace the fuse box"
     ]
 
 
 async def test_like_after_unlike_does_not_notify_again(
-    member_client: AsyncClient, owner_client: AsyncClient, job: Job
+    customer_client: AsyncClient, provider_client: AsyncClient, job: Job
 ) -> None:
-    await member_client.put(f"/jobs/{job.id}/like")
-    await member_client.delete(f"/jobs/{job.id}/like")
+    await customer_client.put(f"/jobs/{job.id}/like")
+    await customer_client.delete(f"/jobs/{job.id}/like")
 
-    await member_client.put(f"/jobs/{job.id}/like")
+    await customer_client.put(f"/jobs/{job.id}/like")
 
-    assert len(await list_notification_titles(owner_client)) == 1
+    assert len(await list_notification_titles(provider_client)) == 1
 
 
 async def test_like_job_returns_404_for_deleted_job(
-    member_client: AsyncClient, owner_client: AsyncClient, job: Job
+    customer_client: AsyncClient, provider_client: AsyncClient, job: Job
 ) -> None:
-    await owner_client.delete(f"/jobs/{job.id}")
+    await provider_client.delete(f"/jobs/{job.id}")
 
-    response = await member_client.put(f"/jobs/{job.id}/like")
+    response = await customer_client.put(f"/jobs/{job.id}/like")
 
     assert_error(response, 404, "not_found")
 
 
 async def test_unlike_job_removes_only_like_of_caller(
-    member_client: AsyncClient, owner_client: AsyncClient, job: Job
+    customer_client: AsyncClient, provider_client: AsyncClient, job: Job
 ) -> None:
-    await owner_client.put(f"/jobs/{job.id}/like")
-    await member_client.put(f"/jobs/{job.id}/like")
+    await provider_client.put(f"/jobs/{job.id}/like")
+    await customer_client.put(f"/jobs/{job.id}/like")
 
-    response = await member_client.delete(f"/jobs/{job.id}/like")
+    response = await customer_client.delete(f"/jobs/{job.id}/like")
 
     assert response.status_code == 204
-    assert await get_like_state(member_client, job) == {"likeCount": 1, "likedByMe": False}
+    assert await get_like_state(customer_client, job) == {"likeCount": 1, "likedByMe": False}
 
 
-async def test_unlike_job_returns_204_without_like(member_client: AsyncClient, job: Job) -> None:
-    response = await member_client.delete(f"/jobs/{job.id}/like")
+async def test_unlike_job_returns_204_without_like(customer_client: AsyncClient, job: Job) -> None:
+    response = await customer_client.delete(f"/jobs/{job.id}/like")
 
     assert response.status_code == 204

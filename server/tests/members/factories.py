@@ -22,8 +22,8 @@ async def create_invites(session: AsyncSession, project: Project, count: int) ->
 
 
 async def record_invite_emails(
-    session: AsyncSession, settings: Settings, owner: User, count: int
+    session: AsyncSession, settings: Settings, provider: User, count: int
 ) -> None:
     for _ in range(count):
-        await consume_rate_limit(session, settings, INVITES_PER_OWNER, key=str(owner.id))
+        await consume_rate_limit(session, settings, INVITES_PER_OWNER, key=str(provider.id))
     await session.commit()

@@ -17,9 +17,9 @@ from tests.support.factories import create_invite, create_membership, create_use
 
 
 async def test_invite_of_new_address_creates_enabled_invited_member(
-    owner_client: AsyncClient, project: Project
+    provider_client: AsyncClient, project: Project
 ) -> None:
-    response = await post_invite(owner_client, project, " Mario.Rossi@Example.com ")
+    response = await post_invite(provider_client, project, " Mario.Rossi@Example.com ")
 
     assert response.status_code == 201
     assert response.json() == {
@@ -34,32 +34,32 @@ async def test_invite_of_new_address_creates_enabled_invited_member(
     }
 
 
-async def test_invite_email_names_owner_project_and_download_url(
-    owner_client: AsyncClient, owner: User, project: Project, sent_emails: list[Email]
+async def test_invite_email_names_provider_project_and_download_url(
+    provider_client: AsyncClient, provider: User, project: Project, sent_emails: list[Email]
 ) -> None:
-    await post_invite(owner_client, project, EMAIL)
+    await post_invite(provider_client, project, EMAIL)
 
     [email] = sent_emails
     assert email.to == EMAIL
-    assert owner.display_name in email.text
+    assert provider.display_name in email.text
     assert project.name in email.text
     assert "https://example.com/download" in email.text
 
 
 async def test_invite_email_uses_language_of_existing_account(
-    owner_client: AsyncClient, session: AsyncSession, project: Project, sent_emails: list[Email]
+    provider_client: AsyncClient, session: AsyncSession, project: Project, sent_emails: list[Email]
 ) -> None:
     recipient = await create_user(session, language="it")
 
-    await post_invite(owner_client, project, recipient.email)
+    await post_invite(provider_client, project, recipient.email)
 
     assert "ti invita" in sent_emails[0].subject
 
 
 async def test_invite_activates_existing_account(
-    owner_client: AsyncClient, non_member_client: AsyncClient, non_member: User, project: Project
+    provider_client: AsyncClient, non_member_client: AsyncClient, non_member: User, project: Project
 ) -> None:
-    response = await post_invite(owner_client, project, non_member.email)
+    response = await post_invite(provider_client, project, non_member.email)
 
     assert response.json()["status"] == "active"
     assert (await non_member_client.get(f"/projects/{project.id}")).json()["role"] == "customer"
@@ -94,98 +94,98 @@ async def test_sign_in_does_not_activate_withdrawn_invite(
 
 @pytest.mark.usefixtures("unavailable_smtp")
 async def test_invite_stays_invited_when_smtp_fails(
-    owner_client: AsyncClient, non_member: User, project: Project
+    provider_client: AsyncClient, non_member: User, project: Project
 ) -> None:
-    response = await post_invite(owner_client, project, non_member.email)
+    response = await post_invite(provider_client, project, non_member.email)
 
     assert response.status_code == 201
     assert (response.json()["status"], response.json()["inviteFailed"]) == ("invited", True)
 
 
 async def test_resend_invite_clears_failure(
-    owner_client: AsyncClient, session: AsyncSession, project: Project, sent_emails: list[Email]
+    provider_client: AsyncClient, session: AsyncSession, project: Project, sent_emails: list[Email]
 ) -> None:
     invite = await create_invite(session, project, EMAIL, invite_failed=True)
 
-    response = await owner_client.post(f"/members/{invite.id}/resend-invite")
+    response = await provider_client.post(f"/members/{invite.id}/resend-invite")
 
     assert response.json()["inviteFailed"] is False
     assert [email.to for email in sent_emails] == [EMAIL]
 
 
 async def test_resend_invite_returns_409_for_active_member(
-    owner_client: AsyncClient, membership: Membership
+    provider_client: AsyncClient, membership: Membership
 ) -> None:
-    response = await owner_client.post(f"/members/{membership.id}/resend-invite")
+    response = await provider_client.post(f"/members/{membership.id}/resend-invite")
 
     assert_error(response, 409, "invalid_state")
 
 
 async def test_invite_restores_removed_member_as_enabled(
-    owner_client: AsyncClient, session: AsyncSession, non_member: User, project: Project
+    provider_client: AsyncClient, session: AsyncSession, non_member: User, project: Project
 ) -> None:
     membership = await create_membership(
         session, project, non_member, status=MembershipStatus.REMOVED, notifications_enabled=False
     )
 
-    body = (await post_invite(owner_client, project, non_member.email)).json()
+    body = (await post_invite(provider_client, project, non_member.email)).json()
 
     assert body["id"] == str(membership.id)
     assert (body["status"], body["notificationsEnabled"]) == ("active", True)
 
 
-@pytest.mark.usefixtures("member")
+@pytest.mark.usefixtures("customer")
 @pytest.mark.parametrize("email", ["Owner@example.com", "Member@example.com", EMAIL])
-async def test_invite_returns_409_for_owner_member_or_invited_address(
-    owner_client: AsyncClient, session: AsyncSession, project: Project, email: str
+async def test_invite_returns_409_for_provider_member_or_invited_address(
+    provider_client: AsyncClient, session: AsyncSession, project: Project, email: str
 ) -> None:
     await create_invite(session, project, EMAIL)
 
-    assert_error(await post_invite(owner_client, project, email), 409, "already_member")
+    assert_error(await post_invite(provider_client, project, email), 409, "already_member")
 
 
 async def test_invite_returns_409_at_100_members(
-    owner_client: AsyncClient, session: AsyncSession, project: Project
+    provider_client: AsyncClient, session: AsyncSession, project: Project
 ) -> None:
     await create_invites(session, project, 100)
 
-    assert_error(await post_invite(owner_client, project, EMAIL), 409, "member_limit_reached")
+    assert_error(await post_invite(provider_client, project, EMAIL), 409, "member_limit_reached")
 
 
-@pytest.mark.usefixtures("removed_member")
+@pytest.mark.usefixtures("removed_customer")
 async def test_member_limit_ignores_removed_members(
-    owner_client: AsyncClient, session: AsyncSession, project: Project
+    provider_client: AsyncClient, session: AsyncSession, project: Project
 ) -> None:
     await create_invites(session, project, 99)
 
-    assert (await post_invite(owner_client, project, EMAIL)).status_code == 201
+    assert (await post_invite(provider_client, project, EMAIL)).status_code == 201
 
 
 async def test_101st_invite_email_in_a_day_is_refused(
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     session: AsyncSession,
     settings: Settings,
-    owner: User,
+    provider: User,
     project: Project,
 ) -> None:
-    await record_invite_emails(session, settings, owner, 100)
+    await record_invite_emails(session, settings, provider, 100)
 
-    response = await post_invite(owner_client, project, EMAIL)
+    response = await post_invite(provider_client, project, EMAIL)
 
     assert_error(response, 429, "rate_limited")
     assert await count_rows(session, Membership) == 0
 
 
 async def test_resend_invite_shares_the_daily_limit(
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     session: AsyncSession,
     settings: Settings,
-    owner: User,
+    provider: User,
     project: Project,
 ) -> None:
     invite = await create_invite(session, project, EMAIL)
-    await record_invite_emails(session, settings, owner, 100)
+    await record_invite_emails(session, settings, provider, 100)
 
-    response = await owner_client.post(f"/members/{invite.id}/resend-invite")
+    response = await provider_client.post(f"/members/{invite.id}/resend-invite")
 
     assert_error(response, 429, "rate_limited")

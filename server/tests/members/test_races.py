@@ -21,7 +21,7 @@ from tests.support.polling import wait_until
 )
 async def test_member_write_returns_404_when_account_deletion_removes_the_invite(
     session: AsyncSession,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     project: Project,
     method: str,
     path_suffix: str,
@@ -33,7 +33,7 @@ async def test_member_write_returns_404_when_account_deletion_removes_the_invite
     await session.flush()
 
     path = f"/members/{invite.id}{path_suffix}"
-    write_task = asyncio.create_task(owner_client.request(method, path, json=body))
+    write_task = asyncio.create_task(provider_client.request(method, path, json=body))
     await wait_until(lambda: is_blocking_another_transaction(session))
     await session.commit()
 

@@ -13,9 +13,9 @@ from tests.notifications.fakes import RecordingMailer, RecordingPushSender
 
 @pytest.fixture
 def events(
-    project: Project, owner_client: AsyncClient, member_client: AsyncClient
+    project: Project, provider_client: AsyncClient, customer_client: AsyncClient
 ) -> ProjectEvents:
-    return ProjectEvents(project.id, owner_client, member_client)
+    return ProjectEvents(project.id, provider_client, customer_client)
 
 
 @pytest.fixture

@@ -30,8 +30,8 @@ async def list_notification_titles(client: AsyncClient) -> list[str]:
 @dataclass(frozen=True)
 class ProjectEvents:
     project_id: UUID
-    owner_client: AsyncClient
-    member_client: AsyncClient
+    provider_client: AsyncClient
+    customer_client: AsyncClient
 
     async def trigger_kind(self, kind: NotificationKind) -> None:
         """Run the steps that lead to `kind`. The last notification created is of that kind."""
@@ -56,7 +56,9 @@ class ProjectEvents:
 
     async def create_job(self, title: str = JOB_TITLE, status: str = "todo") -> dict:
         path = f"/projects/{self.project_id}/jobs"
-        return await post_json(self.owner_client, path, id=str(uuid4()), title=title, status=status)
+        return await post_json(
+            self.provider_client, path, id=str(uuid4()), title=title, status=status
+        )
 
     async def create_done_job_ids(self, job_count: int) -> list[str]:
         jobs = [await self.create_job(status="done") for _ in range(job_count)]
@@ -64,31 +66,31 @@ class ProjectEvents:
 
     async def complete_job(self) -> None:
         job = await self.create_job()
-        await post_json(self.owner_client, f"/jobs/{job['id']}/complete", version=job["version"])
+        await post_json(self.provider_client, f"/jobs/{job['id']}/complete", version=job["version"])
 
     async def accept_job(self) -> None:
         job = await self.create_job()
-        await post_json(self.member_client, f"/jobs/{job['id']}/accept", version=job["version"])
+        await post_json(self.customer_client, f"/jobs/{job['id']}/accept", version=job["version"])
 
     async def reject_job(self) -> dict:
         job = await self.create_job()
         path = f"/jobs/{job['id']}/reject"
-        return await post_json(self.member_client, path, version=job["version"], reason=REASON)
+        return await post_json(self.customer_client, path, version=job["version"], reason=REASON)
 
     async def edit_rejected_job(self) -> None:
         job = await self.reject_job()
         body = {"version": job["version"], "amount": "60.00"}
-        response = await self.owner_client.patch(f"/jobs/{job['id']}", json=body)
+        response = await self.provider_client.patch(f"/jobs/{job['id']}", json=body)
         response.raise_for_status()
 
     async def add_comment(self) -> dict:
         job = await self.create_job()
         path = f"/jobs/{job['id']}/comments"
-        return await post_json(self.member_client, path, id=str(uuid4()), body=COMMENT_BODY)
+        return await post_json(self.customer_client, path, id=str(uuid4()), body=COMMENT_BODY)
 
     async def like_job(self) -> dict:
         job = await self.create_job()
-        response = await self.member_client.put(f"/jobs/{job['id']}/like")
+        response = await self.customer_client.put(f"/jobs/{job['id']}/like")
         response.raise_for_status()
         return job
 
@@ -97,47 +99,47 @@ class ProjectEvents:
         attachment_id = str(uuid4())
         content = build_photo()
         upload_target = await post_json(
-            self.member_client,
+            self.customer_client,
             f"/jobs/{job['id']}/attachments",
             id=attachment_id,
             mime="image/jpeg",
             sizeBytes=len(content),
         )
-        await self.member_client.put(upload_target["uploadUrl"], files={"file": content})
-        return await post_json(self.member_client, f"/attachments/{attachment_id}/confirm")
+        await self.customer_client.put(upload_target["uploadUrl"], files={"file": content})
+        return await post_json(self.customer_client, f"/attachments/{attachment_id}/confirm")
 
     async def create_request(self, job_count: int = 3) -> dict:
         job_ids = await self.create_done_job_ids(job_count)
         path = f"/projects/{self.project_id}/billing-requests"
-        return await post_json(self.owner_client, path, id=str(uuid4()), jobIds=job_ids)
+        return await post_json(self.provider_client, path, id=str(uuid4()), jobIds=job_ids)
 
     async def send_reminder(self) -> None:
         request = await self.create_request()
-        await post_json(self.owner_client, f"/billing-requests/{request['id']}/remind")
+        await post_json(self.provider_client, f"/billing-requests/{request['id']}/remind")
 
     async def cancel_request(self) -> None:
         request = await self.create_request()
-        await post_json(self.owner_client, f"/billing-requests/{request['id']}/cancel")
+        await post_json(self.provider_client, f"/billing-requests/{request['id']}/cancel")
 
     async def accept_request(self, job_count: int = 3) -> None:
         request = await self.create_request(job_count)
         path = f"/billing-requests/{request['id']}/approve"
-        await post_json(self.member_client, path, jobIds=request["requestedJobIds"])
+        await post_json(self.customer_client, path, jobIds=request["requestedJobIds"])
 
     async def reduce_request(self) -> dict:
         request = await self.create_request()
         path = f"/billing-requests/{request['id']}/approve"
         job_ids = request["requestedJobIds"][:2]
-        return await post_json(self.member_client, path, jobIds=job_ids, reason=REASON)
+        return await post_json(self.customer_client, path, jobIds=job_ids, reason=REASON)
 
     async def reject_request(self) -> None:
         request = await self.create_request()
         path = f"/billing-requests/{request['id']}/reject"
-        await post_json(self.member_client, path, reason=REASON)
+        await post_json(self.customer_client, path, reason=REASON)
 
     async def link_invoice(self, job_count: int = 2) -> dict:
         return await post_json(
-            self.owner_client,
+            self.provider_client,
             f"/projects/{self.project_id}/invoices",
             id=str(uuid4()),
             jobIds=await self.create_done_job_ids(job_count),

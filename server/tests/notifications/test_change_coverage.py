@@ -9,7 +9,7 @@ from app.models.user import User
 from app.storage.file_storage import FileStorage
 from tests.api.call import Call
 from tests.api.calls import CALLS
-from tests.api.policies import MEMBER, OWNER, PARTICIPANT
+from tests.api.policies import CUSTOMER, PARTICIPANT, PROVIDER
 from tests.api.scenario import PROJECT_ID, TODO_JOB_ID, populate_project
 from tests.notifications.events import ProjectEvents
 from tests.notifications.sockets import drain_frames, open_ready_socket
@@ -27,57 +27,57 @@ PROJECT_WRITES = [
     call
     for call in CALLS
     if call.method != "GET"
-    and call.policy in (OWNER, MEMBER, PARTICIPANT)
+    and call.policy in (PROVIDER, CUSTOMER, PARTICIPANT)
     and call.operation_id not in MULTI_STEP_OPERATION_IDS
 ]
 
 
 @pytest.fixture
-async def project(session: AsyncSession, owner: User) -> Project:
-    return await create_project(session, owner, id=PROJECT_ID)
+async def project(session: AsyncSession, provider: User) -> Project:
+    return await create_project(session, provider, id=PROJECT_ID)
 
 
 @pytest.fixture(autouse=True)
 async def project_content(
     session: AsyncSession,
     file_storage: FileStorage,
-    owner: User,
-    member: User,
-    removed_member: User,
+    provider: User,
+    customer: User,
+    removed_customer: User,
 ) -> None:
-    await populate_project(session, file_storage, owner, member, removed_member)
+    await populate_project(session, file_storage, provider, customer, removed_customer)
 
 
 @pytest.mark.parametrize("call", PROJECT_WRITES, ids=str)
-async def test_write_sends_change_frame_to_owner(
-    live_server: LiveServer, owner_client: AsyncClient, member_client: AsyncClient, call: Call
+async def test_write_sends_change_frame_to_provider(
+    live_server: LiveServer, provider_client: AsyncClient, customer_client: AsyncClient, call: Call
 ) -> None:
-    async with open_ready_socket(live_server, owner_client) as socket:
-        await call.send_request(member_client if call.policy == MEMBER else owner_client)
+    async with open_ready_socket(live_server, provider_client) as socket:
+        await call.send_request(customer_client if call.policy == CUSTOMER else provider_client)
 
-        frames = await drain_frames(socket, owner_client)
+        frames = await drain_frames(socket, provider_client)
 
     assert {frame["projectId"] for frame in frames} == {str(PROJECT_ID)}
 
 
 async def test_unlike_sends_change_frame(
-    live_server: LiveServer, owner_client: AsyncClient, member_client: AsyncClient
+    live_server: LiveServer, provider_client: AsyncClient, customer_client: AsyncClient
 ) -> None:
-    await owner_client.put(f"/jobs/{TODO_JOB_ID}/like")
-    async with open_ready_socket(live_server, member_client) as socket:
-        await owner_client.delete(f"/jobs/{TODO_JOB_ID}/like")
+    await provider_client.put(f"/jobs/{TODO_JOB_ID}/like")
+    async with open_ready_socket(live_server, customer_client) as socket:
+        await provider_client.delete(f"/jobs/{TODO_JOB_ID}/like")
 
-        frames = await drain_frames(socket, member_client)
+        frames = await drain_frames(socket, customer_client)
 
     assert {frame["jobId"] for frame in frames} == {str(TODO_JOB_ID)}
 
 
 async def test_job_and_its_upload_send_one_change_frame_each(
-    live_server: LiveServer, events: ProjectEvents, owner_client: AsyncClient
+    live_server: LiveServer, events: ProjectEvents, provider_client: AsyncClient
 ) -> None:
-    async with open_ready_socket(live_server, owner_client) as socket:
+    async with open_ready_socket(live_server, provider_client) as socket:
         attachment = await events.add_photo()
 
-        frames = await drain_frames(socket, owner_client)
+        frames = await drain_frames(socket, provider_client)
 
     assert [frame["jobId"] for frame in frames] == [attachment["jobId"]] * 2

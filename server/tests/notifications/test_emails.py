@@ -75,10 +75,10 @@ async def test_one_email_lists_every_due_title(
 async def test_email_is_in_language_of_recipient(
     session_factory: SessionFactory,
     events: ProjectEvents,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     mailer: RecordingMailer,
 ) -> None:
-    await member_client.patch("/me", json={"language": "it"})
+    await customer_client.patch("/me", json={"language": "it"})
     await events.create_job(title="Citofono")
 
     await run_email_task(session_factory, mailer)
@@ -107,14 +107,14 @@ async def test_sent_email_is_not_repeated(
 async def test_recipient_action_before_send_time_cancels_email(
     session_factory: SessionFactory,
     events: ProjectEvents,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     mailer: RecordingMailer,
     method: str,
     path: str,
     body: dict,
 ) -> None:
     await events.create_job()
-    await member_client.request(method, path, json=body)
+    await customer_client.request(method, path, json=body)
 
     await run_email_task(session_factory, mailer)
 
@@ -130,13 +130,13 @@ async def test_membership_change_before_send_time_cancels_email(
     session_factory: SessionFactory,
     events: ProjectEvents,
     membership: Membership,
-    owner_client: AsyncClient,
+    provider_client: AsyncClient,
     mailer: RecordingMailer,
     method: str,
     body: dict | None,
 ) -> None:
     await events.create_job()
-    await owner_client.request(method, f"/members/{membership.id}", json=body)
+    await provider_client.request(method, f"/members/{membership.id}", json=body)
 
     await run_email_task(session_factory, mailer)
 
@@ -146,12 +146,12 @@ async def test_membership_change_before_send_time_cancels_email(
 async def test_turning_settings_switch_on_does_not_email_earlier_notifications(
     session_factory: SessionFactory,
     events: ProjectEvents,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
     mailer: RecordingMailer,
 ) -> None:
-    await member_client.patch("/me", json={"notificationsEnabled": False})
+    await customer_client.patch("/me", json={"notificationsEnabled": False})
     await events.create_job()
-    await member_client.patch("/me", json={"notificationsEnabled": True})
+    await customer_client.patch("/me", json={"notificationsEnabled": True})
 
     await run_email_task(session_factory, mailer)
 
@@ -159,14 +159,14 @@ async def test_turning_settings_switch_on_does_not_email_earlier_notifications(
 
 
 async def test_failed_email_is_retried_within_a_minute(
-    session_factory: SessionFactory, events: ProjectEvents, member: User, mailer: RecordingMailer
+    session_factory: SessionFactory, events: ProjectEvents, customer: User, mailer: RecordingMailer
 ) -> None:
     await events.create_job()
-    await run_email_task(session_factory, RecordingMailer(failing_address=member.email))
+    await run_email_task(session_factory, RecordingMailer(failing_address=customer.email))
 
     await run_email_task(session_factory, mailer, elapsed_seconds=DELAY_SECONDS + 45)
 
-    assert [email.to for email in mailer.emails] == [member.email]
+    assert [email.to for email in mailer.emails] == [customer.email]
 
 
 @pytest.mark.parametrize(("overdue_hours", "expected_count"), [(71, 1), (73, 0)])
@@ -190,16 +190,16 @@ async def test_failed_email_does_not_block_other_recipients(
     session_factory: SessionFactory,
     project: Project,
     events: ProjectEvents,
-    member: User,
+    customer: User,
 ) -> None:
-    other_member = await create_user(session)
-    await create_membership(session, project, other_member)
+    other_customer = await create_user(session)
+    await create_membership(session, project, other_customer)
     await events.create_job()
-    mailer = RecordingMailer(failing_address=member.email)
+    mailer = RecordingMailer(failing_address=customer.email)
 
     await run_email_task(session_factory, mailer)
 
-    assert [email.to for email in mailer.emails] == [other_member.email]
+    assert [email.to for email in mailer.emails] == [other_customer.email]
 
 
 async def test_two_workers_send_each_recipient_one_email(
@@ -207,12 +207,12 @@ async def test_two_workers_send_each_recipient_one_email(
     session_factory: SessionFactory,
     project: Project,
     events: ProjectEvents,
-    member: User,
+    customer: User,
     mailer: RecordingMailer,
 ) -> None:
-    other_members = [await create_user(session) for _ in range(9)]
-    for other_member in other_members:
-        await create_membership(session, project, other_member)
+    other_customers = [await create_user(session) for _ in range(9)]
+    for other_customer in other_customers:
+        await create_membership(session, project, other_customer)
     await events.create_job(status="done")
 
     await asyncio.gather(
@@ -220,7 +220,7 @@ async def test_two_workers_send_each_recipient_one_email(
         send_due_emails(session_factory, mailer, delay_seconds=0),
     )
 
-    expected_addresses = sorted(user.email for user in [member, *other_members])
+    expected_addresses = sorted(user.email for user in [customer, *other_customers])
     assert sorted(email.to for email in mailer.emails) == expected_addresses
 
 
@@ -236,7 +236,7 @@ async def test_worker_skips_email_that_another_worker_is_sending(
 
 
 async def test_email_of_interrupted_worker_is_sent_after_claim_expires(
-    session_factory: SessionFactory, events: ProjectEvents, member: User, mailer: RecordingMailer
+    session_factory: SessionFactory, events: ProjectEvents, customer: User, mailer: RecordingMailer
 ) -> None:
     await events.create_job()
     async with run_blocked_worker(session_factory):
@@ -244,16 +244,16 @@ async def test_email_of_interrupted_worker_is_sent_after_claim_expires(
 
     await run_email_task(session_factory, mailer)
 
-    assert [email.to for email in mailer.emails] == [member.email]
+    assert [email.to for email in mailer.emails] == [customer.email]
 
 
 async def test_blocked_smtp_call_holds_no_row_lock(
-    session_factory: SessionFactory, events: ProjectEvents, member_client: AsyncClient
+    session_factory: SessionFactory, events: ProjectEvents, customer_client: AsyncClient
 ) -> None:
     await events.create_job()
 
     async with run_blocked_worker(session_factory), asyncio.timeout(20):
-        response = await member_client.delete("/me")
+        response = await customer_client.delete("/me")
 
     assert response.status_code == 204
 

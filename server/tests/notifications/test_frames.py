@@ -25,26 +25,26 @@ MAX_MEMBER_COUNT = 100
 
 
 @pytest.fixture(autouse=True)
-async def member_device(member_client: AsyncClient) -> None:
-    await register_device(member_client)
+async def member_device(customer_client: AsyncClient) -> None:
+    await register_device(customer_client)
 
 
 async def test_push_frame_equals_activity_item(
-    live_server: LiveServer, events: ProjectEvents, member_client: AsyncClient
+    live_server: LiveServer, events: ProjectEvents, customer_client: AsyncClient
 ) -> None:
-    async with open_ready_socket(live_server, member_client) as socket:
+    async with open_ready_socket(live_server, customer_client) as socket:
         await events.create_job()
 
         frame = await receive_frame_of_type(socket, "push")
 
-    [notification] = await list_notifications(member_client)
+    [notification] = await list_notifications(customer_client)
     assert frame == {"type": "push", "notification": notification}
 
 
 async def test_job_published_as_done_pushes_creation_then_completion(
-    live_server: LiveServer, events: ProjectEvents, member_client: AsyncClient
+    live_server: LiveServer, events: ProjectEvents, customer_client: AsyncClient
 ) -> None:
-    async with open_ready_socket(live_server, member_client) as socket:
+    async with open_ready_socket(live_server, customer_client) as socket:
         await events.create_job(title="Dimmer", status="done")
 
         assert await receive_push_title(socket) == "New job: Dimmer"
@@ -55,12 +55,12 @@ async def test_session_without_device_gets_change_but_no_push(
     live_server: LiveServer,
     create_client: ClientFactory,
     events: ProjectEvents,
-    member: User,
-    member_client: AsyncClient,
+    customer: User,
+    customer_client: AsyncClient,
 ) -> None:
-    unregistered_client = await create_client(member)
+    unregistered_client = await create_client(customer)
     async with (
-        open_ready_socket(live_server, member_client) as registered_socket,
+        open_ready_socket(live_server, customer_client) as registered_socket,
         open_ready_socket(live_server, unregistered_client) as unregistered_socket,
     ):
         await events.create_job()
@@ -71,10 +71,10 @@ async def test_session_without_device_gets_change_but_no_push(
     assert [frame["type"] for frame in frames] == ["change"]
 
 
-async def test_owner_gets_change_frame_without_content(
-    live_server: LiveServer, project: Project, events: ProjectEvents, owner_client: AsyncClient
+async def test_provider_gets_change_frame_without_content(
+    live_server: LiveServer, project: Project, events: ProjectEvents, provider_client: AsyncClient
 ) -> None:
-    async with open_ready_socket(live_server, owner_client) as socket:
+    async with open_ready_socket(live_server, provider_client) as socket:
         job = await events.create_job()
 
         frame = await receive_frame(socket)
@@ -87,14 +87,14 @@ async def test_disabled_member_gets_change_but_no_push(
     live_server: LiveServer,
     events: ProjectEvents,
     membership: Membership,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
 ) -> None:
     membership.notifications_enabled = False
     await session.commit()
-    async with open_ready_socket(live_server, member_client) as socket:
+    async with open_ready_socket(live_server, customer_client) as socket:
         await events.create_job()
 
-        frames = await drain_frames(socket, member_client)
+        frames = await drain_frames(socket, customer_client)
 
     assert [frame["type"] for frame in frames] == ["change"]
 
@@ -104,14 +104,14 @@ async def test_removed_member_gets_one_change_and_nothing_more(
     project: Project,
     events: ProjectEvents,
     membership: Membership,
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
 ) -> None:
-    async with open_ready_socket(live_server, member_client) as socket:
-        await owner_client.delete(f"/members/{membership.id}")
+    async with open_ready_socket(live_server, customer_client) as socket:
+        await provider_client.delete(f"/members/{membership.id}")
         await events.create_job()
 
-        frames = await drain_frames(socket, member_client)
+        frames = await drain_frames(socket, customer_client)
 
     assert frames == [{"type": "change", "projectId": str(project.id), "jobId": None}]
 
@@ -127,13 +127,13 @@ async def test_non_member_gets_no_frame(
 
 
 async def test_rolled_back_change_sends_no_frame(
-    session: AsyncSession, live_server: LiveServer, project: Project, member_client: AsyncClient
+    session: AsyncSession, live_server: LiveServer, project: Project, customer_client: AsyncClient
 ) -> None:
-    async with open_ready_socket(live_server, member_client) as socket:
+    async with open_ready_socket(live_server, customer_client) as socket:
         await publish_change(session, project.id)
         await session.rollback()
 
-        assert await drain_frames(socket, member_client) == []
+        assert await drain_frames(socket, customer_client) == []
 
 
 async def test_payloads_fit_in_notify_limit_with_maximum_member_count(
@@ -142,13 +142,13 @@ async def test_payloads_fit_in_notify_limit_with_maximum_member_count(
     create_client: ClientFactory,
     project: Project,
     events: ProjectEvents,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
 ) -> None:
     for _ in range(MAX_MEMBER_COUNT - 1):
         user = await create_user(session)
         await create_membership(session, project, user)
         await register_device(await create_client(user))
-    async with open_ready_socket(live_server, member_client) as socket:
+    async with open_ready_socket(live_server, customer_client) as socket:
         await events.create_job(title="Dimmer")
 
         assert await receive_push_title(socket) == "New job: Dimmer"

@@ -38,9 +38,9 @@ async def disconnect_listener(session: AsyncSession) -> None:
 
 
 async def test_reconnected_listener_sends_ready_again(
-    session: AsyncSession, live_server: LiveServer, member_client: AsyncClient
+    session: AsyncSession, live_server: LiveServer, customer_client: AsyncClient
 ) -> None:
-    async with open_ready_socket(live_server, member_client) as socket:
+    async with open_ready_socket(live_server, customer_client) as socket:
         await disconnect_listener(session)
 
         assert await receive_frame(socket) == {"type": "ready"}
@@ -50,10 +50,10 @@ async def test_pushes_resume_after_listener_reconnects(
     session: AsyncSession,
     live_server: LiveServer,
     events: ProjectEvents,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
 ) -> None:
-    await register_device(member_client)
-    async with open_ready_socket(live_server, member_client) as socket:
+    await register_device(customer_client)
+    async with open_ready_socket(live_server, customer_client) as socket:
         await disconnect_listener(session)
         await receive_frame_of_type(socket, "ready")
 
@@ -63,9 +63,9 @@ async def test_pushes_resume_after_listener_reconnects(
 
 
 async def test_reconnected_listener_closes_socket_of_missed_sign_out(
-    session: AsyncSession, live_server: LiveServer, member_client: AsyncClient
+    session: AsyncSession, live_server: LiveServer, customer_client: AsyncClient
 ) -> None:
-    async with open_ready_socket(live_server, member_client) as socket:
+    async with open_ready_socket(live_server, customer_client) as socket:
         await session.exec(delete(SessionToken))
         await session.commit()
 
@@ -78,7 +78,7 @@ async def test_socket_closes_with_1013_when_database_is_unreachable(
     settings: Settings,
     file_storage: InMemoryFileStorage,
     mailer: RecordingMailer,
-    member_client: AsyncClient,
+    customer_client: AsyncClient,
 ) -> None:
     with reserve_closed_port() as port:
         database_url = f"postgresql://{LOOPBACK_HOST}:{port}/absent"
@@ -86,6 +86,6 @@ async def test_socket_closes_with_1013_when_database_is_unreachable(
         worker_app = create_app(worker_settings, file_storage=file_storage, mailer=mailer)
 
         async with serve_app(worker_app) as server, connect_socket(server) as socket:
-            await socket.send(json.dumps({"token": get_token(member_client)}))
+            await socket.send(json.dumps({"token": get_token(customer_client)}))
 
             assert await receive_close_code(socket) == 1013

@@ -15,20 +15,20 @@ from tests.notifications.fakes import RecordingMailer
 TIMEOUT_SECONDS = 10
 
 
-async def start_deletion(session: AsyncSession, project: Project, member: User) -> None:
-    """Delete a new notification of `member`, and leave the transaction open."""
-    notification = await create_notification(session, project, member, is_email_pending=True)
+async def start_deletion(session: AsyncSession, project: Project, customer: User) -> None:
+    """Delete a new notification of `customer`, and leave the transaction open."""
+    notification = await create_notification(session, project, customer, is_email_pending=True)
     await session.delete(notification)
     await session.flush()
 
 
 async def test_mark_read_does_not_wait_for_a_deletion(
-    session: AsyncSession, project: Project, member: User, member_client: AsyncClient
+    session: AsyncSession, project: Project, customer: User, customer_client: AsyncClient
 ) -> None:
-    await start_deletion(session, project, member)
+    await start_deletion(session, project, customer)
 
     async with asyncio.timeout(TIMEOUT_SECONDS):
-        response = await member_client.post("/notifications/read", json={})
+        response = await customer_client.post("/notifications/read", json={})
 
     assert response.status_code == 204
 
@@ -37,10 +37,10 @@ async def test_email_task_does_not_wait_for_a_deletion(
     session: AsyncSession,
     session_factory: SessionFactory,
     project: Project,
-    member: User,
+    customer: User,
     mailer: RecordingMailer,
 ) -> None:
-    await start_deletion(session, project, member)
+    await start_deletion(session, project, customer)
 
     async with asyncio.timeout(TIMEOUT_SECONDS):
         await send_due_emails(session_factory, mailer, delay_seconds=0)

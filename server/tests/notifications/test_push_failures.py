@@ -14,8 +14,8 @@ from tests.support.polling import wait_until
 
 
 @pytest.fixture(autouse=True)
-async def failing_device(member_client: AsyncClient, push_sender: RecordingPushSender) -> None:
-    await register_device(member_client, push_token="failing")
+async def failing_device(customer_client: AsyncClient, push_sender: RecordingPushSender) -> None:
+    await register_device(customer_client, push_token="failing")
     push_sender.failing_push_token = "failing"
 
 
@@ -27,13 +27,13 @@ async def wait_for_push_failure(caplog: pytest.LogCaptureFixture) -> None:
 
 
 async def test_failed_push_keeps_job_and_notification(
-    events: ProjectEvents, member_client: AsyncClient, caplog: pytest.LogCaptureFixture
+    events: ProjectEvents, customer_client: AsyncClient, caplog: pytest.LogCaptureFixture
 ) -> None:
     job = await events.create_job()
     await wait_for_push_failure(caplog)
 
-    assert (await member_client.get(f"/jobs/{job['id']}")).status_code == 200
-    assert [item["jobId"] for item in await list_notifications(member_client)] == [job["id"]]
+    assert (await customer_client.get(f"/jobs/{job['id']}")).status_code == 200
+    assert [item["jobId"] for item in await list_notifications(customer_client)] == [job["id"]]
 
 
 async def test_failed_push_is_still_emailed(
@@ -66,9 +66,9 @@ async def test_failed_push_does_not_stop_pushes_to_other_devices(
     events: ProjectEvents,
     push_sender: RecordingPushSender,
 ) -> None:
-    other_member = await create_user(session)
-    await create_membership(session, project, other_member)
-    await register_device(await create_client(other_member))
+    other_customer = await create_user(session)
+    await create_membership(session, project, other_customer)
+    await register_device(await create_client(other_customer))
 
     await events.create_job(title="First")
     await events.create_job(title="Second")

@@ -20,33 +20,33 @@ from tests.notifications.fakes import RecordingMailer, RecordingPushSender
 from tests.support.app_fixtures import ClientFactory
 from tests.support.factories import create_invite, create_membership, create_user
 
-OWNER = "owner@example.com"
-# An enabled member, and the actor of every kind that a member causes.
-ACTING_MEMBER = "member@example.com"
+PROVIDER = "owner@example.com"
+# An enabled customer, and the actor of every kind that a customer causes.
+ACTING_CUSTOMER = "member@example.com"
 ENABLED_MEMBER = "enabled@example.com"
 SETTINGS_OFF_MEMBER = "settings-off@example.com"
 DISABLED_MEMBER = "disabled@example.com"
 INVITED_MEMBER = "invited@example.com"
-REMOVED_MEMBER = "removed@example.com"
+REMOVED_CUSTOMER = "removed@example.com"
 NON_MEMBER = "non-member@example.com"
 
-MEMBERS = {ACTING_MEMBER, ENABLED_MEMBER, SETTINGS_OFF_MEMBER}
+MEMBERS = {ACTING_CUSTOMER, ENABLED_MEMBER, SETTINGS_OFF_MEMBER}
 
 RECIPIENTS_BY_KIND = {
     NotificationKind.JOB_CREATED: MEMBERS,
     NotificationKind.JOB_COMPLETED: MEMBERS,
     NotificationKind.JOB_UPDATED: MEMBERS,
-    NotificationKind.JOB_ACCEPTED: {OWNER},
-    NotificationKind.JOB_REJECTED: {OWNER},
-    NotificationKind.COMMENT_ADDED: {OWNER, ENABLED_MEMBER, SETTINGS_OFF_MEMBER},
-    NotificationKind.JOB_LIKED: {OWNER},
-    NotificationKind.ATTACHMENT_ADDED: {OWNER},
+    NotificationKind.JOB_ACCEPTED: {PROVIDER},
+    NotificationKind.JOB_REJECTED: {PROVIDER},
+    NotificationKind.COMMENT_ADDED: {PROVIDER, ENABLED_MEMBER, SETTINGS_OFF_MEMBER},
+    NotificationKind.JOB_LIKED: {PROVIDER},
+    NotificationKind.ATTACHMENT_ADDED: {PROVIDER},
     NotificationKind.BILLING_REQUESTED: MEMBERS,
     NotificationKind.BILLING_REMINDER: MEMBERS,
     NotificationKind.BILLING_CANCELLED: MEMBERS,
-    NotificationKind.BILLING_ACCEPTED: {OWNER},
-    NotificationKind.BILLING_MODIFIED: {OWNER},
-    NotificationKind.BILLING_REJECTED: {OWNER},
+    NotificationKind.BILLING_ACCEPTED: {PROVIDER},
+    NotificationKind.BILLING_MODIFIED: {PROVIDER},
+    NotificationKind.BILLING_REJECTED: {PROVIDER},
     NotificationKind.INVOICE_LINKED: MEMBERS,
 }
 EMAILED_KINDS = [kind for kind in NotificationKind if kind is not NotificationKind.JOB_LIKED]
@@ -54,7 +54,11 @@ EMAILED_KINDS = [kind for kind in NotificationKind if kind is not NotificationKi
 
 @pytest.fixture(autouse=True)
 async def users_with_devices(
-    session: AsyncSession, create_client: ClientFactory, project: Project, owner: User, member: User
+    session: AsyncSession,
+    create_client: ClientFactory,
+    project: Project,
+    provider: User,
+    customer: User,
 ) -> None:
     enabled = await create_user(session, email=ENABLED_MEMBER)
     settings_off = await create_user(
@@ -62,14 +66,14 @@ async def users_with_devices(
     )
     disabled = await create_user(session, email=DISABLED_MEMBER)
     invited = await create_user(session, email=INVITED_MEMBER)
-    removed = await create_user(session, email=REMOVED_MEMBER)
+    removed = await create_user(session, email=REMOVED_CUSTOMER)
     non_member = await create_user(session, email=NON_MEMBER)
     await create_membership(session, project, enabled)
     await create_membership(session, project, settings_off)
     await create_membership(session, project, disabled, notifications_enabled=False)
     await create_invite(session, project, invited.email)
     await create_membership(session, project, removed, status=MembershipStatus.REMOVED)
-    for user in (owner, member, enabled, settings_off, disabled, invited, removed, non_member):
+    for user in (provider, customer, enabled, settings_off, disabled, invited, removed, non_member):
         await register_device(await create_client(user), push_token=user.email)
 
 
@@ -130,25 +134,25 @@ async def test_like_is_never_emailed(
 
     await send_due_emails(session_factory, mailer, delay_seconds=0)
 
-    assert OWNER not in [email.to for email in mailer.emails]
+    assert PROVIDER not in [email.to for email in mailer.emails]
 
 
-async def test_comment_by_owner_notifies_members_only(
-    session: AsyncSession, events: ProjectEvents, owner_client: AsyncClient
+async def test_comment_by_provider_notifies_members_only(
+    session: AsyncSession, events: ProjectEvents, provider_client: AsyncClient
 ) -> None:
     job = await events.create_job()
 
-    await post_json(owner_client, f"/jobs/{job['id']}/comments", id=str(uuid4()), body="Monday")
+    await post_json(provider_client, f"/jobs/{job['id']}/comments", id=str(uuid4()), body="Monday")
 
     assert await list_stored_recipients(session, NotificationKind.COMMENT_ADDED) == sorted(MEMBERS)
 
 
-async def test_like_by_owner_notifies_nobody(
-    session: AsyncSession, events: ProjectEvents, owner_client: AsyncClient
+async def test_like_by_provider_notifies_nobody(
+    session: AsyncSession, events: ProjectEvents, provider_client: AsyncClient
 ) -> None:
     job = await events.create_job()
 
-    response = await owner_client.put(f"/jobs/{job['id']}/like")
+    response = await provider_client.put(f"/jobs/{job['id']}/like")
 
     assert response.status_code == 204
     assert await list_stored_recipients(session, NotificationKind.JOB_LIKED) == []

@@ -27,10 +27,10 @@ from tests.support.server_fixtures import LiveServer
 
 
 async def test_valid_token_gets_ready_frame(
-    live_server: LiveServer, owner_client: AsyncClient
+    live_server: LiveServer, provider_client: AsyncClient
 ) -> None:
     async with connect_socket(live_server) as socket:
-        await socket.send(json.dumps({"token": get_token(owner_client)}))
+        await socket.send(json.dumps({"token": get_token(provider_client)}))
 
         assert await receive_frame(socket) == {"type": "ready"}
 
@@ -58,21 +58,21 @@ async def test_missing_first_frame_closes_with_4401_after_timeout(
 
 
 async def test_revoked_token_closes_with_4401(
-    live_server: LiveServer, owner_client: AsyncClient
+    live_server: LiveServer, provider_client: AsyncClient
 ) -> None:
-    await owner_client.post("/auth/logout")
+    await provider_client.post("/auth/logout")
 
     async with connect_socket(live_server) as socket:
-        await socket.send(json.dumps({"token": get_token(owner_client)}))
+        await socket.send(json.dumps({"token": get_token(provider_client)}))
 
         assert await receive_close_code(socket) == 4401
 
 
 async def test_sign_out_closes_socket_with_4401(
-    live_server: LiveServer, owner_client: AsyncClient
+    live_server: LiveServer, provider_client: AsyncClient
 ) -> None:
-    async with open_ready_socket(live_server, owner_client) as socket:
-        await owner_client.post("/auth/logout")
+    async with open_ready_socket(live_server, provider_client) as socket:
+        await provider_client.post("/auth/logout")
 
         assert await receive_close_code(socket) == 4401
 
@@ -81,11 +81,11 @@ async def test_sign_out_keeps_socket_of_other_session(
     live_server: LiveServer,
     create_client: ClientFactory,
     events: ProjectEvents,
-    member: User,
-    member_client: AsyncClient,
+    customer: User,
+    customer_client: AsyncClient,
 ) -> None:
-    async with open_ready_socket(live_server, await create_client(member)) as socket:
-        await member_client.post("/auth/logout")
+    async with open_ready_socket(live_server, await create_client(customer)) as socket:
+        await customer_client.post("/auth/logout")
 
         job = await events.create_job()
 
@@ -95,13 +95,13 @@ async def test_sign_out_keeps_socket_of_other_session(
 async def test_signed_out_device_gets_no_push(
     create_client: ClientFactory,
     events: ProjectEvents,
-    member: User,
-    member_client: AsyncClient,
+    customer: User,
+    customer_client: AsyncClient,
     push_sender: RecordingPushSender,
 ) -> None:
-    await register_device(member_client, push_token="signed-out")
-    await register_device(await create_client(member), push_token="signed-in")
-    await member_client.post("/auth/logout")
+    await register_device(customer_client, push_token="signed-out")
+    await register_device(await create_client(customer), push_token="signed-in")
+    await customer_client.post("/auth/logout")
 
     await events.create_job(title="Dimmer", status="done")
 
@@ -110,19 +110,22 @@ async def test_signed_out_device_gets_no_push(
 
 
 async def test_account_deletion_closes_socket_of_other_session(
-    live_server: LiveServer, create_client: ClientFactory, owner: User, owner_client: AsyncClient
+    live_server: LiveServer,
+    create_client: ClientFactory,
+    provider: User,
+    provider_client: AsyncClient,
 ) -> None:
-    async with open_ready_socket(live_server, await create_client(owner)) as socket:
-        await owner_client.delete("/me")
+    async with open_ready_socket(live_server, await create_client(provider)) as socket:
+        await provider_client.delete("/me")
 
         assert await receive_close_code(socket) == 4401
 
 
 async def test_cleanup_closes_socket_of_expired_token(
-    live_server: LiveServer, owner_client: AsyncClient
+    live_server: LiveServer, provider_client: AsyncClient
 ) -> None:
     state = live_server.app.state
-    async with open_ready_socket(live_server, owner_client) as socket:
+    async with open_ready_socket(live_server, provider_client) as socket:
         with advance_clock(days=TOKEN_TTL_DAYS):
             await close_expired_sockets(state.session_factory, state.socket_registry)
 
@@ -130,24 +133,24 @@ async def test_cleanup_closes_socket_of_expired_token(
 
 
 async def test_closed_socket_is_unregistered(
-    live_server: LiveServer, owner_client: AsyncClient
+    live_server: LiveServer, provider_client: AsyncClient
 ) -> None:
     socket_registry = live_server.app.state.socket_registry
 
     async def is_registry_empty() -> bool:
         return socket_registry.list_all_clients() == []
 
-    async with open_ready_socket(live_server, owner_client):
+    async with open_ready_socket(live_server, provider_client):
         assert not await is_registry_empty()
 
     await wait_until(is_registry_empty)
 
 
 async def test_open_sockets_hold_no_database_connection(
-    live_server: LiveServer, owner_client: AsyncClient
+    live_server: LiveServer, provider_client: AsyncClient
 ) -> None:
     async with AsyncExitStack() as exit_stack:
         for _ in range(POOL_SIZE + 1):
-            await exit_stack.enter_async_context(open_ready_socket(live_server, owner_client))
+            await exit_stack.enter_async_context(open_ready_socket(live_server, provider_client))
 
         assert live_server.app.state.engine.pool.checkedout() == 0

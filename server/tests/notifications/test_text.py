@@ -19,18 +19,18 @@ from tests.notifications.expected_titles import ENGLISH_TITLE_BY_KIND, ITALIAN_T
 
 
 async def find_notification(events: ProjectEvents, kind: NotificationKind) -> dict:
-    """Return the only notification of `kind`, whether the owner or the member has it."""
+    """Return the only notification of `kind`, whether the provider or the customer has it."""
     items = [
-        *await list_notifications(events.owner_client),
-        *await list_notifications(events.member_client),
+        *await list_notifications(events.provider_client),
+        *await list_notifications(events.customer_client),
     ]
     [notification] = [item for item in items if item["kind"] == kind]
     return notification
 
 
 async def set_language(events: ProjectEvents, language: Language) -> None:
-    await events.owner_client.patch("/me", json={"language": language})
-    await events.member_client.patch("/me", json={"language": language})
+    await events.provider_client.patch("/me", json={"language": language})
+    await events.customer_client.patch("/me", json={"language": language})
 
 
 @pytest.mark.parametrize("kind", NotificationKind)
@@ -52,9 +52,9 @@ async def test_title_follows_later_change_to_italian(
 
 
 async def test_title_ignores_language_of_actor(
-    events: ProjectEvents, owner_client: AsyncClient
+    events: ProjectEvents, provider_client: AsyncClient
 ) -> None:
-    await owner_client.patch("/me", json={"language": "it"})
+    await provider_client.patch("/me", json={"language": "it"})
 
     await events.create_job()
 
@@ -100,13 +100,13 @@ async def test_title_keeps_braces_of_job_title(events: ProjectEvents) -> None:
 
 
 async def test_title_hides_name_of_deleted_account(
-    events: ProjectEvents, owner_client: AsyncClient, member_client: AsyncClient
+    events: ProjectEvents, provider_client: AsyncClient, customer_client: AsyncClient
 ) -> None:
     await events.accept_job()
 
-    await member_client.delete("/me")
+    await customer_client.delete("/me")
 
-    [notification] = await list_notifications(owner_client)
+    [notification] = await list_notifications(provider_client)
     assert notification["title"] == "Deleted user accepted Hallway dimmer"
 
 
@@ -155,6 +155,6 @@ async def test_request_does_not_take_reason_of_its_answer(
 async def test_body_is_the_reason_of_an_acceptance(events: ProjectEvents) -> None:
     job = await events.create_job()
 
-    await post_json(events.member_client, f"/jobs/{job['id']}/accept", version=1, reason=REASON)
+    await post_json(events.customer_client, f"/jobs/{job['id']}/accept", version=1, reason=REASON)
 
     assert (await find_notification(events, NotificationKind.JOB_ACCEPTED))["body"] == REASON

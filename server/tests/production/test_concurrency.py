@@ -25,9 +25,9 @@ from tests.support.server_process import ServerProcess
 
 @pytest.fixture
 async def client(
-    server_process: ServerProcess, owner_client: AsyncClient
+    server_process: ServerProcess, provider_client: AsyncClient
 ) -> AsyncIterator[AsyncClient]:
-    async with server_process.connect_client(owner_client) as client:
+    async with server_process.connect_client(provider_client) as client:
         yield client
 
 
@@ -74,11 +74,11 @@ async def test_address_is_invited_once(client: AsyncClient, project: Project) ->
     assert statuses == {201: 1, 409: 9}
 
 
-async def test_owner_sends_100_invite_emails_across_projects(
-    client: AsyncClient, session: AsyncSession, settings: Settings, owner: User
+async def test_provider_sends_100_invite_emails_across_projects(
+    client: AsyncClient, session: AsyncSession, settings: Settings, provider: User
 ) -> None:
-    await record_invite_emails(session, settings, owner, 95)
-    projects = [await create_project(session, owner) for _ in range(20)]
+    await record_invite_emails(session, settings, provider, 95)
+    projects = [await create_project(session, provider) for _ in range(20)]
 
     statuses = await count_statuses(post_invite(client, project, EMAIL) for project in projects)
 
@@ -91,7 +91,7 @@ async def test_job_gets_10_attachments(client: AsyncClient, job: Job) -> None:
     assert statuses == {201: 10, 409: 10}
 
 
-@pytest.mark.usefixtures("member")
+@pytest.mark.usefixtures("customer")
 async def test_request_gets_one_reminder(
     client: AsyncClient, session: AsyncSession, project: Project
 ) -> None:
@@ -103,7 +103,7 @@ async def test_request_gets_one_reminder(
     assert statuses == {200: 1, 429: 9}
 
 
-@pytest.mark.usefixtures("member")
+@pytest.mark.usefixtures("customer")
 async def test_200_simultaneous_connections_all_succeed(client: AsyncClient, job: Job) -> None:
     calls = []
     for _ in range(50):

@@ -25,15 +25,15 @@ async def test_log_holds_no_code_token_address_or_job_text(
     server_process: ServerProcess,
     anonymous_client: AsyncClient,
     sent_emails: list[Email],
-    owner: User,
+    provider: User,
     project: Project,
 ) -> None:
     async with server_process.connect_client(anonymous_client) as client:
-        code = await request_code(client, sent_emails, owner.email)
-        token = (await verify_code(client, code, owner.email)).json()["token"]
+        code = await request_code(client, sent_emails, provider.email)
+        token = (await verify_code(client, code, provider.email)).json()["token"]
         client.headers["Authorization"] = f"Bearer {token}"
         await send_job_text(client, project)
 
     log = server_process.read_log()
     assert "GET /jobs" in log
-    assert [value for value in (code, token, owner.email, JOB_TEXT) if value in log] == []
+    assert [value for value in (code, token, provider.email, JOB_TEXT) if value in log] == []

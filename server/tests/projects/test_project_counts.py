@@ -29,70 +29,74 @@ async def job_per_billing_status(session: AsyncSession, project: Project) -> Non
 
 @pytest.mark.usefixtures("job_per_billing_status")
 async def test_project_counts_all_jobs_and_done_jobs(
-    owner_client: AsyncClient, project: Project
+    provider_client: AsyncClient, project: Project
 ) -> None:
-    body = await get_project(owner_client, project)
+    body = await get_project(provider_client, project)
 
     assert (body["jobCount"], body["doneCount"]) == (5, 4)
 
 
 @pytest.mark.usefixtures("job_per_billing_status")
 async def test_uninvoiced_totals_cover_eligible_requested_and_approved_jobs(
-    owner_client: AsyncClient, project: Project
+    provider_client: AsyncClient, project: Project
 ) -> None:
-    body = await get_project(owner_client, project)
+    body = await get_project(provider_client, project)
 
     assert (body["uninvoicedCount"], body["uninvoicedAmount"]) == (3, "30.30")
 
 
 async def test_uninvoiced_amount_can_exceed_maximum_job_amount(
-    owner_client: AsyncClient, session: AsyncSession, project: Project
+    provider_client: AsyncClient, session: AsyncSession, project: Project
 ) -> None:
     for _ in range(2):
         await create_done_job(session, project, amount=Decimal("99999999.99"))
 
-    assert (await get_project(owner_client, project))["uninvoicedAmount"] == "199999999.98"
+    assert (await get_project(provider_client, project))["uninvoicedAmount"] == "199999999.98"
 
 
 async def test_pending_job_count_omits_answered_and_invoiced_jobs(
-    member_client: AsyncClient, session: AsyncSession, project: Project
+    customer_client: AsyncClient, session: AsyncSession, project: Project
 ) -> None:
     for acceptance in JobAcceptance:
         await create_job(session, project, acceptance=acceptance)
     await create_job_with_billing_status(session, project, BillingStatus.INVOICED)
 
-    assert (await get_project(member_client, project))["pendingJobCount"] == 1
+    assert (await get_project(customer_client, project))["pendingJobCount"] == 1
 
 
 async def test_project_counts_pending_and_approved_requests(
-    owner_client: AsyncClient, session: AsyncSession, project: Project
+    provider_client: AsyncClient, session: AsyncSession, project: Project
 ) -> None:
     for state in BillingRequestState:
         await save_row(session, BillingRequest(id=uuid4(), project_id=project.id, state=state))
 
-    body = await get_project(owner_client, project)
+    body = await get_project(provider_client, project)
 
     assert (body["pendingRequestCount"], body["approvedRequestCount"]) == (1, 2)
 
 
 @pytest.mark.usefixtures("job_per_billing_status")
 async def test_counts_omit_other_projects(
-    owner_client: AsyncClient, session: AsyncSession, owner: User
+    provider_client: AsyncClient, session: AsyncSession, provider: User
 ) -> None:
-    body = await get_project(owner_client, await create_project(session, owner))
+    body = await get_project(provider_client, await create_project(session, provider))
 
     assert (body["jobCount"], body["pendingJobCount"], body["pendingRequestCount"]) == (0, 0, 0)
 
 
 @pytest.mark.parametrize("project_count", [1, 10])
 async def test_list_projects_executes_two_statements(
-    app: FastAPI, owner_client: AsyncClient, session: AsyncSession, owner: User, project_count: int
+    app: FastAPI,
+    provider_client: AsyncClient,
+    session: AsyncSession,
+    provider: User,
+    project_count: int,
 ) -> None:
     for _ in range(project_count):
-        await create_job(session, await create_project(session, owner))
+        await create_job(session, await create_project(session, provider))
 
     with record_statements(app) as statements:
-        response = await owner_client.get("/projects")
+        response = await provider_client.get("/projects")
 
     assert len(response.json()) == project_count
     assert len(statements) == 2

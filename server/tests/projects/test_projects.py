@@ -15,11 +15,11 @@ from tests.support.factories import create_invite, create_project
 
 
 async def test_create_project_returns_empty_project_with_provider_role(
-    owner_client: AsyncClient, owner: User
+    provider_client: AsyncClient, provider: User
 ) -> None:
     body = {"id": str(uuid4()), "name": " Office rewiring ", "customerCompany": "Studio Rossi"}
 
-    response = await owner_client.post("/projects", json=body)
+    response = await provider_client.post("/projects", json=body)
 
     assert response.status_code == 201
     assert response.json() == {
@@ -28,7 +28,7 @@ async def test_create_project_returns_empty_project_with_provider_role(
         "customerCompany": "Studio Rossi",
         "archived": False,
         "createdAt": ANY,
-        "owner": {"id": str(owner.id), "displayName": owner.display_name},
+        "owner": {"id": str(provider.id), "displayName": provider.display_name},
         "role": "provider",
         "jobCount": 0,
         "doneCount": 0,
@@ -41,37 +41,45 @@ async def test_create_project_returns_empty_project_with_provider_role(
 
 
 async def test_create_project_returns_stored_project_on_retry(
-    owner_client: AsyncClient, project: Project
+    provider_client: AsyncClient, project: Project
 ) -> None:
-    response = await owner_client.post("/projects", json={"id": str(project.id), "name": "Other"})
+    response = await provider_client.post(
+        "/projects", json={"id": str(project.id), "name": "Other"}
+    )
 
     assert response.status_code == 201
     assert response.json()["name"] == project.name
 
 
 async def test_create_project_stores_one_row_for_concurrent_retries(
-    owner_client: AsyncClient, session: AsyncSession
+    provider_client: AsyncClient, session: AsyncSession
 ) -> None:
     body = {"id": str(uuid4()), "name": "Office rewiring"}
 
-    responses = await asyncio.gather(*(owner_client.post("/projects", json=body) for _ in range(4)))
+    responses = await asyncio.gather(
+        *(provider_client.post("/projects", json=body) for _ in range(4))
+    )
 
     assert [response.status_code for response in responses] == [201] * 4
     assert await count_rows(session, Project) == 1
 
 
-async def test_create_project_returns_409_for_id_of_another_owner(
-    member_client: AsyncClient, project: Project
+async def test_create_project_returns_409_for_id_of_another_provider(
+    customer_client: AsyncClient, project: Project
 ) -> None:
-    response = await member_client.post("/projects", json={"id": str(project.id), "name": "Mine"})
+    response = await customer_client.post("/projects", json={"id": str(project.id), "name": "Mine"})
 
     assert_error(response, 409, "id_conflict")
 
 
-async def test_create_project_counts_name_length_in_code_points(owner_client: AsyncClient) -> None:
+async def test_create_project_counts_name_length_in_code_points(
+    provider_client: AsyncClient,
+) -> None:
     name = "🔌" * 80
 
-    response = await owner_client.post("/projects", json={"id": str(uuid4()), "name": f" {name} "})
+    response = await provider_client.post(
+        "/projects", json={"id": str(uuid4()), "name": f" {name} "}
+    )
 
     assert response.json()["name"] == name
 
@@ -87,21 +95,21 @@ async def test_create_project_counts_name_length_in_code_points(owner_client: As
     ],
 )
 async def test_create_project_returns_422_for_invalid_field(
-    owner_client: AsyncClient, field_name: str, value: str | None
+    provider_client: AsyncClient, field_name: str, value: str | None
 ) -> None:
     body = {"id": str(uuid4()), "name": "Office rewiring", field_name: value}
 
-    response = await owner_client.post("/projects", json=body)
+    response = await provider_client.post("/projects", json=body)
 
     assert_invalid_field(response, field_name)
 
 
 async def test_list_projects_returns_both_roles_newest_first(
-    member_client: AsyncClient, session: AsyncSession, member: User, project: Project
+    customer_client: AsyncClient, session: AsyncSession, customer: User, project: Project
 ) -> None:
-    owned_project = await create_project(session, member)
+    owned_project = await create_project(session, customer)
 
-    response = await member_client.get("/projects")
+    response = await customer_client.get("/projects")
 
     assert [(item["id"], item["role"]) for item in response.json()] == [
         (str(owned_project.id), "provider"),
@@ -110,19 +118,19 @@ async def test_list_projects_returns_both_roles_newest_first(
 
 
 async def test_list_projects_includes_archived_project(
-    owner_client: AsyncClient, session: AsyncSession, owner: User
+    provider_client: AsyncClient, session: AsyncSession, provider: User
 ) -> None:
-    await create_project(session, owner, archived=True)
+    await create_project(session, provider, archived=True)
 
-    response = await owner_client.get("/projects")
+    response = await provider_client.get("/projects")
 
     assert [item["archived"] for item in response.json()] == [True]
 
 
 async def test_list_projects_omits_project_of_removed_member(
-    removed_member_client: AsyncClient,
+    removed_customer_client: AsyncClient,
 ) -> None:
-    response = await removed_member_client.get("/projects")
+    response = await removed_customer_client.get("/projects")
 
     assert response.json() == []
 
@@ -138,11 +146,11 @@ async def test_list_projects_omits_project_with_inactive_invite(
 
 
 async def test_update_project_changes_only_sent_fields(
-    owner_client: AsyncClient, session: AsyncSession, owner: User
+    provider_client: AsyncClient, session: AsyncSession, provider: User
 ) -> None:
-    project = await create_project(session, owner, customer_company="Studio Rossi")
+    project = await create_project(session, provider, customer_company="Studio Rossi")
 
-    await owner_client.patch(f"/projects/{project.id}", json={"name": "Warehouse"})
+    await provider_client.patch(f"/projects/{project.id}", json={"name": "Warehouse"})
 
     await session.refresh(project)
     assert (project.name, project.customer_company) == ("Warehouse", "Studio Rossi")
@@ -150,11 +158,11 @@ async def test_update_project_changes_only_sent_fields(
 
 @pytest.mark.parametrize("empty_value", [None, "", "  "])
 async def test_update_project_clears_customer_company(
-    owner_client: AsyncClient, session: AsyncSession, owner: User, empty_value: str | None
+    provider_client: AsyncClient, session: AsyncSession, provider: User, empty_value: str | None
 ) -> None:
-    project = await create_project(session, owner, customer_company="Studio Rossi")
+    project = await create_project(session, provider, customer_company="Studio Rossi")
 
-    response = await owner_client.patch(
+    response = await provider_client.patch(
         f"/projects/{project.id}", json={"customerCompany": empty_value}
     )
 
@@ -163,30 +171,30 @@ async def test_update_project_clears_customer_company(
 
 @pytest.mark.parametrize("archived", [True, False])
 async def test_update_project_archives_and_restores(
-    owner_client: AsyncClient, session: AsyncSession, owner: User, archived: bool
+    provider_client: AsyncClient, session: AsyncSession, provider: User, archived: bool
 ) -> None:
-    project = await create_project(session, owner, archived=not archived)
+    project = await create_project(session, provider, archived=not archived)
 
-    response = await owner_client.patch(f"/projects/{project.id}", json={"archived": archived})
+    response = await provider_client.patch(f"/projects/{project.id}", json={"archived": archived})
 
     assert response.json()["archived"] is archived
 
 
 @pytest.mark.parametrize("field_name", ["name", "archived"])
 async def test_update_project_returns_422_for_null_in_required_field(
-    owner_client: AsyncClient, project: Project, field_name: str
+    provider_client: AsyncClient, project: Project, field_name: str
 ) -> None:
-    response = await owner_client.patch(f"/projects/{project.id}", json={field_name: None})
+    response = await provider_client.patch(f"/projects/{project.id}", json={field_name: None})
 
     assert_invalid_field(response, field_name)
 
 
 async def test_list_projects_puts_project_with_newest_job_first(
-    session: AsyncSession, owner_client: AsyncClient, owner: User, project: Project
+    session: AsyncSession, provider_client: AsyncClient, provider: User, project: Project
 ) -> None:
-    newer_project = await create_project(session, owner)
+    newer_project = await create_project(session, provider)
     await create_job(session, project)
 
-    response = await owner_client.get("/projects")
+    response = await provider_client.get("/projects")
 
     assert [item["id"] for item in response.json()] == [str(project.id), str(newer_project.id)]

@@ -31,8 +31,8 @@ async def create_user(session: AsyncSession, **fields: object) -> User:
     return await save_row(session, User(**defaults | fields))
 
 
-async def create_project(session: AsyncSession, owner: User, **fields: object) -> Project:
-    defaults = {"id": uuid4(), "owner_id": owner.id, "name": "Office rewiring"}
+async def create_project(session: AsyncSession, provider: User, **fields: object) -> Project:
+    defaults = {"id": uuid4(), "owner_id": provider.id, "name": "Office rewiring"}
     return await save_row(session, Project(**defaults | fields))
 
 

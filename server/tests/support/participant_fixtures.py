@@ -14,13 +14,13 @@ from tests.support.factories import create_membership, create_project, create_us
 
 
 @pytest.fixture
-async def owner(session: AsyncSession) -> User:
+async def provider(session: AsyncSession) -> User:
     return await create_user(session, email="owner@example.com", display_name="Marco Bianchi")
 
 
 @pytest.fixture
-async def project(session: AsyncSession, owner: User) -> Project:
-    return await create_project(session, owner)
+async def project(session: AsyncSession, provider: User) -> Project:
+    return await create_project(session, provider)
 
 
 @pytest.fixture
@@ -35,12 +35,12 @@ async def membership(session: AsyncSession, project: Project) -> Membership:
 
 
 @pytest.fixture
-async def member(session: AsyncSession, membership: Membership) -> User:
+async def customer(session: AsyncSession, membership: Membership) -> User:
     return await session.get_one(User, membership.user_id)
 
 
 @pytest.fixture
-async def removed_member(session: AsyncSession, project: Project) -> User:
+async def removed_customer(session: AsyncSession, project: Project) -> User:
     user = await create_user(session, email="removed@example.com", display_name="Paolo Verdi")
     await create_membership(session, project, user, status=MembershipStatus.REMOVED)
     return user
@@ -52,18 +52,20 @@ async def non_member(session: AsyncSession) -> User:
 
 
 @pytest.fixture
-async def owner_client(create_client: ClientFactory, owner: User) -> AsyncClient:
-    return await create_client(owner)
+async def provider_client(create_client: ClientFactory, provider: User) -> AsyncClient:
+    return await create_client(provider)
 
 
 @pytest.fixture
-async def member_client(create_client: ClientFactory, member: User) -> AsyncClient:
-    return await create_client(member)
+async def customer_client(create_client: ClientFactory, customer: User) -> AsyncClient:
+    return await create_client(customer)
 
 
 @pytest.fixture
-async def removed_member_client(create_client: ClientFactory, removed_member: User) -> AsyncClient:
-    return await create_client(removed_member)
+async def removed_customer_client(
+    create_client: ClientFactory, removed_customer: User
+) -> AsyncClient:
+    return await create_client(removed_customer)
 
 
 @pytest.fixture

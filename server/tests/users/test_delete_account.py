@@ -22,118 +22,121 @@ from tests.support.factories import create_invite, create_project
 
 @pytest.fixture
 async def member_contributions(
-    member_client: AsyncClient, session: AsyncSession, member: User, job: Job
+    customer_client: AsyncClient, session: AsyncSession, customer: User, job: Job
 ) -> None:
-    await create_comment(session, job, member)
-    await upload_attachment(member_client, job)
-    (await member_client.put(f"/jobs/{job.id}/like")).raise_for_status()
-    (await member_client.post(f"/jobs/{job.id}/accept", json={"version": 1})).raise_for_status()
+    await create_comment(session, job, customer)
+    await upload_attachment(customer_client, job)
+    (await customer_client.put(f"/jobs/{job.id}/like")).raise_for_status()
+    (await customer_client.post(f"/jobs/{job.id}/accept", json={"version": 1})).raise_for_status()
 
 
-async def test_delete_account_revokes_token(owner_client: AsyncClient) -> None:
-    await owner_client.delete("/me")
+async def test_delete_account_revokes_token(provider_client: AsyncClient) -> None:
+    await provider_client.delete("/me")
 
-    assert_error(await owner_client.get("/me"), 401, "unauthenticated")
+    assert_error(await provider_client.get("/me"), 401, "unauthenticated")
 
 
 @pytest.mark.usefixtures("member_contributions")
-async def test_delete_owner_deletes_every_row_of_the_projects(
-    owner_client: AsyncClient, session: AsyncSession, project: Project
+async def test_delete_provider_deletes_every_row_of_the_projects(
+    provider_client: AsyncClient, session: AsyncSession, project: Project
 ) -> None:
     for billing_status in BillingStatus:
         await create_job_with_billing_status(session, project, billing_status)
 
-    await owner_client.delete("/me")
+    await provider_client.delete("/me")
 
     row_counts = {name: len(rows) for name, rows in (await dump_all_rows(session)).items() if rows}
     assert row_counts == {"user_account": 1, "session_token": 1}
 
 
 @pytest.mark.usefixtures("member_contributions")
-async def test_delete_owner_deletes_files_of_the_projects(
-    owner_client: AsyncClient, file_storage: InMemoryFileStorage
+async def test_delete_provider_deletes_files_of_the_projects(
+    provider_client: AsyncClient, file_storage: InMemoryFileStorage
 ) -> None:
-    await owner_client.delete("/me")
+    await provider_client.delete("/me")
 
     assert file_storage.files == {}
 
 
 async def test_delete_member_deletes_only_own_files(
-    owner_client: AsyncClient,
-    member_client: AsyncClient,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
     job: Job,
     file_storage: InMemoryFileStorage,
 ) -> None:
-    await upload_attachment(owner_client, job)
+    await upload_attachment(provider_client, job)
     owner_file_keys = set(file_storage.files)
-    await upload_attachment(member_client, job)
+    await upload_attachment(customer_client, job)
 
-    await member_client.delete("/me")
+    await customer_client.delete("/me")
 
     assert set(file_storage.files) == owner_file_keys
 
 
 @pytest.mark.usefixtures("member_contributions")
 async def test_delete_member_deletes_comments_likes_and_attachments(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    await member_client.delete("/me")
+    await customer_client.delete("/me")
 
-    body = (await owner_client.get(f"/jobs/{job.id}")).json()
+    body = (await provider_client.get(f"/jobs/{job.id}")).json()
     assert (body["commentCount"], body["likeCount"], body["attachments"]) == (0, 0, [])
 
 
 @pytest.mark.usefixtures("member_contributions")
 async def test_delete_member_keeps_job_answer_without_actor(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    await member_client.delete("/me")
+    await customer_client.delete("/me")
 
-    events = (await owner_client.get(f"/jobs/{job.id}/events")).json()
+    events = (await provider_client.get(f"/jobs/{job.id}/events")).json()
     assert [(event["kind"], event["actor"]) for event in events] == [("accepted", None)]
 
 
 async def test_delete_member_keeps_billing_answer_without_actor(
-    owner_client: AsyncClient, member_client: AsyncClient, session: AsyncSession, project: Project
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    session: AsyncSession,
+    project: Project,
 ) -> None:
     request_id = str(uuid4())
     job_ids = [str((await create_done_job(session, project)).id)]
-    await owner_client.post(
+    await provider_client.post(
         f"/projects/{project.id}/billing-requests", json={"id": request_id, "jobIds": job_ids}
     )
-    await member_client.post(f"/billing-requests/{request_id}/approve", json={"jobIds": job_ids})
+    await customer_client.post(f"/billing-requests/{request_id}/approve", json={"jobIds": job_ids})
 
-    await member_client.delete("/me")
+    await customer_client.delete("/me")
 
-    body = (await owner_client.get(f"/billing-requests/{request_id}")).json()
+    body = (await provider_client.get(f"/billing-requests/{request_id}")).json()
     assert (body["state"], body["answeredBy"]) == ("accepted", None)
 
 
 @pytest.mark.usefixtures("member_contributions")
 async def test_delete_account_leaves_no_name_or_address_in_any_row(
-    member_client: AsyncClient, session: AsyncSession, owner: User, member: User
+    customer_client: AsyncClient, session: AsyncSession, provider: User, customer: User
 ) -> None:
-    await create_invite(session, await create_project(session, owner), member.email)
-    await post_code_request(member_client, member.email)
+    await create_invite(session, await create_project(session, provider), customer.email)
+    await post_code_request(customer_client, customer.email)
 
-    await member_client.delete("/me")
+    await customer_client.delete("/me")
 
     database_text = str(await dump_all_rows(session))
-    assert member.email not in database_text
-    assert member.display_name not in database_text
+    assert customer.email not in database_text
+    assert customer.display_name not in database_text
 
 
 async def test_delete_account_succeeds_alongside_concurrent_writes(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
     comments_path = f"/jobs/{job.id}/comments"
 
     deletion, *writes = await asyncio.gather(
-        member_client.delete("/me"),
-        member_client.post(comments_path, json={"id": str(uuid4()), "body": "Thanks"}),
-        member_client.post("/projects", json={"id": str(uuid4()), "name": "Garden"}),
-        member_client.patch("/me", json={"displayName": "Giulia"}),
-        owner_client.post(comments_path, json={"id": str(uuid4()), "body": "Done"}),
+        customer_client.delete("/me"),
+        customer_client.post(comments_path, json={"id": str(uuid4()), "body": "Thanks"}),
+        customer_client.post("/projects", json={"id": str(uuid4()), "name": "Garden"}),
+        customer_client.patch("/me", json={"displayName": "Giulia"}),
+        provider_client.post(comments_path, json={"id": str(uuid4()), "body": "Done"}),
     )
 
     assert deletion.status_code == 204
@@ -141,10 +144,10 @@ async def test_delete_account_succeeds_alongside_concurrent_writes(
 
 
 async def test_delete_member_deletes_notifications_of_own_likes(
-    owner_client: AsyncClient, member_client: AsyncClient, job: Job
+    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
-    (await member_client.put(f"/jobs/{job.id}/like")).raise_for_status()
+    (await customer_client.put(f"/jobs/{job.id}/like")).raise_for_status()
 
-    await member_client.delete("/me")
+    await customer_client.delete("/me")
 
-    assert await list_notification_titles(owner_client) == []
+    assert await list_notification_titles(provider_client) == []

@@ -11,13 +11,13 @@ from tests.support.factories import create_user
     "changes", [{"displayName": "Marco B."}, {"language": "it"}, {"notificationsEnabled": False}]
 )
 async def test_update_profile_changes_only_sent_field(
-    owner_client: AsyncClient, changes: dict[str, object]
+    provider_client: AsyncClient, changes: dict[str, object]
 ) -> None:
-    original_profile = (await owner_client.get("/me")).json()
+    original_profile = (await provider_client.get("/me")).json()
 
-    await owner_client.patch("/me", json=changes)
+    await provider_client.patch("/me", json=changes)
 
-    assert (await owner_client.get("/me")).json() == original_profile | changes
+    assert (await provider_client.get("/me")).json() == original_profile | changes
 
 
 @pytest.mark.parametrize(
@@ -37,8 +37,8 @@ async def test_only_display_name_completes_profile(
     assert response.json()["isProfileComplete"] is expected_is_complete
 
 
-async def test_update_profile_ignores_email(owner_client: AsyncClient) -> None:
-    response = await owner_client.patch("/me", json={"email": "other@example.com"})
+async def test_update_profile_ignores_email(provider_client: AsyncClient) -> None:
+    response = await provider_client.patch("/me", json={"email": "other@example.com"})
 
     assert response.json()["email"] == "owner@example.com"
 
@@ -55,6 +55,6 @@ async def test_update_profile_ignores_email(owner_client: AsyncClient) -> None:
     ],
 )
 async def test_update_profile_returns_422_for_invalid_field(
-    owner_client: AsyncClient, field_name: str, value: str | None
+    provider_client: AsyncClient, field_name: str, value: str | None
 ) -> None:
-    assert_invalid_field(await owner_client.patch("/me", json={field_name: value}), field_name)
+    assert_invalid_field(await provider_client.patch("/me", json={field_name: value}), field_name)
