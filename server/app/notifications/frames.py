@@ -1,8 +1,11 @@
 """The JSON frames and close codes of the `/ws` WebSocket."""
 
 from enum import IntEnum
-from typing import Literal
+from typing import Literal, get_args
 from uuid import UUID
+
+from fastapi.openapi.constants import REF_TEMPLATE
+from pydantic.json_schema import JsonSchemaValue
 
 from app.core.schemas import ApiModel
 from app.notifications.schemas import NotificationRead
@@ -37,3 +40,14 @@ class PushFrame(ApiModel):
 
 
 ServerFrame = ReadyFrame | ChangeFrame | PushFrame
+
+
+def build_frame_schemas() -> dict[str, JsonSchemaValue]:
+    """Return the frames as OpenAPI components. FastAPI documents no WebSocket route."""
+    schemas = {}
+    for frame_class in (AuthenticationFrame, *get_args(ServerFrame)):
+        schema = frame_class.model_json_schema(ref_template=REF_TEMPLATE, mode="serialization")
+        # The nested models are components already, because HTTP routes return them.
+        schema.pop("$defs", None)
+        schemas[frame_class.__name__] = schema
+    return schemas
