@@ -1,13 +1,16 @@
 """Keyset pagination in descending order. A cursor encodes the sort key of a page's last item."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Sequence
-from typing import Any, Generic, TypeVar
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass
+from typing import Any, Generic, Protocol, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, Select, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import Integer, SQLColumnExpression, bindparam, tuple_
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from app.core.errors import InvalidFieldError
 from app.core.schemas import ApiModel, TimestampInput
@@ -18,6 +21,8 @@ MAX_PAGE_SIZE = 100
 ItemT = TypeVar("ItemT")
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 SortKey = tuple[object, ...]
+# Selects the sort columns of a list's rows. The last one is the id.
+SortKeySelect = Select[*tuple[Any, ...]]
 
 TIMESTAMP_AND_ID: TypeAdapter[SortKey] = TypeAdapter(tuple[TimestampInput, UUID])
 ROW_LIMIT = bindparam("row_limit", type_=Integer())
@@ -37,6 +42,55 @@ class PageQuery(ApiModel):
 class Page(ApiModel, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
+
+
+class HasId(Protocol):
+    @property
+    def id(self) -> UUID: ...
+
+
+ItemWithIdT = TypeVar("ItemWithIdT", bound=HasId)
+
+
+@dataclass(frozen=True)
+class IdPage:
+    """The ids of a page. They come from an index, so joins and counts run for these rows only."""
+
+    ids: list[UUID]
+    next_cursor: str | None
+
+    # The return type is quoted because Pydantic cannot build a schema for a protocol.
+    def to_page(self, items: Iterable[ItemWithIdT]) -> "Page[ItemWithIdT]":
+        """Return the page of the `items` that were read for `ids`, in the order of `ids`."""
+        sorted_items = sorted(items, key=lambda item: self.ids.index(item.id))
+        return Page(items=sorted_items, next_cursor=self.next_cursor)
+
+
+async def fetch_id_page(
+    session: AsyncSession,
+    sort_keys: SortKeySelect,
+    page_query: PageQuery,
+    sort_key_type: TypeAdapter[SortKey] = TIMESTAMP_AND_ID,
+) -> IdPage:
+    """Return the ids of the page that follows the cursor. Raises 422 for a malformed cursor."""
+    rows = (await session.exec(limit_to_page(sort_keys, page_query, sort_key_type))).all()
+    page_rows = rows[: page_query.limit]
+    has_next_page = len(rows) > page_query.limit
+    next_cursor = _encode_cursor(tuple(page_rows[-1])) if has_next_page else None
+    return IdPage(ids=[row[-1] for row in page_rows], next_cursor=next_cursor)
+
+
+def limit_to_page(
+    sort_keys: SortKeySelect, page_query: PageQuery, sort_key_type: TypeAdapter[SortKey]
+) -> SortKeySelect:
+    """Add the cursor condition, the order and the limit. Raises 422 for a malformed cursor."""
+    sort_columns = sort_keys.selected_columns
+    if page_query.cursor is not None:
+        last_sort_key = _decode_cursor(page_query.cursor, sort_key_type)
+        sort_keys = sort_keys.where(tuple_(*sort_columns) < last_sort_key)
+    descending_columns = [column.desc() for column in sort_columns]
+    # The extra row shows whether a next page exists.
+    return sort_keys.order_by(*descending_columns).limit(page_query.limit + 1)
 
 
 def paginate_statement(

@@ -1,8 +1,8 @@
 """A job's events, which both sides rely on in a dispute."""
 
-from uuid import UUID, uuid4
+from collections.abc import Sequence
+from uuid import UUID
 
-from sqlalchemy import bindparam, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,41 +17,54 @@ _KINDS_WITH_AMOUNT = frozenset(
     {JobEventKind.CREATED, JobEventKind.EDITED, JobEventKind.ACCEPTED, JobEventKind.REJECTED}
 )
 
-# "raw" skips the bulk INSERT machinery of the ORM.
-_INSERT_EVENT = insert(JobEvent).execution_options(dml_strategy="raw")
-_SELECT_EVENTS = (
-    select(JobEvent, User)
-    .outerjoin(User, col(User.id) == JobEvent.actor_id)
-    .where(col(JobEvent.job_id) == bindparam("job_id"))
-    .order_by(col(JobEvent.sequence_number))
-)
-
 
 async def list_job_events(session: AsyncSession, user: User, job_id: UUID) -> list[JobEventRead]:
     """List the events oldest first. Raises like `authorize_job`."""
     await authorize_job(session, user, job_id)
-    rows = await session.exec(_SELECT_EVENTS, params={"job_id": job_id})
-    return [
-        JobEventRead(
-            **event.model_dump(), actor=UserSummary.model_validate(actor) if actor else None
+    statement = (
+        select(JobEvent, User)
+        .outerjoin(User)
+        .where(JobEvent.job_id == job_id)
+        .order_by(col(JobEvent.sequence_number))
+    )
+    return [_build_event_read(event, actor) for event, actor in await session.exec(statement)]
+
+
+async def record_job_events(
+    session: AsyncSession,
+    jobs: Sequence[Job],
+    actor: User,
+    kind: JobEventKind,
+    *,
+    reason: str | None = None,
+    invoice_number: str | None = None,
+) -> list[UUID]:
+    """Add an event to the history of each of `jobs`, and return the ids in the same order."""
+    now = get_current_time()
+    events = [
+        JobEvent(
+            job_id=job.id,
+            actor_id=actor.id,
+            kind=kind,
+            at=now,
+            reason=reason,
+            amount=job.amount if kind in _KINDS_WITH_AMOUNT else None,
+            invoice_number=invoice_number,
         )
-        for event, actor in rows
+        for job in jobs
     ]
+    session.add_all(events)
+    await session.flush()
+    return [event.id for event in events]
 
 
-async def record_job_event(
-    session: AsyncSession, job: Job, actor: User, kind: JobEventKind, reason: str | None = None
-) -> UUID:
-    """Insert an event and return its id. A creation, edit or answer keeps the job's amount."""
-    event_id = uuid4()
-    params = {
-        "id": event_id,
-        "job_id": job.id,
-        "actor_id": actor.id,
-        "kind": kind,
-        "at": get_current_time(),
-        "reason": reason,
-        "amount": job.amount if kind in _KINDS_WITH_AMOUNT else None,
-    }
-    await session.exec(_INSERT_EVENT, params=params)
-    return event_id
+def _build_event_read(event: JobEvent, actor: User | None) -> JobEventRead:
+    return JobEventRead(
+        id=event.id,
+        kind=event.kind,
+        actor=None if actor is None else UserSummary.model_validate(actor),
+        at=event.at,
+        reason=event.reason,
+        amount=event.amount,
+        invoice_number=event.invoice_number,
+    )

@@ -1,36 +1,19 @@
 """The paged job list behind the feed, the totals tiles and search."""
 
-from functools import lru_cache
-from typing import NamedTuple
-
-from sqlalchemy import ColumnElement, SQLColumnExpression, String, bindparam, func, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, or_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.pagination import Page
-from app.jobs.queries import SELECT_JOBS, build_job_read
+from app.jobs.queries import read_jobs
 from app.jobs.schemas import JobQuery, JobRead
-from app.models.job import Job, JobAcceptance, JobPriority, JobStatus
+from app.models.job import Job, JobStatus
 from app.models.project import Project
 from app.models.user import User
-from app.projects.paging import ListDefinition, SortColumns, fetch_page
+from app.projects.paging import fetch_visible_id_page
 
 # The variants of an apostrophe and a space that unaccent does not map.
 SEARCH_REPLACEMENTS = {"\N{ACUTE ACCENT}": "'", "\N{GRAVE ACCENT}": "'", "\N{NO-BREAK SPACE}": " "}
-
-_BY_CREATED_AT: SortColumns = {"created_at": col(Job.created_at), "id": col(Job.id)}
-_BY_DONE_AT: SortColumns = {"done_at": col(Job.done_at), "id": col(Job.id)}
-
-
-class _JobFilters(NamedTuple):
-    """The part of a query that determines its statement."""
-
-    status: JobStatus | None
-    priority: JobPriority | None
-    acceptance: JobAcceptance | None
-    invoiced: bool | None
-    has_done_since: bool
-    has_search_text: bool
 
 
 async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> Page[JobRead]:
@@ -38,44 +21,22 @@ async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> P
 
     Raises like `authorize_project` for `job_query.project_id`.
     """
-    filters = _JobFilters(
-        status=job_query.status,
-        priority=job_query.priority,
-        acceptance=job_query.acceptance,
-        invoiced=job_query.invoiced,
-        has_done_since=job_query.done_since is not None,
-        has_search_text=bool(job_query.query),
+    sort_time = Job.done_at if job_query.status is JobStatus.DONE else Job.created_at
+    sort_keys = select(col(sort_time), Job.id).where(
+        Job.project_id == Project.id, *_build_filter_conditions(job_query)
     )
-    page = await fetch_page(
-        session,
-        user,
-        job_query,
-        _define_list(filters),
-        done_since=job_query.done_since,
-        search_text=job_query.query,
-    )
-    jobs = [build_job_read(row, user.id) for row in page.items]
-    return Page(items=jobs, next_cursor=page.next_cursor)
+    id_page = await fetch_visible_id_page(session, user, sort_keys, job_query)
+    return id_page.to_page(await read_jobs(session, user, id_page.ids))
 
 
-@lru_cache
-def _define_list(filters: _JobFilters) -> ListDefinition:
-    sort_columns = _BY_DONE_AT if filters.status is JobStatus.DONE else _BY_CREATED_AT
-    return ListDefinition(
-        statement=SELECT_JOBS,
-        project_id_column=col(Job.project_id),
-        sort_columns=sort_columns,
-        conditions=_build_filter_conditions(filters),
-        project_conditions=[~col(Project.archived)],
-    )
-
-
-def _build_filter_conditions(filters: _JobFilters) -> list[ColumnElement[bool]]:
+def _build_filter_conditions(filters: JobQuery) -> list[ColumnElement[bool]]:
     # The partial indexes are defined on these two conditions.
     is_done = col(Job.done_at).is_not(None)
     is_invoiced = col(Job.invoice_id).is_not(None)
 
     conditions: list[ColumnElement[bool]] = []
+    if filters.project_id is None:
+        conditions.append(~col(Project.archived))
     if filters.status is not None:
         conditions.append(is_done if filters.status is JobStatus.DONE else ~is_done)
     if filters.invoiced is not None:
@@ -84,16 +45,16 @@ def _build_filter_conditions(filters: _JobFilters) -> list[ColumnElement[bool]]:
         conditions.append(col(Job.priority) == filters.priority)
     if filters.acceptance is not None:
         conditions.append(col(Job.acceptance) == filters.acceptance)
-    if filters.has_done_since:
-        conditions.append(col(Job.done_at) >= bindparam("done_since"))
-    if filters.has_search_text:
-        conditions.append(_build_search_condition())
+    if filters.done_since is not None:
+        conditions.append(col(Job.done_at) >= filters.done_since)
+    if filters.query:
+        conditions.append(_build_search_condition(filters.query))
     return conditions
 
 
-def _build_search_condition() -> ColumnElement[bool]:
+def _build_search_condition(query: str) -> ColumnElement[bool]:
     # Unlike LIKE, strpos gives % and _ no special meaning. The subquery is evaluated once.
-    search_text = select(_normalize_text(bindparam("search_text", type_=String))).scalar_subquery()
+    search_text = select(_normalize_text(literal(query))).scalar_subquery()
     return or_(
         func.strpos(_normalize_text(col(Job.title)), search_text) > 0,
         func.strpos(_normalize_text(col(Job.description)), search_text) > 0,

@@ -5,13 +5,13 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
-from app.core.database import insert_if_absent
 from app.core.errors import ApiError, ErrorCode
+from app.core.idempotency import insert_once
 from app.events.publishing import publish_change, publish_event
 from app.jobs import rules
 from app.jobs.access import lock_job
 from app.jobs.attachments import list_job_attachment_ids
-from app.jobs.history import record_job_event
+from app.jobs.history import record_job_events
 from app.jobs.queries import build_new_job_read, read_job
 from app.jobs.schemas import JobAnswer, JobChange, JobCompletion, JobCreate, JobRead, JobUpdate
 from app.models.job import Job, JobAcceptance, JobEventKind, JobStatus
@@ -49,8 +49,8 @@ async def create_job(
         created_at=now,
         updated_at=now,
     )
-    if not await insert_if_absent(session, job):
-        return await _read_retried_job(session, user, project_id, body.id)
+    if not await insert_once(session, job, is_retry=lambda row: row.project_id == project_id):
+        return await read_job(session, user, body.id)
     # A retry succeeds after archiving too, so this check comes second and rolls the insert back.
     if project.archived:
         raise ApiError(ErrorCode.PROJECT_ARCHIVED, f"project_id={project_id} is archived")
@@ -80,7 +80,7 @@ async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobU
     if is_acceptance_reset:
         await _publish_job_event(session, job, user, JobEventKind.EDITED)
     else:
-        await record_job_event(session, job, user, JobEventKind.EDITED)
+        await record_job_events(session, [job], user, JobEventKind.EDITED)
         await publish_change(session, job.project_id, job_id=job_id)
     return await read_job(session, user, job_id)
 
@@ -123,7 +123,7 @@ async def reopen_job(session: AsyncSession, user: User, job_id: UUID, body: JobC
     job.status = JobStatus.TODO
     job.increment_version()
 
-    await record_job_event(session, job, user, JobEventKind.REOPENED)
+    await record_job_events(session, [job], user, JobEventKind.REOPENED)
     await publish_change(session, job.project_id, job_id=job_id)
     return await read_job(session, user, job_id)
 
@@ -155,15 +155,6 @@ async def reject_job(session: AsyncSession, user: User, job_id: UUID, body: JobA
     return await read_job(session, user, job_id)
 
 
-async def _read_retried_job(
-    session: AsyncSession, user: User, project_id: UUID, job_id: UUID
-) -> JobRead:
-    stored_job = await read_job(session, user, job_id)
-    if stored_job.project_id != project_id:
-        raise ApiError(ErrorCode.ID_CONFLICT, f"id={job_id} belongs to a job of another project")
-    return stored_job
-
-
 def _get_changed_values(job: Job, body: JobUpdate) -> dict[str, object]:
     sent_values = body.model_dump(exclude_unset=True, exclude={"version"})
     if "description" in sent_values:
@@ -176,7 +167,7 @@ async def _publish_job_event(
     session: AsyncSession, job: Job, actor: User, kind: JobEventKind, reason: str | None = None
 ) -> None:
     """Record an event in the job's history, and notify its recipients."""
-    event_id = await record_job_event(session, job, actor, kind, reason)
+    [event_id] = await record_job_events(session, [job], actor, kind, reason=reason)
     await publish_event(
         session,
         NOTIFICATION_KIND_BY_EVENT_KIND[kind],

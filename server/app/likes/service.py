@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.database import insert_if_absent
 from app.events.publishing import publish_change, publish_event
 from app.jobs.access import lock_job
 from app.models.job_like import JobLike
@@ -14,9 +14,11 @@ from app.models.user import User
 
 
 async def like_job(session: AsyncSession, user: User, job_id: UUID) -> None:
-    """Add the user's like. The owner is notified of a user's first like of the job only."""
+    """Add the user's like. The provider is notified of a user's first like of the job only."""
     project = (await lock_job(session, user, job_id)).project
-    if not await insert_if_absent(session, JobLike(job_id=job_id, user_id=user.id)):
+    statement = insert(JobLike).values(job_id=job_id, user_id=user.id).on_conflict_do_nothing()
+    inserted_row = (await session.exec(statement.returning(col(JobLike.job_id)))).first()
+    if inserted_row is None:
         return
 
     await publish_event(

@@ -16,11 +16,15 @@ from app.core.database import RowSelect, RowValues, fetch_rows
 from app.core.pagination import (
     ROW_LIMIT,
     TIMESTAMP_AND_ID,
+    IdPage,
     Page,
     PageQuery,
     SortKey,
+    SortKeySelect,
     build_page,
     build_page_params,
+    fetch_id_page,
+    limit_to_page,
     paginate_statement,
 )
 from app.models.project import Project, Role
@@ -34,6 +38,35 @@ SortColumns = dict[str, Mapped[Any]]
 class ProjectPageQuery(PageQuery):
     project_id: UUID | None = None
     role: Role | None = None
+
+
+async def fetch_visible_id_page(
+    session: AsyncSession,
+    user: User,
+    sort_keys: SortKeySelect,
+    query: ProjectPageQuery,
+    sort_key_type: TypeAdapter[SortKey] = TIMESTAMP_AND_ID,
+) -> IdPage:
+    """Return a page of the rows in the projects that `user` sees and `query` selects.
+
+    `sort_keys` must restrict its rows to those of `Project.id`, and an index must cover it per
+    project. Raises like `authorize_project` for `query.project_id`, and like `fetch_id_page`.
+    """
+    if query.project_id is not None:
+        access = await authorize_project(session, user, query.project_id)
+        if query.role not in (None, access.role):
+            return IdPage(ids=[], next_cursor=None)
+        project_sort_keys = sort_keys.where(Project.id == query.project_id)
+        return await fetch_id_page(session, project_sort_keys, query, sort_key_type)
+
+    # Merging one page from each project keeps the cost independent of the row count.
+    project_page = limit_to_page(sort_keys, query, sort_key_type).correlate(Project).lateral()
+    merged_sort_keys = (
+        SortKeySelect(*project_page.columns)
+        .join_from(Project, project_page, true())
+        .where(build_visibility_condition(user.id, query.role))
+    )
+    return await fetch_id_page(session, merged_sort_keys, query, sort_key_type)
 
 
 # eq=False makes a definition hashable by identity, for the cache of its statements.

@@ -5,8 +5,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.accounts import lock_user
-from app.core.database import insert_if_absent
-from app.core.errors import ApiError, ErrorCode
+from app.core.idempotency import insert_once
 from app.events.publishing import publish_change
 from app.models.project import Project, Role
 from app.models.user import User
@@ -32,13 +31,9 @@ async def get_project(session: AsyncSession, user: User, project_id: UUID) -> Pr
 async def create_project(session: AsyncSession, user: User, body: ProjectCreate) -> ProjectRead:
     """Create a project, or return it again on a retry. Raises `id_conflict`."""
     await lock_user(session, user.id)
-    is_inserted = await insert_if_absent(session, Project(owner_id=user.id, **body.model_dump()))
-    if is_inserted:
+    project = Project(owner_id=user.id, **body.model_dump())
+    if await insert_once(session, project, is_retry=lambda row: row.owner_id == user.id):
         await publish_change(session, body.id)
-    else:
-        stored_project = await session.get(Project, body.id)
-        if stored_project is None or stored_project.owner_id != user.id:
-            raise ApiError(ErrorCode.ID_CONFLICT, f"Project id={body.id} is already taken")
     return await read_project(session, user, body.id)
 
 
