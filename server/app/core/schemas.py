@@ -21,7 +21,11 @@ from pydantic.alias_generators import to_camel
 from pydantic.json_schema import SkipJsonSchema
 
 MAX_REASON_LENGTH = 500
-AMOUNT_INPUT_PATTERN = r"^[0-9]{1,8}(\.[0-9]{1,2})?$"
+MAX_AMOUNT_INTEGER_DIGITS = 8
+AMOUNT_DECIMAL_DIGITS = 2
+AMOUNT_INPUT_PATTERN = (
+    rf"^[0-9]{{1,{MAX_AMOUNT_INTEGER_DIGITS}}}(\.[0-9]{{1,{AMOUNT_DECIMAL_DIGITS}}})?$"
+)
 ISO_DATE_PATTERN = r"[0-9]{4}-[0-9]{2}-[0-9]{2}"
 # The bounds keep a timestamp representable as a datetime in every time zone.
 MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)

@@ -28,7 +28,7 @@ logger = logging.getLogger(__name__)
 
 CODE_LENGTH = 6
 CODE_TTL_MINUTES = 10
-MAX_FAILED_ATTEMPTS = 5
+MAX_FAILED_CODE_ATTEMPTS = 5
 
 
 async def send_sign_in_code(
@@ -110,7 +110,7 @@ async def _store_code(
 
 
 def _is_code_usable(stored_code: SignInCode) -> bool:
-    has_attempts_left = stored_code.failed_attempt_count < MAX_FAILED_ATTEMPTS
+    has_attempts_left = stored_code.failed_attempt_count < MAX_FAILED_CODE_ATTEMPTS
     return has_attempts_left and get_current_time() < stored_code.expires_at
 
 
