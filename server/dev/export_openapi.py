@@ -7,6 +7,7 @@ from app.attachments.limits import MAX_ATTACHMENT_BYTES, MAX_ATTACHMENTS_PER_JOB
 from app.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from app.core.schemas import AMOUNT_DECIMAL_DIGITS, MAX_AMOUNT_INTEGER_DIGITS
 from app.jobs.schemas import MAX_SEARCH_LENGTH
+from app.notifications.frames import build_frame_schemas
 from app.sign_in.service import CODE_LENGTH, CODE_TTL_MINUTES, MAX_FAILED_CODE_ATTEMPTS
 
 # The limits that no request schema states. Each becomes a generated constant of the app.
@@ -25,4 +26,7 @@ LIMITS = {
 }
 
 if __name__ == "__main__":
-    print(json.dumps(create_api().openapi() | {"x-limits": LIMITS}, indent=2))
+    document = create_api().openapi()
+    document["components"]["schemas"] |= build_frame_schemas()
+    document["x-limits"] = LIMITS
+    print(json.dumps(document, indent=2))
