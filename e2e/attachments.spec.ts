@@ -12,12 +12,7 @@ import {
 } from "./support/attachments";
 import { expect, getVisibleText, test } from "./support/fixtures";
 
-test("acceptance check 10: a 30 MB video is refused with a size message", async ({
-  provider,
-  project,
-  openApp,
-  t,
-}) => {
+test("a 30 MB video is refused with a size message", async ({ provider, project, openApp, t }) => {
   const job = await createJob(provider, project);
   const page = await openApp(provider, `/jobs/${job.id}`);
 

@@ -26,7 +26,7 @@ async function listCommentBodies(account: Account, job: JobRead) {
   return items.map((comment) => comment.body);
 }
 
-test("acceptance check 9: an offline comment is pending, then sent, and the owner is notified", async ({
+test("an offline comment is pending, then sent, and the provider is notified", async ({
   openApp,
   provider,
   customer,
@@ -110,7 +110,7 @@ test("a deleted comment disappears from the other side's screen", async ({
   await expect(getVisibleText(providerPage, BODY)).toBeHidden();
 });
 
-test("a like made offline in the feed reaches the owner's feed", async ({
+test("a like made offline in the feed reaches the provider's feed", async ({
   openApp,
   provider,
   customer,

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-import type { UserFileStore } from "@/shared/services/AppServices";
+import type { UserFileStore } from "@/shared/services/media";
 
 const DIRECTORY_NAME = "userFiles";
 

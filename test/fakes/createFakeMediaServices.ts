@@ -2,7 +2,6 @@ import type {
   MediaServices,
   MediaSource,
   PickResult,
-  RemoteFile,
   UploadRequest,
 } from "@/shared/services/media";
 
@@ -19,6 +18,10 @@ export function createFakeMediaServices() {
     fileUploader: {
       uploadFile: jest.fn(async (_request: UploadRequest) => ({ status: 204, body: "" })),
     },
-    videoSourceResolver: { resolveSource: jest.fn(async (video: RemoteFile) => video) },
+    userFileStore: {
+      hasFile: jest.fn().mockReturnValue(true),
+      deleteFile: jest.fn(),
+      deleteAllFiles: jest.fn(),
+    },
   } satisfies MediaServices;
 }

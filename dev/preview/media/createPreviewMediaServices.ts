@@ -1,21 +1,21 @@
-import type { MediaServices, VideoSourceResolver } from "@/shared/services/media";
+import type { MediaServices, UserFileStore } from "@/shared/services/media";
 
 import { browserFileUploader } from "./browserFileUploader";
 import { browserMediaPicker } from "./browserMediaPicker";
+import { emulateVideoAuthorization } from "./emulateVideoAuthorization";
 
-// A video element cannot send the Authorization header, so the video is downloaded first.
-const browserVideoSourceResolver: VideoSourceResolver = {
-  async resolveSource({ uri, headers }) {
-    const response = await fetch(uri, { headers });
-    if (!response.ok) throw new Error(`GET ${uri} returned status=${response.status}`);
-    return { uri: URL.createObjectURL(await response.blob()), headers: {} };
-  },
+// A picked file is an object URL, which the browser releases when the page closes.
+const objectUrlFileStore: UserFileStore = {
+  hasFile: () => true,
+  deleteFile: (uri) => URL.revokeObjectURL(uri),
+  deleteAllFiles: () => undefined,
 };
 
 export function createPreviewMediaServices(): MediaServices {
+  emulateVideoAuthorization();
   return {
     mediaPicker: browserMediaPicker,
     fileUploader: browserFileUploader,
-    videoSourceResolver: browserVideoSourceResolver,
+    userFileStore: objectUrlFileStore,
   };
 }

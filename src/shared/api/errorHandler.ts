@@ -1,7 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
 
 import { i18n } from "@/shared/i18n/i18n";
-import { showToast } from "@/shared/ui/toastStore";
+import { showToast } from "@/shared/toast/toastStore";
 
 import { ApiError, hasErrorCode, isGoneError, isTransientError } from "./ApiError";
 import { getErrorMessage } from "./getErrorMessage";

@@ -1,7 +1,7 @@
 import { MutationObserver, noop, type QueryClient } from "@tanstack/react-query";
 import { renderHook } from "@testing-library/react-native";
 
-import { useCurrentToast } from "@/shared/ui/toastStore";
+import { useCurrentToast } from "@/shared/toast/toastStore";
 
 import { ApiError, type ApiErrorCode } from "./ApiError";
 import { createQueryClient } from "./queryClient";

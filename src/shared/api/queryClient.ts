@@ -1,6 +1,6 @@
 import { MutationCache, noop, QueryCache, QueryClient } from "@tanstack/react-query";
 
-import { dismissToast } from "@/shared/ui/toastStore";
+import { dismissToast } from "@/shared/toast/toastStore";
 
 import { type ApiErrorCode, hasErrorCode, isGoneError, isTransientError } from "./ApiError";
 import { type ErrorHandlerOptions, handleFailedCall } from "./errorHandler";

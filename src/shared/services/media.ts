@@ -49,13 +49,16 @@ export interface FileUploader {
   uploadFile: (request: UploadRequest) => Promise<UploadResponse>;
 }
 
-export interface VideoSourceResolver {
-  /** Returns the source from which the platform's player can read `video`. */
-  resolveSource: (video: RemoteFile) => Promise<RemoteFile>;
+/** The picked media and exported files in the phone's cache, which the system may purge. */
+export interface UserFileStore {
+  hasFile: (uri: string) => boolean;
+  /** Does nothing for a missing file. */
+  deleteFile: (uri: string) => void;
+  deleteAllFiles: () => void;
 }
 
 export interface MediaServices {
   mediaPicker: MediaPicker;
   fileUploader: FileUploader;
-  videoSourceResolver: VideoSourceResolver;
+  userFileStore: UserFileStore;
 }

@@ -8,7 +8,7 @@ import type { UserRead } from "@/shared/api/schema.generated";
 import { i18n } from "@/shared/i18n/i18n";
 import { toSupportedLanguage } from "@/shared/i18n/language";
 import type { AppServices, TokenStore } from "@/shared/services/AppServices";
-import { dismissToast, showToast } from "@/shared/ui/toastStore";
+import { dismissToast, showToast } from "@/shared/toast/toastStore";
 
 import { QUERY_CACHE_STORAGE_KEY } from "./storageKeys";
 import { clearUserStores, createPersistedUserStore, restoreUserStores } from "./userStores";

@@ -9,7 +9,7 @@ import { AppText, InitialsAvatar } from "@/shared/ui";
 
 interface CommentBubbleProps {
   author: UserSummary;
-  isAuthorOwner: boolean;
+  isAuthorProvider: boolean;
   body: string;
   /** The time or the delivery status, at the end of the author's line. */
   status: ReactNode;
@@ -19,7 +19,7 @@ interface CommentBubbleProps {
 
 export function CommentBubble({
   author,
-  isAuthorOwner,
+  isAuthorProvider,
   body,
   status,
   children,
@@ -29,7 +29,7 @@ export function CommentBubble({
 
   return (
     <View style={styles.row}>
-      <InitialsAvatar name={author.displayName} tone={isAuthorOwner ? "solid" : undefined} />
+      <InitialsAvatar name={author.displayName} tone={isAuthorProvider ? "solid" : undefined} />
       <View style={styles.bubble}>
         <View style={styles.header}>
           <AppText variant="label" numberOfLines={1} style={styles.authorName}>

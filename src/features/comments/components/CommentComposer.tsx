@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
 
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { enqueueComment } from "@/shared/offline/queueStore";
 import { sizes, spacing } from "@/shared/theme";
@@ -20,8 +21,8 @@ interface CommentComposerProps {
   onSent?: () => void;
 }
 
-const MAX_COMMENT_LENGTH = 2000;
-const COUNTER_THRESHOLD_LENGTH = 1600;
+const MAX_COMMENT_LENGTH = MAX_LENGTHS.CommentCreate.body;
+const COUNTER_THRESHOLD_LENGTH = MAX_COMMENT_LENGTH * 0.8;
 
 export function CommentComposer({
   job,

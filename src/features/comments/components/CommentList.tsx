@@ -39,7 +39,7 @@ export function CommentList({ job }: CommentListProps): ReactElement {
   );
   const hasUnloadedComments = !query.data && job.commentCount > 0;
   const visibleCount = sentComments.length + pendingComments.length + failedComments.length;
-  const isUserOwner = job.role === "provider";
+  const isProvider = job.role === "provider";
 
   return (
     <ContentCard title={t("comments.title")}>
@@ -64,7 +64,7 @@ export function CommentList({ job }: CommentListProps): ReactElement {
         <SentComment
           key={comment.id}
           comment={comment}
-          ownerId={job.owner.id}
+          providerId={job.owner.id}
           onDelete={setCommentToDelete}
         />
       ))}
@@ -72,7 +72,7 @@ export function CommentList({ job }: CommentListProps): ReactElement {
         <CommentBubble
           key={comment.id}
           author={user}
-          isAuthorOwner={isUserOwner}
+          isAuthorProvider={isProvider}
           body={comment.body}
           status={<Tag tone="error" icon="error-outline" label={t("comments.failed.tag")} />}
         >
@@ -83,7 +83,7 @@ export function CommentList({ job }: CommentListProps): ReactElement {
         <CommentBubble
           key={comment.id}
           author={user}
-          isAuthorOwner={isUserOwner}
+          isAuthorProvider={isProvider}
           body={comment.body}
           status={
             <>

@@ -18,12 +18,12 @@ async function renderJob(fields: Partial<JobRead>) {
   await screen.findByText(job.title);
 }
 
-function leaveLikeUnanswered() {
+function mockPendingLikeResponse() {
   server.use(http.put("/jobs/{job_id}/like", () => delay("infinite")));
 }
 
 it("shows a like before the server answers", async () => {
-  leaveLikeUnanswered();
+  mockPendingLikeResponse();
   await renderJob({ likeCount: 1 });
 
   await pressButton("Like, 1 like");
@@ -41,7 +41,7 @@ it("shows an unlike before the server answers", async () => {
 });
 
 it("gives haptic feedback on a like", async () => {
-  leaveLikeUnanswered();
+  mockPendingLikeResponse();
   await renderJob({ likeCount: 1 });
 
   await pressButton("Like, 1 like");

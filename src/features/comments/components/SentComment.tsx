@@ -11,11 +11,11 @@ import { DeleteCommentButton } from "./DeleteCommentButton";
 
 interface SentCommentProps {
   comment: CommentRead;
-  ownerId: string;
+  providerId: string;
   onDelete: (comment: CommentRead) => void;
 }
 
-export function SentComment({ comment, ownerId, onDelete }: SentCommentProps): ReactElement {
+export function SentComment({ comment, providerId, onDelete }: SentCommentProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const isOwnComment = comment.author.id === useCurrentUser().id;
@@ -23,7 +23,7 @@ export function SentComment({ comment, ownerId, onDelete }: SentCommentProps): R
   return (
     <CommentBubble
       author={comment.author}
-      isAuthorOwner={comment.author.id === ownerId}
+      isAuthorProvider={comment.author.id === providerId}
       body={comment.body}
       status={
         <>

@@ -1,10 +1,8 @@
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import type { RemoteFile } from "@/shared/services/media";
-import { useServices } from "@/shared/services/useServices";
 import { colors } from "@/shared/theme";
 
 import { PageSpinner } from "./PageSpinner";
@@ -17,16 +15,8 @@ interface VideoPlaybackProps {
 
 /** Plays a video once it is ready, with the system's controls. Unmounting releases the player. */
 export function VideoPlayback({ attachmentId, onError }: VideoPlaybackProps): ReactElement {
-  const { videoSourceResolver } = useServices();
-  const file = useAttachmentFile(attachmentId, "content");
-  const [source, setSource] = useState<RemoteFile | null>(null);
+  const player = useVideoPlayer(useAttachmentFile(attachmentId, "content"));
   const [hasStarted, setHasStarted] = useState(false);
-  const player = useVideoPlayer(source);
-  const reportError = useEffectEvent(onError);
-
-  useEffect(() => {
-    videoSourceResolver.resolveSource(file).then(setSource, () => reportError());
-  }, [videoSourceResolver, file]);
 
   useEventListener(player, "statusChange", ({ status }) => {
     if (status === "error") onError();
@@ -39,14 +29,12 @@ export function VideoPlayback({ attachmentId, onError }: VideoPlaybackProps): Re
 
   return (
     <>
-      {source && (
-        <VideoView
-          player={player}
-          // Android's default SurfaceView ignores opacity.
-          surfaceType="textureView"
-          style={[styles.video, !hasStarted && styles.hidden]}
-        />
-      )}
+      <VideoView
+        player={player}
+        // Android's default SurfaceView ignores opacity.
+        surfaceType="textureView"
+        style={[styles.video, !hasStarted && styles.hidden]}
+      />
       {!hasStarted && <PageSpinner onTimeout={onError} />}
     </>
   );
