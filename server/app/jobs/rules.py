@@ -46,15 +46,12 @@ def is_acceptance_reset_by_edit(job: Job, changed_fields: Collection[str]) -> bo
     return job.acceptance is JobAcceptance.REJECTED
 
 
-def resolve_done_at(requested_done_at: datetime | None) -> datetime:
-    """Return the completion time to store. Raises 422 for a future time beyond clock skew."""
-    now = get_current_time()
-    if requested_done_at is None:
-        return now
-    if requested_done_at > now + timedelta(minutes=MAX_CLOCK_SKEW_MINUTES):
+def check_done_at(done_at: datetime | None) -> None:
+    """Raise 422 for a future time beyond clock skew."""
+    latest_time = get_current_time() + timedelta(minutes=MAX_CLOCK_SKEW_MINUTES)
+    if done_at is not None and done_at > latest_time:
         message = (
-            f"doneAt={requested_done_at.isoformat()} is more than "
+            f"doneAt={done_at.isoformat()} is more than "
             f"MAX_CLOCK_SKEW_MINUTES={MAX_CLOCK_SKEW_MINUTES} in the future"
         )
         raise InvalidFieldError("doneAt", message)
-    return min(requested_done_at, now)

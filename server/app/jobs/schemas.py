@@ -51,7 +51,13 @@ class JobUpdate(JobChange):
     amount: AmountInput | None = None
 
 
-class JobCompletion(JobChange):
+class JobCompletion(ApiModel):
+    """The offline queue omits `version`, so that neither a change nor a fast clock refuses it.
+
+    A job that is done then stays unchanged, and a future `doneAt` becomes the current time.
+    """
+
+    version: int | None = None
     done_at: TimestampInput | None = None
 
 

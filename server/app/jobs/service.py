@@ -1,4 +1,7 @@
-"""The writes to a job. Each one also raises like `lock_project`."""
+"""The writes to a job. Each one also raises like `lock_project`.
+
+A repeat of the call that made a job's current version returns the job and changes nothing.
+"""
 
 from uuid import UUID
 
@@ -6,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
 from app.core.errors import ApiError, ErrorCode
-from app.core.idempotency import insert_once
+from app.core.idempotency import compute_write_hash, insert_once
 from app.events.publishing import publish_change, publish_event
 from app.jobs import rules
 from app.jobs.access import lock_job
@@ -64,6 +67,9 @@ async def create_job(
 async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobUpdate) -> JobRead:
     """Edit a job, unless no value differs. Raises `version_conflict` and `job_locked`."""
     job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
+    write_hash = compute_write_hash(JobEventKind.EDITED, user.id, body)
+    if job.last_write_hash == write_hash:
+        return await read_job(session, user, job_id)
     rules.check_version(job, body.version)
     rules.check_unlocked(job)
     changed_values = _get_changed_values(job, body)
@@ -75,7 +81,7 @@ async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobU
     if is_acceptance_reset:
         job.acceptance = JobAcceptance.PENDING
         job.reject_reason = None
-    job.increment_version()
+    job.increment_version(write_hash)
 
     if is_acceptance_reset:
         await _publish_job_event(session, job, user, JobEventKind.EDITED)
@@ -101,12 +107,19 @@ async def complete_job(
 ) -> JobRead:
     """Raises `version_conflict`, `invalid_state` if done, and 422 for a future `doneAt`."""
     job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
-    rules.check_version(job, body.version)
+    write_hash = compute_write_hash(JobEventKind.DONE, user.id, body)
+    is_already_done = body.version is None and job.status is JobStatus.DONE
+    if job.last_write_hash == write_hash or is_already_done:
+        return await read_job(session, user, job_id)
+    if body.version is not None:
+        rules.check_version(job, body.version)
+        rules.check_done_at(body.done_at)
     rules.check_status(job, JobStatus.TODO)
 
-    job.done_at = rules.resolve_done_at(body.done_at)
+    now = get_current_time()
+    job.done_at = min(body.done_at or now, now)
     job.status = JobStatus.DONE
-    job.increment_version()
+    job.increment_version(write_hash)
 
     await _publish_job_event(session, job, user, JobEventKind.DONE)
     return await read_job(session, user, job_id)
@@ -115,13 +128,16 @@ async def complete_job(
 async def reopen_job(session: AsyncSession, user: User, job_id: UUID, body: JobChange) -> JobRead:
     """Raises `version_conflict`, `invalid_state` if not done, and `job_locked`."""
     job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
+    write_hash = compute_write_hash(JobEventKind.REOPENED, user.id, body)
+    if job.last_write_hash == write_hash:
+        return await read_job(session, user, job_id)
     rules.check_version(job, body.version)
     rules.check_status(job, JobStatus.DONE)
     rules.check_unlocked(job)
 
     job.done_at = None
     job.status = JobStatus.TODO
-    job.increment_version()
+    job.increment_version(write_hash)
 
     await record_job_events(session, [job], user, JobEventKind.REOPENED)
     await publish_change(session, job.project_id, job_id=job_id)
@@ -130,28 +146,31 @@ async def reopen_job(session: AsyncSession, user: User, job_id: UUID, body: JobC
 
 async def accept_job(session: AsyncSession, user: User, job_id: UUID, body: JobAnswer) -> JobRead:
     """Raises `version_conflict`, and `invalid_state` if the job is already answered."""
-    job = (await lock_job(session, user, job_id, Role.CUSTOMER)).job
-    rules.check_version(job, body.version)
-    rules.check_unanswered(job)
-
-    job.acceptance = JobAcceptance.ACCEPTED
-    job.increment_version()
-
-    await _publish_job_event(session, job, user, JobEventKind.ACCEPTED, body.reason)
-    return await read_job(session, user, job_id)
+    return await _answer_job(session, user, job_id, body, JobAcceptance.ACCEPTED)
 
 
 async def reject_job(session: AsyncSession, user: User, job_id: UUID, body: JobAnswer) -> JobRead:
-    """Raises `version_conflict`, and `invalid_state` if the job is already answered."""
+    """Raises like `accept_job`."""
+    return await _answer_job(session, user, job_id, body, JobAcceptance.REJECTED)
+
+
+async def _answer_job(
+    session: AsyncSession, user: User, job_id: UUID, body: JobAnswer, acceptance: JobAcceptance
+) -> JobRead:
+    is_accepted = acceptance is JobAcceptance.ACCEPTED
+    event_kind = JobEventKind.ACCEPTED if is_accepted else JobEventKind.REJECTED
     job = (await lock_job(session, user, job_id, Role.CUSTOMER)).job
+    write_hash = compute_write_hash(event_kind, user.id, body)
+    if job.last_write_hash == write_hash:
+        return await read_job(session, user, job_id)
     rules.check_version(job, body.version)
     rules.check_unanswered(job)
 
-    job.acceptance = JobAcceptance.REJECTED
-    job.reject_reason = body.reason
-    job.increment_version()
+    job.acceptance = acceptance
+    job.reject_reason = None if is_accepted else body.reason
+    job.increment_version(write_hash)
 
-    await _publish_job_event(session, job, user, JobEventKind.REJECTED, body.reason)
+    await _publish_job_event(session, job, user, event_kind, body.reason)
     return await read_job(session, user, job_id)
 
 

@@ -1,9 +1,10 @@
 """The counts on the provider's Home, over the owned projects that are not archived."""
 
-from sqlalchemy import DateTime, bindparam, func, true
+from decimal import Decimal
+
+from sqlalchemy import ColumnElement, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.jobs.schemas import TotalsQuery, TotalsRead
 from app.models.job import Job, JobPriority
@@ -11,51 +12,66 @@ from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import build_visibility_condition
 
-_DAY_START = bindparam("day_start", type_=DateTime(timezone=True))
-_WEEK_START = bindparam("week_start", type_=DateTime(timezone=True))
-_MONTH_START = bindparam("month_start", type_=DateTime(timezone=True))
-_YEAR_START = bindparam("year_start", type_=DateTime(timezone=True))
-
-_IS_TODO = col(Job.done_at).is_(None)
 _IS_DONE = col(Job.done_at).is_not(None)
-_HAS_NO_AMOUNT = col(Job.amount).is_(None)
-_IS_HIGH_PRIORITY = col(Job.priority) == JobPriority.HIGH
-_IS_IN_COUNTED_PROJECT = col(Job.project_id).in_(
-    select(col(Project.id)).where(
-        build_visibility_condition(bindparam("user_id"), Role.PROVIDER), ~col(Project.archived)
-    )
-)
-
-# Each aggregate reads one partial index, which a single scan with all the filters could not.
-_UNINVOICED_TOTALS = (
-    select(
-        func.count().filter(_IS_TODO, _IS_HIGH_PRIORITY).label("high_priority_count"),
-        func.count().filter(_IS_TODO).label("todo_count"),
-        func.count().filter(_IS_DONE).label("uninvoiced_count"),
-        func.coalesce(func.sum(col(Job.amount)).filter(_IS_DONE), 0).label("uninvoiced_amount"),
-    )
-    .add_columns(func.count().filter(_IS_DONE, _HAS_NO_AMOUNT).label("missing_amount_count"))
-    .where(_IS_IN_COUNTED_PROJECT, col(Job.invoice_id).is_(None))
-    .subquery()
-)
-_DONE_TOTALS = (
-    select(
-        func.count().filter(col(Job.done_at) >= _DAY_START).label("done_today_count"),
-        func.count().filter(col(Job.done_at) >= _WEEK_START).label("done_week_count"),
-        func.count().filter(col(Job.done_at) >= _MONTH_START).label("done_month_count"),
-        func.count().filter(col(Job.done_at) >= _YEAR_START).label("done_year_count"),
-    )
-    .where(
-        _IS_IN_COUNTED_PROJECT,
-        # The week can start before the year does.
-        col(Job.done_at) >= func.least(_DAY_START, _WEEK_START, _MONTH_START, _YEAR_START),
-    )
-    .subquery()
-)
-_SELECT_TOTALS: Select[*tuple[object, ...]] = Select(_UNINVOICED_TOTALS.join(_DONE_TOTALS, true()))
 
 
-async def get_totals(session: AsyncSession, user: User, totals_query: TotalsQuery) -> TotalsRead:
-    params = {"user_id": user.id, **totals_query.model_dump()}
-    row = (await session.exec(_SELECT_TOTALS, params=params)).one()
-    return TotalsRead.model_validate(row)
+async def get_totals(session: AsyncSession, user: User, periods: TotalsQuery) -> TotalsRead:
+    project_ids = select(Project.id).where(
+        build_visibility_condition(user.id, Role.PROVIDER), ~col(Project.archived)
+    )
+    is_counted = col(Job.project_id).in_(project_ids)
+    # Each statement reads one partial index, which a single scan with all the filters could not.
+    todo_count, high_priority_count = await _count_todo_jobs(session, is_counted)
+    uninvoiced_count, uninvoiced_amount, missing_amount_count = await _sum_uninvoiced_jobs(
+        session, is_counted
+    )
+    today_count, week_count, month_count, year_count = await _count_done_jobs(
+        session, is_counted, periods
+    )
+    return TotalsRead(
+        high_priority_count=high_priority_count,
+        todo_count=todo_count,
+        uninvoiced_count=uninvoiced_count,
+        uninvoiced_amount=uninvoiced_amount,
+        missing_amount_count=missing_amount_count,
+        done_today_count=today_count,
+        done_week_count=week_count,
+        done_month_count=month_count,
+        done_year_count=year_count,
+    )
+
+
+async def _count_todo_jobs(
+    session: AsyncSession, is_counted: ColumnElement[bool]
+) -> tuple[int, int]:
+    statement = select(
+        func.count(), func.count().filter(col(Job.priority) == JobPriority.HIGH)
+    ).where(is_counted, ~_IS_DONE, col(Job.invoice_id).is_(None))
+    return (await session.exec(statement)).one()
+
+
+async def _sum_uninvoiced_jobs(
+    session: AsyncSession, is_counted: ColumnElement[bool]
+) -> tuple[int, Decimal, int]:
+    statement = select(
+        func.count(), func.sum(col(Job.amount)), func.count().filter(col(Job.amount).is_(None))
+    ).where(is_counted, _IS_DONE, col(Job.invoice_id).is_(None))
+    job_count, amount, missing_amount_count = (await session.exec(statement)).one()
+    return job_count, amount or Decimal(0), missing_amount_count
+
+
+async def _count_done_jobs(
+    session: AsyncSession, is_counted: ColumnElement[bool], periods: TotalsQuery
+) -> tuple[int, int, int, int]:
+    done_at = col(Job.done_at)
+    # The week can start before the year does.
+    earliest_start = min(
+        periods.day_start, periods.week_start, periods.month_start, periods.year_start
+    )
+    statement = select(
+        func.count().filter(done_at >= periods.day_start),
+        func.count().filter(done_at >= periods.week_start),
+        func.count().filter(done_at >= periods.month_start),
+        func.count().filter(done_at >= periods.year_start),
+    ).where(is_counted, done_at >= earliest_start)
+    return (await session.exec(statement)).one()

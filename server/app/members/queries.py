@@ -20,14 +20,16 @@ async def read_current_members(session: AsyncSession, project_id: UUID) -> list[
     statement = _SELECT_MEMBERS.where(Membership.project_id == project_id, _IS_CURRENT).order_by(
         col(Membership.invited_at), col(Membership.id)
     )
-    return [_build_member(membership, user) for membership, user in await session.exec(statement)]
+    return [
+        _build_member_read(membership, user) for membership, user in await session.exec(statement)
+    ]
 
 
-async def read_member(session: AsyncSession, member_id: UUID) -> MemberRead:
-    row = (await session.exec(_SELECT_MEMBERS.where(Membership.id == member_id))).one_or_none()
+async def read_member(session: AsyncSession, membership_id: UUID) -> MemberRead:
+    row = (await session.exec(_SELECT_MEMBERS.where(Membership.id == membership_id))).one_or_none()
     if row is None:
         raise build_not_found_error()
-    return _build_member(*row)
+    return _build_member_read(*row)
 
 
 async def count_current_members(session: AsyncSession, project_id: UUID) -> int:
@@ -42,6 +44,6 @@ async def find_membership(session: AsyncSession, project_id: UUID, email: str) -
     return (await session.exec(statement)).one_or_none()
 
 
-def _build_member(membership: Membership, user: User | None) -> MemberRead:
+def _build_member_read(membership: Membership, user: User | None) -> MemberRead:
     user_summary = None if user is None else UserSummary.model_validate(user)
     return MemberRead.model_validate({**membership.model_dump(), "user": user_summary})

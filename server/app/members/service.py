@@ -1,4 +1,4 @@
-"""Listing, enabling and removing the members of a project."""
+"""Listing, editing and ending the memberships of a project."""
 
 from uuid import UUID
 
@@ -17,32 +17,32 @@ from app.projects.access import authorize_project, build_not_found_error, lock_p
 
 
 async def list_members(session: AsyncSession, user: User, project_id: UUID) -> list[MemberRead]:
-    """Return the invited and active members, oldest first. Raises `forbidden` for a member."""
+    """Return the invited and active members, oldest first. Raises `forbidden` for a customer."""
     await authorize_project(session, user, project_id, Role.PROVIDER)
     return await read_current_members(session, project_id)
 
 
 async def update_member(
-    session: AsyncSession, user: User, member_id: UUID, body: MemberUpdate
+    session: AsyncSession, user: User, membership_id: UUID, body: MemberUpdate
 ) -> MemberRead:
-    """Raises `not_found` for a removed member."""
-    membership = (await lock_membership(session, user, member_id)).membership
+    """Raises `not_found` for a removed membership."""
+    membership = (await lock_membership(session, user, membership_id)).membership
     if membership.status is MembershipStatus.REMOVED:
         raise build_not_found_error()
     membership.sqlmodel_update(body.model_dump(exclude_unset=True))
     await publish_change(session, membership.project_id)
-    return await read_member(session, member_id)
+    return await read_member(session, membership_id)
 
 
-async def remove_member(session: AsyncSession, user: User, member_id: UUID) -> None:
-    """Remove a member or withdraw an invite. A repeated call changes nothing."""
-    membership = (await lock_membership(session, user, member_id)).membership
+async def remove_member(session: AsyncSession, user: User, membership_id: UUID) -> None:
+    """Remove a customer or withdraw an invite. A repeated call changes nothing."""
+    membership = (await lock_membership(session, user, membership_id)).membership
     if membership.status is not MembershipStatus.REMOVED:
         await _end_membership(session, membership)
 
 
 async def leave_project(session: AsyncSession, user: User, project_id: UUID) -> None:
-    """Raises `forbidden` for the owner."""
+    """Raises `forbidden` for the provider."""
     await lock_project(session, user, project_id, Role.CUSTOMER)
     statement = select(Membership).where(
         Membership.project_id == project_id, Membership.user_id == user.id

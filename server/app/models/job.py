@@ -91,12 +91,15 @@ class Job(SQLModel, table=True):
         default=None, foreign_key="invoice.id", ondelete="SET NULL", index=True
     )
     version: int = 1
+    # Identifies the call that made this version, so that its retry is recognized.
+    last_write_hash: str | None = None
     created_at: datetime = Field(default_factory=get_current_time)
     updated_at: datetime = Field(default_factory=get_current_time)
 
-    def increment_version(self) -> None:
+    def increment_version(self, write_hash: str | None = None) -> None:
         """Record an edit, or a change of status, acceptance or invoice."""
         self.version += 1
+        self.last_write_hash = write_hash
         self.updated_at = get_current_time()
 
 

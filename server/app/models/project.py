@@ -8,7 +8,7 @@ from app.core.clock import get_current_time
 
 
 class Role(StrEnum):
-    """A user's role in one project: its owner is the provider, its members are customers."""
+    """A user's role in one project: the provider owns it, and a customer has a membership."""
 
     PROVIDER = "provider"
     CUSTOMER = "customer"

@@ -1,12 +1,14 @@
 """Reads projects with their job and request counts, in one statement."""
 
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, true
+from sqlalchemy import true
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
-from app.core.database import RowSelect, RowValues, fetch_rows
 from app.core.schemas import UserSummary
 from app.models.billing_request import (
     APPROVED_STATES,
@@ -45,51 +47,74 @@ _REQUEST_COUNTS = (
     .where(col(BillingRequest.project_id) == Project.id, _REQUEST_STATE.in_(OPEN_STATES))
     .lateral()
 )
+_NEWEST_JOB_CREATED_AT = (
+    select(func.max(Job.created_at)).where(col(Job.project_id) == Project.id).scalar_subquery()
+)
+
+
+class _ProjectRow(NamedTuple):
+    """A row of _SELECT_PROJECTS."""
+
+    project: Project
+    provider: User
+    job_count: int
+    todo_count: int
+    uninvoiced_count: int
+    uninvoiced_amount: Decimal
+    pending_job_count: int
+    pending_request_count: int
+    approved_request_count: int
+
 
 _SELECT_PROJECTS = (
-    RowSelect(
-        col(Project.id),
-        col(Project.name),
-        col(Project.customer_company),
-        col(Project.archived),
-        col(Project.created_at),
-        col(Project.owner_id),
-        col(User.display_name).label("owner_name"),
+    Select[Project, User, int, int, int, Decimal, int, int, int](
+        Project,
+        User,
         _JOB_COUNTS.c.job_count,
-        (_JOB_COUNTS.c.job_count - _UNINVOICED_JOB_COUNTS.c.todo_count).label("done_count"),
-        _UNINVOICED_JOB_COUNTS.c.done_count.label("uninvoiced_count"),
-        _UNINVOICED_JOB_COUNTS.c.done_amount.label("uninvoiced_amount"),
-        _UNINVOICED_JOB_COUNTS.c.pending_count.label("pending_job_count"),
-        _REQUEST_COUNTS.c.pending_count.label("pending_request_count"),
-        _REQUEST_COUNTS.c.approved_count.label("approved_request_count"),
+        _UNINVOICED_JOB_COUNTS.c.todo_count,
+        _UNINVOICED_JOB_COUNTS.c.done_count,
+        _UNINVOICED_JOB_COUNTS.c.done_amount,
+        _UNINVOICED_JOB_COUNTS.c.pending_count,
+        _REQUEST_COUNTS.c.pending_count,
+        _REQUEST_COUNTS.c.approved_count,
     )
     .join_from(Project, User)
     .join(_JOB_COUNTS, true())
     .join(_UNINVOICED_JOB_COUNTS, true())
     .join(_REQUEST_COUNTS, true())
 )
-_NEWEST_JOB_CREATED_AT = (
-    select(func.max(Job.created_at)).where(col(Job.project_id) == Project.id).scalar_subquery()
-)
-_SELECT_VISIBLE_PROJECTS = _SELECT_PROJECTS.where(
-    build_visibility_condition(bindparam("user_id"))
-).order_by(func.coalesce(_NEWEST_JOB_CREATED_AT, Project.created_at).desc(), col(Project.id).desc())
-_SELECT_PROJECT_BY_ID = _SELECT_PROJECTS.where(col(Project.id) == bindparam("project_id"))
 
 
 async def read_visible_projects(session: AsyncSession, user: User) -> list[ProjectRead]:
-    rows = await fetch_rows(session, _SELECT_VISIBLE_PROJECTS, {"user_id": user.id})
-    return [_build_project(row, user) for row in rows]
+    statement = _SELECT_PROJECTS.where(build_visibility_condition(user.id)).order_by(
+        func.coalesce(_NEWEST_JOB_CREATED_AT, Project.created_at).desc(), col(Project.id).desc()
+    )
+    return [_build_project_read(_ProjectRow(*row), user) for row in await session.exec(statement)]
 
 
 async def read_project(session: AsyncSession, user: User, project_id: UUID) -> ProjectRead:
     """Read a project that the caller has authorized `user` for."""
-    rows = await fetch_rows(session, _SELECT_PROJECT_BY_ID, {"project_id": project_id})
-    if not rows:
+    row = (await session.exec(_SELECT_PROJECTS.where(Project.id == project_id))).one_or_none()
+    if row is None:
         raise build_not_found_error()
-    return _build_project(rows[0], user)
+    return _build_project_read(_ProjectRow(*row), user)
 
 
-def _build_project(row: RowValues, user: User) -> ProjectRead:
-    owner = UserSummary(id=row["owner_id"], display_name=row["owner_name"])
-    return ProjectRead.model_validate({**row, "owner": owner, "role": get_role(owner.id, user.id)})
+def _build_project_read(row: _ProjectRow, user: User) -> ProjectRead:
+    project = row.project
+    return ProjectRead(
+        id=project.id,
+        name=project.name,
+        customer_company=project.customer_company,
+        archived=project.archived,
+        created_at=project.created_at,
+        owner=UserSummary.model_validate(row.provider),
+        role=get_role(project.owner_id, user.id),
+        job_count=row.job_count,
+        done_count=row.job_count - row.todo_count,
+        uninvoiced_count=row.uninvoiced_count,
+        uninvoiced_amount=row.uninvoiced_amount,
+        pending_job_count=row.pending_job_count,
+        pending_request_count=row.pending_request_count,
+        approved_request_count=row.approved_request_count,
+    )

@@ -7,9 +7,7 @@ from app.models.project import Project
 from app.models.user import User
 from tests.attachments.factories import create_attachment
 from tests.comments.factories import create_comment
-from tests.jobs.factories import (
-    create_job,
-)
+from tests.jobs.factories import create_job
 from tests.support.database import count_rows, dump_all_rows
 from tests.support.factories import save_row
 

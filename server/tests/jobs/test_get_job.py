@@ -27,7 +27,7 @@ async def get_job(client: AsyncClient, job: Job) -> dict[str, Any]:
     return (await client.get(f"/jobs/{job.id}")).raise_for_status().json()
 
 
-async def test_member_sees_project_provider_and_own_role(
+async def test_customer_sees_provider_and_own_role(
     session: AsyncSession, customer_client: AsyncClient, project: Project, provider: User
 ) -> None:
     job = await create_job(session, project)

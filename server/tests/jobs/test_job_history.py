@@ -6,9 +6,7 @@ from app.core.clock import get_current_time
 from app.models.project import Project
 from app.models.user import User
 from tests.jobs.calls import publish_job
-from tests.jobs.factories import (
-    create_job,
-)
+from tests.jobs.factories import create_job
 from tests.jobs.inspection import list_events
 
 

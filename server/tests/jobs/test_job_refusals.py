@@ -36,7 +36,7 @@ async def test_call_returns_404_for_unknown_job(
 
 
 @pytest.mark.parametrize(("method", "suffix"), PROVIDER_WRITES)
-async def test_provider_write_returns_403_for_member(
+async def test_provider_write_returns_403_for_customer(
     session: AsyncSession, customer_client: AsyncClient, project: Project, method: str, suffix: str
 ) -> None:
     job = await create_job(session, project)

@@ -3,9 +3,7 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.project import Project
-from tests.jobs.factories import (
-    create_job,
-)
+from tests.jobs.factories import create_job
 from tests.jobs.inspection import list_job_titles
 
 

@@ -127,7 +127,7 @@ async def test_list_projects_includes_archived_project(
     assert [item["archived"] for item in response.json()] == [True]
 
 
-async def test_list_projects_omits_project_of_removed_member(
+async def test_list_projects_omits_project_of_removed_customer(
     removed_customer_client: AsyncClient,
 ) -> None:
     response = await removed_customer_client.get("/projects")
