@@ -1,29 +1,39 @@
-"""The LISTEN/NOTIFY channels between workers, and their JSON payloads.
+"""The JSON payloads that workers exchange by LISTEN/NOTIFY, each on its own channel.
 
-PostgreSQL limits a payload to 8,000 bytes. The ids of an owner and 100 members take half of it.
+PostgreSQL limits a payload to 8,000 bytes. The ids of a provider and 100 customers take half of it.
 """
 
+from typing import ClassVar
 from uuid import UUID
 
 from pydantic import BaseModel
 
-CHANGE_CHANNEL = "benestare_change"
-PUSH_CHANNEL = "benestare_push"
-SESSION_END_CHANNEL = "benestare_session_end"
+
+class Payload(BaseModel):
+    channel: ClassVar[str]
 
 
-class ChangePayload(BaseModel):
+class ChangePayload(Payload):
+    channel = "benestare_change"
+
     project_id: UUID
     job_id: UUID | None
-    user_ids: set[UUID]
+    user_ids: list[UUID]
 
 
-class PushPayload(BaseModel):
+class PushPayload(Payload):
+    channel = "benestare_push"
+
     notification_id: UUID
     recipient_id: UUID
 
 
-class SessionEndPayload(BaseModel):
+class SessionEndPayload(Payload):
+    channel = "benestare_session_end"
+
     user_id: UUID
     # None ends every session of the user.
     session_token_id: UUID | None
+
+
+CHANNELS = (ChangePayload.channel, PushPayload.channel, SessionEndPayload.channel)

@@ -1,11 +1,12 @@
-"""Who is notified of what."""
+"""Selects the users who receive a project's frames and notifications."""
 
+from dataclasses import dataclass
 from enum import Flag, auto
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, union_all
+from sqlalchemy import bindparam, union_all
 from sqlmodel import col, select
-from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.membership import Membership, MembershipStatus
 from app.models.notification import NotificationKind
@@ -14,49 +15,73 @@ from app.models.user import User
 
 
 class Audience(Flag):
-    OWNER = auto()
-    MEMBERS = auto()
+    NOBODY = 0
+    PROVIDER = auto()
+    # The customers whose membership has notifications_enabled.
+    CUSTOMERS = auto()
 
 
 AUDIENCE_BY_KIND = {
-    NotificationKind.JOB_CREATED: Audience.MEMBERS,
-    NotificationKind.JOB_COMPLETED: Audience.MEMBERS,
-    NotificationKind.JOB_UPDATED: Audience.MEMBERS,
-    NotificationKind.JOB_ACCEPTED: Audience.OWNER,
-    NotificationKind.JOB_REJECTED: Audience.OWNER,
-    NotificationKind.COMMENT_ADDED: Audience.OWNER | Audience.MEMBERS,
-    NotificationKind.JOB_LIKED: Audience.OWNER,
-    NotificationKind.ATTACHMENT_ADDED: Audience.OWNER,
-    NotificationKind.BILLING_REQUESTED: Audience.MEMBERS,
-    NotificationKind.BILLING_REMINDER: Audience.MEMBERS,
-    NotificationKind.BILLING_CANCELLED: Audience.MEMBERS,
-    NotificationKind.BILLING_ACCEPTED: Audience.OWNER,
-    NotificationKind.BILLING_MODIFIED: Audience.OWNER,
-    NotificationKind.BILLING_REJECTED: Audience.OWNER,
-    NotificationKind.INVOICE_LINKED: Audience.MEMBERS,
+    NotificationKind.JOB_CREATED: Audience.CUSTOMERS,
+    NotificationKind.JOB_COMPLETED: Audience.CUSTOMERS,
+    NotificationKind.JOB_UPDATED: Audience.CUSTOMERS,
+    NotificationKind.JOB_ACCEPTED: Audience.PROVIDER,
+    NotificationKind.JOB_REJECTED: Audience.PROVIDER,
+    NotificationKind.COMMENT_ADDED: Audience.PROVIDER | Audience.CUSTOMERS,
+    NotificationKind.JOB_LIKED: Audience.PROVIDER,
+    NotificationKind.ATTACHMENT_ADDED: Audience.PROVIDER,
+    NotificationKind.BILLING_REQUESTED: Audience.CUSTOMERS,
+    NotificationKind.BILLING_REMINDER: Audience.CUSTOMERS,
+    NotificationKind.BILLING_CANCELLED: Audience.CUSTOMERS,
+    NotificationKind.BILLING_ACCEPTED: Audience.PROVIDER,
+    NotificationKind.BILLING_MODIFIED: Audience.PROVIDER,
+    NotificationKind.BILLING_REJECTED: Audience.PROVIDER,
+    NotificationKind.INVOICE_LINKED: Audience.CUSTOMERS,
 }
 
-
-def build_recipient_condition(
-    kind: NotificationKind, project_id: BindParameter[UUID], actor_id: BindParameter[UUID]
-) -> ColumnElement[bool]:
-    """Return the condition on `User` that selects the recipients of a notification of `kind`."""
-    audience = AUDIENCE_BY_KIND[kind]
-    user_id_selects: list[SelectOfScalar[UUID] | SelectOfScalar[UUID | None]] = []
-    if Audience.OWNER in audience:
-        user_id_selects.append(select_owner_id(project_id))
-    if Audience.MEMBERS in audience:
-        user_id_selects.append(
-            select_active_member_ids(project_id).where(col(Membership.notifications_enabled))
-        )
-    return col(User.id).in_(union_all(*user_id_selects)) & col(User.id).is_distinct_from(actor_id)
+_IS_ACTIVE_MEMBERSHIP = (col(Membership.project_id) == bindparam("project_id")) & (
+    col(Membership.status) == MembershipStatus.ACTIVE
+)
+_SELECT_PARTICIPANT_IDS = union_all(
+    select(Project.owner_id).where(col(Project.id) == bindparam("project_id")),
+    select(Membership.user_id).where(_IS_ACTIVE_MEMBERSHIP),
+)
+_SELECT_PARTICIPANTS = (
+    select(User.id, User.notifications_enabled, Membership)
+    .outerjoin(Membership, (col(Membership.user_id) == User.id) & _IS_ACTIVE_MEMBERSHIP)
+    .where(col(User.id).in_(_SELECT_PARTICIPANT_IDS))
+)
 
 
-def select_owner_id(project_id: BindParameter[UUID]) -> SelectOfScalar[UUID]:
-    return select(col(Project.owner_id)).where(col(Project.id) == project_id)
+@dataclass(frozen=True)
+class Participant:
+    """The provider or a customer of a project."""
+
+    user_id: UUID
+    # The switch in Settings, which stops pushes and emails.
+    is_delivery_enabled: bool
+    audience: Audience
 
 
-def select_active_member_ids(project_id: BindParameter[UUID]) -> SelectOfScalar[UUID | None]:
-    return select(col(Membership.user_id)).where(
-        col(Membership.project_id) == project_id, col(Membership.status) == MembershipStatus.ACTIVE
-    )
+async def list_participants(session: AsyncSession, project_id: UUID) -> list[Participant]:
+    rows = await session.exec(_SELECT_PARTICIPANTS, params={"project_id": project_id})
+    return [
+        Participant(user_id, is_delivery_enabled, _get_audience(membership))
+        for user_id, is_delivery_enabled, membership in rows
+    ]
+
+
+def filter_recipients(
+    participants: list[Participant], kind: NotificationKind, actor_id: UUID | None
+) -> list[Participant]:
+    return [
+        participant
+        for participant in participants
+        if participant.audience & AUDIENCE_BY_KIND[kind] and participant.user_id != actor_id
+    ]
+
+
+def _get_audience(membership: Membership | None) -> Audience:
+    if membership is None:
+        return Audience.PROVIDER
+    return Audience.CUSTOMERS if membership.notifications_enabled else Audience.NOBODY

@@ -42,15 +42,15 @@ def build_sign_in_code_email(*, to: str, language: Language, code: str, ttl_minu
 
 
 def build_invite_email(
-    *, to: str, language: Language, owner_name: str, project_name: str, app_download_url: str | None
+    *, to: str, language: Language, provider_name: str, project_name: str, app_download_url: str | None
 ) -> Email:
     text = INVITE_TEXTS[language]
     return _render_email(
         "invite",
         to=to,
-        subject=text.subject.format(owner_name=owner_name, project_name=project_name),
+        subject=text.subject.format(provider_name=provider_name, project_name=project_name),
         language=language,
-        heading=text.heading.format(owner_name=owner_name),
+        heading=text.heading.format(provider_name=provider_name),
         project_label=text.project_label,
         project_name=project_name,
         introduction=text.introduction,
@@ -58,7 +58,7 @@ def build_invite_email(
         instruction=text.instruction,
         download_label=text.download_label,
         app_download_url=app_download_url,
-        footer=text.footer.format(owner_name=owner_name),
+        footer=text.footer.format(provider_name=provider_name),
     )
 
 

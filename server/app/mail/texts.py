@@ -54,8 +54,8 @@ SIGN_IN_CODE_TEXTS: dict[Language, SignInCodeText] = {
 
 INVITE_TEXTS: dict[Language, InviteText] = {
     "en": InviteText(
-        subject="{owner_name} invited you to {project_name} on Benestare",
-        heading="{owner_name} invited you to follow the work",
+        subject="{provider_name} invited you to {project_name} on Benestare",
+        heading="{provider_name} invited you to follow the work",
         project_label="Project",
         introduction="With Benestare you can:",
         features=(
@@ -65,11 +65,11 @@ INVITE_TEXTS: dict[Language, InviteText] = {
         ),
         instruction="Install the Benestare app and sign in with this address:",
         download_label="Get the app",
-        footer="Don’t know {owner_name}? You can ignore this email.",
+        footer="Don’t know {provider_name}? You can ignore this email.",
     ),
     "it": InviteText(
-        subject="{owner_name} ti invita al progetto {project_name} su Benestare",
-        heading="{owner_name} ti invita a seguire i lavori",
+        subject="{provider_name} ti invita al progetto {project_name} su Benestare",
+        heading="{provider_name} ti invita a seguire i lavori",
         project_label="Progetto",
         introduction="Con Benestare puoi:",
         features=(
@@ -79,7 +79,7 @@ INVITE_TEXTS: dict[Language, InviteText] = {
         ),
         instruction="Installa l’app Benestare e accedi con questo indirizzo:",
         download_label="Scarica l’app",
-        footer="Non conosci {owner_name}? Puoi ignorare questa email.",
+        footer="Non conosci {provider_name}? Puoi ignorare questa email.",
     ),
 }
 

@@ -43,8 +43,8 @@ async def invite_member(
     """
     project = (await lock_project(session, user, project_id, Role.PROVIDER)).project
     membership = await find_membership(session, project_id, body.email)
-    is_current_member = membership is not None and membership.status is not MembershipStatus.REMOVED
-    if is_current_member or body.email == user.email:
+    has_membership = membership is not None and membership.status is not MembershipStatus.REMOVED
+    if has_membership or body.email == user.email:
         message = f"email already belongs to a participant of project_id={project_id}"
         raise ApiError(ErrorCode.ALREADY_MEMBER, message)
     if await count_current_members(session, project_id) >= MAX_MEMBERS_PER_PROJECT:
@@ -89,15 +89,15 @@ async def activate_invites(session: AsyncSession, user: User) -> None:
 
 
 async def _send_invite(
-    session: AsyncSession, settings: Settings, mailer: Mailer, owner: User, access: MembershipAccess
+    session: AsyncSession, settings: Settings, mailer: Mailer, provider: User, access: MembershipAccess
 ) -> MemberRead:
     membership = access.membership
-    await consume_rate_limit(session, settings, INVITES_PER_OWNER, key=str(owner.id))
+    await consume_rate_limit(session, settings, INVITES_PER_OWNER, key=str(provider.id))
     recipient = await find_user_by_email(session, membership.email)
     email = build_invite_email(
         to=membership.email,
-        language=owner.language if recipient is None else recipient.language,
-        owner_name=owner.display_name,
+        language=provider.language if recipient is None else recipient.language,
+        provider_name=provider.display_name,
         project_name=access.project.name,
         app_download_url=settings.app_download_url,
     )
@@ -111,14 +111,14 @@ async def _send_invite(
     except MailDeliveryError as error:
         logger.warning("Invite email for member_id=%s failed: %s", membership.id, error)
     else:
-        await _record_delivery(session, owner, membership.id)
+        await _record_delivery(session, provider, membership.id)
     await publish_change(session, membership.project_id)
     return await read_member(session, membership.id)
 
 
-async def _record_delivery(session: AsyncSession, owner: User, member_id: UUID) -> None:
-    # Read again: the member may have signed in, or been removed, during the SMTP call.
-    membership = (await lock_membership(session, owner, member_id)).membership
+async def _record_delivery(session: AsyncSession, provider: User, member_id: UUID) -> None:
+    # Read again: the invitee may have signed in, or been removed, during the SMTP call.
+    membership = (await lock_membership(session, provider, member_id)).membership
     recipient = await find_user_by_email(session, membership.email)
     membership.invite_failed = False
     if recipient is not None and membership.status is MembershipStatus.INVITED:

@@ -5,7 +5,6 @@ import logging
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,12 +17,9 @@ from app.notifications.rendering import render_notification
 from app.notifications.schemas import NotificationRead
 
 PUSH_TIMEOUT_SECONDS = 5
+MAX_BATCH_SIZE = 500
 
 logger = logging.getLogger(__name__)
-
-_SELECT_DEVICES = select(Device).where(
-    col(Device.user_id) == any_(bindparam("user_ids", type_=ARRAY(Uuid())))
-)
 
 
 class PushDispatcher:
@@ -46,20 +42,20 @@ class PushDispatcher:
                 logger.exception("Push failed for notification_count=%d", len(notification_ids))
 
     async def _dequeue_batch(self) -> list[UUID]:
-        """Wait for one id and take all that are queued, so that a burst shares its statements."""
+        """Wait for one id and take those that are queued, so that a burst shares statements."""
         notification_ids = [await self._queue.get()]
-        while not self._queue.empty():
+        while not self._queue.empty() and len(notification_ids) < MAX_BATCH_SIZE:
             notification_ids.append(self._queue.get_nowait())
         return notification_ids
 
     async def _push_batch(self, notification_ids: list[UUID]) -> None:
         async with self._session_factory.begin() as session:
             deliverable_details = await list_deliverable_details(session, notification_ids)
-            recipient_ids = [details.recipient_id for details in deliverable_details]
+            recipient_ids = [details.recipient.id for details in deliverable_details]
             devices_by_user_id = await _load_devices(session, recipient_ids)
         for details in deliverable_details:
             notification = render_notification(details)
-            for device in devices_by_user_id[details.recipient_id]:
+            for device in devices_by_user_id[details.recipient.id]:
                 await self._push_to_device(device, notification)
 
     async def _push_to_device(self, device: Device, notification: NotificationRead) -> None:
@@ -75,6 +71,6 @@ class PushDispatcher:
 
 async def _load_devices(session: AsyncSession, user_ids: list[UUID]) -> dict[UUID, list[Device]]:
     devices_by_user_id: dict[UUID, list[Device]] = defaultdict(list)
-    for device in await session.exec(_SELECT_DEVICES, params={"user_ids": user_ids}):
+    for device in await session.exec(select(Device).where(col(Device.user_id).in_(user_ids))):
         devices_by_user_id[device.user_id].append(device)
     return devices_by_user_id

@@ -9,14 +9,7 @@ from psycopg import AsyncConnection, Notify
 from psycopg.sql import SQL, Identifier
 
 from app.core.database import CONNECT_TIMEOUT_SECONDS, TCP_USER_TIMEOUT_MS, SessionFactory
-from app.events.channels import (
-    CHANGE_CHANNEL,
-    PUSH_CHANNEL,
-    SESSION_END_CHANNEL,
-    ChangePayload,
-    PushPayload,
-    SessionEndPayload,
-)
+from app.events.channels import CHANNELS, ChangePayload, PushPayload, SessionEndPayload
 from app.notifications.dispatcher import PushDispatcher
 from app.notifications.frames import ChangeFrame, CloseCode, ReadyFrame
 from app.notifications.push import PushSender
@@ -58,7 +51,7 @@ class ChannelListener:
 
     async def _listen_until_disconnected(self) -> None:
         async with await self._open_connection() as connection:
-            for channel in (CHANGE_CHANNEL, PUSH_CHANNEL, SESSION_END_CHANNEL):
+            for channel in CHANNELS:
                 await connection.execute(SQL("LISTEN {}").format(Identifier(channel)))
             await self._resynchronize_clients()
             self.first_attempt_finished.set()
@@ -85,9 +78,9 @@ class ChannelListener:
             client.enqueue_frame(ReadyFrame())
 
     def _route_payload(self, notify: Notify) -> None:
-        if notify.channel == CHANGE_CHANNEL:
+        if notify.channel == ChangePayload.channel:
             self._send_change(ChangePayload.model_validate_json(notify.payload))
-        elif notify.channel == PUSH_CHANNEL:
+        elif notify.channel == PushPayload.channel:
             payload = PushPayload.model_validate_json(notify.payload)
             self._push_dispatcher.enqueue_push(payload)
         else:

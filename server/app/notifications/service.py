@@ -1,6 +1,6 @@
 """The Activity list and its read state."""
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, func, true
+from sqlalchemy import ColumnElement, func, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -9,41 +9,29 @@ from app.core.pagination import PageQuery
 from app.models.notification import Notification
 from app.models.project import Project
 from app.models.user import User
-from app.notifications.queries import SELECT_DETAILS, NotificationDetails, build_unread_update
+from app.notifications.details import list_details
+from app.notifications.queries import build_unread_update
 from app.notifications.rendering import render_notification
 from app.notifications.schemas import NotificationFilter, NotificationPage
 from app.projects.access import build_visibility_condition
-from app.projects.paging import ListDefinition, ProjectPageQuery, fetch_page
-
-_USER_ID = bindparam("user_id", type_=Uuid())
-_IS_RECIPIENT = col(Notification.recipient_id) == _USER_ID
-_IS_PROJECT_VISIBLE = build_visibility_condition(_USER_ID)
-
-_ACTIVITY_LIST = ListDefinition(
-    statement=SELECT_DETAILS,
-    project_id_column=col(Notification.project_id),
-    sort_columns={"created_at": col(Notification.created_at), "id": col(Notification.id)},
-    conditions=[_IS_RECIPIENT],
-)
-_COUNT_UNREAD = (
-    select(func.count())
-    .select_from(Notification)
-    .join(Project, col(Project.id) == Notification.project_id)
-    .where(_IS_RECIPIENT, _IS_PROJECT_VISIBLE, col(Notification.read_at).is_(None))
-)
+from app.projects.paging import ProjectPageQuery, fetch_visible_id_page
 
 
 async def list_notifications(
     session: AsyncSession, user: User, query: PageQuery
 ) -> NotificationPage:
     """Return a page of the user's notifications. Raises 422 for a malformed cursor."""
+    sort_keys = select(Notification.created_at, Notification.id).where(
+        Notification.project_id == Project.id, Notification.recipient_id == user.id
+    )
     page_query = ProjectPageQuery(cursor=query.cursor, limit=query.limit)
-    page = await fetch_page(session, user, page_query, _ACTIVITY_LIST)
-    unread_count = (await session.exec(_COUNT_UNREAD, params={"user_id": user.id})).one()
+    id_page = await fetch_visible_id_page(session, user, sort_keys, page_query)
+    page_details = await list_details(session, col(Notification.id).in_(id_page.ids))
+    page = id_page.to_page([render_notification(details) for details in page_details])
     return NotificationPage(
-        items=[render_notification(NotificationDetails(**row)) for row in page.items],
+        items=page.items,
         next_cursor=page.next_cursor,
-        unread_count=unread_count,
+        unread_count=await _count_unread(session, user),
     )
 
 
@@ -53,6 +41,17 @@ async def mark_notifications_read(
     """Mark the user's matching notifications as read. Other users' ids match nothing."""
     statement = build_unread_update(user.id, _build_filter_condition(notification_filter))
     await session.exec(statement.values(read_at=get_current_time(), is_email_pending=False))
+
+
+async def _count_unread(session: AsyncSession, user: User) -> int:
+    statement = (
+        select(func.count())
+        .select_from(Notification)
+        .join(Project, col(Project.id) == Notification.project_id)
+        .where(Notification.recipient_id == user.id, col(Notification.read_at).is_(None))
+        .where(build_visibility_condition(user.id))
+    )
+    return (await session.exec(statement)).one()
 
 
 def _build_filter_condition(notification_filter: NotificationFilter) -> ColumnElement[bool]:

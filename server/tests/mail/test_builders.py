@@ -18,7 +18,7 @@ def build_invite(**overrides: str | None) -> Email:
     defaults = {
         "to": ADDRESS,
         "language": "en",
-        "owner_name": "Marco",
+        "provider_name": "Marco",
         "project_name": "Via Roma",
         "app_download_url": None,
     }
@@ -71,13 +71,13 @@ def test_invite_has_no_link_without_app_download_url() -> None:
 @pytest.mark.parametrize(
     "email",
     [
-        build_invite(owner_name=MARKUP),
+        build_invite(provider_name=MARKUP),
         build_invite(project_name=MARKUP),
         build_digest_email(to=ADDRESS, language="en", entries=[DigestEntry(MARKUP, "Flat", None)]),
         build_digest_email(to=ADDRESS, language="en", entries=[DigestEntry("Job", MARKUP, None)]),
         build_digest_email(to=ADDRESS, language="en", entries=[DigestEntry("Job", "Flat", MARKUP)]),
     ],
-    ids=["owner_name", "project_name", "entry_title", "entry_project_name", "entry_quote"],
+    ids=["provider_name", "project_name", "entry_title", "entry_project_name", "entry_quote"],
 )
 def test_user_text_is_escaped_in_html_and_unchanged_in_plain_text(email: Email) -> None:
     assert MARKUP in email.text
