@@ -42,14 +42,12 @@ AUDIENCE_BY_KIND = {
 _IS_ACTIVE_MEMBERSHIP = (col(Membership.project_id) == bindparam("project_id")) & (
     col(Membership.status) == MembershipStatus.ACTIVE
 )
-_SELECT_PARTICIPANT_IDS = union_all(
-    select(Project.owner_id).where(col(Project.id) == bindparam("project_id")),
-    select(Membership.user_id).where(_IS_ACTIVE_MEMBERSHIP),
-)
+_SELECT_PROVIDER_ID = select(Project.owner_id).where(col(Project.id) == bindparam("project_id"))
+_SELECT_CUSTOMER_IDS = select(Membership.user_id).where(_IS_ACTIVE_MEMBERSHIP)
 _SELECT_PARTICIPANTS = (
     select(User.id, User.notifications_enabled, Membership)
     .outerjoin(Membership, (col(Membership.user_id) == User.id) & _IS_ACTIVE_MEMBERSHIP)
-    .where(col(User.id).in_(_SELECT_PARTICIPANT_IDS))
+    .where(col(User.id).in_(union_all(_SELECT_PROVIDER_ID, _SELECT_CUSTOMER_IDS)))
 )
 
 

@@ -42,7 +42,12 @@ def build_sign_in_code_email(*, to: str, language: Language, code: str, ttl_minu
 
 
 def build_invite_email(
-    *, to: str, language: Language, provider_name: str, project_name: str, app_download_url: str | None
+    *,
+    to: str,
+    language: Language,
+    provider_name: str,
+    project_name: str,
+    app_download_url: str | None,
 ) -> Email:
     text = INVITE_TEXTS[language]
     return _render_email(

@@ -89,7 +89,11 @@ async def activate_invites(session: AsyncSession, user: User) -> None:
 
 
 async def _send_invite(
-    session: AsyncSession, settings: Settings, mailer: Mailer, provider: User, access: MembershipAccess
+    session: AsyncSession,
+    settings: Settings,
+    mailer: Mailer,
+    provider: User,
+    access: MembershipAccess,
 ) -> MemberRead:
     membership = access.membership
     await consume_rate_limit(session, settings, INVITES_PER_OWNER, key=str(provider.id))

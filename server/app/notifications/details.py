@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from app.models.attachment import Attachment
 from app.models.billing_request import BillingRequest, BillingRequestLine
@@ -74,6 +75,8 @@ async def list_details(
     attachments = await _load_rows(session, Attachment, {item.attachment_id for item in items})
     requests = await _load_request_summaries(session, {item.billing_request_id for item in items})
     invoices = await _load_invoice_summaries(session, {item.invoice_id for item in items})
+    # A referenced row that was deleted between these statements cascades to its notifications.
+    stored_ids = set(await session.exec(_select_stored_ids(items)))
     return [
         NotificationDetails(
             notification=notification,
@@ -88,7 +91,13 @@ async def list_details(
             invoice_summary=invoices.get(notification.invoice_id),
         )
         for notification, recipient, project in rows
+        if notification.id in stored_ids
     ]
+
+
+def _select_stored_ids(notifications: list[Notification]) -> SelectOfScalar[UUID]:
+    ids = [notification.id for notification in notifications]
+    return select(Notification.id).where(col(Notification.id).in_(ids))
 
 
 async def _load_rows(

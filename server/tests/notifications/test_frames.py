@@ -21,11 +21,11 @@ from tests.support.app_fixtures import ClientFactory
 from tests.support.factories import create_membership, create_user
 from tests.support.server_fixtures import LiveServer
 
-MAX_MEMBER_COUNT = 100
+MAX_CUSTOMER_COUNT = 100
 
 
 @pytest.fixture(autouse=True)
-async def member_device(customer_client: AsyncClient) -> None:
+async def customer_device(customer_client: AsyncClient) -> None:
     await register_device(customer_client)
 
 
@@ -82,7 +82,7 @@ async def test_provider_gets_change_frame_without_content(
     assert frame == {"type": "change", "projectId": str(project.id), "jobId": job["id"]}
 
 
-async def test_disabled_member_gets_change_but_no_push(
+async def test_disabled_customer_gets_change_but_no_push(
     session: AsyncSession,
     live_server: LiveServer,
     events: ProjectEvents,
@@ -99,7 +99,7 @@ async def test_disabled_member_gets_change_but_no_push(
     assert [frame["type"] for frame in frames] == ["change"]
 
 
-async def test_removed_member_gets_one_change_and_nothing_more(
+async def test_removed_customer_gets_one_change_and_nothing_more(
     live_server: LiveServer,
     project: Project,
     events: ProjectEvents,
@@ -136,7 +136,7 @@ async def test_rolled_back_change_sends_no_frame(
         assert await drain_frames(socket, customer_client) == []
 
 
-async def test_payloads_fit_in_notify_limit_with_maximum_member_count(
+async def test_payloads_fit_in_notify_limit_with_maximum_customer_count(
     session: AsyncSession,
     live_server: LiveServer,
     create_client: ClientFactory,
@@ -144,7 +144,7 @@ async def test_payloads_fit_in_notify_limit_with_maximum_member_count(
     events: ProjectEvents,
     customer_client: AsyncClient,
 ) -> None:
-    for _ in range(MAX_MEMBER_COUNT - 1):
+    for _ in range(MAX_CUSTOMER_COUNT - 1):
         user = await create_user(session)
         await create_membership(session, project, user)
         await register_device(await create_client(user))

@@ -23,31 +23,31 @@ from tests.support.factories import create_invite, create_membership, create_use
 PROVIDER = "owner@example.com"
 # An enabled customer, and the actor of every kind that a customer causes.
 ACTING_CUSTOMER = "member@example.com"
-ENABLED_MEMBER = "enabled@example.com"
-SETTINGS_OFF_MEMBER = "settings-off@example.com"
-DISABLED_MEMBER = "disabled@example.com"
-INVITED_MEMBER = "invited@example.com"
+ENABLED_CUSTOMER = "enabled@example.com"
+SETTINGS_OFF_CUSTOMER = "settings-off@example.com"
+DISABLED_CUSTOMER = "disabled@example.com"
+INVITEE = "invited@example.com"
 REMOVED_CUSTOMER = "removed@example.com"
 NON_MEMBER = "non-member@example.com"
 
-MEMBERS = {ACTING_CUSTOMER, ENABLED_MEMBER, SETTINGS_OFF_MEMBER}
+CUSTOMERS = {ACTING_CUSTOMER, ENABLED_CUSTOMER, SETTINGS_OFF_CUSTOMER}
 
 RECIPIENTS_BY_KIND = {
-    NotificationKind.JOB_CREATED: MEMBERS,
-    NotificationKind.JOB_COMPLETED: MEMBERS,
-    NotificationKind.JOB_UPDATED: MEMBERS,
+    NotificationKind.JOB_CREATED: CUSTOMERS,
+    NotificationKind.JOB_COMPLETED: CUSTOMERS,
+    NotificationKind.JOB_UPDATED: CUSTOMERS,
     NotificationKind.JOB_ACCEPTED: {PROVIDER},
     NotificationKind.JOB_REJECTED: {PROVIDER},
-    NotificationKind.COMMENT_ADDED: {PROVIDER, ENABLED_MEMBER, SETTINGS_OFF_MEMBER},
+    NotificationKind.COMMENT_ADDED: {PROVIDER, ENABLED_CUSTOMER, SETTINGS_OFF_CUSTOMER},
     NotificationKind.JOB_LIKED: {PROVIDER},
     NotificationKind.ATTACHMENT_ADDED: {PROVIDER},
-    NotificationKind.BILLING_REQUESTED: MEMBERS,
-    NotificationKind.BILLING_REMINDER: MEMBERS,
-    NotificationKind.BILLING_CANCELLED: MEMBERS,
+    NotificationKind.BILLING_REQUESTED: CUSTOMERS,
+    NotificationKind.BILLING_REMINDER: CUSTOMERS,
+    NotificationKind.BILLING_CANCELLED: CUSTOMERS,
     NotificationKind.BILLING_ACCEPTED: {PROVIDER},
     NotificationKind.BILLING_MODIFIED: {PROVIDER},
     NotificationKind.BILLING_REJECTED: {PROVIDER},
-    NotificationKind.INVOICE_LINKED: MEMBERS,
+    NotificationKind.INVOICE_LINKED: CUSTOMERS,
 }
 EMAILED_KINDS = [kind for kind in NotificationKind if kind is not NotificationKind.JOB_LIKED]
 
@@ -60,12 +60,12 @@ async def users_with_devices(
     provider: User,
     customer: User,
 ) -> None:
-    enabled = await create_user(session, email=ENABLED_MEMBER)
+    enabled = await create_user(session, email=ENABLED_CUSTOMER)
     settings_off = await create_user(
-        session, email=SETTINGS_OFF_MEMBER, notifications_enabled=False
+        session, email=SETTINGS_OFF_CUSTOMER, notifications_enabled=False
     )
-    disabled = await create_user(session, email=DISABLED_MEMBER)
-    invited = await create_user(session, email=INVITED_MEMBER)
+    disabled = await create_user(session, email=DISABLED_CUSTOMER)
+    invited = await create_user(session, email=INVITEE)
     removed = await create_user(session, email=REMOVED_CUSTOMER)
     non_member = await create_user(session, email=NON_MEMBER)
     await create_membership(session, project, enabled)
@@ -109,7 +109,7 @@ async def test_kind_is_pushed_to_recipients_with_settings_switch_on(
         for push in push_sender.pushes
         if push.notification.title == ENGLISH_TITLE_BY_KIND[kind]
     ]
-    assert sorted(pushed_addresses) == sorted(RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_MEMBER})
+    assert sorted(pushed_addresses) == sorted(RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_CUSTOMER})
 
 
 @pytest.mark.parametrize("kind", EMAILED_KINDS)
@@ -124,7 +124,7 @@ async def test_kind_is_emailed_to_recipients_with_settings_switch_on(
     await send_due_emails(session_factory, mailer, delay_seconds=0)
 
     addresses = [email.to for email in mailer.emails if ENGLISH_TITLE_BY_KIND[kind] in email.text]
-    assert sorted(addresses) == sorted(RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_MEMBER})
+    assert sorted(addresses) == sorted(RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_CUSTOMER})
 
 
 async def test_like_is_never_emailed(
@@ -144,7 +144,9 @@ async def test_comment_by_provider_notifies_members_only(
 
     await post_json(provider_client, f"/jobs/{job['id']}/comments", id=str(uuid4()), body="Monday")
 
-    assert await list_stored_recipients(session, NotificationKind.COMMENT_ADDED) == sorted(MEMBERS)
+    assert await list_stored_recipients(session, NotificationKind.COMMENT_ADDED) == sorted(
+        CUSTOMERS
+    )
 
 
 async def test_like_by_provider_notifies_nobody(
