@@ -1,29 +1,28 @@
-"""Loading a billing request for a write."""
+"""Loads a billing request and authorizes the caller in its project."""
 
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from app.core.errors import ApiError, ErrorCode
 from app.models.billing_request import BillingRequest, BillingRequestState
 from app.models.project import Role
 from app.models.user import User
-from app.projects.access import RESOURCE_ID, ProjectLookup, lock_project
+from app.projects.access import lock_project
 
-BY_REQUEST_ID = ProjectLookup(
-    select(col(BillingRequest.project_id))
-    .where(col(BillingRequest.id) == RESOURCE_ID)
-    .scalar_subquery()
-)
+
+def select_request_project_id(request_id: UUID) -> SelectOfScalar[UUID]:
+    return select(BillingRequest.project_id).where(BillingRequest.id == request_id)
 
 
 async def lock_billing_request(
     session: AsyncSession, user: User, request_id: UUID, required_role: Role
 ) -> BillingRequest:
     """Lock the request's project, then read the request. Raises like `lock_project`."""
-    await lock_project(session, user, request_id, required_role, lookup=BY_REQUEST_ID)
+    await lock_project(session, user, select_request_project_id(request_id), required_role)
     # A request is deleted only with its project, so it exists while the lock is held.
     return await session.get_one(BillingRequest, request_id, populate_existing=True)
 

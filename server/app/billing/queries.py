@@ -1,86 +1,28 @@
 """Reads of billing requests: one statement for the requests and one for all of their lines."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass, field
-from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, inspect
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
-from app.billing.access import BY_REQUEST_ID
+from app.billing.access import select_request_project_id
 from app.billing.amounts import sum_amounts
 from app.billing.schemas import BillingRequestLineRead, BillingRequestQuery, BillingRequestRead
-from app.core.database import RowSelect, RowValues, fetch_rows
 from app.core.pagination import Page
 from app.core.schemas import UserSummary
 from app.models.attachment import Attachment, AttachmentState
-from app.models.billing_request import BillingRequest, BillingRequestLine, BillingRequestState
+from app.models.billing_request import BillingRequest, BillingRequestLine
 from app.models.invoice import Invoice
 from app.models.job import Job
 from app.models.project import Project
 from app.models.user import User
-from app.projects.access import (
-    authorize_project,
-    build_not_found_error,
-    get_role,
-)
-from app.projects.paging import ListDefinition, fetch_page
-
-_AnsweringUser = aliased(User, name="answering_user")
-
-# Linking frees the jobs that it leaves out, so all held jobs share one invoice_id.
-_HELD_JOBS_INVOICE_ID = (
-    select(col(Job.invoice_id))
-    .where(col(Job.billing_request_id) == BillingRequest.id)
-    .limit(1)
-    .correlate(BillingRequest)
-    .scalar_subquery()
-)
-_SELECT_REQUESTS = (
-    RowSelect(
-        *inspect(BillingRequest).columns,
-        col(Project.name).label("project_name"),
-        col(Project.owner_id),
-        col(User.display_name).label("owner_name"),
-        col(_AnsweringUser.display_name).label("answered_by_name"),
-        col(Invoice.id).label("invoice_id"),
-        col(Invoice.external_number).label("invoice_number"),
-    )
-    .join_from(BillingRequest, Project, col(Project.id) == BillingRequest.project_id)
-    .join(User, col(User.id) == Project.owner_id)
-    .outerjoin(_AnsweringUser, col(_AnsweringUser.id) == BillingRequest.answered_by_id)
-    .outerjoin(Invoice, col(Invoice.id) == _HELD_JOBS_INVOICE_ID)
-)
-_SELECT_REQUEST = _SELECT_REQUESTS.where(col(BillingRequest.id) == bindparam("request_id"))
-
-_THUMBNAIL_ATTACHMENT_ID = (
-    select(col(Attachment.id))
-    .where(
-        col(Attachment.job_id) == BillingRequestLine.job_id,
-        col(Attachment.state) == AttachmentState.READY,
-    )
-    .order_by(col(Attachment.created_at), col(Attachment.id))
-    .limit(1)
-    .scalar_subquery()
-)
-_HOLDING_REQUEST_ID = (
-    select(col(Job.billing_request_id))
-    .where(col(Job.id) == BillingRequestLine.job_id)
-    .scalar_subquery()
-)
-_REQUEST_IDS = bindparam("request_ids", type_=ARRAY(Uuid()))
-_SELECT_LINES = (
-    RowSelect(
-        *inspect(BillingRequestLine).columns,
-        _THUMBNAIL_ATTACHMENT_ID.label("thumbnail_attachment_id"),
-        (col(BillingRequestLine.billing_request_id) == _HOLDING_REQUEST_ID).label("is_held"),
-    )
-    .where(col(BillingRequestLine.billing_request_id) == any_(_REQUEST_IDS))
-    .order_by(col(BillingRequestLine.done_at).desc(), col(BillingRequestLine.job_id).desc())
-)
+from app.projects.access import authorize_project, build_not_found_error, get_role
+from app.projects.paging import fetch_visible_id_page
 
 
 @dataclass
@@ -94,16 +36,20 @@ async def list_billing_requests(
     session: AsyncSession, user: User, query: BillingRequestQuery
 ) -> Page[BillingRequestRead]:
     """List visible requests, newest first. A `project_id` raises like `authorize_project`."""
-    page = await fetch_page(session, user, query, _define_list(frozenset(query.state)))
-    requests = await _build_requests(session, user, page.items)
-    return Page(items=requests, next_cursor=page.next_cursor)
+    sort_keys = select(BillingRequest.created_at, BillingRequest.id).where(
+        BillingRequest.project_id == Project.id
+    )
+    if query.state:
+        sort_keys = sort_keys.where(col(BillingRequest.state).in_(query.state))
+    id_page = await fetch_visible_id_page(session, user, sort_keys, query)
+    return id_page.to_page(await _read_requests(session, user, id_page.ids))
 
 
 async def get_billing_request(
     session: AsyncSession, user: User, request_id: UUID
 ) -> BillingRequestRead:
     """Return one request. Raises like `authorize_project`."""
-    await authorize_project(session, user, request_id, lookup=BY_REQUEST_ID)
+    await authorize_project(session, user, select_request_project_id(request_id))
     return await read_authorized_request(session, user, request_id)
 
 
@@ -111,58 +57,89 @@ async def read_authorized_request(
     session: AsyncSession, user: User, request_id: UUID
 ) -> BillingRequestRead:
     """Return a request of a project for which `user` is already authorized."""
-    rows = await fetch_rows(session, _SELECT_REQUEST, {"request_id": request_id})
-    if not rows:
+    requests = await _read_requests(session, user, [request_id])
+    if not requests:
         raise build_not_found_error()
-    [request] = await _build_requests(session, user, rows)
-    return request
+    return requests[0]
 
 
-@lru_cache
-def _define_list(states: frozenset[BillingRequestState]) -> ListDefinition:
-    return ListDefinition(
-        statement=_SELECT_REQUESTS,
-        project_id_column=col(BillingRequest.project_id),
-        sort_columns={"created_at": col(BillingRequest.created_at), "id": col(BillingRequest.id)},
-        conditions=[col(BillingRequest.state).in_(states)] if states else [],
-    )
-
-
-async def _build_requests(
-    session: AsyncSession, user: User, rows: list[RowValues]
+async def _read_requests(
+    session: AsyncSession, user: User, request_ids: Sequence[UUID]
 ) -> list[BillingRequestRead]:
-    lines_by_request_id = await _read_lines(session, [row["id"] for row in rows])
-    return [_build_request(user, row, lines_by_request_id[row["id"]]) for row in rows]
+    rows = await session.exec(_select_requests(request_ids))
+    lines_by_request_id = await _read_lines(session, request_ids)
+    requests = []
+    for request, project, provider, answerer, invoice in rows:
+        lines = lines_by_request_id[request.id]
+        approved_amount = sum_amounts(line.amount for line in lines.approved)
+        requests.append(
+            BillingRequestRead(
+                **request.model_dump(),
+                project_name=project.name,
+                owner=UserSummary.model_validate(provider),
+                role=get_role(provider.id, user.id),
+                requested_job_ids=[line.job_id for line in lines.requested],
+                approved_job_ids=[line.job_id for line in lines.approved] or None,
+                held_job_ids=[line.job_id for line in lines.held],
+                lines=lines.requested,
+                requested_amount=sum_amounts(line.amount for line in lines.requested),
+                approved_amount=approved_amount if lines.approved else None,
+                answered_by=UserSummary.model_validate(answerer) if answerer else None,
+                invoice_id=invoice.id if invoice else None,
+                invoice_number=invoice.external_number if invoice else None,
+            )
+        )
+    return requests
 
 
-def _build_request(user: User, row: RowValues, lines: _RequestLines) -> BillingRequestRead:
-    answered_by = None
-    if row["answered_by_id"] is not None:
-        answered_by = UserSummary(id=row["answered_by_id"], display_name=row["answered_by_name"])
-    approved_amount = sum_amounts(line.amount for line in lines.approved)
-    return BillingRequestRead(
-        **row,
-        owner=UserSummary(id=row["owner_id"], display_name=row["owner_name"]),
-        role=get_role(row["owner_id"], user.id),
-        requested_job_ids=[line.job_id for line in lines.requested],
-        approved_job_ids=[line.job_id for line in lines.approved] or None,
-        held_job_ids=[line.job_id for line in lines.held],
-        lines=lines.requested,
-        requested_amount=sum_amounts(line.amount for line in lines.requested),
-        approved_amount=approved_amount if lines.approved else None,
-        answered_by=answered_by,
+def _select_requests(
+    request_ids: Sequence[UUID],
+) -> Select[BillingRequest, Project, User, User | None, Invoice | None]:
+    answerer = aliased(User)
+    # Linking frees the jobs that it leaves out, so all held jobs share one invoice_id.
+    invoice_id = (
+        select(Job.invoice_id)
+        .where(Job.billing_request_id == BillingRequest.id)
+        .limit(1)
+        .correlate(BillingRequest)
+    )
+    return (
+        Select[BillingRequest, Project, User, User | None, Invoice | None](
+            BillingRequest, Project, User, answerer, Invoice
+        )
+        .join_from(BillingRequest, Project, col(Project.id) == BillingRequest.project_id)
+        .join(User, col(User.id) == Project.owner_id)
+        .outerjoin(answerer, col(answerer.id) == BillingRequest.answered_by_id)
+        .outerjoin(Invoice, col(Invoice.id) == invoice_id.scalar_subquery())
+        .where(col(BillingRequest.id).in_(request_ids))
     )
 
 
-async def _read_lines(session: AsyncSession, request_ids: list[UUID]) -> dict[UUID, _RequestLines]:
-    rows = await fetch_rows(session, _SELECT_LINES, {"request_ids": request_ids})
+async def _read_lines(
+    session: AsyncSession, request_ids: Sequence[UUID]
+) -> dict[UUID, _RequestLines]:
+    thumbnail_id = (
+        select(Attachment.id)
+        .where(Attachment.job_id == BillingRequestLine.job_id)
+        .where(Attachment.state == AttachmentState.READY)
+        .order_by(col(Attachment.created_at), col(Attachment.id))
+        .limit(1)
+    )
+    rows = await session.exec(
+        select(BillingRequestLine, Job.billing_request_id, thumbnail_id.scalar_subquery())
+        .outerjoin(Job, col(Job.id) == BillingRequestLine.job_id)
+        .where(col(BillingRequestLine.billing_request_id).in_(request_ids))
+        .order_by(col(BillingRequestLine.done_at).desc(), col(BillingRequestLine.job_id).desc())
+    )
     lines_by_request_id: dict[UUID, _RequestLines] = defaultdict(_RequestLines)
-    for row in rows:
-        line = BillingRequestLineRead(**row)
-        lines = lines_by_request_id[row["billing_request_id"]]
+    for stored_line, holding_request_id, attachment_id in rows:
+        line = BillingRequestLineRead(
+            **stored_line.model_dump(), thumbnail_attachment_id=attachment_id
+        )
+        lines = lines_by_request_id[stored_line.billing_request_id]
         lines.requested.append(line)
-        if row["is_approved"]:
+        if stored_line.is_approved:
             lines.approved.append(line)
-        if row["is_held"]:
+        if holding_request_id == stored_line.billing_request_id:
             lines.held.append(line)
     return lines_by_request_id

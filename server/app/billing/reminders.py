@@ -27,7 +27,7 @@ AUTOMATIC_REMINDER_DELAY_DAYS = 3
 async def remind_billing_request(
     session: AsyncSession, user: User, request_id: UUID
 ) -> BillingRequestRead:
-    """Notify the members of a request again.
+    """Notify the customers of a request again.
 
     Raises `invalid_state` unless the request is pending, and `rate_limited` within
     REMINDER_INTERVAL_HOURS of the previous reminder, manual or automatic.

@@ -18,7 +18,7 @@ from app.billing.schemas import (
     BillingRequestRejection,
 )
 from app.core.clock import get_current_time
-from app.core.database import insert_if_absent
+from app.core.idempotency import insert_once
 from app.core.errors import ApiError, ErrorCode, InvalidFieldError
 from app.events.publishing import publish_event
 from app.jobs.billing_status import BillingStatus
@@ -47,18 +47,18 @@ NOTIFICATION_KIND_BY_STATE = {
 async def create_billing_request(
     session: AsyncSession, user: User, project_id: UUID, body: BillingRequestCreate
 ) -> BillingRequestRead:
-    """Ask the project's members for permission to invoice jobs, and hold those jobs.
+    """Send the project's customers a billing request, and hold its jobs.
 
     A retry with a stored `body.id` returns the stored request.
     Raises `id_conflict`, `job_not_eligible` or `no_active_member`.
     """
     await lock_project(session, user, project_id, Role.PROVIDER)
     request = BillingRequest(id=body.id, project_id=project_id)
-    if not await insert_if_absent(session, request):
-        return await _read_retried_request(session, user, project_id, body.id)
+    if not await insert_once(session, request, is_retry=lambda row: row.project_id == project_id):
+        return await read_authorized_request(session, user, request.id)
 
     jobs = await load_billable_jobs(session, project_id, body.job_ids, [BillingStatus.ELIGIBLE])
-    await _check_active_member(session, project_id)
+    await _check_has_customer(session, project_id)
     for job in jobs:
         job.billing_request_id = request.id
     await _copy_held_jobs_to_lines(session, request.id)
@@ -130,22 +130,12 @@ async def restore_request_approval(session: AsyncSession, request_id: UUID) -> N
     await _update_state(session, request_id, await _derive_approved_state(session, request_id))
 
 
-async def _read_retried_request(
-    session: AsyncSession, user: User, project_id: UUID, request_id: UUID
-) -> BillingRequestRead:
-    stored_request = await session.get(BillingRequest, request_id)
-    if stored_request is None or stored_request.project_id != project_id:
-        message = f"id={request_id} belongs to a billing request outside project_id={project_id}"
-        raise ApiError(ErrorCode.ID_CONFLICT, message)
-    return await read_authorized_request(session, user, request_id)
-
-
-async def _check_active_member(session: AsyncSession, project_id: UUID) -> None:
+async def _check_has_customer(session: AsyncSession, project_id: UUID) -> None:
     statement = select(col(Membership.id)).where(
         col(Membership.project_id) == project_id, col(Membership.status) == MembershipStatus.ACTIVE
     )
     if (await session.exec(statement.limit(1))).first() is None:
-        message = f"project_id={project_id} has no active member to answer a billing request"
+        message = f"project_id={project_id} has no customer to answer a billing request"
         raise ApiError(ErrorCode.NO_ACTIVE_MEMBER, message)
 
 

@@ -97,7 +97,7 @@ _SELECT_EXPORT_ROWS = (
 async def export_invoices(session: AsyncSession, user: User, query: InvoiceExportQuery) -> bytes:
     """Return a CSV file with one row per invoiced job of the user's own projects, oldest first.
 
-    A `project_id` raises like `authorize_project`, with `forbidden` for a member.
+    A `project_id` raises like `authorize_project`, with `forbidden` for a customer.
     """
     statement = _SELECT_EXPORT_ROWS.where(build_visibility_condition(user.id, Role.PROVIDER))
     if query.project_id is not None:

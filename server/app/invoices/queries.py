@@ -1,64 +1,45 @@
 """Reads of invoices: one statement for the invoices and one for all of their jobs."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, inspect
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.amounts import sum_amounts
-from app.core.database import RowSelect, RowValues, fetch_rows
-from app.core.pagination import Page
+from app.core.pagination import Page, SortKey
 from app.core.schemas import TimestampInput
-from app.invoices.access import BY_INVOICE_ID
+from app.invoices.access import select_invoice_project_id
 from app.invoices.schemas import InvoiceJobRead, InvoiceRead
 from app.models.invoice import Invoice
 from app.models.job import Job
 from app.models.project import Project, Role
 from app.models.user import User
-from app.projects.access import (
-    authorize_project,
-    build_not_found_error,
-    get_role,
-)
-from app.projects.paging import ListDefinition, ProjectPageQuery, fetch_page
+from app.projects.access import authorize_project, build_not_found_error, get_role
+from app.projects.paging import ProjectPageQuery, fetch_visible_id_page
 
-_SELECT_INVOICES = RowSelect(
-    *inspect(Invoice).columns, col(Project.name).label("project_name"), col(Project.owner_id)
-).join(Project, col(Project.id) == Invoice.project_id)
-_SELECT_INVOICE = _SELECT_INVOICES.where(col(Invoice.id) == bindparam("invoice_id"))
-_INVOICE_LIST = ListDefinition(
-    statement=_SELECT_INVOICES,
-    project_id_column=col(Invoice.project_id),
-    sort_columns={
-        "invoice_date": col(Invoice.invoice_date),
-        "created_at": col(Invoice.created_at),
-        "id": col(Invoice.id),
-    },
-    sort_key_type=TypeAdapter(tuple[date, TimestampInput, UUID]),
-)
-_SELECT_INVOICED_JOBS = (
-    RowSelect(col(Job.invoice_id), col(Job.id), col(Job.title), col(Job.amount), col(Job.done_at))
-    .where(col(Job.invoice_id) == any_(bindparam("invoice_ids", type_=ARRAY(Uuid()))))
-    .order_by(col(Job.done_at).desc(), col(Job.id).desc())
-)
+_SORT_KEY_TYPE: TypeAdapter[SortKey] = TypeAdapter(tuple[date, TimestampInput, UUID])
 
 
 async def list_invoices(
     session: AsyncSession, user: User, query: ProjectPageQuery
 ) -> Page[InvoiceRead]:
     """List visible invoices, latest date first. A `project_id` raises like `authorize_project`."""
-    page = await fetch_page(session, user, query, _INVOICE_LIST)
-    invoices = await _build_invoices(session, user, page.items)
-    return Page(items=invoices, next_cursor=page.next_cursor)
+    sort_keys = select(Invoice.invoice_date, Invoice.created_at, Invoice.id).where(
+        Invoice.project_id == Project.id
+    )
+    id_page = await fetch_visible_id_page(
+        session, user, sort_keys, query, sort_key_type=_SORT_KEY_TYPE
+    )
+    return id_page.to_page(await _read_invoices(session, user, id_page.ids))
 
 
 async def get_invoice(session: AsyncSession, user: User, invoice_id: UUID) -> InvoiceRead:
     """Return one invoice. Raises like `authorize_project`."""
-    await authorize_project(session, user, invoice_id, lookup=BY_INVOICE_ID)
+    await authorize_project(session, user, select_invoice_project_id(invoice_id))
     return await read_authorized_invoice(session, user, invoice_id)
 
 
@@ -66,32 +47,48 @@ async def read_authorized_invoice(
     session: AsyncSession, user: User, invoice_id: UUID
 ) -> InvoiceRead:
     """Return an invoice of a project for which `user` is already authorized."""
-    rows = await fetch_rows(session, _SELECT_INVOICE, {"invoice_id": invoice_id})
-    if not rows:
+    invoices = await _read_invoices(session, user, [invoice_id])
+    if not invoices:
         raise build_not_found_error()
-    [invoice] = await _build_invoices(session, user, rows)
-    return invoice
+    return invoices[0]
 
 
-async def _build_invoices(
-    session: AsyncSession, user: User, rows: list[RowValues]
+async def _read_invoices(
+    session: AsyncSession, user: User, invoice_ids: Sequence[UUID]
 ) -> list[InvoiceRead]:
-    jobs_by_invoice_id = await _read_invoiced_jobs(session, [row["id"] for row in rows])
-    return [_build_invoice(user, row, jobs_by_invoice_id[row["id"]]) for row in rows]
+    rows = await session.exec(
+        select(Invoice, Project).join(Project).where(col(Invoice.id).in_(invoice_ids))
+    )
+    jobs_by_invoice_id = await _read_invoiced_jobs(session, invoice_ids)
+    return [
+        _build_invoice(user, invoice, project, jobs_by_invoice_id[invoice.id])
+        for invoice, project in rows
+    ]
 
 
-def _build_invoice(user: User, row: RowValues, jobs: list[InvoiceJobRead]) -> InvoiceRead:
-    role = get_role(row["owner_id"], user.id)
-    visible_row = row if role is Role.PROVIDER else row | {"note": None}
-    total_amount = sum_amounts(job.amount for job in jobs)
-    return InvoiceRead(**visible_row, role=role, jobs=jobs, total_amount=total_amount)
+def _build_invoice(
+    user: User, invoice: Invoice, project: Project, jobs: list[InvoiceJobRead]
+) -> InvoiceRead:
+    role = get_role(project.owner_id, user.id)
+    return InvoiceRead(
+        **invoice.model_dump(exclude={"note"}),
+        note=invoice.note if role is Role.PROVIDER else None,
+        project_name=project.name,
+        role=role,
+        jobs=jobs,
+        total_amount=sum_amounts(job.amount for job in jobs),
+    )
 
 
 async def _read_invoiced_jobs(
-    session: AsyncSession, invoice_ids: list[UUID]
-) -> dict[UUID, list[InvoiceJobRead]]:
-    rows = await fetch_rows(session, _SELECT_INVOICED_JOBS, {"invoice_ids": invoice_ids})
+    session: AsyncSession, invoice_ids: Sequence[UUID]
+) -> dict[UUID | None, list[InvoiceJobRead]]:
+    jobs = await session.exec(
+        select(Job)
+        .where(col(Job.invoice_id).in_(invoice_ids))
+        .order_by(col(Job.done_at).desc(), col(Job.id).desc())
+    )
     jobs_by_invoice_id = defaultdict(list)
-    for row in rows:
-        jobs_by_invoice_id[row["invoice_id"]].append(InvoiceJobRead(**row))
+    for job in jobs:
+        jobs_by_invoice_id[job.invoice_id].append(InvoiceJobRead.model_validate(job))
     return jobs_by_invoice_id

@@ -1,6 +1,5 @@
 """Linking, correcting and unlinking invoices."""
 
-from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
@@ -10,7 +9,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.eligibility import load_billable_jobs
 from app.billing.service import mark_request_invoiced, restore_request_approval
-from app.core.database import insert_if_absent
+from app.core.idempotency import insert_once
+from app.jobs.history import record_job_events
 from app.core.errors import ApiError, ErrorCode
 from app.events.publishing import publish_change, publish_event
 from app.invoices.access import lock_invoice
@@ -18,7 +18,7 @@ from app.invoices.queries import read_authorized_invoice
 from app.invoices.schemas import InvoiceCreate, InvoiceRead, InvoiceUpdate
 from app.jobs.billing_status import BillingStatus
 from app.models.invoice import Invoice
-from app.models.job import Job, JobEvent, JobEventKind
+from app.models.job import Job, JobEventKind
 from app.models.notification import NotificationKind
 from app.models.project import Role
 from app.models.user import User
@@ -36,14 +36,7 @@ async def link_invoice(
     Raises `id_conflict`, `job_not_eligible` or `duplicate_invoice_number`.
     """
     await lock_project(session, user, project_id, Role.PROVIDER)
-    stored_invoice = await session.get(Invoice, body.id)
-    if stored_invoice is not None:
-        if stored_invoice.project_id != project_id:
-            raise _build_id_conflict_error(body.id, project_id)
-        return await read_authorized_invoice(session, user, body.id)
-
-    jobs = await load_billable_jobs(session, project_id, body.job_ids, LINKABLE_STATUSES)
-    request_ids = _collect_request_ids(jobs)
+    request_ids = await _list_holding_request_ids(session, project_id, body.job_ids)
     invoice = Invoice(
         id=body.id,
         project_id=project_id,
@@ -53,14 +46,16 @@ async def link_invoice(
         billing_request_id=request_ids[0] if len(request_ids) == 1 else None,
     )
     await _check_unused_number(session, invoice, body.external_number, body.invoice_date)
-    # The project lock does not stop a transaction in another project from taking the id.
-    if not await insert_if_absent(session, invoice):
-        raise _build_id_conflict_error(body.id, project_id)
+    if not await insert_once(session, invoice, is_retry=lambda row: row.project_id == project_id):
+        return await read_authorized_invoice(session, user, invoice.id)
 
+    jobs = await load_billable_jobs(session, project_id, body.job_ids, LINKABLE_STATUSES)
     for job in jobs:
         job.invoice_id = invoice.id
         job.increment_version()
-        session.add(_build_invoice_event(job, user, JobEventKind.INVOICED, invoice))
+    await record_job_events(
+        session, jobs, user, JobEventKind.INVOICED, invoice_number=invoice.external_number
+    )
     for request_id in request_ids:
         await mark_request_invoiced(session, request_id, body.job_ids)
     await publish_event(
@@ -96,8 +91,10 @@ async def unlink_invoice(session: AsyncSession, user: User, invoice_id: UUID) ->
     for job in jobs:
         job.invoice_id = None
         job.increment_version()
-        session.add(_build_invoice_event(job, user, JobEventKind.INVOICE_UNLINKED, invoice))
-    for request_id in _collect_request_ids(jobs):
+    await record_job_events(
+        session, jobs, user, JobEventKind.INVOICE_UNLINKED, invoice_number=invoice.external_number
+    )
+    for request_id in {job.billing_request_id for job in jobs if job.billing_request_id}:
         await restore_request_approval(session, request_id)
     await session.delete(invoice)
     await publish_change(session, invoice.project_id)
@@ -121,16 +118,12 @@ async def _check_unused_number(
         raise ApiError(ErrorCode.DUPLICATE_INVOICE_NUMBER, message)
 
 
-def _collect_request_ids(jobs: Iterable[Job]) -> list[UUID]:
-    return list({job.billing_request_id for job in jobs if job.billing_request_id is not None})
-
-
-def _build_invoice_event(job: Job, actor: User, kind: JobEventKind, invoice: Invoice) -> JobEvent:
-    return JobEvent(
-        job_id=job.id, actor_id=actor.id, kind=kind, invoice_number=invoice.external_number
+async def _list_holding_request_ids(
+    session: AsyncSession, project_id: UUID, job_ids: set[UUID]
+) -> list[UUID]:
+    request_ids = await session.exec(
+        select(Job.billing_request_id)
+        .where(Job.project_id == project_id, col(Job.id).in_(job_ids))
+        .distinct()
     )
-
-
-def _build_id_conflict_error(invoice_id: UUID, project_id: UUID) -> ApiError:
-    message = f"id={invoice_id} belongs to an invoice outside project_id={project_id}"
-    return ApiError(ErrorCode.ID_CONFLICT, message)
+    return [request_id for request_id in request_ids if request_id is not None]
