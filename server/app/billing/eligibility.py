@@ -60,7 +60,7 @@ async def load_billable_jobs(
 
 def _select_uninvoiced_jobs(project_id: UUID) -> Select[Job, BillingRequestState]:
     return (
-        select(Job, BillingRequest.state)
+        select(Job, col(BillingRequest.state))
         .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
         .where(Job.project_id == project_id)
         .where(col(Job.done_at).is_not(None), col(Job.invoice_id).is_(None))

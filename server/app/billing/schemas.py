@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, PlainSerializer
 
 from app.core.schemas import Amount, ApiModel, Reason, UserSummary
 from app.jobs.billing_status import BillingStatus
@@ -14,7 +14,12 @@ from app.projects.paging import ProjectPageQuery
 MAX_BILLED_JOB_COUNT = 500
 
 # The jobs of one request or invoice. A repeated id counts once.
-JobIds = Annotated[set[UUID], Field(min_length=1, max_length=MAX_BILLED_JOB_COUNT)]
+# Serialized in order, so that `compute_write_hash` is equal for equal sets.
+JobIds = Annotated[
+    set[UUID],
+    Field(min_length=1, max_length=MAX_BILLED_JOB_COUNT),
+    PlainSerializer(sorted, return_type=list[UUID]),
+]
 
 
 class BillingRequestCreate(ApiModel):

@@ -1,4 +1,4 @@
-"""The state transitions of a billing request."""
+"""The state transitions of a billing request. A retry returns the stored request unchanged."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -18,8 +18,8 @@ from app.billing.schemas import (
     BillingRequestRejection,
 )
 from app.core.clock import get_current_time
-from app.core.idempotency import insert_once
 from app.core.errors import ApiError, ErrorCode, InvalidFieldError
+from app.core.idempotency import compute_write_hash, insert_once
 from app.events.publishing import publish_event
 from app.jobs.billing_status import BillingStatus
 from app.models.billing_request import (
@@ -75,7 +75,12 @@ async def approve_billing_request(
     outside the request.
     """
     request = await lock_billing_request(session, user, request_id, Role.CUSTOMER)
+    write_hash = compute_write_hash("approve", user.id, body)
+    if request.last_write_hash == write_hash:
+        return await read_authorized_request(session, user, request.id)
     check_state(request, [BillingRequestState.PENDING])
+
+    request.last_write_hash = write_hash
     await _approve_lines(session, request.id, body.job_ids)
     await _release_jobs(session, request.id, excluded_job_ids=body.job_ids)
     _record_answer(request, await _derive_approved_state(session, request.id), user, body.reason)
@@ -88,7 +93,12 @@ async def reject_billing_request(
 ) -> BillingRequestRead:
     """Reject a request and free its jobs. Raises `invalid_state` unless it is pending."""
     request = await lock_billing_request(session, user, request_id, Role.CUSTOMER)
+    write_hash = compute_write_hash("reject", user.id, body)
+    if request.last_write_hash == write_hash:
+        return await read_authorized_request(session, user, request.id)
     check_state(request, [BillingRequestState.PENDING])
+
+    request.last_write_hash = write_hash
     await _release_jobs(session, request.id)
     _record_answer(request, BillingRequestState.REJECTED, user, body.reason)
     await _publish_state(session, user, request)
@@ -104,9 +114,14 @@ async def cancel_billing_request(
     state differs from a given `body.expected_state`.
     """
     request = await lock_billing_request(session, user, request_id, Role.PROVIDER)
+    write_hash = compute_write_hash("cancel", user.id, body)
+    if request.last_write_hash == write_hash:
+        return await read_authorized_request(session, user, request.id)
     check_state(request, OPEN_STATES)
     if body.expected_state is not None:
         check_state(request, [body.expected_state])
+
+    request.last_write_hash = write_hash
     await _release_jobs(session, request.id)
     request.state = BillingRequestState.CANCELLED
     request.cancelled_at = get_current_time()
@@ -194,7 +209,9 @@ async def _update_state(
     session: AsyncSession, request_id: UUID, state: BillingRequestState
 ) -> None:
     await session.exec(
-        update(BillingRequest).where(col(BillingRequest.id) == request_id).values(state=state)
+        update(BillingRequest)
+        .where(col(BillingRequest.id) == request_id)
+        .values(state=state, last_write_hash=None)
     )
 
 

@@ -28,7 +28,7 @@ async def list_invoices(
     session: AsyncSession, user: User, query: ProjectPageQuery
 ) -> Page[InvoiceRead]:
     """List visible invoices, latest date first. A `project_id` raises like `authorize_project`."""
-    sort_keys = select(Invoice.invoice_date, Invoice.created_at, Invoice.id).where(
+    sort_keys = select(col(Invoice.invoice_date), Invoice.created_at, Invoice.id).where(
         Invoice.project_id == Project.id
     )
     id_page = await fetch_visible_id_page(

@@ -9,14 +9,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.eligibility import load_billable_jobs
 from app.billing.service import mark_request_invoiced, restore_request_approval
-from app.core.idempotency import insert_once
-from app.jobs.history import record_job_events
 from app.core.errors import ApiError, ErrorCode
+from app.core.idempotency import insert_once
 from app.events.publishing import publish_change, publish_event
 from app.invoices.access import lock_invoice
 from app.invoices.queries import read_authorized_invoice
 from app.invoices.schemas import InvoiceCreate, InvoiceRead, InvoiceUpdate
 from app.jobs.billing_status import BillingStatus
+from app.jobs.history import record_job_events
 from app.models.invoice import Invoice
 from app.models.job import Job, JobEventKind
 from app.models.notification import NotificationKind

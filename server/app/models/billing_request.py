@@ -49,6 +49,8 @@ class BillingRequest(SQLModel, table=True):
         default=None, foreign_key="user_account.id", ondelete="SET NULL", index=True
     )
     cancelled_at: datetime | None = None
+    # Identifies the answer or cancellation that set `state`, so that its retry is recognized.
+    last_write_hash: str | None = None
 
 
 class BillingRequestLine(SQLModel, table=True):

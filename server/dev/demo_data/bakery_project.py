@@ -7,7 +7,7 @@ from dev.demo_data.definitions import (
     DemoJob,
     DemoJobAnswer,
     DemoLike,
-    DemoMember,
+    DemoMembership,
     DemoPhoto,
     DemoProject,
     DemoRequest,
@@ -19,11 +19,11 @@ from dev.demo_data.users import LUCA, MARCO
 
 def build_bakery_project() -> DemoProject:
     return DemoProject(
-        owner=MARCO,
+        provider=MARCO,
         name="Bakery refit",
         customer_company="Forno Galli",
         created_at=get_past_time(34, hour=15),
-        members=[DemoMember(LUCA.email)],
+        memberships=[DemoMembership(LUCA.email)],
         jobs=[*_build_done_jobs(), *_build_todo_jobs()],
         requests=_build_requests(),
         invoices=[

@@ -15,7 +15,7 @@ class DemoUser:
 
 
 @dataclass(frozen=True)
-class DemoMember:
+class DemoMembership:
     email: str
     notifications_enabled: bool = True
 
@@ -94,11 +94,11 @@ class DemoInvoice:
 class DemoProject:
     """`requests` must be in chronological order."""
 
-    owner: DemoUser
+    provider: DemoUser
     name: str
     customer_company: str
     created_at: datetime
-    members: list[DemoMember]
+    memberships: list[DemoMembership]
     jobs: list[DemoJob]
     requests: list[DemoRequest] = field(default_factory=list)
     invoices: list[DemoInvoice] = field(default_factory=list)

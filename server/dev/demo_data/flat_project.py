@@ -7,7 +7,7 @@ from dev.demo_data.definitions import (
     DemoJob,
     DemoJobAnswer,
     DemoLike,
-    DemoMember,
+    DemoMembership,
     DemoPhoto,
     DemoProject,
     DemoRequest,
@@ -19,15 +19,15 @@ from dev.demo_data.users import GIULIA, INVITED_EMAIL, MARCO, PAOLO, UNDELIVERAB
 
 def build_flat_project() -> DemoProject:
     return DemoProject(
-        owner=MARCO,
+        provider=MARCO,
         name="Via Roma flat",
         customer_company="Studio Conti",
         created_at=get_past_time(33, hour=8),
-        members=[
-            DemoMember(GIULIA.email),
-            DemoMember(PAOLO.email, notifications_enabled=False),
-            DemoMember(INVITED_EMAIL),
-            DemoMember(UNDELIVERABLE_EMAIL),
+        memberships=[
+            DemoMembership(GIULIA.email),
+            DemoMembership(PAOLO.email, notifications_enabled=False),
+            DemoMembership(INVITED_EMAIL),
+            DemoMembership(UNDELIVERABLE_EMAIL),
         ],
         jobs=[*_build_invoiced_jobs(), *_build_uninvoiced_jobs(), *_build_todo_jobs()],
         requests=_build_requests(),

@@ -29,7 +29,7 @@ INVOICE_INTERVAL_DAYS = 3
 @dataclass(frozen=True)
 class SeededProject:
     id: UUID
-    owner: User
+    provider: User
     job_ids_by_title: Mapping[str, UUID]
 
     def get_job_ids(self, job_titles: list[str]) -> set[UUID]:
@@ -39,13 +39,13 @@ class SeededProject:
 async def seed_request(context: SeedContext, project: SeededProject, request: DemoRequest) -> None:
     body = BillingRequestCreate(id=uuid4(), job_ids=project.get_job_ids(request.job_titles))
     async with context.open_session_at(request.created_at) as session:
-        await create_billing_request(session, project.owner, project.id, body)
+        await create_billing_request(session, project.provider, project.id, body)
     if request.answer is not None:
         await _answer_request(context, project, body.id, request.answer)
     if request.cancelled_at is not None:
         async with context.open_session_at(request.cancelled_at) as session:
             await cancel_billing_request(
-                session, project.owner, body.id, BillingRequestCancellation()
+                session, project.provider, body.id, BillingRequestCancellation()
             )
 
 
@@ -59,7 +59,7 @@ async def seed_invoice(context: SeedContext, project: SeededProject, invoice: De
         note=invoice.note,
     )
     async with context.open_session_at(invoice.created_at) as session:
-        await link_invoice(session, project.owner, project.id, body)
+        await link_invoice(session, project.provider, project.id, body)
 
 
 async def _answer_request(

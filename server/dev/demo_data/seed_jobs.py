@@ -22,12 +22,14 @@ from dev.demo_data.definitions import DemoComment, DemoJob, DemoJobAnswer, DemoL
 PHOTO_DIRECTORY = Path(__file__).parent.parent / "photos"
 
 
-async def seed_job(context: SeedContext, owner: User, project_id: UUID, demo_job: DemoJob) -> UUID:
-    job = await _publish_job(context, owner, project_id, demo_job)
+async def seed_job(
+    context: SeedContext, provider: User, project_id: UUID, demo_job: DemoJob
+) -> UUID:
+    job = await _publish_job(context, provider, project_id, demo_job)
     if demo_job.answer is not None:
         job = await _answer_job(context, job, demo_job.answer)
     if demo_job.done_at is not None:
-        await _mark_job_done(context, owner, job, demo_job.done_at)
+        await _mark_job_done(context, provider, job, demo_job.done_at)
     for photo in demo_job.photos:
         await _seed_photo(context, job.id, photo)
     for comment in demo_job.comments:
@@ -38,7 +40,7 @@ async def seed_job(context: SeedContext, owner: User, project_id: UUID, demo_job
 
 
 async def _publish_job(
-    context: SeedContext, owner: User, project_id: UUID, demo_job: DemoJob
+    context: SeedContext, provider: User, project_id: UUID, demo_job: DemoJob
 ) -> JobRead:
     body = JobCreate(
         id=uuid4(),
@@ -48,7 +50,7 @@ async def _publish_job(
         amount=None if demo_job.amount is None else Decimal(demo_job.amount),
     )
     async with context.open_session_at(demo_job.created_at) as session:
-        return await create_job(session, owner, project_id, body)
+        return await create_job(session, provider, project_id, body)
 
 
 async def _answer_job(context: SeedContext, job: JobRead, answer: DemoJobAnswer) -> JobRead:
@@ -61,10 +63,10 @@ async def _answer_job(context: SeedContext, job: JobRead, answer: DemoJobAnswer)
 
 
 async def _mark_job_done(
-    context: SeedContext, owner: User, job: JobRead, done_at: datetime
+    context: SeedContext, provider: User, job: JobRead, done_at: datetime
 ) -> None:
     async with context.open_session_at(done_at) as session:
-        await complete_job(session, owner, job.id, JobCompletion(version=job.version))
+        await complete_job(session, provider, job.id, JobCompletion(version=job.version))
 
 
 async def _seed_photo(context: SeedContext, job_id: UUID, photo: DemoPhoto) -> None:

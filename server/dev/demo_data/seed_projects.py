@@ -16,34 +16,36 @@ from dev.demo_data.seed_jobs import seed_job
 
 
 async def seed_project(context: SeedContext, demo_project: DemoProject) -> None:
-    owner = context.users[demo_project.owner]
-    project_id = await _create_project_with_members(context, owner, demo_project)
+    provider = context.users[demo_project.provider]
+    project_id = await _create_project_with_memberships(context, provider, demo_project)
     job_ids_by_title = {
-        job.title: await seed_job(context, owner, project_id, job) for job in demo_project.jobs
+        job.title: await seed_job(context, provider, project_id, job) for job in demo_project.jobs
     }
-    project = SeededProject(project_id, owner, job_ids_by_title)
+    project = SeededProject(project_id, provider, job_ids_by_title)
     for request in demo_project.requests:
         await seed_request(context, project, request)
     for invoice in demo_project.invoices:
         await seed_invoice(context, project, invoice)
     if demo_project.archived_at is not None:
         async with context.open_session_at(demo_project.archived_at) as session:
-            await update_project(session, owner, project_id, ProjectUpdate(archived=True))
+            await update_project(session, provider, project_id, ProjectUpdate(archived=True))
 
 
-async def _create_project_with_members(
-    context: SeedContext, owner: User, demo_project: DemoProject
+async def _create_project_with_memberships(
+    context: SeedContext, provider: User, demo_project: DemoProject
 ) -> UUID:
     body = ProjectCreate(
         id=uuid4(), name=demo_project.name, customer_company=demo_project.customer_company
     )
     async with context.open_session_at(demo_project.created_at) as session:
-        await create_project(session, owner, body)
-        for demo_member in demo_project.members:
-            invite = MemberCreate(email=demo_member.email)
+        await create_project(session, provider, body)
+        for demo_membership in demo_project.memberships:
+            invite = MemberCreate(email=demo_membership.email)
             member = await invite_member(
-                session, context.settings, SeedMailer(), owner, body.id, invite
+                session, context.settings, SeedMailer(), provider, body.id, invite
             )
-            member_update = MemberUpdate(notifications_enabled=demo_member.notifications_enabled)
-            await update_member(session, owner, member.id, member_update)
+            member_update = MemberUpdate(
+                notifications_enabled=demo_membership.notifications_enabled
+            )
+            await update_member(session, provider, member.id, member_update)
     return body.id

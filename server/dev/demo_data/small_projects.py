@@ -6,7 +6,7 @@ from dev.demo_data.definitions import (
     DemoJob,
     DemoJobAnswer,
     DemoLike,
-    DemoMember,
+    DemoMembership,
     DemoProject,
     DemoRequest,
     DemoRequestAnswer,
@@ -17,11 +17,11 @@ from dev.demo_data.users import GIULIA, LUCA, MARCO, PAOLO, SARA
 
 def build_archived_project() -> DemoProject:
     return DemoProject(
-        owner=MARCO,
+        provider=MARCO,
         name="Bellavista stairwell",
         customer_company="Condominio Bellavista",
         created_at=get_past_time(38, hour=9),
-        members=[DemoMember(PAOLO.email, notifications_enabled=False)],
+        memberships=[DemoMembership(PAOLO.email, notifications_enabled=False)],
         jobs=[
             DemoJob(
                 title="Motion sensor lights",
@@ -74,11 +74,11 @@ def build_garden_project() -> DemoProject:
     ]
     job_titles = [job.title for job in jobs]
     return DemoProject(
-        owner=SARA,
+        provider=SARA,
         name="Office garden",
         customer_company="Studio Conti",
         created_at=get_past_time(36, hour=10),
-        members=[DemoMember(GIULIA.email)],
+        memberships=[DemoMembership(GIULIA.email)],
         jobs=jobs,
         requests=[
             DemoRequest(
@@ -92,11 +92,11 @@ def build_garden_project() -> DemoProject:
 
 def build_shopfront_project() -> DemoProject:
     return DemoProject(
-        owner=GIULIA,
+        provider=GIULIA,
         name="Shopfront design",
         customer_company="Forno Galli",
         created_at=get_past_time(20, hour=9),
-        members=[DemoMember(LUCA.email)],
+        memberships=[DemoMembership(LUCA.email)],
         jobs=[
             DemoJob(
                 title="Measured survey and first sketches",

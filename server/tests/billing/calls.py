@@ -1,4 +1,4 @@
-"""HTTP calls of the invoicing flow. `post_*` returns the response; `fetch_*` returns its JSON."""
+"""HTTP calls of the billing flow. `post_*` returns the response; `fetch_*` returns its JSON."""
 
 from collections.abc import Iterable
 from typing import Any

@@ -4,11 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from decimal import Decimal
+from uuid import uuid4
 
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.job import Job
+from app.core.clock import get_current_time
+from app.models.job import Job, JobStatus
 from app.models.project import Project
 from tests.billing.calls import (
     Json,
@@ -39,6 +41,22 @@ async def create_three_done_jobs(session: AsyncSession, project: Project) -> lis
         )
         for title, amount, day in rows
     ]
+
+
+async def create_many_done_jobs(
+    session: AsyncSession, project: Project, job_count: int, **fields: object
+) -> list[Job]:
+    """Commit `job_count` done jobs in one transaction. `fields` override the model's."""
+    defaults = {
+        "project_id": project.id,
+        "title": "Replace a socket",
+        "status": JobStatus.DONE,
+        "done_at": get_current_time(),
+    }
+    jobs = [Job(id=uuid4(), **defaults | fields) for _ in range(job_count)]
+    session.add_all(jobs)
+    await session.commit()
+    return jobs
 
 
 @dataclass(frozen=True)

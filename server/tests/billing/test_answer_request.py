@@ -62,7 +62,7 @@ async def test_approve_counts_repeated_job_id_once(
     assert (request["state"], request["approvedAmount"]) == ("modified", "320.00")
 
 
-async def test_answer_records_member_and_time(
+async def test_answer_records_customer_and_time(
     customer_client: AsyncClient, customer: User, done_jobs: list[Job], pending_request: Json
 ) -> None:
     started_at = get_current_time()
@@ -153,7 +153,7 @@ async def test_approve_returns_409_unless_pending(
 ) -> None:
     request = await billing_factory.create_request(done_jobs, state)
 
-    response = await post_approval(customer_client, request, done_jobs)
+    response = await post_approval(customer_client, request, done_jobs, reason="Second answer")
 
     assert_error(response, 409, "invalid_state")
 
@@ -164,7 +164,7 @@ async def test_reject_returns_409_unless_pending(
 ) -> None:
     request = await billing_factory.create_request(done_jobs, state)
 
-    response = await post_rejection(customer_client, request)
+    response = await post_rejection(customer_client, request, reason="Second answer")
 
     assert_error(response, 409, "invalid_state")
 

@@ -60,7 +60,7 @@ async def test_cancel_keeps_job_held_by_later_request(
     assert statuses == ["eligible", "eligible", "requested"]
 
 
-async def test_cancel_notifies_members(
+async def test_cancel_notifies_customers(
     provider_client: AsyncClient, customer_client: AsyncClient, pending_request: Json
 ) -> None:
     await post_cancellation(provider_client, pending_request)
@@ -69,7 +69,7 @@ async def test_cancel_notifies_members(
     assert kinds == ["billing_requested", "billing_cancelled"]
 
 
-@pytest.mark.parametrize("state", ["rejected", "cancelled", "invoiced"])
+@pytest.mark.parametrize("state", ["rejected", "invoiced"])
 async def test_cancel_returns_409_for_closed_request(
     billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job], state: str
 ) -> None:
@@ -80,7 +80,7 @@ async def test_cancel_returns_409_for_closed_request(
     assert_error(response, 409, "invalid_state")
 
 
-async def test_cancel_returns_403_for_member(
+async def test_cancel_returns_403_for_customer(
     customer_client: AsyncClient, pending_request: Json
 ) -> None:
     response = await post_cancellation(customer_client, pending_request)

@@ -15,6 +15,7 @@ from tests.billing.calls import (
     list_job_ids,
     post_request,
 )
+from tests.billing.factories import create_many_done_jobs
 from tests.jobs.factories import create_done_job, create_job
 from tests.support.assertions import assert_error, assert_invalid_field
 from tests.support.database import dump_all_rows
@@ -47,7 +48,7 @@ async def test_create_request_holds_only_its_jobs(
     assert statuses == ["requested", "requested", "eligible"]
 
 
-async def test_create_request_notifies_members(
+async def test_create_request_notifies_customers(
     provider_client: AsyncClient,
     customer_client: AsyncClient,
     project: Project,
@@ -87,9 +88,7 @@ async def test_create_request_accepts_job_rejected_by_customer(
 async def test_create_request_accepts_500_jobs_of_maximum_amount(
     session: AsyncSession, provider_client: AsyncClient, project: Project
 ) -> None:
-    jobs = [
-        await create_done_job(session, project, amount=Decimal("99999999.99")) for _ in range(500)
-    ]
+    jobs = await create_many_done_jobs(session, project, 500, amount=Decimal("99999999.99"))
 
     response = await post_request(provider_client, project, jobs)
 
@@ -119,7 +118,7 @@ async def test_create_request_returns_409_for_job_of_other_project(
 
 
 @pytest.mark.usefixtures("removed_customer")
-async def test_create_request_returns_409_without_active_member(
+async def test_create_request_returns_409_without_customer(
     session: AsyncSession, provider_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
     await create_invite(session, project, "invited@example.com")
@@ -129,7 +128,7 @@ async def test_create_request_returns_409_without_active_member(
     assert_error(response, 409, "no_active_member")
 
 
-async def test_create_request_counts_disabled_member_as_active(
+async def test_create_request_accepts_customer_with_notifications_disabled(
     session: AsyncSession, provider_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
     user = await create_user(session)
@@ -179,7 +178,7 @@ async def test_create_request_returns_409_for_id_of_other_project(
     assert_error(response, 409, "id_conflict")
 
 
-async def test_create_request_returns_403_for_member(
+async def test_create_request_returns_403_for_customer(
     customer_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
     response = await post_request(customer_client, project, done_jobs)

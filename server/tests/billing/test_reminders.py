@@ -21,7 +21,7 @@ async def count_reminders(client: AsyncClient) -> int:
     return (await fetch_notification_kinds(client)).count("billing_reminder")
 
 
-async def test_remind_notifies_members(
+async def test_remind_notifies_customers(
     provider_client: AsyncClient, customer_client: AsyncClient, pending_request: Json
 ) -> None:
     response = await post_reminder(provider_client, pending_request)
@@ -64,7 +64,7 @@ async def test_remind_returns_409_unless_pending(
     assert_error(response, 409, "invalid_state")
 
 
-async def test_remind_returns_403_for_member(
+async def test_remind_returns_403_for_customer(
     customer_client: AsyncClient, pending_request: Json
 ) -> None:
     response = await post_reminder(customer_client, pending_request)

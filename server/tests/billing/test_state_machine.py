@@ -58,7 +58,7 @@ def send_operation(client: httpx.Client, method: str, path: str, **body: object)
     assert response.is_success or response.status_code == 409, response.text
 
 
-class InvoicingStateMachine(RuleBasedStateMachine):
+class BillingStateMachine(RuleBasedStateMachine):
     def __init__(self, provider: httpx.Client, customer: httpx.Client) -> None:
         super().__init__()
         self.provider = provider
@@ -265,6 +265,6 @@ async def test_invariants_hold_under_random_operations(
         # Hypothesis is synchronous, and the server needs this thread's event loop.
         await asyncio.to_thread(
             run_state_machine_as_test,
-            lambda: InvoicingStateMachine(provider_client, customer_client),
+            lambda: BillingStateMachine(provider_client, customer_client),
             settings=HYPOTHESIS_SETTINGS,
         )

@@ -179,7 +179,7 @@ async def test_export_excludes_projects_of_other_providers(
     assert await fetch_english_rows(customer_client) == []
 
 
-async def test_export_of_project_returns_403_for_member(
+async def test_export_of_project_returns_403_for_customer(
     customer_client: AsyncClient, project: Project
 ) -> None:
     response = await customer_client.get("/invoices/export", params={"projectId": project.id})

@@ -48,7 +48,7 @@ async def test_link_invoice_sets_invoice_and_version_of_job(
     assert job["version"] == 2
 
 
-async def test_link_invoice_notifies_members(
+async def test_link_invoice_notifies_customers(
     provider_client: AsyncClient,
     customer_client: AsyncClient,
     project: Project,
@@ -243,7 +243,7 @@ async def test_link_invoice_returns_409_for_id_of_other_project(
     assert_error(response, 409, "id_conflict")
 
 
-async def test_link_invoice_returns_403_for_member(
+async def test_link_invoice_returns_403_for_customer(
     customer_client: AsyncClient, project: Project, done_jobs: list[Job]
 ) -> None:
     response = await post_invoice(customer_client, project, done_jobs)

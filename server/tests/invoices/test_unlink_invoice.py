@@ -102,7 +102,7 @@ async def test_unlink_frees_invoice_number(
     assert response.status_code == 201
 
 
-async def test_unlink_returns_403_for_member(
+async def test_unlink_returns_403_for_customer(
     billing_factory: BillingFactory, customer_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
     invoice = await billing_factory.create_invoice(done_jobs)

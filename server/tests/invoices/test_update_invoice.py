@@ -66,7 +66,7 @@ async def test_update_invoice_returns_422_for_null_in_required_field(
     assert_invalid_field(response, name)
 
 
-async def test_update_invoice_returns_403_for_member(
+async def test_update_invoice_returns_403_for_customer(
     customer_client: AsyncClient, invoice: Json
 ) -> None:
     response = await customer_client.patch(f"/invoices/{invoice['id']}", json={"note": "Paid"})
