@@ -26,7 +26,7 @@ from app.rate_limits.service import RateLimit, consume_rate_limit
 logger = logging.getLogger(__name__)
 
 MAX_MEMBERS_PER_PROJECT = 100
-INVITES_PER_OWNER = RateLimit("invites_per_owner", max_count=100, window=timedelta(days=1))
+INVITES_PER_PROVIDER = RateLimit("invites_per_owner", max_count=100, window=timedelta(days=1))
 
 
 async def invite_member(
@@ -96,7 +96,7 @@ async def _send_invite(
     access: MembershipAccess,
 ) -> MemberRead:
     membership = access.membership
-    await consume_rate_limit(session, settings, INVITES_PER_OWNER, key=str(provider.id))
+    await consume_rate_limit(session, settings, INVITES_PER_PROVIDER, key=str(provider.id))
     recipient = await find_user_by_email(session, membership.email)
     email = build_invite_email(
         to=membership.email,

@@ -4,7 +4,7 @@ from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.config import Settings
-from app.members.invites import INVITES_PER_OWNER
+from app.members.invites import INVITES_PER_PROVIDER
 from app.models.membership import Membership
 from app.models.project import Project
 from app.models.user import User
@@ -25,5 +25,5 @@ async def record_invite_emails(
     session: AsyncSession, settings: Settings, provider: User, count: int
 ) -> None:
     for _ in range(count):
-        await consume_rate_limit(session, settings, INVITES_PER_OWNER, key=str(provider.id))
+        await consume_rate_limit(session, settings, INVITES_PER_PROVIDER, key=str(provider.id))
     await session.commit()
