@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.core.schemas import ApiModel
 from app.models.attachment import Attachment, AttachmentState
 from app.models.job import Job
+from app.models.user import User
 
 
 class AttachmentRead(ApiModel):
@@ -33,6 +34,18 @@ READY_ATTACHMENTS_OF_JOB = (
     .where(col(Attachment.job_id) == Job.id, col(Attachment.state) == AttachmentState.READY)
     .scalar_subquery()
 )
+
+
+def build_attachment_read(attachment: Attachment, uploader: User) -> AttachmentRead:
+    return AttachmentRead(
+        id=attachment.id,
+        job_id=attachment.job_id,
+        uploader_id=uploader.id,
+        mime=attachment.mime,
+        size_bytes=attachment.size_bytes,
+        state=attachment.state,
+        created_at=attachment.created_at,
+    )
 
 
 async def list_job_attachment_ids(session: AsyncSession, job_id: UUID) -> Sequence[UUID]:
