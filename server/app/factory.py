@@ -23,7 +23,7 @@ def create_app(
     mailer: Mailer,
     create_push_sender: Callable[[SocketRegistry], PushSender] = WebSocketPushSender,
 ) -> FastAPI:
-    engine = create_database_engine(settings.database_url)
+    engine = create_database_engine(settings.database_url, settings.database_pool_size)
     session_factory = create_session_factory(engine)
     socket_registry = SocketRegistry()
     push_sender = create_push_sender(socket_registry)

@@ -55,17 +55,17 @@ def build_alembic_config(database_url: str) -> Config:
     )
 
 
-def migrate_database(database_url: str) -> None:
-    command.upgrade(build_alembic_config(database_url), "head")
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(build_alembic_config(database_url), revision)
 
 
 @contextmanager
-def create_temporary_database(name_prefix: str) -> Iterator[str]:
-    """Yield the URL of an empty, migrated database on the server of `DATABASE_URL`."""
+def create_temporary_database(name_prefix: str, revision: str = "head") -> Iterator[str]:
+    """Yield the URL of an empty database at `revision`, on the server of `DATABASE_URL`."""
     database_url = _replace_database_name(get_database_url(), f"{name_prefix}_{uuid4().hex[:12]}")
     create_database_if_missing(database_url)
     try:
-        migrate_database(database_url)
+        migrate_database(database_url, revision)
         yield database_url
     finally:
         drop_database(database_url)

@@ -7,11 +7,7 @@ from sqlalchemy import union
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.events.publishing import (
-    delete_like_notifications,
-    publish_change,
-    publish_session_end,
-)
+from app.events.publishing import delete_like_notifications, publish_change, publish_session_end
 from app.models.attachment import Attachment
 from app.models.job import Job
 from app.models.membership import Membership

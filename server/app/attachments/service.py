@@ -10,8 +10,8 @@ from app.attachments.access import authorize_attachment, check_uploader, lock_at
 from app.attachments.images import THUMBNAIL_MIME
 from app.attachments.limits import MAX_ATTACHMENTS_PER_JOB, check_mime, check_size_bytes
 from app.attachments.schemas import AttachmentCreate, UploadTarget
-from app.core.database import insert_if_absent
 from app.core.errors import ApiError, ErrorCode
+from app.core.idempotency import insert_once
 from app.events.publishing import publish_change, publish_event
 from app.jobs.access import lock_job
 from app.jobs.attachments import AttachmentRead
@@ -41,30 +41,32 @@ async def create_attachment(
     `attachment_limit_reached`.
     """
     await lock_job(session, user, job_id)
-    stored = await session.get(Attachment, body.id)
-    if stored is not None and stored.job_id == job_id and stored.uploader_id == user.id:
-        return _build_upload_target(stored)
-
     check_mime(body.mime)
     check_size_bytes(body.size_bytes)
-    if await _count_attachments(session, job_id) >= MAX_ATTACHMENTS_PER_JOB:
-        message = f"job_id={job_id} has reached {MAX_ATTACHMENTS_PER_JOB=}"
-        raise ApiError(ErrorCode.ATTACHMENT_LIMIT_REACHED, message)
-
     attachment = Attachment(
         id=body.id, job_id=job_id, uploader_id=user.id, mime=body.mime, size_bytes=body.size_bytes
     )
-    is_inserted = await insert_if_absent(session, attachment)
+    is_inserted = await insert_once(
+        session,
+        attachment,
+        is_retry=lambda row: row.job_id == job_id and row.uploader_id == user.id,
+    )
+    if not is_inserted:
+        return _build_upload_target(await session.get_one(Attachment, body.id))
+
     # The tombstone of a deleted attachment with this id would delete the new files too.
-    if not is_inserted or await session.get(FileTombstone, str(body.id)) is not None:
-        raise ApiError(ErrorCode.ID_CONFLICT, f"id={body.id} belongs to another attachment")
+    if await session.get(FileTombstone, str(body.id)) is not None:
+        raise ApiError(ErrorCode.ID_CONFLICT, f"id={body.id} belongs to a deleted attachment")
+    if await _count_attachments(session, job_id) > MAX_ATTACHMENTS_PER_JOB:
+        message = f"job_id={job_id} has reached {MAX_ATTACHMENTS_PER_JOB=}"
+        raise ApiError(ErrorCode.ATTACHMENT_LIMIT_REACHED, message)
     return _build_upload_target(attachment)
 
 
 async def confirm_attachment(
     session: AsyncSession, user: User, attachment_id: UUID
 ) -> AttachmentRead:
-    """Make an uploaded attachment visible and notify the owner. A repeat changes nothing.
+    """Make an uploaded attachment visible and notify the provider. A repeat changes nothing.
 
     Raises `forbidden` unless `user` is the uploader, and `invalid_state` without stored content.
     """
@@ -113,7 +115,7 @@ async def create_download_response(
 async def delete_attachment(
     session: AsyncSession, storage: FileStorage, user: User, attachment_id: UUID
 ) -> None:
-    """Delete an attachment and its files. Raises `forbidden` unless uploader or owner."""
+    """Delete an attachment and its files. Raises `forbidden` unless uploader or provider."""
     attachment, access = await lock_attachment(session, user, attachment_id)
     if access.role is not Role.PROVIDER:
         check_uploader(attachment, user)

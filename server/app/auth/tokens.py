@@ -5,8 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
@@ -17,12 +16,6 @@ from app.models.user import User
 
 JWT_ALGORITHM = "HS256"
 TOKEN_TTL_DAYS = 180
-
-_SELECT_TOKEN_USER = (
-    select(User)
-    .join(SessionToken, col(SessionToken.user_id) == User.id)
-    .where(col(SessionToken.id) == bindparam("session_token_id"))
-)
 
 
 @dataclass(frozen=True)
@@ -36,7 +29,11 @@ async def issue_token(session: AsyncSession, settings: Settings, user: User) -> 
     session_token = SessionToken(user_id=user.id, expires_at=expires_at)
     session.add(session_token)
     await session.flush()
-    claims = {"jti": str(session_token.id), "exp": expires_at}
+    return encode_token(settings, session_token)
+
+
+def encode_token(settings: Settings, session_token: SessionToken) -> str:
+    claims = {"jti": str(session_token.id), "exp": session_token.expires_at}
     return jwt.encode(claims, _load_signing_key(settings), JWT_ALGORITHM)
 
 
@@ -45,8 +42,8 @@ async def authenticate_token(
 ) -> Authentication:
     """Raises `unauthenticated` for a malformed, tampered, expired or revoked token."""
     session_token_id = _decode_session_token_id(settings, token)
-    result = await session.exec(_SELECT_TOKEN_USER, params={"session_token_id": session_token_id})
-    user = result.one_or_none()
+    statement = select(User).join(SessionToken).where(SessionToken.id == session_token_id)
+    user = (await session.exec(statement)).one_or_none()
     if user is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The session token is revoked")
     return Authentication(user, session_token_id)

@@ -8,6 +8,7 @@ from pydantic import AfterValidator, Field, NonNegativeInt, PositiveInt, SecretS
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_LENGTH = 32
+DEFAULT_POOL_SIZE = 10
 
 
 def _prepare_directory(directory: Path) -> Path:
@@ -29,6 +30,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
+    database_pool_size: PositiveInt = DEFAULT_POOL_SIZE
     jwt_secret: SecretStr = Field(min_length=MIN_JWT_SECRET_LENGTH)
     media_directory: Annotated[Path, AfterValidator(_prepare_directory)]
     smtp_host: str

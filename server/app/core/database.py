@@ -14,9 +14,9 @@ from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
+from app.core.config import DEFAULT_POOL_SIZE
 from app.core.connection_pool import BoundedCheckoutPool
 
-POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 15
 CONNECT_TIMEOUT_SECONDS = 3
 TCP_USER_TIMEOUT_MS = 5000
@@ -31,11 +31,11 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, pool_size: int = DEFAULT_POOL_SIZE) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
         poolclass=BoundedCheckoutPool,
-        pool_size=POOL_SIZE,
+        pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,

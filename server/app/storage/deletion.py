@@ -4,7 +4,7 @@ import logging
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, String, any_, bindparam
+from sqlalchemy import ARRAY, String, any_, literal
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,10 +14,6 @@ from app.models.attachment import FileTombstone
 from app.storage.file_storage import FileStorage
 
 logger = logging.getLogger(__name__)
-
-_DELETE_TOMBSTONES = delete(FileTombstone).where(
-    col(FileTombstone.key_prefix) == any_(bindparam("key_prefixes", type_=ARRAY(String)))
-)
 
 
 async def commit_and_delete_files(
@@ -64,5 +60,7 @@ async def _delete_files_and_tombstones(
     session: AsyncSession, storage: FileStorage, key_prefixes: list[str]
 ) -> None:
     if await try_delete_files(storage, key_prefixes):
-        await session.exec(_DELETE_TOMBSTONES, params={"key_prefixes": key_prefixes})
+        # One array parameter, since IN could exceed PostgreSQL's 65,535 parameters.
+        is_deleted = col(FileTombstone.key_prefix) == any_(literal(key_prefixes, ARRAY(String)))
+        await session.exec(delete(FileTombstone).where(is_deleted))
         await session.commit()

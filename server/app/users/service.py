@@ -4,9 +4,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.accounts import find_user_by_email, lock_user
 from app.core.language import Language
-from app.events.publishing import (
-    publish_change,
-)
+from app.events.publishing import publish_change
 from app.models.user import User
 from app.projects.access import select_visible_project_ids
 from app.users.schemas import MAX_DISPLAY_NAME_LENGTH, UserRead, UserUpdate

@@ -2,7 +2,8 @@
 
 import json
 import re
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
+from typing import Self
 from uuid import UUID
 
 from httpx import AsyncClient, Response
@@ -17,6 +18,15 @@ METHOD_AND_PATH_BY_OPERATION_ID = {
     for path, operations in OPENAPI_DOCUMENT["paths"].items()
     for method, operation in operations.items()
 }
+
+
+def resolve_schema(schema: dict) -> dict:
+    """Return the JSON schema that `schema` references, without its alternative of null."""
+    if "anyOf" in schema:
+        return resolve_schema(schema["anyOf"][0])
+    if "$ref" in schema:
+        return OPENAPI_DOCUMENT["components"]["schemas"][schema["$ref"].split("/")[-1]]
+    return schema
 
 
 @dataclass(frozen=True)
@@ -49,6 +59,24 @@ class Call:
     @property
     def authorized_callers(self) -> list[Caller]:
         return [caller for caller, error_code in self.policy.items() if error_code is None]
+
+    @property
+    def field_names(self) -> list[str]:
+        return list(self.body or self.query)
+
+    def get_field_schema(self, name: str) -> dict:
+        operation = OPENAPI_DOCUMENT["paths"][self.path_template][self.method.lower()]
+        if self.body:
+            body_schema = operation["requestBody"]["content"]["application/json"]["schema"]
+            schemas = resolve_schema(body_schema)["properties"]
+        else:
+            schemas = {item["name"]: item["schema"] for item in operation["parameters"]}
+        return resolve_schema(schemas[name])
+
+    def replace_field(self, name: str, value: object) -> Self:
+        if self.body:
+            return replace(self, body=self.body | {name: value})
+        return replace(self, query=self.query | {name: value})
 
     async def send_request(self, client: AsyncClient) -> Response:
         path = self.path_template.format(**self.path_parameters)

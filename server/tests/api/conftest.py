@@ -1,43 +1,30 @@
-import pytest
-from httpx import AsyncClient
-from sqlmodel.ext.asyncio.session import AsyncSession
+from functools import partial
 
+import pytest
+from fastapi import FastAPI
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from app.auth.tokens import encode_token
 from app.core.config import Settings
-from app.models.project import Project
-from app.models.user import User
 from app.storage.file_storage import FileStorage
 from tests.api.policies import Caller, Clients
-from tests.api.scenario import PROJECT_ID, PROJECT_NAME, build_sign_in_code, populate_project
-from tests.support.app_fixtures import ClientFactory
-from tests.support.factories import create_membership, create_project
+from tests.api.scenario import USER_ID_BY_CALLER, ScenarioReset, build_session_token, store_scenario
+from tests.support.app_fixtures import build_client
 
 
 @pytest.fixture
-async def project(session: AsyncSession, provider: User) -> Project:
-    return await create_project(session, provider, id=PROJECT_ID, name=PROJECT_NAME)
+def reset_scenario(
+    engine: AsyncEngine, settings: Settings, file_storage: FileStorage
+) -> ScenarioReset:
+    return partial(store_scenario, engine, settings, file_storage)
 
 
 @pytest.fixture
-async def clients(
-    session: AsyncSession,
-    settings: Settings,
-    file_storage: FileStorage,
-    create_client: ClientFactory,
-    anonymous_client: AsyncClient,
-    provider: User,
-    customer: User,
-    removed_customer: User,
-    non_member: User,
-) -> Clients:
+async def clients(app: FastAPI, settings: Settings, reset_scenario: ScenarioReset) -> Clients:
     """Store the scenario, and return a client for each caller."""
-    session.add(build_sign_in_code(settings))
-    await populate_project(session, file_storage, provider, customer, removed_customer)
-    # Membership of another project of the same provider must grant nothing in this one.
-    await create_membership(session, await create_project(session, provider), non_member)
-    return {
-        Caller.PROVIDER: await create_client(provider),
-        Caller.CUSTOMER: await create_client(customer),
-        Caller.REMOVED_CUSTOMER: await create_client(removed_customer),
-        Caller.NON_MEMBER: await create_client(non_member),
-        Caller.ANONYMOUS: anonymous_client,
+    await reset_scenario()
+    signed_in_clients = {
+        caller: build_client(app, encode_token(settings, build_session_token(caller)))
+        for caller in USER_ID_BY_CALLER
     }
+    return signed_in_clients | {Caller.ANONYMOUS: build_client(app)}

@@ -12,9 +12,9 @@ from tests.attachments.sample_media import (
     LOCATION,
     WIDTH,
     build_exif,
+    build_image,
     build_photo,
-    build_picture,
-    encode_picture,
+    encode_image,
     get_dominant_channel,
 )
 
@@ -75,9 +75,9 @@ async def test_rotated_photo_and_its_thumbnail_are_upright() -> None:
     result = await convert_media(build_photo(exif=build_exif(EXIF_ROTATE_CLOCKWISE)))
 
     for file in (result.content, result.thumbnail):
-        picture = Image.open(BytesIO(file))
-        assert picture.size == (HEIGHT, WIDTH)
-        assert get_dominant_channel(picture, x=HEIGHT - 1, y=0) == "red"
+        image = Image.open(BytesIO(file))
+        assert image.size == (HEIGHT, WIDTH)
+        assert get_dominant_channel(image, x=HEIGHT - 1, y=0) == "red"
 
 
 @pytest.mark.parametrize("pillow_format", ["GIF", "WEBP", "PNG", "MPO"])
@@ -105,7 +105,7 @@ async def test_photo_keeps_its_colour_profile() -> None:
     [("JPEG", "RGB"), ("JPEG", "CMYK"), ("JPEG", "L"), ("PNG", "1"), ("PNG", "LA"), ("PNG", "P")],
 )
 async def test_thumbnail_is_a_scaled_down_jpeg(pillow_format: str, mode: str) -> None:
-    photo = encode_picture(build_picture(2400, 1200).convert(mode), pillow_format)
+    photo = encode_image(build_image(2400, 1200).convert(mode), pillow_format)
 
     result = await convert_media(photo)
 
@@ -115,20 +115,20 @@ async def test_thumbnail_is_a_scaled_down_jpeg(pillow_format: str, mode: str) ->
 
 
 async def test_thumbnail_of_a_transparent_photo_is_white() -> None:
-    result = await convert_media(encode_picture(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG"))
+    result = await convert_media(encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG"))
 
     assert Image.open(BytesIO(result.thumbnail)).getpixel((0, 0)) == (255, 255, 255)
 
 
 async def test_thumbnail_of_a_16_bit_photo_keeps_its_brightness() -> None:
-    result = await convert_media(encode_picture(Image.new("I;16", (8, 8), 0x8000), "PNG"))
+    result = await convert_media(encode_image(Image.new("I;16", (8, 8), 0x8000), "PNG"))
 
     assert Image.open(BytesIO(result.thumbnail)).getpixel((0, 0)) == (128, 128, 128)
 
 
 @pytest.mark.parametrize("size", [(10_000, 8_001), (20_000, 10_000)])
 async def test_photo_over_80_megapixels_is_refused(size: tuple[int, int]) -> None:
-    photo = encode_picture(Image.new("1", size), "PNG")
+    photo = encode_image(Image.new("1", size), "PNG")
 
     with pytest.raises(ApiError) as refusal:
         await convert_media(photo)
@@ -162,13 +162,13 @@ async def test_unsupported_or_undecodable_file_is_refused(content: bytes) -> Non
 async def test_jpeg_is_scaled_down_only_above_2560_pixels(
     size: tuple[int, int], expected_size: tuple[int, int]
 ) -> None:
-    result = await convert_media(encode_picture(build_picture(*size), "JPEG"))
+    result = await convert_media(encode_image(build_image(*size), "JPEG"))
 
     assert Image.open(BytesIO(result.content)).size == expected_size
 
 
 @pytest.mark.parametrize("size", [(1920, 1), (4000, 2)])
 async def test_thumbnail_of_thin_image_is_one_pixel_high(size: tuple[int, int]) -> None:
-    result = await convert_media(encode_picture(build_picture(*size), "PNG"))
+    result = await convert_media(encode_image(build_image(*size), "PNG"))
 
     assert Image.open(BytesIO(result.thumbnail)).size == (THUMBNAIL_MAX_EDGE_PIXELS, 1)

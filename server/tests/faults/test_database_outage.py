@@ -6,7 +6,7 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.config import Settings
-from app.core.database import POOL_SIZE, POOL_TIMEOUT_SECONDS
+from app.core.database import POOL_TIMEOUT_SECONDS
 from app.factory import create_app
 from app.mail.smtp import SmtpMailer
 from app.models.job import Job
@@ -22,7 +22,7 @@ from tests.notifications.sockets import (
 )
 from tests.support.app_fixtures import build_client
 from tests.support.assertions import assert_error
-from tests.support.database import count_rows, listen_to_engine
+from tests.support.database import POOL_SIZE, count_rows, listen_to_engine
 from tests.support.server_fixtures import LiveServer, serve_app
 
 MAX_REFUSAL_SECONDS = POOL_TIMEOUT_SECONDS / 2

@@ -15,6 +15,7 @@ from app.mail.smtp import SmtpMailer
 from app.models.user import User
 from dev.smtp_catcher import LOOPBACK_HOST, SmtpCatcher
 from tests.attachments.in_memory_storage import InMemoryFileStorage
+from tests.support.database import POOL_SIZE
 from tests.support.factories import create_token
 from tests.support.network import find_free_port, reserve_closed_port
 
@@ -45,6 +46,7 @@ def settings(
 ) -> Settings:
     return Settings(
         database_url=database_url,
+        database_pool_size=POOL_SIZE,
         jwt_secret="test-secret-of-at-least-32-characters",
         media_directory=tmp_path_factory.mktemp("media"),
         smtp_host=LOOPBACK_HOST,

@@ -15,6 +15,9 @@ from app.models.rate_limit_hit import RateLimitHit
 from app.models.sign_in import SignInCode
 from app.models.user import User
 
+# A pytest worker has at most four pools, so four workers fit PostgreSQL's default 100 connections.
+POOL_SIZE = 4
+
 
 async def delete_all_rows(engine: AsyncEngine) -> None:
     async with engine.begin() as connection:

@@ -1,4 +1,4 @@
-"""One database per test run, built by the migrations and emptied before each test."""
+"""One database per pytest worker, built by the migrations and emptied before each test."""
 
 from collections.abc import AsyncIterator, Iterator
 
@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import SessionFactory, create_database_engine, create_session_factory
 from dev.databases import DatabaseSetupError, create_temporary_database
-from tests.support.database import delete_all_rows
+from tests.support.database import POOL_SIZE, delete_all_rows
 
 
 @pytest.fixture(scope="session")
@@ -23,7 +23,7 @@ def database_url() -> Iterator[str]:
 @pytest.fixture(scope="session")
 async def engine(database_url: str) -> AsyncIterator[AsyncEngine]:
     """The tests' own engine, so that they take no connection from the application's pool."""
-    engine = create_database_engine(database_url)
+    engine = create_database_engine(database_url, POOL_SIZE)
     yield engine
     await engine.dispose()
 

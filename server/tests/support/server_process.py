@@ -9,6 +9,7 @@ import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from functools import cached_property
 from pathlib import Path
 
 from httpx import AsyncClient, Limits
@@ -16,7 +17,7 @@ from httpx import AsyncClient, Limits
 from app.core.config import Settings
 from dev.databases import SERVER_DIRECTORY
 from dev.smtp_catcher import LOOPBACK_HOST
-from tests.support.network import find_free_port, is_port_open
+from tests.support.network import is_port_open
 from tests.support.polling import wait_until
 
 WORKER_COUNT = 2
@@ -26,8 +27,16 @@ REQUEST_TIMEOUT_SECONDS = 120
 
 @dataclass(frozen=True)
 class ServerProcess:
-    base_url: str
     log_path: Path
+
+    @cached_property
+    def port(self) -> int:
+        [port] = re.findall(r"Uvicorn running on http://.*:(\d+)", self.read_log())
+        return int(port)
+
+    @property
+    def base_url(self) -> str:
+        return f"http://{LOOPBACK_HOST}:{self.port}"
 
     def read_log(self) -> str:
         return self.log_path.read_text()
@@ -35,11 +44,11 @@ class ServerProcess:
     def list_worker_pids(self) -> list[int]:
         return [int(pid) for pid in re.findall(r"Started server process \[(\d+)", self.read_log())]
 
-    async def wait_for_worker_starts(self, start_count: int) -> None:
-        async def have_workers_started() -> bool:
-            return self.read_log().count("Application startup complete") >= start_count
+    async def wait_for_log_text(self, text: str, count: int = 1) -> None:
+        async def is_text_logged() -> bool:
+            return self.read_log().count(text) >= count
 
-        await wait_until(have_workers_started, START_TIMEOUT_SECONDS)
+        await wait_until(is_text_logged, START_TIMEOUT_SECONDS)
 
     def connect_client(self, in_process_client: AsyncClient) -> AsyncClient:
         """Return a client with the same token. New connections spread its calls over workers."""
@@ -55,6 +64,7 @@ class ServerProcess:
 def build_environment(settings: Settings) -> dict[str, str]:
     return os.environ | {
         "DATABASE_URL": settings.database_url,
+        "DATABASE_POOL_SIZE": str(settings.database_pool_size),
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "SMTP_HOST": settings.smtp_host,
@@ -67,11 +77,19 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 @asynccontextmanager
 async def run_server_process(
-    settings: Settings, log_directory: Path, entry_point: str = "app.main:app"
+    settings: Settings,
+    log_directory: Path,
+    entry_point: str = "app.main:app",
+    worker_count: int = WORKER_COUNT,
 ) -> AsyncIterator[ServerProcess]:
-    port = find_free_port()
-    server = ServerProcess(f"http://{LOOPBACK_HOST}:{port}", log_directory / "server.log")
-    arguments = [f"--host={LOOPBACK_HOST}", f"--port={port}", f"--workers={WORKER_COUNT}"]
+    server = ServerProcess(log_directory / "server.log")
+    arguments = [
+        f"--host={LOOPBACK_HOST}",
+        "--port=0",
+        f"--workers={worker_count}",
+        # On a loaded machine, the default makes uvicorn replace a worker that is still starting.
+        f"--timeout-worker-healthcheck={START_TIMEOUT_SECONDS}",
+    ]
     with server.log_path.open("w") as log_file:
         process = await asyncio.create_subprocess_exec(
             *[sys.executable, "-m", "uvicorn", entry_point, *arguments],
@@ -82,8 +100,9 @@ async def run_server_process(
             start_new_session=True,
         )
     try:
-        await server.wait_for_worker_starts(WORKER_COUNT)
-        await wait_until(lambda: is_port_open(port))
+        await server.wait_for_log_text("Application startup complete", count=worker_count)
+        await server.wait_for_log_text("Uvicorn running on")
+        await wait_until(lambda: is_port_open(server.port))
         yield server
     finally:
         # The new session's process group holds only this server and its workers.
