@@ -8,9 +8,8 @@ import { CommentComposer } from "@/features/comments/components/CommentComposer"
 import { CommentList } from "@/features/comments/components/CommentList";
 import { FailedCommentCards } from "@/features/comments/components/FailedCommentCards";
 import { useMarkNotificationsRead } from "@/features/notifications/api/useMarkNotificationsRead";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { RootScreenProps } from "@/shared/navigation/routes";
-import { CardSkeleton, HeaderCard, Screen } from "@/shared/ui";
+import { CardSkeleton, HeaderCard, QueryFallback, Screen } from "@/shared/ui";
 
 import { useJobQuery } from "../api/jobQueries";
 import { useRefreshProject } from "../api/useRefreshProject";

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { ChooseJobsButton } from "@/features/billing/components/ChooseJobsButton";
 import { MatchingProjects } from "@/features/projects/components/MatchingProjects";
 import { loadNextPage } from "@/shared/api/pagination";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { RootScreenProps } from "@/shared/navigation/routes";
 import {
   AppText,
@@ -15,6 +14,7 @@ import {
   NextPageSpinner,
   PageSection,
   PullToRefresh,
+  QueryFallback,
   Screen,
   SearchField,
   useListContentStyle,

@@ -3,9 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import { useProjectQuery } from "@/features/projects/api/projectQueries";
 import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { RootScreenProps } from "@/shared/navigation/routes";
-import { CardSkeleton, FloatingActionButton, HeaderCard, IconButton, Screen } from "@/shared/ui";
+import {
+  CardSkeleton,
+  FloatingActionButton,
+  HeaderCard,
+  IconButton,
+  QueryFallback,
+  Screen,
+} from "@/shared/ui";
 
 import { useJobsQuery } from "../api/jobQueries";
 import { useRefreshProject } from "../api/useRefreshProject";

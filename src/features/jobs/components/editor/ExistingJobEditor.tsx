@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { QueryFallback } from "@/shared/api/QueryFallback";
-import { CardSkeleton, HeaderCard, Screen } from "@/shared/ui";
+import { CardSkeleton, HeaderCard, QueryFallback, Screen } from "@/shared/ui";
 
 import { ExistingJobForm } from "./ExistingJobForm";
 import { useJobQuery } from "../../api/jobQueries";

@@ -4,10 +4,15 @@ import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { loadNextPage } from "@/shared/api/pagination";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
-import { CardSkeleton, NextPageSpinner, PullToRefresh, useListContentStyle } from "@/shared/ui";
+import {
+  CardSkeleton,
+  NextPageSpinner,
+  PullToRefresh,
+  QueryFallback,
+  useListContentStyle,
+} from "@/shared/ui";
 import { parseDate } from "@/shared/utils/dates";
 
 import { JobCard } from "./JobCard";
