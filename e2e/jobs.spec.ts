@@ -2,12 +2,7 @@ import { createComment, createJob } from "./support/api";
 import { expect, getVisibleText, test } from "./support/fixtures";
 import { updateJob } from "./support/jobs";
 
-test("acceptance check 4: a customer rejects a job", async ({
-  openApp,
-  provider,
-  customer,
-  project,
-}) => {
+test("a customer rejects a job", async ({ openApp, provider, customer, project }) => {
   const job = await createJob(provider, project);
   const providerPage = await openApp(provider, "/activity");
   const customerPage = await openApp(customer, `/projects/${project.id}`);
@@ -24,7 +19,7 @@ test("acceptance check 4: a customer rejects a job", async ({
   await expect(getVisibleText(providerPage, "“Not needed”")).toHaveCount(2);
 });
 
-test("acceptance check 5: marking a job as done updates the totals", async ({
+test("marking a job as done updates the totals", async ({
   openApp,
   provider,
   customer,

@@ -6,7 +6,7 @@ import { formatAmountInput, parseAmount } from "./amountInput";
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 500 };
 
-const storedAmounts = fc
+const apiAmountArbitrary = fc
   .tuple(fc.nat(99_999_999), fc.nat(99))
   .map(([euros, cents]) => `${euros}.${String(cents).padStart(2, "0")}`);
 
@@ -48,7 +48,7 @@ describe.each(["en", "it"] as const)("parseAmount in %s", (language) => {
   });
 
   it("reads back every amount from formatAmountInput", () => {
-    const property = fc.property(storedAmounts, (amount) => {
+    const property = fc.property(apiAmountArbitrary, (amount) => {
       const text = formatAmountInput(amount, language);
       expect(parseAmount(text, language)).toEqual({ isValid: true, amount });
     });
@@ -58,7 +58,7 @@ describe.each(["en", "it"] as const)("parseAmount in %s", (language) => {
   it.each(["en", "it"] as const)(
     "reads every amount as the app displays it in %s",
     (displayLanguage) => {
-      const property = fc.property(storedAmounts, (amount) => {
+      const property = fc.property(apiAmountArbitrary, (amount) => {
         const text = FORMATTERS[displayLanguage].formatAmount(amount);
         expect(parseAmount(text, language)).toEqual({ isValid: true, amount });
       });
@@ -67,8 +67,11 @@ describe.each(["en", "it"] as const)("parseAmount in %s", (language) => {
   );
 
   it("returns only amounts in the API's format", () => {
-    const typedTexts = fc.string({ unit: fc.constantFrom(..."0123456789., €-x"), maxLength: 14 });
-    const property = fc.property(typedTexts, (text) => {
+    const inputTextArbitrary = fc.string({
+      unit: fc.constantFrom(..."0123456789., €-x"),
+      maxLength: 14,
+    });
+    const property = fc.property(inputTextArbitrary, (text) => {
       const result = parseAmount(text, language);
       fc.pre(result.isValid && result.amount !== null);
       expect(result).toHaveProperty("amount", expect.stringMatching(/^(0|[1-9]\d{0,7})\.\d{2}$/));

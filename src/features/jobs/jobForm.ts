@@ -1,27 +1,28 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
-import type { JobPriority, JobRead } from "@/shared/api/schema.generated";
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
+import type { JobRead } from "@/shared/api/schema.generated";
 import type { Language } from "@/shared/i18n/language";
-import type { PickedMedia } from "@/shared/services/media";
+import { pickedMediaSchema } from "@/shared/services/media";
 import { buildOptionalTextSchema, buildRequiredTextSchema } from "@/shared/utils/validation";
 
 import { formatAmountInput, parseAmount } from "./amountInput";
 
-export const MAX_TITLE_LENGTH = 120;
-export const MAX_DESCRIPTION_LENGTH = 4000;
-
 /** The editable fields of a job, in the API's format. */
 export type JobContent = Pick<JobRead, "title" | "description" | "priority" | "amount">;
 
-export interface JobFormValues {
-  title: string;
-  description: string;
-  priority: JobPriority;
-  amountText: string;
-  isAlreadyDone: boolean;
-  files: PickedMedia[];
-}
+/** The shape of the editor's values, valid or not. `buildJobSchema` validates them. */
+export const jobFormValuesSchema = z.object({
+  title: z.string(),
+  description: z.string(),
+  priority: z.enum(["normal", "high"]),
+  amountText: z.string(),
+  isAlreadyDone: z.boolean(),
+  files: z.array(pickedMediaSchema),
+});
+
+export type JobFormValues = z.infer<typeof jobFormValuesSchema>;
 
 export const EMPTY_JOB_FORM_VALUES: JobFormValues = {
   title: "",
@@ -34,8 +35,8 @@ export const EMPTY_JOB_FORM_VALUES: JobFormValues = {
 
 export function buildJobSchema(t: TFunction, language: Language): z.ZodType {
   return z.object({
-    title: buildRequiredTextSchema(t, MAX_TITLE_LENGTH, t("jobs.editor.titleRequired")),
-    description: buildOptionalTextSchema(t, MAX_DESCRIPTION_LENGTH),
+    title: buildRequiredTextSchema(t, MAX_LENGTHS.JobCreate.title, t("jobs.editor.titleRequired")),
+    description: buildOptionalTextSchema(t, MAX_LENGTHS.JobCreate.description),
     amountText: z.string().superRefine((amountText, context) => {
       const result = parseAmount(amountText, language);
       if (!result.isValid) context.addIssue(t(`jobs.editor.amountErrors.${result.error}`));
@@ -61,17 +62,21 @@ export function toJobContent(values: JobFormValues, language: Language): JobCont
   };
 }
 
-/** Moves an edit onto `latest`: a field keeps its typed value only if that differs from `base`. */
+/** A three-way merge: each field that is unchanged since `baseValues` takes its latest value. */
 export function rebaseFormValues(
-  typed: JobFormValues,
-  base: JobFormValues,
-  latest: JobFormValues,
+  editedValues: JobFormValues,
+  baseValues: JobFormValues,
+  latestValues: JobFormValues,
 ): JobFormValues {
+  function mergeField<Name extends keyof JobFormValues>(name: Name): JobFormValues[Name] {
+    return editedValues[name] === baseValues[name] ? latestValues[name] : editedValues[name];
+  }
+
   return {
-    ...typed,
-    title: typed.title === base.title ? latest.title : typed.title,
-    description: typed.description === base.description ? latest.description : typed.description,
-    priority: typed.priority === base.priority ? latest.priority : typed.priority,
-    amountText: typed.amountText === base.amountText ? latest.amountText : typed.amountText,
+    ...editedValues,
+    title: mergeField("title"),
+    description: mergeField("description"),
+    priority: mergeField("priority"),
+    amountText: mergeField("amountText"),
   };
 }

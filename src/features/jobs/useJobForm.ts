@@ -31,7 +31,7 @@ interface JobForm {
   /** Submits, or focuses the first invalid field, which may be scrolled out of view. */
   submitForm: () => Promise<void>;
   discardDraft: () => void;
-  /** Continues from `latestBase` and keeps what was typed. */
+  /** Continues from `latestBase` and keeps the edited fields. */
   rebaseForm: (latestBase: JobFormBase) => void;
 }
 
@@ -81,7 +81,9 @@ export function useJobForm({ draftKey, createBase, onSubmit }: JobFormOptions): 
 
   function rebaseForm(latestBase: JobFormBase): void {
     setBase(latestBase);
-    void formik.setValues((typed) => rebaseFormValues(typed, base.values, latestBase.values));
+    void formik.setValues((editedValues) =>
+      rebaseFormValues(editedValues, base.values, latestBase.values),
+    );
   }
 
   return {

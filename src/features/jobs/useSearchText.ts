@@ -4,14 +4,14 @@ const SEARCH_DEBOUNCE_MS = 250;
 // The server refuses a longer `query`.
 const MAX_SEARCH_LENGTH = 200;
 
-/** Returns the text to search for, once `typedText` has stopped changing. */
-export function useSearchText(typedText: string): string {
-  const [debouncedText, setDebouncedText] = useState(typedText);
+/** Returns the text to search for, once `inputText` has stopped changing. */
+export function useSearchText(inputText: string): string {
+  const [debouncedText, setDebouncedText] = useState(inputText);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedText(typedText), SEARCH_DEBOUNCE_MS);
+    const timeoutId = setTimeout(() => setDebouncedText(inputText), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timeoutId);
-  }, [typedText]);
+  }, [inputText]);
 
   return Array.from(debouncedText.trim()).slice(0, MAX_SEARCH_LENGTH).join("");
 }

@@ -1,7 +1,4 @@
-import { isEqual } from "date-fns";
-
 import { type ApiClient, unwrapResponse } from "@/shared/api/client";
-import { recoverLostResponse } from "@/shared/api/recoverLostResponse";
 import type { JobEventRead, JobRead, JobStatus } from "@/shared/api/schema.generated";
 
 import type { JobContent } from "../jobForm";
@@ -20,8 +17,8 @@ export interface JobAnswer {
 export interface JobEdit {
   job: JobVersion;
   content: JobContent;
-  /** The content of earlier attempts that got no answer. The server may have stored one. */
-  unconfirmedContents: JobContent[];
+  /** The content of an earlier attempt that received no response. */
+  unconfirmedContent: JobContent | null;
 }
 
 export interface NewJob {
@@ -30,8 +27,6 @@ export interface NewJob {
   content: JobContent;
   status: JobStatus;
 }
-
-const ACCEPTANCE_BY_ANSWER_KIND = { accept: "accepted", reject: "rejected" } as const;
 
 export function fetchJob(api: ApiClient, jobId: string): Promise<JobRead> {
   return unwrapResponse(api.GET("/jobs/{job_id}", { params: { path: { job_id: jobId } } }));
@@ -59,26 +54,22 @@ function patchJob(
   return unwrapResponse(api.PATCH("/jobs/{job_id}", { params, body: { version, ...content } }));
 }
 
-/** Saves what was changed after the attempt that wrote `storedJob`. */
-async function saveLaterChanges(
+/** Edits `job` unless it already has `content`. */
+async function patchJobIfChanged(
   api: ApiClient,
-  storedJob: JobRead,
+  job: JobRead,
   content: JobContent,
 ): Promise<JobRead> {
-  return hasContent(storedJob, content) ? storedJob : patchJob(api, storedJob, content);
+  return hasContent(job, content) ? job : patchJob(api, job, content);
 }
 
-export function updateJob(
+/** Resends `unconfirmedContent` first, since the server accepts only an identical retry. */
+export async function updateJob(
   api: ApiClient,
-  { job, content, unconfirmedContents }: JobEdit,
+  { job, content, unconfirmedContent }: JobEdit,
 ): Promise<JobRead> {
-  return recoverLostResponse(patchJob(api, job, content), async () => {
-    const storedJob = await fetchJob(api, job.id);
-    const isOwnEdit = [content, ...unconfirmedContents].some((sentContent) =>
-      hasContent(storedJob, sentContent),
-    );
-    return isOwnEdit ? saveLaterChanges(api, storedJob, content) : null;
-  });
+  if (!unconfirmedContent) return patchJob(api, job, content);
+  return patchJobIfChanged(api, await patchJob(api, job, unconfirmedContent), content);
 }
 
 export function completeJob(
@@ -87,39 +78,18 @@ export function completeJob(
   doneAt?: string,
 ): Promise<JobRead> {
   const params = { path: { job_id: id } };
-  const call = api.POST("/jobs/{job_id}/complete", { params, body: { version, doneAt } });
-  return recoverLostResponse(unwrapResponse(call), async () => {
-    const storedJob = await fetchJob(api, id);
-    if (storedJob.doneAt === null) return null;
-    return doneAt === undefined || isEqual(storedJob.doneAt, doneAt) ? storedJob : null;
-  });
+  return unwrapResponse(api.POST("/jobs/{job_id}/complete", { params, body: { version, doneAt } }));
 }
 
 export function reopenJob(api: ApiClient, { id, version }: JobVersion): Promise<JobRead> {
   const params = { path: { job_id: id } };
-  const call = api.POST("/jobs/{job_id}/reopen", { params, body: { version } });
-  return recoverLostResponse(unwrapResponse(call), async () => {
-    const storedJob = await fetchJob(api, id);
-    return storedJob.status === "todo" ? storedJob : null;
-  });
+  return unwrapResponse(api.POST("/jobs/{job_id}/reopen", { params, body: { version } }));
 }
 
-export function answerJob(
-  api: ApiClient,
-  userId: string,
-  { job, kind, reason }: JobAnswer,
-): Promise<JobRead> {
+export function answerJob(api: ApiClient, { job, kind, reason }: JobAnswer): Promise<JobRead> {
   const params = { path: { job_id: job.id } };
   const body = { version: job.version, reason };
-  const call = api.POST(`/jobs/{job_id}/${kind}`, { params, body });
-  return recoverLostResponse(unwrapResponse(call), async () => {
-    const acceptance = ACCEPTANCE_BY_ANSWER_KIND[kind];
-    const storedJob = await fetchJob(api, job.id);
-    if (storedJob.acceptance !== acceptance) return null;
-    const events = await fetchJobEvents(api, job.id);
-    const answerEvent = events.findLast((event) => event.kind === acceptance);
-    return answerEvent?.actor?.id === userId ? storedJob : null;
-  });
+  return unwrapResponse(api.POST(`/jobs/{job_id}/${kind}`, { params, body }));
 }
 
 export async function deleteJob(api: ApiClient, jobId: string): Promise<void> {
@@ -133,10 +103,10 @@ export async function deleteJob(api: ApiClient, jobId: string): Promise<void> {
 export async function publishJob(api: ApiClient, newJob: NewJob): Promise<JobRead> {
   const { id, projectId, content, status } = newJob;
   const params = { path: { project_id: projectId } };
-  const storedJob = await unwrapResponse(
+  const createdJob = await unwrapResponse(
     api.POST("/projects/{project_id}/jobs", { params, body: { id, ...content, status } }),
   );
-  const job = await saveLaterChanges(api, storedJob, content);
+  const job = await patchJobIfChanged(api, createdJob, content);
   if (job.status === status) return job;
   return status === "done" ? completeJob(api, job) : reopenJob(api, job);
 }

@@ -5,7 +5,6 @@ import { queryKeys } from "@/shared/api/queryKeys";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import type { PickedMedia } from "@/shared/services/media";
-import { useCurrentUser } from "@/shared/session/useSession";
 
 import { deleteJobDraft } from "../jobDrafts";
 import {
@@ -76,10 +75,9 @@ export function useReopenJobMutation(): JobMutation<JobVersion> {
 
 export function useAnswerJobMutation(): JobMutation<JobAnswer> {
   const api = useApiClient();
-  const user = useCurrentUser();
   const cacheJob = useCacheJob();
   return useMutation({
-    mutationFn: (answer) => answerJob(api, user.id, answer),
+    mutationFn: (answer) => answerJob(api, answer),
     onSuccess: cacheJob,
   });
 }

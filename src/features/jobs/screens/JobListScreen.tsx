@@ -34,8 +34,8 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
   const { kind, projectId } = route.params;
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
-  const [typedText, setTypedText] = useState("");
-  const searchText = useSearchText(typedText);
+  const [inputText, setInputText] = useState("");
+  const searchText = useSearchText(inputText);
   const filters = getJobListFilters(kind, getPeriodStarts(useStartOfToday()));
   const query = useJobsQuery({ ...filters, projectId, query: searchText || undefined });
   const totalsQuery = useTotalsQuery();
@@ -56,7 +56,7 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
     </FooterBar>
   );
   const emptyState = jobs ? (
-    <EmptyJobList kind={kind} searchText={searchText} onClearSearch={() => setTypedText("")} />
+    <EmptyJobList kind={kind} searchText={searchText} onClearSearch={() => setInputText("")} />
   ) : (
     <QueryFallback query={query} skeleton={<ListSkeleton />} />
   );
@@ -72,8 +72,8 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
         <SearchField
           label={t(includesProjects ? "projects.search.label" : "jobs.search")}
           autoFocus={kind === "search"}
-          value={typedText}
-          onChangeText={setTypedText}
+          value={inputText}
+          onChangeText={setInputText}
         />
       </PageSection>
       <FlashList

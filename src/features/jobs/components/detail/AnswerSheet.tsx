@@ -6,9 +6,10 @@ import { z } from "zod";
 import { toFormikValidate } from "zod-formik-adapter";
 
 import { isTransientError } from "@/shared/api/ApiError";
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { AppButton, BottomSheet, ConnectionHint, FormikField, showToast } from "@/shared/ui";
-import { buildOptionalTextSchema, MAX_REASON_LENGTH } from "@/shared/utils/validation";
+import { buildOptionalTextSchema } from "@/shared/utils/validation";
 
 import type { JobAnswerKind } from "../../api/jobCalls";
 import { useAnswerJobMutation } from "../../api/jobMutations";
@@ -27,7 +28,9 @@ export function AnswerSheet({ visible, kind, job, onClose }: AnswerSheetProps): 
   // Each kind has its own text, so an abandoned rejection is not sent as an acceptance's note.
   const formik = useFormik({
     initialValues: { accept: "", reject: "" },
-    validate: toFormikValidate(z.object({ [kind]: buildOptionalTextSchema(t, MAX_REASON_LENGTH) })),
+    validate: toFormikValidate(
+      z.object({ [kind]: buildOptionalTextSchema(t, MAX_LENGTHS.JobAnswer.reason) }),
+    ),
     onSubmit: (reasons) => sendAnswer(reasons[kind].trim()),
   });
 
@@ -75,7 +78,7 @@ export function AnswerSheet({ visible, kind, job, onClose }: AnswerSheetProps): 
           multiline
           name={kind}
           label={t(`jobs.answer.${kind}.reason`)}
-          maxLength={MAX_REASON_LENGTH}
+          maxLength={MAX_LENGTHS.JobAnswer.reason}
         />
       </FormikProvider>
     </BottomSheet>

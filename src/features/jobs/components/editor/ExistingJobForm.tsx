@@ -36,7 +36,7 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
   const navigation = useRootNavigation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const updateMutation = useUpdateJobMutation();
-  const [unconfirmedContents, setUnconfirmedContents] = useState<JobContent[]>([]);
+  const [unconfirmedContent, setUnconfirmedContent] = useState<JobContent | null>(null);
   const [conflictingJob, setConflictingJob] = useState<JobRead | null>(null);
   const { formik, inputRefs, isDraftRestored, submitForm, discardDraft, rebaseForm } = useJobForm({
     draftKey: job.id,
@@ -50,13 +50,13 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
   // `job` follows live updates, so only `base` has the version that the form was filled from.
   function saveJob(values: JobFormValues, base: JobFormBase): void {
     const content = toJobContent(values, language);
-    const edit = { job: { id: job.id, version: base.version }, content, unconfirmedContents };
+    const edit = { job: { id: job.id, version: base.version }, content, unconfirmedContent };
     updateMutation.mutate(
       { edit, files: values.files },
       {
         onSuccess: closeEditor,
         onError: (error) => {
-          if (isTransientError(error)) setUnconfirmedContents([...unconfirmedContents, content]);
+          setUnconfirmedContent(isTransientError(error) ? (unconfirmedContent ?? content) : null);
           if (hasErrorCode(error, "version_conflict")) void showConflict();
         },
       },

@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MediaField } from "@/features/attachments/components/MediaField";
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { ContentCard, FieldLayout, FieldRow, FormikField, SegmentedControl } from "@/shared/ui";
 
-import { type JobFormValues, MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from "../../jobForm";
+import type { JobFormValues } from "../../jobForm";
 import type { JobInputRefs } from "../../useJobForm";
 
 interface JobFieldsProps {
@@ -31,7 +32,7 @@ export function JobFields({ formik, inputRefs, job }: JobFieldsProps): ReactElem
           name="title"
           label={t("jobs.editor.title")}
           placeholder={t("jobs.editor.titlePlaceholder")}
-          maxLength={MAX_TITLE_LENGTH}
+          maxLength={MAX_LENGTHS.JobCreate.title}
           autoFocus={formik.initialValues.title === ""}
           returnKeyType="next"
           submitBehavior="submit"
@@ -43,7 +44,7 @@ export function JobFields({ formik, inputRefs, job }: JobFieldsProps): ReactElem
           name="description"
           label={t("jobs.editor.description")}
           placeholder={t("jobs.editor.descriptionPlaceholder")}
-          maxLength={MAX_DESCRIPTION_LENGTH}
+          maxLength={MAX_LENGTHS.JobCreate.description}
         />
         <FieldRow>
           <FieldLayout label={t("jobs.editor.priority")}>

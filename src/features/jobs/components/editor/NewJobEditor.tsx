@@ -32,14 +32,14 @@ function createBase(): JobFormBase {
 
 function useRecipientHint(projectId: string): string | null {
   const { t } = useTranslation();
-  const { data: members } = useMembersQuery(projectId);
-  if (!members) return null;
+  const { data: memberships } = useMembersQuery(projectId);
+  if (!memberships) return null;
 
-  const recipients = members.filter(
-    (member) => member.status === "active" && member.notificationsEnabled,
+  const recipients = memberships.filter(
+    ({ status, notificationsEnabled }) => status === "active" && notificationsEnabled,
   );
   if (recipients.length > 0) return t("jobs.editor.recipientCount", { count: recipients.length });
-  const hasPendingInvite = members.some((member) => member.status === "invited");
+  const hasPendingInvite = memberships.some(({ status }) => status === "invited");
   return t(hasPendingInvite ? "jobs.editor.invitePending" : "jobs.editor.noRecipients");
 }
 

@@ -9,14 +9,14 @@ interface FirstJobPromptProps {
   projectId: string;
 }
 
-/** Leads the provider to inviting first while the project has no member, then to posting. */
+/** Leads the provider to inviting first while the project has no membership, then to posting. */
 export function FirstJobPrompt({ projectId }: FirstJobPromptProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { data: members = [], isLoading } = useMembersQuery(projectId);
+  const { data: memberships = [], isLoading } = useMembersQuery(projectId);
   if (isLoading) return <CardSkeleton cardCount={1} />;
 
-  const hasMembers = members.length > 0;
+  const hasMemberships = memberships.length > 0;
   const inviteAction = {
     icon: "person-add",
     label: t("jobs.feed.inviteCustomer"),
@@ -32,9 +32,9 @@ export function FirstJobPrompt({ projectId }: FirstJobPromptProps): ReactElement
     <EmptyState
       icon="handyman"
       title={t("jobs.feed.emptyTitle")}
-      message={t(hasMembers ? "jobs.feed.emptyWithMembers" : "jobs.feed.emptyWithoutMembers")}
-      action={hasMembers ? postAction : inviteAction}
-      secondaryAction={hasMembers ? undefined : postAction}
+      message={t(hasMemberships ? "jobs.feed.emptyWithMembers" : "jobs.feed.emptyWithoutMembers")}
+      action={hasMemberships ? postAction : inviteAction}
+      secondaryAction={hasMemberships ? undefined : postAction}
     />
   );
 }
