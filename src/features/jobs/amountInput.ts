@@ -1,3 +1,4 @@
+import { AMOUNT_DECIMAL_DIGITS, MAX_AMOUNT_INTEGER_DIGITS } from "@/shared/api/limits.generated";
 import type { Language } from "@/shared/i18n/language";
 
 type AmountError = "negative" | "notANumber" | "tooManyDecimals" | "tooLarge";
@@ -6,8 +7,6 @@ type AmountError = "negative" | "notANumber" | "tooManyDecimals" | "tooLarge";
 type ParsedAmount =
   { isValid: true; amount: string | null } | { isValid: false; error: AmountError };
 
-const MAX_INTEGER_DIGIT_COUNT = 8;
-const DECIMAL_DIGIT_COUNT = 2;
 const DECIMAL_SEPARATORS: Record<Language, string> = { en: ".", it: "," };
 
 const CURRENCY_SIGN_PATTERN = /^€\s*|\s*€$/;
@@ -38,14 +37,15 @@ export function parseAmount(input: string, language: Language): ParsedAmount {
   const hasDigit = /\d/.test(text);
   if (!hasValidInteger || !hasValidDecimals || !hasDigit)
     return { isValid: false, error: "notANumber" };
-  if (decimalDigits.length > DECIMAL_DIGIT_COUNT)
+  if (decimalDigits.length > AMOUNT_DECIMAL_DIGITS)
     return { isValid: false, error: "tooManyDecimals" };
 
   const integerDigits = integerText.replace(/\D/g, "").replace(/^0+/, "") || "0";
-  if (integerDigits.length > MAX_INTEGER_DIGIT_COUNT) return { isValid: false, error: "tooLarge" };
+  if (integerDigits.length > MAX_AMOUNT_INTEGER_DIGITS)
+    return { isValid: false, error: "tooLarge" };
   return {
     isValid: true,
-    amount: `${integerDigits}.${decimalDigits.padEnd(DECIMAL_DIGIT_COUNT, "0")}`,
+    amount: `${integerDigits}.${decimalDigits.padEnd(AMOUNT_DECIMAL_DIGITS, "0")}`,
   };
 }
 

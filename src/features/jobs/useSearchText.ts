@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
+import { MAX_SEARCH_LENGTH } from "@/shared/api/limits.generated";
+
 const SEARCH_DEBOUNCE_MS = 250;
-// The server refuses a longer `query`.
-const MAX_SEARCH_LENGTH = 200;
 
 /** Returns the text to search for, once `inputText` has stopped changing. */
 export function useSearchText(inputText: string): string {
