@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMarkNotificationsRead } from "@/features/notifications/api/useMarkNotificationsRead";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { RootScreenProps } from "@/shared/navigation/routes";
-import { HeaderCard, ListSkeleton, Screen } from "@/shared/ui";
+import { HeaderCard, ListSkeleton, QueryFallback, Screen } from "@/shared/ui";
 
 import { useBillingRequestQuery } from "../api/billingQueries";
 import { RequestAnswerView } from "../components/request/RequestAnswerView";

@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { LinkInvoiceSheet } from "@/features/invoices/components/LinkInvoiceSheet";
 import { useProjectQuery } from "@/features/projects/api/projectQueries";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { InvoiceRead } from "@/shared/api/schema.generated";
 import type { RootScreenProps } from "@/shared/navigation/routes";
-import { EmptyState, HeaderCard, ListSkeleton, Screen } from "@/shared/ui";
+import { EmptyState, HeaderCard, ListSkeleton, QueryFallback, Screen } from "@/shared/ui";
 
 import { useUninvoicedJobsQuery } from "../api/billingQueries";
 import { countOmittedApprovedJobs, hasOutdatedJob } from "../checklistRules";

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { loadNextPage } from "@/shared/api/pagination";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { InvoiceFilters } from "@/shared/api/queryKeys";
 import type { InvoiceRead, Role } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
@@ -14,6 +13,7 @@ import {
   EmptyState,
   NextPageSpinner,
   PullToRefresh,
+  QueryFallback,
   SectionHeader,
   useListContentStyle,
 } from "@/shared/ui";

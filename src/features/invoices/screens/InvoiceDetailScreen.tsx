@@ -2,13 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { RootScreenProps } from "@/shared/navigation/routes";
 import {
   CardListItem,
   CardSkeleton,
   HeaderCard,
   PullToRefresh,
+  QueryFallback,
   Screen,
   useListContentStyle,
 } from "@/shared/ui";

@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useProjectQuery } from "@/features/projects/api/projectQueries";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { RootScreenProps } from "@/shared/navigation/routes";
-import { CardSkeleton, HeaderCard, Screen } from "@/shared/ui";
+import { CardSkeleton, HeaderCard, QueryFallback, Screen } from "@/shared/ui";
 
 import { ExportInvoicesButton } from "../components/ExportInvoicesButton";
 import { InvoiceList } from "../components/InvoiceList";

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { loadNextPage } from "@/shared/api/pagination";
-import { QueryFallback } from "@/shared/api/QueryFallback";
 import type { Role } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
 import {
   CardSkeleton,
   NextPageSpinner,
   PullToRefresh,
+  QueryFallback,
   SectionHeader,
   useListContentStyle,
 } from "@/shared/ui";
