@@ -1,12 +1,7 @@
 import { approveBillingRequest, createBillingRequest, createDoneJobs } from "./support/api";
 import { expect, getVisibleText, tapButton, test } from "./support/fixtures";
 
-test("acceptance check 6: a customer reduces a billing request", async ({
-  openApp,
-  provider,
-  customer,
-  project,
-}) => {
+test("a customer reduces a billing request", async ({ openApp, provider, customer, project }) => {
   await createDoneJobs(provider, project);
   const providerPage = await openApp(provider);
   await tapButton(providerPage, /^Done, not invoiced/);
@@ -29,12 +24,7 @@ test("acceptance check 6: a customer reduces a billing request", async ({
   await expect(providerPage.getByRole("button", { name: "Ask permission" })).toBeEnabled();
 });
 
-test("acceptance check 7: a provider links an invoice", async ({
-  openApp,
-  provider,
-  customer,
-  project,
-}) => {
+test("a provider links an invoice", async ({ openApp, provider, customer, project }) => {
   const jobs = await createDoneJobs(provider, project);
   const approvedJobs = jobs.slice(1);
   await approveBillingRequest(
@@ -63,11 +53,7 @@ test("acceptance check 7: a provider links an invoice", async ({
   ).toBeVisible();
 });
 
-test("acceptance check 8: a job in a pending request is not selectable", async ({
-  openApp,
-  provider,
-  project,
-}) => {
+test("a job in a pending request is not selectable", async ({ openApp, provider, project }) => {
   const [requestedJob] = await createDoneJobs(provider, project);
   await createBillingRequest(provider, project, [requestedJob]);
   const page = await openApp(provider, `/projects/${project.id}/checklist`);

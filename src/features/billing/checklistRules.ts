@@ -1,7 +1,5 @@
 import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
 
-export const MAX_BILLED_JOB_COUNT = 500;
-
 export function isSelectable(job: UninvoicedJobRead): boolean {
   return job.billingStatus !== "requested";
 }
@@ -11,7 +9,7 @@ export function isIncludedInSelectAll(job: UninvoicedJobRead): boolean {
   return isSelectable(job) && job.acceptance !== "rejected";
 }
 
-export function canAskPermission(job: UninvoicedJobRead): boolean {
+export function isEligible(job: UninvoicedJobRead): boolean {
   return job.billingStatus === "eligible";
 }
 

@@ -38,12 +38,12 @@ export function listRequestEvents(
   request: BillingRequestRead,
   currentUserId: string,
 ): RequestEvent[] {
-  const ownerKey = getActorKey(request.owner, currentUserId);
+  const providerKey = getActorKey(request.owner, currentUserId);
   const name = request.owner.displayName;
   const events: RequestEvent[] = [
     {
       kind: "sent",
-      description: t(`billing.history.${ownerKey}.sent`, { name }),
+      description: t(`billing.history.${providerKey}.sent`, { name }),
       at: request.createdAt,
     },
   ];
@@ -65,7 +65,7 @@ export function listRequestEvents(
   if (request.cancelledAt !== null) {
     events.push({
       kind: "cancelled",
-      description: t(`billing.history.${ownerKey}.cancelled`, { name }),
+      description: t(`billing.history.${providerKey}.cancelled`, { name }),
       at: request.cancelledAt,
     });
   }

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { toFormikValidate } from "zod-formik-adapter";
 
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import { createUserStore } from "@/shared/session/userStores";
-import { buildOptionalTextSchema, MAX_REASON_LENGTH } from "@/shared/utils/validation";
+import { buildOptionalTextSchema } from "@/shared/utils/validation";
 
 export interface AnswerValues {
   uncheckedJobIds: string[];
@@ -22,7 +23,9 @@ export function useAnswerForm(
   onSubmit: () => void,
 ): FormikContextType<AnswerValues> {
   const { t } = useTranslation();
-  const schema = z.object({ reason: buildOptionalTextSchema(t, MAX_REASON_LENGTH) });
+  const schema = z.object({
+    reason: buildOptionalTextSchema(t, MAX_LENGTHS.BillingRequestRejection.reason),
+  });
   const formik = useFormik<AnswerValues>({
     initialValues: draftsByRequestId.getState()[requestId] ?? INITIAL_VALUES,
     validate: toFormikValidate(schema),

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
 
-type ChecklistAction = "askPermission" | "linkInvoice";
+type ChecklistAction = "createRequest" | "linkInvoice";
 
 interface Confirmation {
   /** Null while no confirmation is open. */

@@ -1,10 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MAX_ITEM_COUNTS } from "@/shared/api/limits.generated";
 import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
 import { showToast } from "@/shared/ui";
 
-import { isIncludedInSelectAll, isSelectable, MAX_BILLED_JOB_COUNT } from "./checklistRules";
+import { isIncludedInSelectAll, isSelectable } from "./checklistRules";
+
+const MAX_BILLED_JOB_COUNT = MAX_ITEM_COUNTS.BillingRequestCreate.jobIds;
 
 export interface JobSelection {
   selectedJobs: UninvoicedJobRead[];

@@ -1,14 +1,11 @@
 import { type FormikContextType, useFormik } from "formik";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import { toFormikValidate } from "zod-formik-adapter";
 
 import { hasErrorCode } from "@/shared/api/ApiError";
 import type { InvoiceRead, InvoiceUpdate } from "@/shared/api/schema.generated";
-import { buildOptionalTextSchema, buildRequiredTextSchema } from "@/shared/utils/validation";
 
-export const MAX_INVOICE_NUMBER_LENGTH = 40;
-export const MAX_INVOICE_NOTE_LENGTH = 500;
+import { buildInvoiceSchema } from "./invoiceSchema";
 
 export type InvoiceFields = Pick<InvoiceRead, "externalNumber" | "invoiceDate" | "note">;
 
@@ -33,15 +30,7 @@ export function useInvoiceForm({
   onSubmit,
 }: InvoiceFormOptions): InvoiceForm {
   const { t } = useTranslation();
-  const schema = z.object({
-    externalNumber: buildRequiredTextSchema(
-      t,
-      MAX_INVOICE_NUMBER_LENGTH,
-      t("invoices.form.numberRequired"),
-    ),
-    invoiceDate: z.iso.date(),
-    note: buildOptionalTextSchema(t, MAX_INVOICE_NOTE_LENGTH),
-  });
+  const schema = buildInvoiceSchema(t);
 
   const formik = useFormik<InvoiceFormValues>({
     initialValues: {

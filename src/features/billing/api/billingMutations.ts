@@ -12,10 +12,14 @@ import type {
 } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import { useFormatters } from "@/shared/i18n/useFormatters";
-import { useCurrentUser } from "@/shared/session/useSession";
 import { showToast } from "@/shared/ui";
 
-import { answerRequest, cancelRequest, type RequestAnswer } from "./billingCalls";
+interface RequestAnswer {
+  requestId: string;
+  /** Null rejects the request. */
+  approvedJobIds: string[] | null;
+  reason: string;
+}
 
 type RequestMutation<Variables> = UseMutationResult<BillingRequestRead, Error, Variables>;
 
@@ -49,10 +53,18 @@ export function useCreateRequestMutation(projectId: string): RequestMutation<Bil
 export function useAnswerRequestMutation(): RequestMutation<RequestAnswer> {
   const { t } = useTranslation();
   const api = useApiClient();
-  const user = useCurrentUser();
   const applyChange = useApplyChange();
   return useMutation({
-    mutationFn: (answer) => answerRequest(api, user.id, answer),
+    mutationFn: ({ requestId, approvedJobIds, reason }) => {
+      const params = { path: { request_id: requestId } };
+      if (approvedJobIds === null) {
+        return unwrapResponse(
+          api.POST("/billing-requests/{request_id}/reject", { params, body: { reason } }),
+        );
+      }
+      const body = { jobIds: approvedJobIds, reason };
+      return unwrapResponse(api.POST("/billing-requests/{request_id}/approve", { params, body }));
+    },
     onSuccess: (request) => {
       if (request.approvedJobIds !== null) void notificationAsync(NotificationFeedbackType.Success);
       applyChange(request, t("billing.answer.done", { name: request.owner.displayName }));
@@ -66,8 +78,11 @@ export function useCancelRequestMutation(
   const { t } = useTranslation();
   const api = useApiClient();
   const applyChange = useApplyChange();
+  const params = { path: { request_id: requestId } };
+
   return useMutation({
-    mutationFn: ({ expectedState }) => cancelRequest(api, requestId, expectedState),
+    mutationFn: (body) =>
+      unwrapResponse(api.POST("/billing-requests/{request_id}/cancel", { params, body })),
     onSuccess: (request) => applyChange(request, t("billing.cancel.done")),
   });
 }

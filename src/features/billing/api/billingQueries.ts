@@ -13,8 +13,6 @@ import { type BillingRequestFilters, queryKeys } from "@/shared/api/queryKeys";
 import type { BillingRequestRead, UninvoicedJobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 
-import { fetchRequest } from "./billingCalls";
-
 export function useBillingRequestsQuery(
   filters: BillingRequestFilters,
 ): UseInfiniteQueryResult<BillingRequestRead[]> {
@@ -33,10 +31,11 @@ export function useBillingRequestsQuery(
 export function useBillingRequestQuery(requestId: string): UseQueryResult<BillingRequestRead> {
   const api = useApiClient();
   const queryClient = useQueryClient();
+  const params = { path: { request_id: requestId } };
 
   return useQuery({
     queryKey: queryKeys.billingRequest(requestId),
-    queryFn: () => fetchRequest(api, requestId),
+    queryFn: () => unwrapResponse(api.GET("/billing-requests/{request_id}", { params })),
     placeholderData: () =>
       findListedItem<BillingRequestRead>(queryClient, queryKeys.billingRequests({}), requestId)
         ?.item,

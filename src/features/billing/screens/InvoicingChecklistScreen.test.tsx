@@ -8,8 +8,8 @@ import { setOnline } from "@test/renderApp";
 import { http, server } from "@test/server";
 
 const request = buildBillingRequest();
-const lights = buildUninvoicedJob({ title: "Lights", amount: "320.10" });
-const sockets = buildUninvoicedJob({ title: "Sockets", amount: "180.20" });
+const lightingJob = buildUninvoicedJob({ title: "Lighting", amount: "320.10" });
+const outletJob = buildUninvoicedJob({ title: "Outlets", amount: "180.20" });
 const rejectedJob = buildUninvoicedJob({ title: "Dimmer", acceptance: "rejected" });
 const requestedJob = buildUninvoicedJob({
   title: "Charger",
@@ -21,17 +21,17 @@ const approvedJobs = ["Intercom", "Doorbell"].map((title) =>
 );
 
 it("disables both actions while no job is checked", async () => {
-  await renderChecklist([lights]);
+  await renderChecklist([lightingJob]);
 
   expect(screen.getByRole("button", { name: "Link invoice" })).toBeDisabled();
   expect(screen.getByRole("button", { name: "Ask permission" })).toBeDisabled();
 });
 
 it("sums the checked jobs", async () => {
-  await renderChecklist([lights, sockets, rejectedJob]);
+  await renderChecklist([lightingJob, outletJob, rejectedJob]);
 
-  await toggleJob("Lights");
-  await toggleJob("Sockets");
+  await toggleJob("Lighting");
+  await toggleJob("Outlets");
 
   expect(screen.getByText("2 jobs selected")).toBeOnTheScreen();
   expect(screen.getByText("€500.30")).toBeOnTheScreen();
@@ -49,7 +49,7 @@ it("says how many checked jobs have no amount", async () => {
 });
 
 it("skips rejected and requested jobs in Select all", async () => {
-  await renderChecklist([lights, rejectedJob, requestedJob]);
+  await renderChecklist([lightingJob, rejectedJob, requestedJob]);
 
   await pressButton("Select all");
 
@@ -58,7 +58,7 @@ it("skips rejected and requested jobs in Select all", async () => {
 });
 
 it("keeps a manually checked rejected job in Select all", async () => {
-  await renderChecklist([lights, rejectedJob]);
+  await renderChecklist([lightingJob, rejectedJob]);
   await toggleJob("Dimmer");
 
   await pressButton("Select all");
@@ -67,7 +67,7 @@ it("keeps a manually checked rejected job in Select all", async () => {
 });
 
 it("clears a full selection", async () => {
-  await renderChecklist([lights, sockets]);
+  await renderChecklist([lightingJob, outletJob]);
   await pressButton("Select all");
 
   await pressButton("Clear");
@@ -112,25 +112,25 @@ it("explains why permission cannot be asked for approved jobs", async () => {
 });
 
 it("drops a checked job from the selection when another device requests it", async () => {
-  const { fireLiveUpdate } = await renderChecklist([lights, sockets]);
+  const { fireLiveUpdate } = await renderChecklist([lightingJob, outletJob]);
   await pressButton("Select all");
 
-  await fireLiveUpdate([{ ...requestedJob, id: lights.id }, sockets]);
+  await fireLiveUpdate([{ ...requestedJob, id: lightingJob.id }, outletJob]);
 
   expect(await screen.findByText("1 job selected")).toBeOnTheScreen();
 });
 
 it("opens the link form with the jobs that a request holds", async () => {
-  await renderChecklist([lights, ...approvedJobs], { billingRequestId: request.id });
+  await renderChecklist([lightingJob, ...approvedJobs], { billingRequestId: request.id });
 
   expect(await screen.findByRole("button", { name: "Mark 2 jobs as invoiced" })).toBeOnTheScreen();
   expect(screen.queryByText(/left out/)).not.toBeOnTheScreen();
 });
 
 it("shows no link form for a request that holds no approved job", async () => {
-  await renderChecklist([lights], { billingRequestId: request.id });
+  await renderChecklist([lightingJob], { billingRequestId: request.id });
 
-  await toggleJob("Lights");
+  await toggleJob("Lighting");
 
   expect(screen.queryByLabelText("Invoice number")).not.toBeOnTheScreen();
 });
@@ -155,8 +155,8 @@ it("warns in the link form that an omitted job loses its approval", async () => 
 });
 
 it("does not warn about a request that the invoice does not cover", async () => {
-  await renderChecklist([lights, ...approvedJobs]);
-  await toggleJob("Lights");
+  await renderChecklist([lightingJob, ...approvedJobs]);
+  await toggleJob("Lighting");
 
   await pressButton("Link invoice");
 
@@ -179,8 +179,8 @@ it("shows the invoice after linking it", async () => {
 });
 
 it("disables both actions while offline", async () => {
-  const { services } = await renderChecklist([lights]);
-  await toggleJob("Lights");
+  const { services } = await renderChecklist([lightingJob]);
+  await toggleJob("Lighting");
 
   await setOnline(services, false);
 

@@ -9,8 +9,8 @@ import { EmptyState, HeaderCard, ListSkeleton, QueryFallback, Screen } from "@/s
 
 import { useUninvoicedJobsQuery } from "../api/billingQueries";
 import { countOmittedApprovedJobs, hasOutdatedJob } from "../checklistRules";
-import { AskPermissionDialog } from "../components/checklist/AskPermissionDialog";
 import { ChecklistFooter } from "../components/checklist/ChecklistFooter";
+import { CreateRequestDialog } from "../components/checklist/CreateRequestDialog";
 import { JobChecklist } from "../components/checklist/JobChecklist";
 import { useChecklistConfirmation } from "../useChecklistConfirmation";
 import { useJobSelection } from "../useJobSelection";
@@ -56,7 +56,7 @@ export function InvoicingChecklistScreen({
     <ChecklistFooter
       selectedJobs={selection.selectedJobs}
       onLinkInvoice={() => openConfirmation("linkInvoice")}
-      onAskPermission={() => openConfirmation("askPermission")}
+      onCreateRequest={() => openConfirmation("createRequest")}
     />
   );
 
@@ -84,8 +84,8 @@ export function InvoicingChecklistScreen({
           />
         )}
       </Screen>
-      <AskPermissionDialog
-        visible={confirmation.action === "askPermission"}
+      <CreateRequestDialog
+        visible={confirmation.action === "createRequest"}
         projectId={projectId}
         requestId={confirmation.resourceId}
         selectedJobs={confirmation.jobs}

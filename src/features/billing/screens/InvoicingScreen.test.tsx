@@ -7,11 +7,11 @@ import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
-const flat = buildProject({ name: "Via Roma flat" });
-const bakery = buildProject({ name: "Bakery refit" });
+const flatProject = buildProject({ name: "Via Roma flat" });
+const bakeryProject = buildProject({ name: "Bakery refit" });
 const sharedProject = buildProject({ name: "Office garden", role: "customer" });
 
-function renderInvoicingTab() {
+function renderBillingTab() {
   return renderApp({ path: "/invoicing" });
 }
 
@@ -30,7 +30,7 @@ it("groups a provider's requests by what comes next", async () => {
     buildThreeJobRequest("modified"),
   );
 
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   await screen.findByText("Earlier");
   expect(getHeadings()).toEqual([
@@ -48,7 +48,7 @@ it("groups a customer's requests as waiting and earlier", async () => {
     buildThreeJobRequest("pending", { role: "customer" }),
   );
 
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   await screen.findByText("Earlier");
   expect(getHeadings()).toEqual(["Invoicing", "Waiting for you", "Earlier"]);
@@ -57,7 +57,7 @@ it("groups a customer's requests as waiting and earlier", async () => {
 it("compares the approved amount of a reduced request with the requested one", async () => {
   mockRequests(buildThreeJobRequest("modified"));
 
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   expect(await screen.findByText("€500.00")).toBeOnTheScreen();
   expect(screen.getByText("of €1,040.00 requested")).toBeOnTheScreen();
@@ -73,15 +73,15 @@ it("shows an approved request from a later page without scrolling", async () => 
     }),
   );
 
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   expect(await screen.findByText("Ready to invoice")).toBeOnTheScreen();
 });
 
 it("switches to the requests of the other role", async () => {
-  mockProjects(flat, sharedProject);
+  mockProjects(flatProject, sharedProject);
   mockRequests(buildThreeJobRequest("pending", { role: "customer" }));
-  await renderInvoicingTab();
+  await renderBillingTab();
   await screen.findByText("No requests yet");
 
   await selectOption(/Shared with me/);
@@ -90,9 +90,9 @@ it("switches to the requests of the other role", async () => {
 });
 
 it("filters the requests by project", async () => {
-  mockProjects(flat, bakery);
-  mockRequests(buildThreeJobRequest("pending", { projectId: flat.id }));
-  await renderInvoicingTab();
+  mockProjects(flatProject, bakeryProject);
+  mockRequests(buildThreeJobRequest("pending", { projectId: flatProject.id }));
+  await renderBillingTab();
 
   await pressButton("Filter by project");
   await selectOption(/Bakery refit/);
@@ -106,7 +106,7 @@ it("shows the invoices in their own section", async () => {
       response(200).json(buildPage([buildInvoice({ externalNumber: "2025/041" })])),
     ),
   );
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   await selectOption("Invoices");
 
@@ -123,7 +123,7 @@ it("reminds the customer from a pending request's card", async () => {
       return response(200).json(remindedRequest);
     }),
   );
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   await pressButton("Remind");
 
@@ -131,11 +131,11 @@ it("reminds the customer from a pending request's card", async () => {
 });
 
 it("opens the checklist directly when one project has uninvoiced work", async () => {
-  mockProjects(flat, { ...bakery, uninvoicedCount: 1 });
+  mockProjects(flatProject, { ...bakeryProject, uninvoicedCount: 1 });
   server.use(
     http.get("/projects/{project_id}/uninvoiced-jobs", ({ response }) => response(200).json([])),
   );
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   await pressButton("Choose jobs to invoice");
 
@@ -145,9 +145,12 @@ it("opens the checklist directly when one project has uninvoiced work", async ()
 
 it("asks for the project when several of the user's own have uninvoiced work", async () => {
   mockProjects(
-    ...[flat, bakery, sharedProject].map((project) => ({ ...project, uninvoicedCount: 2 })),
+    ...[flatProject, bakeryProject, sharedProject].map((project) => ({
+      ...project,
+      uninvoicedCount: 2,
+    })),
   );
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   await pressButton("Choose jobs to invoice");
 
@@ -157,10 +160,10 @@ it("asks for the project when several of the user's own have uninvoiced work", a
 
 it("shows no sum in the project picker for jobs without an amount", async () => {
   mockProjects(
-    { ...flat, uninvoicedCount: 2 },
-    { ...bakery, uninvoicedCount: 1, uninvoicedAmount: "760.00" },
+    { ...flatProject, uninvoicedCount: 2 },
+    { ...bakeryProject, uninvoicedCount: 1, uninvoicedAmount: "760.00" },
   );
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   await pressButton("Choose jobs to invoice");
 
@@ -170,11 +173,11 @@ it("shows no sum in the project picker for jobs without an amount", async () => 
 
 it("counts the requests that wait for the user on the tab", async () => {
   mockProjects(
-    { ...flat, approvedRequestCount: 1, pendingRequestCount: 4 },
+    { ...flatProject, approvedRequestCount: 1, pendingRequestCount: 4 },
     { ...sharedProject, pendingRequestCount: 2 },
   );
 
-  await renderInvoicingTab();
+  await renderBillingTab();
 
   expect(await screen.findByRole("tab", { name: "Invoicing, 3" })).toBeOnTheScreen();
 });
@@ -185,7 +188,7 @@ it("loads the requests on Retry after a server error", async () => {
       response.untyped(buildErrorResponse(503, "database_unavailable")),
     ),
   );
-  await renderInvoicingTab();
+  await renderBillingTab();
   await screen.findByRole("button", { name: "Retry" });
   mockRequests(buildThreeJobRequest("pending"));
 

@@ -10,7 +10,7 @@ import { useActiveRole } from "@/features/projects/useActiveRole";
 import type { TabParamList } from "@/shared/navigation/routes";
 import { HeaderCard, IconButton, PageSection, Screen, SegmentedControl } from "@/shared/ui";
 
-import { InvoicingLists } from "../components/list/InvoicingLists";
+import { BillingLists } from "../components/list/BillingLists";
 
 export function InvoicingScreen({
   route,
@@ -68,7 +68,7 @@ export function InvoicingScreen({
           onChange={(nextSection) => navigation.setParams({ section: nextSection })}
         />
       </PageSection>
-      <InvoicingLists
+      <BillingLists
         key={project?.id ?? role}
         section={section}
         filters={{ role, projectId: project?.id }}

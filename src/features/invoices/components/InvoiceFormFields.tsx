@@ -2,13 +2,10 @@ import { FormikProvider } from "formik";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import { DateField, FieldRow, FormField, FormikField } from "@/shared/ui";
 
-import {
-  type InvoiceForm,
-  MAX_INVOICE_NOTE_LENGTH,
-  MAX_INVOICE_NUMBER_LENGTH,
-} from "../useInvoiceForm";
+import type { InvoiceForm } from "../useInvoiceForm";
 
 interface InvoiceFormFieldsProps {
   form: InvoiceForm;
@@ -27,7 +24,7 @@ export function InvoiceFormFields({ form, numberHint }: InvoiceFormFieldsProps):
           value={formik.values.externalNumber}
           hint={numberHint}
           error={numberError}
-          maxLength={MAX_INVOICE_NUMBER_LENGTH}
+          maxLength={MAX_LENGTHS.InvoiceCreate.externalNumber}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
@@ -45,7 +42,7 @@ export function InvoiceFormFields({ form, numberHint }: InvoiceFormFieldsProps):
         name="note"
         label={t("invoices.form.note")}
         placeholder={t("invoices.form.notePlaceholder")}
-        maxLength={MAX_INVOICE_NOTE_LENGTH}
+        maxLength={MAX_LENGTHS.InvoiceCreate.note}
         returnKeyType="done"
       />
     </FormikProvider>

@@ -12,23 +12,23 @@ import {
   TextButton,
 } from "@/shared/ui";
 
-import { canAskPermission } from "../../checklistRules";
+import { isEligible } from "../../checklistRules";
 import { SumRow } from "../SumRow";
 
 interface ChecklistFooterProps {
   selectedJobs: UninvoicedJobRead[];
   onLinkInvoice: () => void;
-  onAskPermission: () => void;
+  onCreateRequest: () => void;
 }
 
 export function ChecklistFooter({
   selectedJobs,
   onLinkInvoice,
-  onAskPermission,
+  onCreateRequest,
 }: ChecklistFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const hasEligibleJob = selectedJobs.some(canAskPermission);
+  const hasEligibleJob = selectedJobs.some(isEligible);
   const approvedRequestId = hasEligibleJob ? null : selectedJobs[0]?.billingRequestId;
 
   return (
@@ -64,7 +64,7 @@ export function ChecklistFooter({
           variant={approvedRequestId ? "tonal" : "primary"}
           label={t("billing.ask.action")}
           disabled={!hasEligibleJob}
-          onPress={onAskPermission}
+          onPress={onCreateRequest}
         />
       </ButtonRow>
       <ConnectionHint />

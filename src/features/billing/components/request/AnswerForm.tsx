@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import type { BillingRequestLineRead, BillingRequestRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
 import {
@@ -13,7 +14,6 @@ import {
   PullToRefresh,
   useListContentStyle,
 } from "@/shared/ui";
-import { MAX_REASON_LENGTH } from "@/shared/utils/validation";
 
 import { AnswerIntroCard } from "./AnswerIntroCard";
 import { RequestLineRow } from "./RequestLineRow";
@@ -79,7 +79,7 @@ export function AnswerForm({ request, onRefresh }: AnswerFormProps): ReactElemen
             name="reason"
             label={t("billing.answer.reason")}
             placeholder={t("billing.answer.reasonPlaceholder")}
-            maxLength={MAX_REASON_LENGTH}
+            maxLength={MAX_LENGTHS.BillingRequestRejection.reason}
           />
         </ContentCard>
       }

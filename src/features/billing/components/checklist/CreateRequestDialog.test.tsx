@@ -12,8 +12,8 @@ import { buildErrorResponse, http, server } from "@test/server";
 
 const SERVER_ERROR = "Something went wrong on our side.";
 
-const lights = buildUninvoicedJob({ title: "Lights" });
-const sockets = buildUninvoicedJob({ title: "Sockets" });
+const lightingJob = buildUninvoicedJob({ title: "Lighting" });
+const outletJob = buildUninvoicedJob({ title: "Outlets" });
 
 /** Returns the bodies that the server receives. Its first `failureCount` answers are 503. */
 function mockCreateRequest({ failureCount = 0 } = {}) {
@@ -38,31 +38,31 @@ async function openDialog(jobs: UninvoicedJobRead[], members?: MemberRead[]) {
 
 it("sends the checked jobs after the confirmation", async () => {
   const bodies = mockCreateRequest();
-  await openDialog([lights, sockets]);
+  await openDialog([lightingJob, outletJob]);
 
   await pressButton("Send request");
 
   expect(await screen.findByText("Request sent")).toBeOnTheScreen();
-  expect(bodies).toEqual([{ id: expect.any(String), jobIds: [lights.id, sockets.id] }]);
+  expect(bodies).toEqual([{ id: expect.any(String), jobIds: [lightingJob.id, outletJob.id] }]);
 });
 
 it("leaves approved jobs out of the request", async () => {
   const bodies = mockCreateRequest();
   await openDialog([
-    lights,
-    { ...sockets, billingStatus: "approved", billingRequestId: buildBillingRequest().id },
+    lightingJob,
+    { ...outletJob, billingStatus: "approved", billingRequestId: buildBillingRequest().id },
   ]);
   await screen.findByText("1 job is already approved, so it is left out.");
 
   await pressButton("Send request");
 
   await screen.findByText("Request sent");
-  expect(bodies[0]?.jobIds).toEqual([lights.id]);
+  expect(bodies[0]?.jobIds).toEqual([lightingJob.id]);
 });
 
 it("warns about a job that the customer rejected", async () => {
-  await renderChecklist([{ ...lights, acceptance: "rejected" }]);
-  await toggleJob("Lights");
+  await renderChecklist([{ ...lightingJob, acceptance: "rejected" }]);
+  await toggleJob("Lighting");
 
   await pressButton("Ask permission");
 
@@ -70,13 +70,13 @@ it("warns about a job that the customer rejected", async () => {
 });
 
 it("warns when every member is disabled", async () => {
-  await openDialog([lights], [buildMember({ notificationsEnabled: false })]);
+  await openDialog([lightingJob], [buildMember({ notificationsEnabled: false })]);
 
   expect(await screen.findByText(/nobody will be alerted/)).toBeOnTheScreen();
 });
 
 it("offers an invite instead of a request when no member is active", async () => {
-  await openDialog([lights], [buildMember({ status: "invited", user: null })]);
+  await openDialog([lightingJob], [buildMember({ status: "invited", user: null })]);
 
   expect(await screen.findByRole("button", { name: "Invite a customer" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Send request" })).not.toBeOnTheScreen();
@@ -84,7 +84,7 @@ it("offers an invite instead of a request when no member is active", async () =>
 
 it("reuses the id when the same jobs are sent again after a failure", async () => {
   const bodies = mockCreateRequest({ failureCount: 1 });
-  await openDialog([lights]);
+  await openDialog([lightingJob]);
   await pressButton("Send request");
   await screen.findByText(SERVER_ERROR);
 
@@ -96,7 +96,7 @@ it("reuses the id when the same jobs are sent again after a failure", async () =
 
 it("uses a new id for a later confirmation of the same jobs", async () => {
   const bodies = mockCreateRequest({ failureCount: 1 });
-  await openDialog([lights]);
+  await openDialog([lightingJob]);
   await pressButton("Send request");
   await screen.findByText(SERVER_ERROR);
   await pressButton("Cancel");
@@ -109,17 +109,17 @@ it("uses a new id for a later confirmation of the same jobs", async () => {
 });
 
 it("blocks the request when an amount changes while it is open", async () => {
-  const { fireLiveUpdate } = await openDialog([lights]);
+  const { fireLiveUpdate } = await openDialog([lightingJob]);
 
-  await fireLiveUpdate([{ ...lights, amount: "900.00" }]);
+  await fireLiveUpdate([{ ...lightingJob, amount: "900.00" }]);
 
   expect(await screen.findByText(/A job has just changed/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Send request" })).toBeDisabled();
 });
 
 it("confirms the changed amount after a review", async () => {
-  const { fireLiveUpdate } = await openDialog([lights]);
-  await fireLiveUpdate([{ ...lights, amount: "900.00" }]);
+  const { fireLiveUpdate } = await openDialog([lightingJob]);
+  await fireLiveUpdate([{ ...lightingJob, amount: "900.00" }]);
   await pressButton("Review");
 
   await pressButton("Ask permission");
@@ -130,14 +130,14 @@ it("confirms the changed amount after a review", async () => {
 
 it("sends the jobs that it shows, not fewer, after a live update", async () => {
   const bodies = mockCreateRequest();
-  const { fireLiveUpdate } = await openDialog([lights, sockets]);
-  await fireLiveUpdate([sockets]);
+  const { fireLiveUpdate } = await openDialog([lightingJob, outletJob]);
+  await fireLiveUpdate([outletJob]);
   await screen.findByText("1 job selected", { includeHiddenElements: true });
 
   await pressButton("Send request");
 
   await screen.findByText("Request sent");
-  expect(bodies[0]?.jobIds).toEqual([lights.id, sockets.id]);
+  expect(bodies[0]?.jobIds).toEqual([lightingJob.id, outletJob.id]);
 });
 
 it("returns to the checklist when the server refuses a job", async () => {
@@ -146,9 +146,9 @@ it("returns to the checklist when the server refuses a job", async () => {
       buildErrorResponse(409, "job_not_eligible"),
     ),
   );
-  await openDialog([lights]);
+  await openDialog([lightingJob]);
 
   await pressButton("Send request");
 
-  expect(await screen.findByRole("checkbox", { name: /Lights/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("checkbox", { name: /Lighting/ })).toBeOnTheScreen();
 });

@@ -10,18 +10,18 @@ import { AppButton, EmptyState } from "@/shared/ui";
 import { RequestList } from "./RequestList";
 import { useChooseJobs } from "../../useChooseJobs";
 
-interface InvoicingListsProps {
+interface BillingListsProps {
   section: "requests" | "invoices";
   filters: { role: Role; projectId?: string };
   onClearProject: () => void;
 }
 
 /** The list of the selected section, with the provider's way to the checklist. */
-export function InvoicingLists({
+export function BillingLists({
   section,
   filters,
   onClearProject,
-}: InvoicingListsProps): ReactElement {
+}: BillingListsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { buttonProps: chooseJobsAction, pickerProps } = useChooseJobs(filters.projectId);

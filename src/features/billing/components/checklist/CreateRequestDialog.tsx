@@ -9,10 +9,10 @@ import { useRootNavigation } from "@/shared/navigation/routes";
 import { ConfirmDialog, InlineNotice, showToast } from "@/shared/ui";
 
 import { useCreateRequestMutation } from "../../api/billingMutations";
-import { canAskPermission } from "../../checklistRules";
+import { isEligible } from "../../checklistRules";
 import { SumPanel } from "../SumPanel";
 
-interface AskPermissionDialogProps {
+interface CreateRequestDialogProps {
   visible: boolean;
   projectId: string;
   /** The id that the new request gets. */
@@ -25,7 +25,7 @@ interface AskPermissionDialogProps {
   onClose: () => void;
 }
 
-export function AskPermissionDialog({
+export function CreateRequestDialog({
   visible,
   projectId,
   requestId,
@@ -33,15 +33,17 @@ export function AskPermissionDialog({
   isOutdated,
   onSent,
   onClose,
-}: AskPermissionDialogProps): ReactElement {
+}: CreateRequestDialogProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { data: members } = useMembersQuery(projectId);
   const createMutation = useCreateRequestMutation(projectId);
 
-  const activeMembers = members?.filter((member) => member.status === "active");
-  const isNobodyNotified = activeMembers?.every((member) => !member.notificationsEnabled);
-  const jobs = selectedJobs.filter(canAskPermission);
+  const activeMemberships = members?.filter((member) => member.status === "active");
+  const areAllNotificationsDisabled = activeMemberships?.every(
+    (member) => !member.notificationsEnabled,
+  );
+  const jobs = selectedJobs.filter(isEligible);
   const approvedCount = selectedJobs.length - jobs.length;
   const rejectedCount = jobs.filter((job) => job.acceptance === "rejected").length;
 
@@ -73,7 +75,7 @@ export function AskPermissionDialog({
     navigation.navigate("Members", { projectId });
   }
 
-  if (activeMembers?.length === 0) {
+  if (activeMemberships?.length === 0) {
     return (
       <ConfirmDialog
         visible={visible}
@@ -116,7 +118,7 @@ export function AskPermissionDialog({
           message={t("billing.ask.rejectedJobs", { count: rejectedCount })}
         />
       )}
-      {isNobodyNotified && (
+      {areAllNotificationsDisabled && (
         <InlineNotice
           tone="warning"
           icon="notifications-off"
