@@ -1,14 +1,14 @@
 """Keyset pagination in descending order. A cursor encodes the sort key of a page's last item."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any, Generic, Protocol, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -19,13 +19,11 @@ DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT")
-SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 SortKey = tuple[object, ...]
 # Selects the sort columns of a list's rows. The last one is the id.
 SortKeySelect = Select[*tuple[Any, ...]]
 
 TIMESTAMP_AND_ID: TypeAdapter[SortKey] = TypeAdapter(tuple[TimestampInput, UUID])
-ROW_LIMIT = bindparam("row_limit", type_=Integer())
 
 
 class PageQuery(ApiModel):
@@ -33,10 +31,6 @@ class PageQuery(ApiModel):
 
     cursor: str | None = None
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
-
-    @property
-    def has_cursor(self) -> bool:
-        return self.cursor is not None
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -91,39 +85,6 @@ def limit_to_page(
     descending_columns = [column.desc() for column in sort_columns]
     # The extra row shows whether a next page exists.
     return sort_keys.order_by(*descending_columns).limit(page_query.limit + 1)
-
-
-def paginate_statement(
-    statement: SelectT, sort_columns: Sequence[SQLColumnExpression[Any]], has_cursor: bool
-) -> SelectT:
-    """Add the cursor condition, order and limit, whose values come from `build_page_params`."""
-    if has_cursor:
-        sort_key = tuple_(*(bindparam(f"sort_key_{index}") for index in range(len(sort_columns))))
-        statement = statement.where(tuple_(*sort_columns) < sort_key)
-    descending_columns = [column.desc() for column in sort_columns]
-    return statement.order_by(*descending_columns).limit(ROW_LIMIT)
-
-
-def build_page_params(
-    page_query: PageQuery, sort_key_type: TypeAdapter[SortKey] = TIMESTAMP_AND_ID
-) -> dict[str, object]:
-    """Raises 422 for a malformed cursor."""
-    # The extra row tells build_page whether a next page exists.
-    params: dict[str, object] = {"row_limit": page_query.limit + 1}
-    if page_query.cursor is not None:
-        sort_key = _decode_cursor(page_query.cursor, sort_key_type)
-        params |= {f"sort_key_{index}": value for index, value in enumerate(sort_key)}
-    return params
-
-
-def build_page(
-    items: Sequence[ItemT], page_query: PageQuery, get_sort_key: Callable[[ItemT], SortKey]
-) -> Page[ItemT]:
-    """Build a page from one item per row of a statement from `paginate_statement`."""
-    page_items = list(items[: page_query.limit])
-    has_next_page = len(items) > page_query.limit
-    next_cursor = _encode_cursor(get_sort_key(page_items[-1])) if has_next_page else None
-    return Page(items=page_items, next_cursor=next_cursor)
 
 
 def _encode_cursor(sort_key: SortKey) -> str:

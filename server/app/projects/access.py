@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, Uuid, bindparam, union_all
+from sqlalchemy import ColumnElement, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -17,14 +17,8 @@ from app.models.user import User
 # A project's id, or the query that finds it from the id of one of the project's resources.
 ProjectId = UUID | SelectOfScalar[UUID]
 
-RESOURCE_ID = bindparam("resource_id", type_=Uuid())
 
 _OwnedProject = aliased(Project, name="owned_project")
-
-
-class ProjectLookup:
-    def __init__(self, project_id: ColumnElement[UUID]) -> None:
-        self.statement = select(project_id)
 
 
 @dataclass(frozen=True)
@@ -34,19 +28,13 @@ class ProjectAccess:
 
 
 async def authorize_project(
-    session: AsyncSession,
-    user: User,
-    project_id: ProjectId,
-    required_role: Role | None = None,
-    lookup: ProjectLookup | None = None,
+    session: AsyncSession, user: User, project_id: ProjectId, required_role: Role | None = None
 ) -> ProjectAccess:
     """Load a project for a read.
 
     Raises `not_found` unless `user` ever belonged to it, `membership_removed` after removal,
     and `forbidden` when the user's role is not `required_role`.
     """
-    if lookup is not None:
-        project_id = lookup.statement.params(resource_id=project_id)
     statement = (
         select(Project, Membership)
         .outerjoin(
@@ -62,18 +50,12 @@ async def authorize_project(
 
 
 async def lock_project(
-    session: AsyncSession,
-    user: User,
-    project_id: ProjectId,
-    required_role: Role | None = None,
-    lookup: ProjectLookup | None = None,
+    session: AsyncSession, user: User, project_id: ProjectId, required_role: Role | None = None
 ) -> ProjectAccess:
     """Lock a project for a write until the transaction ends. Raises like `authorize_project`.
 
     This lock orders all writes in a project. Read the rows to be changed after taking it.
     """
-    if lookup is not None:
-        project_id = lookup.statement.params(resource_id=project_id)
     statement = (
         select(Project)
         .where(_build_id_condition(project_id))
@@ -92,9 +74,7 @@ async def lock_project(
     return _check_access(project, user, membership, required_role)
 
 
-def build_visibility_condition(
-    user_id: UUID | BindParameter[UUID], role: Role | None = None
-) -> ColumnElement[bool]:
+def build_visibility_condition(user_id: UUID, role: Role | None = None) -> ColumnElement[bool]:
     """Return the condition on `Project` for the projects that a user sees in `role`, or in any."""
     if role is Role.PROVIDER:
         return col(Project.owner_id) == user_id
