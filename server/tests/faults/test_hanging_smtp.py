@@ -7,12 +7,12 @@ from fastapi import FastAPI
 from httpx import AsyncClient
 
 from app.core.config import Settings
-from app.core.database import POOL_SIZE
 from app.mail.smtp import SmtpMailer
 from app.models.project import Project
 from dev.smtp_catcher import LOOPBACK_HOST
 from tests.auth.sign_in import post_code_request
 from tests.members.factories import post_invite
+from tests.support.database import POOL_SIZE
 from tests.support.polling import wait_until
 
 SMTP_TIMEOUT_SECONDS = 60

@@ -7,7 +7,6 @@ import pytest
 from httpx import AsyncClient
 
 from app.auth.tokens import TOKEN_TTL_DAYS
-from app.core.database import POOL_SIZE
 from app.models.user import User
 from app.notifications.sessions import close_expired_sockets
 from tests.notifications.events import ProjectEvents
@@ -22,6 +21,7 @@ from tests.notifications.sockets import (
 )
 from tests.support.app_fixtures import ClientFactory
 from tests.support.clock import advance_clock
+from tests.support.database import POOL_SIZE
 from tests.support.polling import wait_until
 from tests.support.server_fixtures import LiveServer
 
