@@ -1,21 +1,11 @@
 import type { TFunction } from "i18next";
 
+import { MAX_ATTACHMENT_BYTES, SUPPORTED_MIMES } from "@/shared/api/limits.generated";
 import type { PickedMedia, PickResult } from "@/shared/services/media";
 
-export const MAX_ATTACHMENTS_PER_JOB = 10;
-export const MAX_ATTACHMENT_MEGABYTES = 25;
-
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-const SUPPORTED_MIMES = [
-  "image/gif",
-  "image/jpeg",
-  "image/png",
-  "image/webp",
-  "video/3gpp",
-  "video/mp4",
-  "video/quicktime",
-  "video/webm",
-];
+
+export const MAX_ATTACHMENT_MEGABYTES = MAX_ATTACHMENT_BYTES / BYTES_PER_MEGABYTE;
 
 export interface CheckedSelection {
   acceptedFiles: PickedMedia[];

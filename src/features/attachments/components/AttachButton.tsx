@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MAX_ATTACHMENTS_PER_JOB } from "@/shared/api/limits.generated";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useIsOnline } from "@/shared/api/useIsOnline";
 import type { MediaSource } from "@/shared/services/media";
 import { ActionSheet, IconButton, type SheetAction, showToast } from "@/shared/ui";
 
 import { useUploadActions } from "../api/useUploadActions";
-import { MAX_ATTACHMENT_MEGABYTES, MAX_ATTACHMENTS_PER_JOB } from "../mediaRules";
+import { MAX_ATTACHMENT_MEGABYTES } from "../mediaRules";
 import { MEDIA_SOURCES } from "../mediaSources";
 import { useJobUploads } from "../uploadStore";
 import { useMediaPicker } from "../useMediaPicker";

@@ -2,12 +2,13 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { MAX_ATTACHMENTS_PER_JOB } from "@/shared/api/limits.generated";
 import type { AttachmentRead, JobRead } from "@/shared/api/schema.generated";
 import type { MediaSource, PickedMedia } from "@/shared/services/media";
 import { spacing } from "@/shared/theme";
 import { FieldLayout, IconButton } from "@/shared/ui";
 
-import { getMediaKind, MAX_ATTACHMENTS_PER_JOB } from "../mediaRules";
+import { getMediaKind } from "../mediaRules";
 import { MEDIA_SOURCES } from "../mediaSources";
 import { useJobUploads } from "../uploadStore";
 import { useMediaPicker } from "../useMediaPicker";

@@ -1,4 +1,5 @@
 import type { ApiErrorCode } from "@/shared/api/ApiError";
+import { MAX_ATTACHMENTS_PER_JOB } from "@/shared/api/limits.generated";
 
 const SERVER_ERROR = "Something went wrong on our side.";
 const CONFLICT = "Updated by someone else";
@@ -18,7 +19,7 @@ const codes: Record<ApiErrorCode, string> = {
   duplicate_invoice_number: "This project already has an invoice with this number in that year.",
   already_member: "This person is already in the project.",
   member_limit_reached: "A project can have at most 100 members.",
-  attachment_limit_reached: "A job can have at most 10 photos and videos.",
+  attachment_limit_reached: `A job can have at most ${MAX_ATTACHMENTS_PER_JOB} photos and videos.`,
   project_archived: "This project is archived. Restore it to post a job.",
   id_conflict: "This couldn’t be saved. Close the form and try again.",
   payload_too_large: "This is too large to send.",

@@ -1,3 +1,5 @@
+import { MAX_ATTACHMENTS_PER_JOB } from "@/shared/api/limits.generated";
+
 import type { errors as english } from "../en/errors";
 
 const SERVER_ERROR = "Qualcosa è andato storto da parte nostra.";
@@ -19,7 +21,7 @@ export const errors: typeof english = {
     duplicate_invoice_number: "Il progetto ha già una fattura con questo numero in quell’anno.",
     already_member: "Questa persona è già nel progetto.",
     member_limit_reached: "Un progetto può avere al massimo 100 membri.",
-    attachment_limit_reached: "Un lavoro può avere al massimo 10 tra foto e video.",
+    attachment_limit_reached: `Un lavoro può avere al massimo ${MAX_ATTACHMENTS_PER_JOB} tra foto e video.`,
     project_archived: "Il progetto è archiviato. Ripristinalo per pubblicare un lavoro.",
     id_conflict: "Salvataggio non riuscito. Chiudi il modulo e riprova.",
     payload_too_large: "È troppo grande per essere inviato.",
