@@ -1,10 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 
-import type { PushMessage } from "@/shared/services/notifications";
+import type { ServerFrame } from "@/shared/api/frames";
 
 /** Reloads `page`, waits for its socket to be ready, and returns the list of its frames. */
 export async function recordSocketFrames(page: Page) {
-  const frames: PushMessage[] = [];
+  const frames: ServerFrame[] = [];
   await page.reload({ waitUntil: "commit" });
   page.on("websocket", (socket) => {
     if (!socket.url().endsWith("/ws")) return;

@@ -74,7 +74,7 @@ it("opens the draft of an edit", async () => {
     values: { ...values, description: "Two-way switch" },
   };
 
-  await renderUpgradedApp(`/projects/${project.id}/job-editor?jobId=${job.id}`, "jobDrafts", {
+  await renderUpgradedApp(`/projects/${project.id}/job-editor/${job.id}`, "jobDrafts", {
     [job.id]: draft,
   });
 

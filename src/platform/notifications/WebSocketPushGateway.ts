@@ -1,6 +1,7 @@
 import { ApiError, hasErrorCode } from "@/shared/api/ApiError";
 import { createApiClient, unwrapResponse } from "@/shared/api/client";
-import type { DevicePlatform } from "@/shared/api/schema.generated";
+import type { ServerFrame } from "@/shared/api/frames";
+import type { AuthenticationFrame, DevicePlatform } from "@/shared/api/schema.generated";
 import type { TokenStore } from "@/shared/services/AppServices";
 import type { PushGateway, PushMessage, PushMessageHandler } from "@/shared/services/notifications";
 
@@ -110,9 +111,10 @@ export class WebSocketPushGateway implements PushGateway {
 
       signal.addEventListener("abort", closeSocket);
       socket.onclose = closeSocket;
-      socket.onopen = () => socket.send(JSON.stringify({ token: sessionToken }));
+      const authenticationFrame: AuthenticationFrame = { token: sessionToken };
+      socket.onopen = () => socket.send(JSON.stringify(authenticationFrame));
       socket.onmessage = (event) => {
-        const frame: PushMessage = JSON.parse(event.data);
+        const frame: ServerFrame = JSON.parse(event.data);
         if (frame.type === "ready") {
           clearTimeout(readyTimer);
           this.failureCount = 0;
