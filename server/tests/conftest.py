@@ -1,3 +1,5 @@
+import gc
+
 import pytest
 
 pytest.register_assert_rewrite("tests.support")
@@ -9,3 +11,8 @@ pytest_plugins = [
     "tests.support.server_fixtures",
     "tests.billing.fixtures",
 ]
+
+
+def pytest_collection_finish() -> None:
+    # Otherwise each full garbage collection traverses every imported module and collected test.
+    gc.freeze()

@@ -14,7 +14,7 @@ from app.core.errors import ApiError, ErrorCode
 from app.core.idempotency import insert_once
 from app.events.publishing import publish_change, publish_event
 from app.jobs.access import lock_job
-from app.jobs.attachments import AttachmentRead
+from app.jobs.attachments import AttachmentRead, build_attachment_read
 from app.models.attachment import Attachment, AttachmentState, FileTombstone
 from app.models.notification import NotificationKind
 from app.models.project import Role
@@ -52,7 +52,7 @@ async def create_attachment(
         is_retry=lambda row: row.job_id == job_id and row.uploader_id == user.id,
     )
     if not is_inserted:
-        return _build_upload_target(await session.get_one(Attachment, body.id))
+        return _build_upload_target(await session.get_one(Attachment, body.id), user)
 
     # The tombstone of a deleted attachment with this id would delete the new files too.
     if await session.get(FileTombstone, str(body.id)) is not None:
@@ -60,7 +60,7 @@ async def create_attachment(
     if await _count_attachments(session, job_id) > MAX_ATTACHMENTS_PER_JOB:
         message = f"job_id={job_id} has reached {MAX_ATTACHMENTS_PER_JOB=}"
         raise ApiError(ErrorCode.ATTACHMENT_LIMIT_REACHED, message)
-    return _build_upload_target(attachment)
+    return _build_upload_target(attachment, user)
 
 
 async def confirm_attachment(
@@ -73,7 +73,7 @@ async def confirm_attachment(
     attachment, access = await lock_attachment(session, user, attachment_id)
     check_uploader(attachment, user)
     if attachment.state is AttachmentState.READY:
-        return AttachmentRead.model_validate(attachment)
+        return build_attachment_read(attachment, user)
     if attachment.object_key is None:
         message = f"attachment_id={attachment_id} has state={attachment.state} and no content"
         raise ApiError(ErrorCode.INVALID_STATE, message)
@@ -87,7 +87,7 @@ async def confirm_attachment(
         job_id=attachment.job_id,
         attachment_id=attachment.id,
     )
-    return AttachmentRead.model_validate(attachment)
+    return build_attachment_read(attachment, user)
 
 
 async def create_download_response(
@@ -132,8 +132,8 @@ async def _count_attachments(session: AsyncSession, job_id: UUID) -> int:
     return (await session.exec(statement)).one()
 
 
-def _build_upload_target(attachment: Attachment) -> UploadTarget:
+def _build_upload_target(attachment: Attachment, user: User) -> UploadTarget:
     return UploadTarget(
-        attachment=AttachmentRead.model_validate(attachment),
+        attachment=build_attachment_read(attachment, user),
         upload_url=f"/attachments/{attachment.id}/content",
     )

@@ -29,7 +29,7 @@ async def test_provider_deletes_the_attachment_of_a_member(
     assert response.status_code == 204
 
 
-async def test_member_cannot_delete_the_attachment_of_another_user(
+async def test_customer_cannot_delete_the_attachment_of_another_user(
     provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
     attachment_id = await upload_attachment(provider_client, job)

@@ -108,7 +108,7 @@ async def test_video_thumbnail_is_an_upright_frame(
     assert get_dominant_channel(thumbnail, x=0, y=0) == expected_top_left_channel
 
 
-async def test_video_with_an_unknown_audio_codec_keeps_its_picture() -> None:
+async def test_video_with_an_unknown_audio_codec_keeps_its_video_stream() -> None:
     video = build_video("mov", audio_codec="pcm_s16le").replace(b"sowt", b"zzzz")
 
     result = await convert_media(video)

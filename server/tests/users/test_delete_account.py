@@ -21,7 +21,7 @@ from tests.support.factories import create_invite, create_project
 
 
 @pytest.fixture
-async def member_contributions(
+async def customer_contributions(
     customer_client: AsyncClient, session: AsyncSession, customer: User, job: Job
 ) -> None:
     await create_comment(session, job, customer)
@@ -36,7 +36,7 @@ async def test_delete_account_revokes_token(provider_client: AsyncClient) -> Non
     assert_error(await provider_client.get("/me"), 401, "unauthenticated")
 
 
-@pytest.mark.usefixtures("member_contributions")
+@pytest.mark.usefixtures("customer_contributions")
 async def test_delete_provider_deletes_every_row_of_the_projects(
     provider_client: AsyncClient, session: AsyncSession, project: Project
 ) -> None:
@@ -49,7 +49,7 @@ async def test_delete_provider_deletes_every_row_of_the_projects(
     assert row_counts == {"user_account": 1, "session_token": 1}
 
 
-@pytest.mark.usefixtures("member_contributions")
+@pytest.mark.usefixtures("customer_contributions")
 async def test_delete_provider_deletes_files_of_the_projects(
     provider_client: AsyncClient, file_storage: InMemoryFileStorage
 ) -> None:
@@ -58,23 +58,23 @@ async def test_delete_provider_deletes_files_of_the_projects(
     assert file_storage.files == {}
 
 
-async def test_delete_member_deletes_only_own_files(
+async def test_delete_customer_deletes_only_own_files(
     provider_client: AsyncClient,
     customer_client: AsyncClient,
     job: Job,
     file_storage: InMemoryFileStorage,
 ) -> None:
     await upload_attachment(provider_client, job)
-    owner_file_keys = set(file_storage.files)
+    provider_file_keys = set(file_storage.files)
     await upload_attachment(customer_client, job)
 
     await customer_client.delete("/me")
 
-    assert set(file_storage.files) == owner_file_keys
+    assert set(file_storage.files) == provider_file_keys
 
 
-@pytest.mark.usefixtures("member_contributions")
-async def test_delete_member_deletes_comments_likes_and_attachments(
+@pytest.mark.usefixtures("customer_contributions")
+async def test_delete_customer_deletes_comments_likes_and_attachments(
     provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
     await customer_client.delete("/me")
@@ -83,8 +83,8 @@ async def test_delete_member_deletes_comments_likes_and_attachments(
     assert (body["commentCount"], body["likeCount"], body["attachments"]) == (0, 0, [])
 
 
-@pytest.mark.usefixtures("member_contributions")
-async def test_delete_member_keeps_job_answer_without_actor(
+@pytest.mark.usefixtures("customer_contributions")
+async def test_delete_customer_keeps_job_answer_without_actor(
     provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
     await customer_client.delete("/me")
@@ -93,7 +93,7 @@ async def test_delete_member_keeps_job_answer_without_actor(
     assert [(event["kind"], event["actor"]) for event in events] == [("accepted", None)]
 
 
-async def test_delete_member_keeps_billing_answer_without_actor(
+async def test_delete_customer_keeps_billing_answer_without_actor(
     provider_client: AsyncClient,
     customer_client: AsyncClient,
     session: AsyncSession,
@@ -112,7 +112,7 @@ async def test_delete_member_keeps_billing_answer_without_actor(
     assert (body["state"], body["answeredBy"]) == ("accepted", None)
 
 
-@pytest.mark.usefixtures("member_contributions")
+@pytest.mark.usefixtures("customer_contributions")
 async def test_delete_account_leaves_no_name_or_address_in_any_row(
     customer_client: AsyncClient, session: AsyncSession, provider: User, customer: User
 ) -> None:
@@ -143,7 +143,7 @@ async def test_delete_account_succeeds_alongside_concurrent_writes(
     assert {write.status_code for write in writes} <= {200, 201, 401, 404}
 
 
-async def test_delete_member_deletes_notifications_of_own_likes(
+async def test_delete_customer_deletes_notifications_of_own_likes(
     provider_client: AsyncClient, customer_client: AsyncClient, job: Job
 ) -> None:
     (await customer_client.put(f"/jobs/{job.id}/like")).raise_for_status()

@@ -1,9 +1,10 @@
 import pytest
 from httpx import AsyncClient
+from pydantic import ValidationError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.users.schemas import UserUpdate
 from tests.support.app_fixtures import ClientFactory
-from tests.support.assertions import assert_invalid_field
 from tests.support.factories import create_user
 
 
@@ -54,7 +55,6 @@ async def test_update_profile_ignores_email(provider_client: AsyncClient) -> Non
         ("notificationsEnabled", None),
     ],
 )
-async def test_update_profile_returns_422_for_invalid_field(
-    provider_client: AsyncClient, field_name: str, value: str | None
-) -> None:
-    assert_invalid_field(await provider_client.patch("/me", json={field_name: value}), field_name)
+def test_profile_update_refuses_invalid_field(field_name: str, value: str | None) -> None:
+    with pytest.raises(ValidationError, match=field_name):
+        UserUpdate.model_validate({field_name: value})
