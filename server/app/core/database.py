@@ -1,18 +1,14 @@
 """The engine, the per-request session and the column helpers."""
 
-from collections.abc import AsyncIterator, Mapping
+from collections.abc import AsyncIterator
 from enum import StrEnum
-from functools import cache
-from typing import Annotated, Any
+from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, Enum, Executable, make_url
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import URL, Enum, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
-from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.core.config import DEFAULT_POOL_SIZE
 from app.core.connection_pool import BoundedCheckoutPool
@@ -22,9 +18,6 @@ CONNECT_TIMEOUT_SECONDS = 3
 TCP_USER_TIMEOUT_MS = 5000
 
 SessionFactory = async_sessionmaker[AsyncSession]
-# The values of one row, by column name.
-RowValues = dict[str, Any]
-RowSelect = Select[*tuple[Any, ...]]
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -72,33 +65,3 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
         length=32,
         values_callable=lambda members: [member.value for member in members],
     )
-
-
-async def fetch_rows(
-    session: AsyncSession, statement: Executable, params: Mapping[str, object]
-) -> list[RowValues]:
-    """Return the rows as dicts, which cost a fraction of ORM instances in a long list."""
-    await session.flush()
-    connection = await session.connection()
-    result = await connection.execute(statement, params)
-    column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result]
-
-
-async def insert_if_absent(session: AsyncSession, row: SQLModel) -> bool:
-    """Insert `row` and return True, or return False if a unique key of it is taken.
-
-    Unlike `session.add`, this raises nothing when a concurrent transaction takes the key.
-    `row` is not attached to the session.
-    """
-    result = await session.exec(
-        _build_insert_if_absent(type(row)),
-        params=row.model_dump(),
-        execution_options={"dml_strategy": "raw", "preserve_rowcount": True},
-    )
-    return result.rowcount == 1
-
-
-@cache
-def _build_insert_if_absent(model: type[SQLModel]) -> Insert:
-    return insert(model).on_conflict_do_nothing()
