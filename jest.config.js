@@ -33,6 +33,7 @@ module.exports = {
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
     "/node_modules/@react-native/babel-preset/",
+    "/node_modules/.+/lib/commonjs/.+\\.js$",
   ],
   setupFilesAfterEnv: ["<rootDir>/test/mockNativeModules.ts", "<rootDir>/test/setup.ts"],
   testTimeout: 60_000,

@@ -13,6 +13,13 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock(
+  "react-native-reanimated",
+  () => jest.requireActual("./fakes/fakeReanimated").fakeReanimated,
+);
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
 jest.mock("expo-font", () => ({

@@ -1,4 +1,5 @@
 import { clearInterval, clearTimeout, setInterval, setTimeout } from "node:timers";
+import { URL, URLSearchParams } from "node:url";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
@@ -13,6 +14,18 @@ import { dismissToast } from "@/shared/toast/toastStore";
 import { server } from "./server";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+// This runs after the imports, because jest-expo finds a native module's mock by stack trace.
+beforeAll(() => {
+  Error.stackTraceLimit = 3;
+});
+
+// React reads this clock for each fiber, and the preset's `jest.fn` would record every call.
+performance.now = Date.now;
+
+// msw parses a URL for each handler of each call, which is slow with Expo's polyfill.
+Object.assign(globalThis, { URL, URLSearchParams });
 
 // Responses and timers update the app outside `act`, and tests wait for them with `findBy`.
 beforeAll(() => {
