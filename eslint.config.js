@@ -12,21 +12,48 @@ const FEATURE_ORDER = [
   "invoices",
   "billing",
   "jobs",
+  "outbox",
   "home",
   "settings",
 ];
 
-const featureZones = FEATURE_ORDER.map((feature, index) => ({
-  target: `./src/features/${feature}`,
-  from: "./src/features",
-  except: FEATURE_ORDER.slice(0, index + 1).map((allowedFeature) => `./${allowedFeature}`),
-}));
+// The same rule holds in src/shared. Every directory may import the API's types and limits.
+const SHARED_ORDER = [
+  "config",
+  "theme",
+  "toast",
+  "utils",
+  "i18n",
+  "navigation",
+  "services",
+  "session",
+  "notifications",
+  "api",
+  "offline",
+  "ui",
+];
+const API_DEFINITIONS = [
+  "api/ApiError.ts",
+  "api/frames.ts",
+  "api/limits.generated.ts",
+  "api/schema.generated.ts",
+];
+
+function buildOrderedZones(parentDirectory, order, alwaysAllowedPaths = []) {
+  return order.map((directory, index) => ({
+    target: `${parentDirectory}/${directory}`,
+    from: parentDirectory,
+    except: [...order.slice(0, index + 1), ...alwaysAllowedPaths],
+  }));
+}
 
 const layerZones = [
   { target: ["./src", "./index.ts"], from: ["./dev", "./test", "./e2e"] },
   { target: ["./src/app", "./src/features", "./src/shared"], from: "./src/platform" },
   { target: ["./src/features", "./src/shared", "./src/platform"], from: "./src/app" },
   { target: ["./src/shared", "./src/platform"], from: "./src/features" },
+  ...buildOrderedZones("./src/features", FEATURE_ORDER),
+  ...buildOrderedZones("./src/shared", SHARED_ORDER, API_DEFINITIONS),
 ];
 
 module.exports = defineConfig([
@@ -56,11 +83,16 @@ module.exports = defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/consistent-type-imports": "error",
-      // tsc checks these, and each rule parses every imported package.
+      // tsc checks these, and each rule resolves or parses every imported package.
       "import/default": "off",
       "import/namespace": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+      // These rules are slow and concern class components, of which the app has none.
+      "react/no-direct-mutation-state": "off",
+      "react/no-this-in-sfc": "off",
+      "react/require-render-return": "off",
     },
   },
   {
@@ -68,7 +100,11 @@ module.exports = defineConfig([
     ignores: ["**/*.test.*"],
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
-      "import/no-restricted-paths": ["error", { zones: [...layerZones, ...featureZones] }],
+      "import/no-restricted-paths": ["error", { zones: layerZones }],
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ group: ["@/shared/ui/*"], message: 'Import from "@/shared/ui".' }] },
+      ],
     },
   },
 ]);

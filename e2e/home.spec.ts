@@ -10,7 +10,7 @@ const EMPTY_TILE_NAMES = [
   "Done this year: 0",
 ];
 
-test("acceptance check 1: a new provider starts empty", async ({ openApp, provider }) => {
+test("a new provider starts empty", async ({ openApp, provider }) => {
   const page = await openApp(provider);
 
   for (const name of EMPTY_TILE_NAMES) {

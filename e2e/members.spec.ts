@@ -18,10 +18,7 @@ async function removeMember(membersPage: Page, name: string) {
   await membersPage.getByText("Member removed").waitFor();
 }
 
-test("acceptance check 2: an invited customer becomes active by signing in", async ({
-  openApp,
-  provider,
-}) => {
+test("an invited customer becomes active by signing in", async ({ openApp, provider }) => {
   const project = await createProject(provider);
   const email = buildUniqueEmail("Giulia Conti");
   const providerPage = await openApp(provider, `/projects/${project.id}/members`);
@@ -47,7 +44,7 @@ test("acceptance check 2: an invited customer becomes active by signing in", asy
   });
 });
 
-test("acceptance check 11: a removed member who opens the project has no access", async ({
+test("a removed member who opens the project has no access", async ({
   openApp,
   provider,
   customer,

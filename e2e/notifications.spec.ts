@@ -2,7 +2,7 @@ import { createAccount, createComment, createJob, inviteMember } from "./support
 import { expect, getVisibleText, test } from "./support/fixtures";
 import { getBanner, recordSocketFrames } from "./support/sockets";
 
-test("acceptance check 3: a new job notifies enabled members only", async ({
+test("a new job notifies enabled members only", async ({
   openApp,
   provider,
   customer,
@@ -31,7 +31,7 @@ test("acceptance check 3: a new job notifies enabled members only", async ({
   expect(disabledFrames.map((frame) => frame.type)).toEqual(["ready", "change"]);
 });
 
-test("acceptance check 4: a rejection notifies the owner with its reason", async ({
+test("a rejection notifies the provider with its reason", async ({
   openApp,
   provider,
   customer,
@@ -51,12 +51,7 @@ test("acceptance check 4: a rejection notifies the owner with its reason", async
   );
 });
 
-test("acceptance check 5: a completed job notifies the customer", async ({
-  openApp,
-  provider,
-  customer,
-  project,
-}) => {
+test("a completed job notifies the customer", async ({ openApp, provider, customer, project }) => {
   const job = await createJob(provider, project, { title: "Outdoor heater" });
   const customerPage = await openApp(customer);
   await recordSocketFrames(customerPage);

@@ -7,6 +7,7 @@ import type {
   InvoiceRead,
   JobRead,
   MemberRead,
+  NotificationRead,
   ProjectRead,
   TotalsRead,
   UserRead,
@@ -187,6 +188,24 @@ export function buildInvoice(overrides: Partial<InvoiceRead> = {}): InvoiceRead 
     jobs: [{ id: randomUUID(), title: "Balcony lighting", amount: "210.00", doneAt: TIMESTAMP }],
     totalAmount: "210.00",
     createdAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildNotification(overrides: Partial<NotificationRead> = {}): NotificationRead {
+  return {
+    id: randomUUID(),
+    kind: "job_created",
+    title: "New job: Hallway dimmer",
+    body: "Via Roma flat",
+    quote: null,
+    projectId: randomUUID(),
+    projectName: "Via Roma flat",
+    jobId: null,
+    billingRequestId: null,
+    invoiceId: null,
+    createdAt: new Date().toISOString(),
+    readAt: null,
     ...overrides,
   };
 }

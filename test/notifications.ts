@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { act, waitFor } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 
@@ -11,23 +9,7 @@ import type { FakeServices } from "./fakes/createFakeServices";
 import { renderApp } from "./renderApp";
 import { http, server } from "./server";
 
-export function buildNotification(overrides: Partial<NotificationRead> = {}): NotificationRead {
-  return {
-    id: randomUUID(),
-    kind: "job_created",
-    title: "New job: Hallway dimmer",
-    body: "Via Roma flat",
-    quote: null,
-    projectId: randomUUID(),
-    projectName: "Via Roma flat",
-    jobId: null,
-    billingRequestId: null,
-    invoiceId: null,
-    createdAt: new Date().toISOString(),
-    readAt: null,
-    ...overrides,
-  };
-}
+export { buildNotification } from "./factories";
 
 export function mockNotifications(
   notifications: NotificationRead[],

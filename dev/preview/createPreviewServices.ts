@@ -1,9 +1,4 @@
-import type {
-  AppServices,
-  ConnectivityMonitor,
-  FileSharer,
-  UserFileStore,
-} from "@/shared/services/AppServices";
+import type { AppServices, ConnectivityMonitor, FileSharer } from "@/shared/services/AppServices";
 
 import { browserTokenStore } from "./browserTokenStore";
 import { createPreviewNotificationServices } from "./createPreviewNotificationServices";
@@ -29,13 +24,6 @@ const downloadFileSharer: FileSharer = {
   },
 };
 
-// A picked file is an object URL, which the browser releases when the page closes.
-const objectUrlFileStore: UserFileStore = {
-  hasFile: () => true,
-  deleteFile: (uri) => URL.revokeObjectURL(uri),
-  deleteAllFiles: () => undefined,
-};
-
 /** Stand-ins for the services that a browser lacks. */
 export function createPreviewServices(apiUrl: string): AppServices {
   return {
@@ -44,7 +32,6 @@ export function createPreviewServices(apiUrl: string): AppServices {
     connectivityMonitor: browserConnectivityMonitor,
     crashReporter: { reportError: console.error },
     fileSharer: downloadFileSharer,
-    userFileStore: objectUrlFileStore,
     systemSettings: { openAppSettings: async () => console.info("openAppSettings was called") },
     ...createPreviewMediaServices(),
     ...createPreviewNotificationServices(apiUrl),

@@ -1,6 +1,30 @@
-/** Makes a multiline input grow with its text, as it does on a phone. */
+// A multiline input grows with its text, and a focused input has no outline of its own.
+const TEXT_INPUT_RULES = `
+  textarea { field-sizing: content; }
+  input, textarea { outline: none; }
+`;
+
+// react-native-web draws a switch as a track, a thumb and a checkbox. These are an iPhone's sizes.
+const SWITCH_RULES = `
+  div:has(> input[role="switch"]) {
+    width: 51px !important;
+    height: 31px !important;
+    > :nth-child(1) { height: 100%; border-radius: 16px !important; }
+    > :nth-child(2) {
+      width: 27px !important;
+      height: 27px !important;
+      margin: 2px !important;
+      left: 0;
+      background-color: white !important;
+    }
+    &:has(> :checked) > :nth-child(2) { left: 20px; }
+    > input { display: none; }
+  }
+`;
+
+/** Makes text inputs and switches look and behave as they do on a phone. */
 export function emulatePhoneInputs(): void {
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync("textarea { field-sizing: content; }");
+  styleSheet.replaceSync(TEXT_INPUT_RULES + SWITCH_RULES);
   document.adoptedStyleSheets.push(styleSheet);
 }

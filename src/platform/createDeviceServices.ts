@@ -4,7 +4,6 @@ import type { AppConfig } from "@/shared/config/appConfig";
 import type { AppServices } from "@/shared/services/AppServices";
 
 import { deviceFileSharer } from "./deviceFileSharer";
-import { deviceUserFileStore } from "./deviceUserFileStore";
 import { createDeviceMediaServices } from "./media/createDeviceMediaServices";
 import { createNetInfoConnectivityMonitor } from "./netInfoConnectivityMonitor";
 import { createDeviceNotificationServices } from "./notifications/createDeviceNotificationServices";
@@ -18,7 +17,6 @@ export function createDeviceServices({ apiUrl, sentryDsn }: AppConfig): AppServi
     tokenStore: secureTokenStore,
     connectivityMonitor: createNetInfoConnectivityMonitor(),
     fileSharer: deviceFileSharer,
-    userFileStore: deviceUserFileStore,
     systemSettings: { openAppSettings: openSettings },
     ...createDeviceMediaServices(),
     ...createDeviceNotificationServices(apiUrl, secureTokenStore),

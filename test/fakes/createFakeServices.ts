@@ -43,11 +43,6 @@ export function createFakeServices() {
     connectivityMonitor: new FakeConnectivityMonitor(),
     crashReporter: { reportError: jest.fn() },
     fileSharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
-    userFileStore: {
-      hasFile: jest.fn().mockReturnValue(true),
-      deleteFile: jest.fn(),
-      deleteAllFiles: jest.fn(),
-    },
     systemSettings: { openAppSettings: jest.fn().mockResolvedValue(undefined) },
     ...createFakeMediaServices(),
     ...createFakeNotificationServices(),

@@ -1,4 +1,4 @@
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH } from "@/shared/api/limits.generated";
 
 const WHOLE_CODE_PATTERN = /\d{3}\s?\d{3}/;
 

@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { toFormikValidate } from "zod-formik-adapter";
 
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import { buildRequiredTextSchema } from "@/shared/utils/validation";
 
 import { useUpdateUserMutation } from "./api/currentUser";
-
-export const MAX_DISPLAY_NAME_LENGTH = 60;
 
 export interface DisplayNameForm {
   formik: FormikProps<{ displayName: string }>;
@@ -18,7 +17,11 @@ export function useDisplayNameForm(initialName: string, onSaved?: () => void): D
   const { t } = useTranslation();
   const updateUserMutation = useUpdateUserMutation();
   const schema = z.object({
-    displayName: buildRequiredTextSchema(t, MAX_DISPLAY_NAME_LENGTH, t("auth.displayNameRequired")),
+    displayName: buildRequiredTextSchema(
+      t,
+      MAX_LENGTHS.UserUpdate.displayName,
+      t("auth.displayNameRequired"),
+    ),
   });
 
   const formik = useFormik({

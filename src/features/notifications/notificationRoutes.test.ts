@@ -1,4 +1,4 @@
-import { buildNotification } from "@test/notifications";
+import { buildNotification } from "@test/factories";
 
 import { getTargetRoute } from "./notificationRoutes";
 

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { z } from "zod";
 
 import { useProjectsQuery } from "@/features/projects/api/projectQueries";
 import { createPersistedUserStore } from "@/shared/session/userStores";
@@ -6,7 +7,12 @@ import { useCurrentUser } from "@/shared/session/useSession";
 
 import { useNotificationPermission } from "./useNotificationPermission";
 
-const promptStore = createPersistedUserStore("notificationPrompt", { wasShown: false });
+const promptStore = createPersistedUserStore({
+  name: "notificationPrompt",
+  version: 1,
+  schema: z.object({ wasShown: z.boolean() }),
+  initialState: { wasShown: false },
+});
 
 /** Asks for the permission once, when the user first has a project that could notify them. */
 export function useFirstPermissionPrompt(): void {

@@ -9,7 +9,7 @@ import { useActivityQuery } from "./api/notificationQueries";
 import { isAppInForeground } from "./useIsForeground";
 import { useOpenNotification } from "./useOpenNotification";
 
-async function presentOnce(
+async function presentNotificationIfNew(
   presenter: NotificationPresenter,
   notification: NotificationRead,
 ): Promise<void> {
@@ -30,7 +30,9 @@ export function useLocalNotifications(): void {
         if (isAppInForeground()) {
           markAsPresented([message.notification]).catch(crashReporter.reportError);
         } else {
-          presentOnce(notificationPresenter, message.notification).catch(crashReporter.reportError);
+          presentNotificationIfNew(notificationPresenter, message.notification).catch(
+            crashReporter.reportError,
+          );
         }
       }),
     [pushGateway, notificationPresenter, crashReporter],

@@ -1,15 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import type { NotificationPermission } from "@/shared/services/notifications";
-import { buildProject, buildUser } from "@test/factories";
+import { buildNotification, buildProject, buildUser } from "@test/factories";
 import { createFakeServices } from "@test/fakes/createFakeServices";
 import { pressButton } from "@test/interactions";
-import {
-  buildNotification,
-  mockNotifications,
-  renderRegisteredApp,
-  setAppState,
-} from "@test/notifications";
+import { mockNotifications, renderRegisteredApp, setAppState } from "@test/notifications";
 import { restartApp } from "@test/renderApp";
 import { http, server } from "@test/server";
 

@@ -1,13 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { endSession } from "@/shared/session/sessionStore";
-import { buildUser, CUSTOMER } from "@test/factories";
-import {
-  buildNotification,
-  firePushMessage,
-  renderRegisteredApp,
-  setAppState,
-} from "@test/notifications";
+import { buildNotification, buildUser, CUSTOMER } from "@test/factories";
+import { firePushMessage, renderRegisteredApp, setAppState } from "@test/notifications";
 import { setOnline } from "@test/renderApp";
 import { signInAs } from "@test/signIn";
 

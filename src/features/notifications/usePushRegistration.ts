@@ -16,7 +16,7 @@ export function usePushRegistration(): void {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
 
-  // A socket can die unnoticed in the background or on another network, so each return reconnects.
+  // A suspension or a network change can leave the socket half-open, so this reconnects after each.
   useEffect(() => {
     if (!isOnline || !isForeground) return undefined;
     let isCancelled = false;

@@ -8,11 +8,11 @@ export function sumCounts(projects: ProjectRead[], field: CountField): number {
 
 /** Counts the requests that the user is to invoice as the provider or to answer as a customer. */
 export function countWaitingRequests(projects: ProjectRead[]): number {
-  const ownProjects = projects.filter((project) => project.role === "provider");
-  const sharedProjects = projects.filter((project) => project.role === "customer");
+  const providerProjects = projects.filter((project) => project.role === "provider");
+  const customerProjects = projects.filter((project) => project.role === "customer");
   return (
-    sumCounts(ownProjects, "approvedRequestCount") +
-    sumCounts(sharedProjects, "pendingRequestCount")
+    sumCounts(providerProjects, "approvedRequestCount") +
+    sumCounts(customerProjects, "pendingRequestCount")
   );
 }
 

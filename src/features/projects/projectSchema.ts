@@ -1,10 +1,8 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import { buildOptionalTextSchema, buildRequiredTextSchema } from "@/shared/utils/validation";
-
-export const MAX_PROJECT_NAME_LENGTH = 80;
-export const MAX_COMPANY_LENGTH = 80;
 
 export interface ProjectFormValues {
   name: string;
@@ -18,9 +16,14 @@ export interface ProjectFields {
 
 export function buildProjectSchema(t: TFunction): z.ZodType<ProjectFields, ProjectFormValues> {
   return z.object({
-    name: buildRequiredTextSchema(t, MAX_PROJECT_NAME_LENGTH, t("projects.editor.nameRequired")),
-    customerCompany: buildOptionalTextSchema(t, MAX_COMPANY_LENGTH).transform(
-      (text) => text || null,
+    name: buildRequiredTextSchema(
+      t,
+      MAX_LENGTHS.ProjectCreate.name,
+      t("projects.editor.nameRequired"),
     ),
+    customerCompany: buildOptionalTextSchema(
+      t,
+      MAX_LENGTHS.ProjectCreate.customerCompany,
+    ).transform((text) => text || null),
   });
 }

@@ -1,10 +1,15 @@
+import { z } from "zod";
+
 import type { ProjectRead, Role } from "@/shared/api/schema.generated";
 import { createPersistedUserStore } from "@/shared/session/userStores";
 
 import { useProjectsQuery } from "./api/projectQueries";
 
-const useRoleStore = createPersistedUserStore<{ selectedRole: Role }>("role", {
-  selectedRole: "provider",
+const useRoleStore = createPersistedUserStore({
+  name: "role",
+  version: 1,
+  schema: z.object({ selectedRole: z.enum(["provider", "customer"]) }),
+  initialState: { selectedRole: "provider" },
 });
 
 export function selectRole(selectedRole: Role): void {

@@ -8,7 +8,7 @@ it("counts the jobs of active and archived projects", () => {
   expect(countDeletedData(projects)).toEqual({ projectCount: 2, jobCount: 17, membershipCount: 0 });
 });
 
-it("counts another owner's project as a membership, without its jobs", () => {
+it("counts another provider's project as a membership, without its jobs", () => {
   const projects = [buildProject({ role: "customer", jobCount: 9 })];
 
   expect(countDeletedData(projects)).toEqual({ projectCount: 0, jobCount: 0, membershipCount: 1 });

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 import { i18n } from "@/shared/i18n/i18n";
-import { buildNotification } from "@test/notifications";
+import { buildNotification } from "@test/factories";
 
 import { createLocalNotificationPresenter } from "./localNotificationPresenter";
 

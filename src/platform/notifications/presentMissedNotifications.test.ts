@@ -1,6 +1,6 @@
-import { buildUser } from "@test/factories";
+import { buildNotification, buildUser } from "@test/factories";
 import { createFakeServices, type FakeServices } from "@test/fakes/createFakeServices";
-import { buildNotification, mockNotifications } from "@test/notifications";
+import { mockNotifications } from "@test/notifications";
 import { http, server } from "@test/server";
 
 import { presentMissedNotifications } from "./presentMissedNotifications";

@@ -27,14 +27,6 @@ export interface FileSharer {
   shareFile: (file: SharedFile) => Promise<void>;
 }
 
-/** The picked media and exported files in the phone's cache, which the system may purge. */
-export interface UserFileStore {
-  hasFile: (uri: string) => boolean;
-  /** Does nothing for a missing file. */
-  deleteFile: (uri: string) => void;
-  deleteAllFiles: () => void;
-}
-
 export interface SystemSettings {
   /** Opens this app's page in the phone's settings. */
   openAppSettings: () => Promise<void>;
@@ -47,6 +39,5 @@ export interface AppServices extends MediaServices, NotificationServices {
   connectivityMonitor: ConnectivityMonitor;
   crashReporter: CrashReporter;
   fileSharer: FileSharer;
-  userFileStore: UserFileStore;
   systemSettings: SystemSettings;
 }

@@ -1,12 +1,8 @@
+import type { ServerFrame } from "@/shared/api/frames";
 import type { NotificationRead } from "@/shared/api/schema.generated";
 
-export type PushMessage =
-  /** Connected. Earlier messages may have been lost. */
-  | { type: "ready" }
-  | { type: "change"; projectId: string; jobId: string | null }
-  | { type: "push"; notification: NotificationRead }
-  /** The server refused the session token. */
-  | { type: "unauthenticated" };
+/** "unauthenticated" means that the server refused the session token. */
+export type PushMessage = ServerFrame | { type: "unauthenticated" };
 
 export type PushMessageHandler = (message: PushMessage) => void;
 

@@ -3,8 +3,6 @@ import { z } from "zod";
 
 import { countCodePoints } from "./text";
 
-export const MAX_REASON_LENGTH = 500;
-
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
 
 export function buildOptionalTextSchema(t: TFunction, maxLength: number): z.ZodString {

@@ -2,10 +2,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
+import { CODE_LENGTH } from "@/shared/api/limits.generated";
 import { colors, COMPACT_MAX_FONT_SCALE, radii } from "@/shared/theme";
 import { AppText, expireToastAction } from "@/shared/ui";
 
-import { CODE_LENGTH, extractCode } from "../signInCode";
+import { extractCode } from "../signInCode";
 
 interface CodeInputProps {
   value: string;

@@ -2,9 +2,10 @@ import { FormikProvider } from "formik";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import { FormikField } from "@/shared/ui";
 
-import { type DisplayNameForm, MAX_DISPLAY_NAME_LENGTH } from "../useDisplayNameForm";
+import type { DisplayNameForm } from "../useDisplayNameForm";
 
 interface DisplayNameFieldProps {
   formik: DisplayNameForm["formik"];
@@ -19,7 +20,7 @@ export function DisplayNameField({ formik }: DisplayNameFieldProps): ReactElemen
         label={t("auth.displayName")}
         placeholder={t("auth.displayNamePlaceholder")}
         icon="person-outline"
-        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        maxLength={MAX_LENGTHS.UserUpdate.displayName}
         autoFocus
         autoComplete="name"
         autoCapitalize="words"

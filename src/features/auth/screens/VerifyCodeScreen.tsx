@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { hasErrorCode } from "@/shared/api/ApiError";
 import { getErrorMessage } from "@/shared/api/getErrorMessage";
+import { CODE_LENGTH } from "@/shared/api/limits.generated";
 import type { AuthScreenProps } from "@/shared/navigation/routes";
 import { spacing } from "@/shared/theme";
 import { AppButton, ConnectionHint, InlineNotice, TextButton } from "@/shared/ui";
@@ -12,7 +13,6 @@ import { useVerifyCodeMutation } from "../api/signIn";
 import { AuthLayout } from "../components/AuthLayout";
 import { CodeInput } from "../components/CodeInput";
 import { ResendCodeButton } from "../components/ResendCodeButton";
-import { CODE_LENGTH } from "../signInCode";
 
 export function VerifyCodeScreen({
   navigation,

@@ -9,7 +9,7 @@ import type { ProjectRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
 import { CardList, ListRow, PullToRefresh, SectionHeader, TonalIcon } from "@/shared/ui";
 
-import { sortWaitingFirst } from "../sortWaitingFirst";
+import { sortProjectsByWaitingStatus } from "../sortProjectsByWaitingStatus";
 import { ProjectList } from "./ProjectList";
 import { WaitingItems } from "./WaitingItems";
 
@@ -44,7 +44,7 @@ export function CustomerHome({
 
   return (
     <ProjectList
-      projects={sortWaitingFirst(projects)}
+      projects={sortProjectsByWaitingStatus(projects)}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={
         <View style={styles.header}>

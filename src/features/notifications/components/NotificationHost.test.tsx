@@ -1,11 +1,10 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { markAsPresented } from "@/shared/notifications/presentedNotifications";
-import { buildJob } from "@test/factories";
+import { buildJob, buildNotification } from "@test/factories";
 import { createFakeServices } from "@test/fakes/createFakeServices";
 import { pressButton } from "@test/interactions";
 import {
-  buildNotification,
   firePushMessage,
   mockNotifications,
   renderRegisteredApp,

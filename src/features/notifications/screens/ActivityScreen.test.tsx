@@ -1,7 +1,13 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { buildBillingRequest, buildInvoice, buildJob, buildPage } from "@test/factories";
-import { buildNotification, mockNotifications, recordReadCalls } from "@test/notifications";
+import {
+  buildBillingRequest,
+  buildInvoice,
+  buildJob,
+  buildNotification,
+  buildPage,
+} from "@test/factories";
+import { mockNotifications, recordReadCalls } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 

@@ -32,7 +32,7 @@ export function LeaveProjectDialog({
       visible={visible}
       icon="logout"
       title={t("projects.leave.title")}
-      message={t("projects.leave.message", { ownerName: project.owner.displayName })}
+      message={t("projects.leave.message", { providerName: project.owner.displayName })}
       confirmLabel={t("projects.leave.confirm")}
       destructive
       loading={leaveMutation.isPending}

@@ -4,15 +4,10 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { toFormikValidate } from "zod-formik-adapter";
 
+import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import { AppButton, BottomSheet, ConnectionHint, FormikField } from "@/shared/ui";
 
-import {
-  buildProjectSchema,
-  MAX_COMPANY_LENGTH,
-  MAX_PROJECT_NAME_LENGTH,
-  type ProjectFields,
-  type ProjectFormValues,
-} from "../projectSchema";
+import { buildProjectSchema, type ProjectFields, type ProjectFormValues } from "../projectSchema";
 
 interface ProjectFormSheetProps {
   visible: boolean;
@@ -67,7 +62,7 @@ export function ProjectFormSheet({
           name="name"
           label={t("projects.editor.name")}
           placeholder={t("projects.editor.namePlaceholder")}
-          maxLength={MAX_PROJECT_NAME_LENGTH}
+          maxLength={MAX_LENGTHS.ProjectCreate.name}
           autoFocus
           enterKeyHint="next"
           submitBehavior="submit"
@@ -78,7 +73,7 @@ export function ProjectFormSheet({
           name="customerCompany"
           label={t("projects.editor.company")}
           placeholder={t("projects.editor.companyPlaceholder")}
-          maxLength={MAX_COMPANY_LENGTH}
+          maxLength={MAX_LENGTHS.ProjectCreate.customerCompany}
           autoCapitalize="words"
           enterKeyHint="done"
           onSubmitEditing={submitForm}

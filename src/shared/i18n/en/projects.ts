@@ -48,7 +48,8 @@ export const projects = {
   leave: {
     action: "Leave project",
     title: "Leave this project?",
-    message: "You won’t see its jobs, requests or invoices unless {{ownerName}} invites you again.",
+    message:
+      "You won’t see its jobs, requests or invoices unless {{providerName}} invites you again.",
     confirm: "Leave",
     done: "You left the project",
   },

@@ -51,7 +51,7 @@ export const projects: typeof english = {
     action: "Lascia il progetto",
     title: "Lasciare il progetto?",
     message:
-      "Non vedrai più lavori, richieste e fatture, finché {{ownerName}} non ti invita di nuovo.",
+      "Non vedrai più lavori, richieste e fatture, finché {{providerName}} non ti invita di nuovo.",
     confirm: "Lascia",
     done: "Hai lasciato il progetto",
   },

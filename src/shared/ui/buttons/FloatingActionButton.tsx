@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { FAB } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, shadows, sizes, spacing } from "@/shared/theme";
 
 import { AppIcon, type IconName } from "../base/AppIcon";
-import { Touchable } from "../base/Touchable";
 import { useToastInset } from "../overlays/useToastInset";
 
 interface FloatingActionButtonProps {
@@ -24,27 +24,25 @@ export function FloatingActionButton({
   useToastInset(bottom + sizes.fab);
 
   return (
-    <View style={[styles.container, { bottom }]}>
-      <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-        <AppIcon name={icon} size={30} color={colors.onPrimary} />
-      </Touchable>
-    </View>
+    <FAB
+      mode="flat"
+      animated={false}
+      customSize={sizes.fab}
+      color={colors.onPrimary}
+      icon={({ size, color }) => <AppIcon name={icon} size={size} color={color} />}
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.button, { bottom }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  button: {
     position: "absolute",
     right: spacing.page,
     borderRadius: radii.card,
-    boxShadow: shadows.floating,
-  },
-  button: {
-    width: sizes.fab,
-    height: sizes.fab,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.card,
     backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
   },
 });

@@ -8,7 +8,7 @@ import { AppText } from "../base/AppText";
 
 interface InitialsAvatarProps {
   name: string;
-  /** A project's owner is "solid". The default derives from `name`. */
+  /** A provider is "solid". The default derives from `name`. */
   tone?: Tone;
   /** A circle stands for a person, a square for a project. */
   shape?: "circle" | "square";

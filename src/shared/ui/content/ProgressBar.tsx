@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { ProgressBar as PaperProgressBar } from "react-native-paper";
 
-import { colors, radii } from "@/shared/theme";
+import { radii } from "@/shared/theme";
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -10,30 +11,23 @@ interface ProgressBarProps {
   label: string;
 }
 
-export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement {
-  const percentage = Math.round(progress * 100);
+const BAR_HEIGHT = 6;
 
+export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
+    <View style={styles.frame}>
+      <PaperProgressBar
+        aria-label={label}
+        progress={progress}
+        style={styles.track}
+        fillStyle={styles.fill}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    height: 6,
-    alignSelf: "stretch",
-    borderRadius: radii.pill,
-    backgroundColor: colors.outlineVariant,
-  },
-  fill: { height: "100%", borderRadius: radii.pill, backgroundColor: colors.primary },
+  frame: { height: BAR_HEIGHT, alignSelf: "stretch" },
+  track: { height: BAR_HEIGHT, borderRadius: radii.pill },
+  fill: { borderRadius: radii.pill },
 });

@@ -58,7 +58,6 @@ export function AppTextInput({
       <TextInput
         {...inputProps}
         aria-label={label}
-        aria-invalid={invalid}
         value={text}
         onChangeText={(nextText) => {
           expireToastAction();
@@ -106,8 +105,6 @@ const styles = StyleSheet.create({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.onSurface,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: { maxHeight: 192, lineHeight: typography.body.lineHeight, textAlignVertical: "top" },
 });

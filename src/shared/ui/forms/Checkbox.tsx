@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-native-reanimated";
 
-import { colors, tones } from "@/shared/theme";
+import { colors, tones, TRANSITION_DURATION_MS } from "@/shared/theme";
 
-import { useToggleProgress } from "./useToggleProgress";
 import { AppIcon } from "../base/AppIcon";
 
 interface CheckboxProps {
@@ -12,9 +11,14 @@ interface CheckboxProps {
   locked?: boolean;
 }
 
-/** The indicator of a `CheckableRow`, which carries the role and handles the press. */
+/**
+ * The indicator of a `CheckableRow`, which carries the role and handles the press.
+ * Paper's Checkbox is a square glyph of a fixed size, from a second icon font.
+ */
 export function Checkbox({ checked, locked = false }: CheckboxProps): ReactElement {
-  const progress = useToggleProgress(checked);
+  const progress = useDerivedValue(() =>
+    withTiming(checked ? 1 : 0, { duration: TRANSITION_DURATION_MS }),
+  );
   const fillStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.6 + 0.4 * progress.get() }],
