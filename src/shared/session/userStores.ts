@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
+import type { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -32,19 +32,13 @@ export function createUserStore<State>(initialState: State): UseBoundStore<Store
  * Like `createUserStore`, and also restored from AsyncStorage before the first screen renders.
  * A stored state that fails `schema` is replaced with `initialState`.
  */
-export function createPersistedUserStore<State>(
-  ...parameters: [PersistedStoreOptions<State>] | [name: string, initialState: State]
-): UseBoundStore<StoreApi<State>> {
-  const options: PersistedStoreOptions<State> =
-    parameters.length === 1
-      ? parameters[0]
-      : {
-          name: parameters[0],
-          version: 0,
-          schema: z.custom<State>(Boolean),
-          initialState: parameters[1],
-        };
-  const { name, version, schema, initialState, migrate = (storedState) => storedState } = options;
+export function createPersistedUserStore<State>({
+  name,
+  version,
+  schema,
+  initialState,
+  migrate = (storedState) => storedState,
+}: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist<State, [], [], unknown>(() => initialState, {
       name: USER_STORAGE_KEY_PREFIX + name,
