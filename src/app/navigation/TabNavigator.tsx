@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useWaitingRequestCount } from "@/features/billing/api/useWaitingRequestCount";
-import { InvoicingScreen } from "@/features/billing/screens/InvoicingScreen";
+import { BillingScreen } from "@/features/billing/screens/BillingScreen";
 import { HomeScreen } from "@/features/home/screens/HomeScreen";
 import { useUnreadCount } from "@/features/notifications/api/useUnreadCount";
 import { ActivityScreen } from "@/features/notifications/screens/ActivityScreen";
@@ -44,7 +44,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} options={buildOptions("Home")} />
       <Tab.Screen
         name="Invoicing"
-        component={InvoicingScreen}
+        component={BillingScreen}
         options={buildOptions("Invoicing", waitingRequestCount)}
       />
       <Tab.Screen

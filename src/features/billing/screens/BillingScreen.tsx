@@ -12,7 +12,7 @@ import { HeaderCard, IconButton, PageSection, Screen, SegmentedControl } from "@
 
 import { BillingLists } from "../components/list/BillingLists";
 
-export function InvoicingScreen({
+export function BillingScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, "Invoicing">): ReactElement {
