@@ -11,6 +11,7 @@ from app.billing.router import router as billing_router
 from app.comments.router import router as comments_router
 from app.core.error_handlers import register_error_handlers
 from app.core.errors import ErrorResponse
+from app.core.middleware import RequestContextMiddleware
 from app.health.router import router as health_router
 from app.invoices.router import router as invoices_router
 from app.jobs.router import router as jobs_router
@@ -54,7 +55,7 @@ ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     api = FastAPI(
         title="Benestare API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=lifespan,
         max_body_size=MAX_JSON_BODY_BYTES,
         responses=ERROR_RESPONSES,
@@ -63,6 +64,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
+    api.add_middleware(RequestContextMiddleware)
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)

@@ -59,9 +59,11 @@ def run_dev_server(arguments: Namespace) -> None:
         stack.enter_context(serve_inbox(catcher, arguments.inbox_port))
 
         if arguments.temporary:
-            settings = stack.enter_context(prepare_temporary_settings(arguments.smtp_port))
+            settings = stack.enter_context(
+                prepare_temporary_settings(arguments.api_port, arguments.smtp_port)
+            )
         else:
-            settings = prepare_persistent_settings(arguments.smtp_port)
+            settings = prepare_persistent_settings(arguments.api_port, arguments.smtp_port)
             asyncio.run(seed_database_if_empty(settings))
             print(f"Demo accounts: {MARCO.email} (provider), {LUCA.email} (customer)")
 

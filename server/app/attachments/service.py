@@ -24,12 +24,7 @@ from app.storage.deletion import commit_and_delete_files
 from app.storage.file_storage import FileStorage
 from app.storage.keys import FileVariant, build_file_key
 
-CACHE_MAX_AGE_SECONDS = 24 * 60 * 60
-DOWNLOAD_HEADERS = {
-    "Cache-Control": f"private, max-age={CACHE_MAX_AGE_SECONDS}",
-    "Vary": "Authorization",
-    "X-Content-Type-Options": "nosniff",
-}
+DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 
 async def create_attachment(

@@ -3,12 +3,25 @@
 from pathlib import Path
 from tempfile import TemporaryFile
 from typing import Annotated, Literal, TypeVar
+from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    EmailStr,
+    Field,
+    NonNegativeInt,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_JWT_SECRET_LENGTH = 32
 DEFAULT_POOL_SIZE = 10
+# A scheme, a host and an optional port. Association files work only at a host's root.
+ORIGIN_PATTERN = r"^https?://[^/?#@\s]+/?$"
+SHA256_FINGERPRINT_PATTERN = r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$"
 
 
 def _prepare_directory(directory: Path) -> Path:
@@ -19,6 +32,15 @@ def _prepare_directory(directory: Path) -> Path:
             return directory
     except OSError as error:
         raise ValueError(f"path must be a writable directory: {error.strerror}") from error
+
+
+def _split_fingerprints(value: str | list[str]) -> list[str]:
+    return value.upper().replace(",", " ").split() if isinstance(value, str) else value
+
+
+Origin = Annotated[str, Field(pattern=ORIGIN_PATTERN), AfterValidator(lambda url: url.rstrip("/"))]
+Fingerprint = Annotated[str, Field(pattern=SHA256_FINGERPRINT_PATTERN)]
+Fingerprints = Annotated[list[Fingerprint], NoDecode, BeforeValidator(_split_fingerprints)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -32,7 +54,10 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     database_pool_size: PositiveInt = DEFAULT_POOL_SIZE
     jwt_secret: SecretStr = Field(min_length=MIN_JWT_SECRET_LENGTH)
+    public_url: Origin
+    time_zone: ZoneInfo = ZoneInfo("Europe/Rome")
     media_directory: Annotated[Path, AfterValidator(_prepare_directory)]
+    storage_quota_bytes: PositiveInt = 20 * 1024**3
     smtp_host: str
     smtp_port: int = Field(ge=1, le=65535)
     smtp_username: str | None = None
@@ -42,6 +67,10 @@ class Settings(DatabaseSettings):
     notification_email_delay_seconds: NonNegativeInt = 600
     sign_in_code_limit_per_ip: PositiveInt = 30
     app_download_url: str | None = Field(default=None, pattern=r"^https?://")
+    support_email: EmailStr | None = None
+    ios_app_id: str | None = Field(default=None, pattern=r"^[0-9A-Z]+\.\S+$")
+    android_package_name: str | None = None
+    android_certificate_fingerprints: Fingerprints = []
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

@@ -1,4 +1,4 @@
-"""Route dependencies for the objects that `create_app` was given."""
+"""Route dependencies for the client's address and the objects that `create_app` was given."""
 
 from typing import Annotated
 
@@ -20,5 +20,11 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
     return session_factory
 
 
+async def get_client_ip(connection: HTTPConnection) -> str:
+    # uvicorn takes the address from X-Forwarded-For only for a proxy in --forwarded-allow-ips.
+    return connection.client.host if connection.client else "unknown"
+
+
+ClientIpDep = Annotated[str, Depends(get_client_ip)]
 SettingsDep = Annotated[Settings, Depends(get_settings)]
 SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]

@@ -11,6 +11,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from app.core.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorCode, ErrorResponse, FieldError
+from app.core.middleware import build_default_headers
 
 logger = logging.getLogger(__name__)
 
@@ -24,7 +25,9 @@ ERROR_CODE_BY_FRAMEWORK_STATUS = {
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        return _build_response(error.code, error.message, error.fields, error.headers)
+        return _build_response(
+            error.code, error.message, error.fields, error.headers, error.remaining_attempts
+        )
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -52,8 +55,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        # Starlette re-raises the exception after this response, and uvicorn logs it.
-        return _build_response(ErrorCode.INTERNAL_ERROR, "Unhandled server error")
+        # This runs outside the middleware. Starlette then re-raises, and uvicorn logs the error.
+        headers = build_default_headers()
+        return _build_response(ErrorCode.INTERNAL_ERROR, "Unhandled server error", headers=headers)
 
 
 def _list_field_errors(error: RequestValidationError) -> list[FieldError]:
@@ -71,6 +75,10 @@ def _build_response(
     message: str,
     fields: list[FieldError] | None = None,
     headers: Mapping[str, str] | None = None,
+    remaining_attempts: int | None = None,
 ) -> JSONResponse:
-    body = ErrorResponse(code=code, message=message, fields=fields)
-    return JSONResponse(body.model_dump(exclude_none=True), STATUS_BY_ERROR_CODE[code], headers)
+    body = ErrorResponse(
+        code=code, message=message, fields=fields, remaining_attempts=remaining_attempts
+    )
+    content = body.model_dump(by_alias=True, exclude_none=True)
+    return JSONResponse(content, STATUS_BY_ERROR_CODE[code], headers)

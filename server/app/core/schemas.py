@@ -20,6 +20,8 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import SkipJsonSchema
 
+from app.core.contacts import extract_email_address
+
 MAX_REASON_LENGTH = 500
 MAX_AMOUNT_INTEGER_DIGITS = 8
 AMOUNT_DECIMAL_DIGITS = 2
@@ -78,8 +80,8 @@ def _convert_to_utc(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
-def _strip_whitespace(value: object) -> object:
-    return value.strip() if isinstance(value, str) else value
+def _extract_email_address(value: object) -> object:
+    return extract_email_address(value) if isinstance(value, str) else value
 
 
 def _normalize_email(email: str) -> str:
@@ -106,7 +108,7 @@ Reason = Annotated[
 ]
 
 EmailAddress = Annotated[
-    EmailStr, BeforeValidator(_strip_whitespace), AfterValidator(_normalize_email)
+    EmailStr, BeforeValidator(_extract_email_address), AfterValidator(_normalize_email)
 ]
 
 # An amount or a sum in a response.

@@ -13,6 +13,7 @@ class User(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str = Field(unique=True)
     display_name: str
+    phone_number: str | None = None
     language: Language = Field(sa_type=String)
     notifications_enabled: bool = True
     is_profile_complete: bool = False

@@ -1,8 +1,8 @@
-from fastapi import APIRouter, Request, status
+from fastapi import APIRouter, status
 
 from app.auth.dependencies import AuthenticationDep
 from app.core.database import SessionDep
-from app.core.dependencies import SettingsDep
+from app.core.dependencies import ClientIpDep, SettingsDep
 from app.mail.dependencies import MailerDep
 from app.sign_in import service
 from app.sign_in.schemas import SessionCreate, SessionRead, SignInCodeCreate
@@ -15,11 +15,9 @@ async def send_sign_in_code(
     session: SessionDep,
     settings: SettingsDep,
     mailer: MailerDep,
-    request: Request,
+    client_ip: ClientIpDep,
     body: SignInCodeCreate,
 ) -> None:
-    # uvicorn takes the address from X-Forwarded-For only for a proxy in --forwarded-allow-ips.
-    client_ip = request.client.host if request.client else "unknown"
     await service.send_sign_in_code(session, settings, mailer, client_ip, body)
 
 

@@ -8,10 +8,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.auth.accounts import find_user_by_email
 from app.auth.tokens import Authentication, issue_token
 from app.core.clock import get_current_time
 from app.core.config import Settings
-from app.core.errors import ApiError, ErrorCode
+from app.core.errors import ApiError, ErrorCode, InvalidCodeError
 from app.core.hashing import compute_keyed_hash
 from app.events.publishing import publish_session_end
 from app.mail.builders import build_sign_in_code_email
@@ -40,15 +41,17 @@ async def send_sign_in_code(
 ) -> None:
     """Email a code that replaces the last one. Raises `rate_limited` and `mail_unavailable`.
 
-    The account is never read, so the response cannot reveal whether it exists.
+    The response does not reveal whether the account exists.
     """
     address_hit_ids = await consume_sign_in_limits(session, settings, client_ip, body.email)
+    user = await find_user_by_email(session, body.email)
+    language = body.language if user is None else user.language
     # The commit releases the connection before the SMTP call.
     await session.commit()
 
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     email = build_sign_in_code_email(
-        to=body.email, language=body.language, code=code, ttl_minutes=CODE_TTL_MINUTES
+        to=body.email, language=language, code=code, ttl_minutes=CODE_TTL_MINUTES
     )
     try:
         await mailer.send_email(email)
@@ -70,13 +73,13 @@ async def verify_sign_in_code(
     # The row lock makes parallel attempts count one at a time.
     stored_code = await session.get(SignInCode, body.email, with_for_update=True)
     if stored_code is None or not _is_code_usable(stored_code):
-        raise _build_invalid_code_error()
+        raise InvalidCodeError(remaining_attempts=0)
     code_hash = hash_code(settings, body.email, body.code)
     if not secrets.compare_digest(code_hash, stored_code.code_hash):
         stored_code.failed_attempt_count += 1
         # Raising rolls the transaction back, so the attempt is committed first.
         await session.commit()
-        raise _build_invalid_code_error()
+        raise InvalidCodeError(MAX_FAILED_CODE_ATTEMPTS - stored_code.failed_attempt_count)
 
     await session.delete(stored_code)
     user = await get_or_create_user(session, body.email, stored_code.language)
@@ -112,7 +115,3 @@ async def _store_code(
 def _is_code_usable(stored_code: SignInCode) -> bool:
     has_attempts_left = stored_code.failed_attempt_count < MAX_FAILED_CODE_ATTEMPTS
     return has_attempts_left and get_current_time() < stored_code.expires_at
-
-
-def _build_invalid_code_error() -> ApiError:
-    return ApiError(ErrorCode.INVALID_CODE, "code is incorrect, expired or already used")

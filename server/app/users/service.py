@@ -9,6 +9,9 @@ from app.models.user import User
 from app.projects.access import select_visible_project_ids
 from app.users.schemas import MAX_DISPLAY_NAME_LENGTH, UserRead, UserUpdate
 
+# The fields that the other participants of a project see.
+SHARED_PROFILE_FIELDS = {"display_name", "phone_number"}
+
 
 async def get_or_create_user(session: AsyncSession, email: str, language: Language) -> User:
     """Return the account of `email`. `language` applies only to a new account."""
@@ -28,6 +31,7 @@ async def update_profile(session: AsyncSession, user: User, body: UserUpdate) ->
     user.sqlmodel_update(body.model_dump(exclude_unset=True))
     if body.display_name is not None:
         user.is_profile_complete = True
+    if body.model_fields_set & SHARED_PROFILE_FIELDS:
         for project_id in await session.exec(select_visible_project_ids(user.id)):
             await publish_change(session, project_id)
     return UserRead.model_validate(user)

@@ -16,6 +16,7 @@ from tests.support.database import dump_all_rows
 AUTHORIZED_CALLS = [(call, caller) for call in CALLS for caller in call.authorized_callers]
 RESTRICTED_CALLS = [call for call in CALLS if call.policy != ANYONE]
 CALLS_WITH_PATH_ID = [call for call in CALLS if call.path_id is not None]
+READS = [call for call in CALLS if call.method == "GET"]
 PROJECT_READS = [
     call
     for call in RESTRICTED_CALLS
@@ -83,9 +84,19 @@ async def test_totals_omit_projects_of_other_providers(clients: Clients, caller:
 
 
 @pytest.mark.parametrize("call", CUSTOMER_READS, ids=str)
-async def test_customer_reads_no_email_address_or_invoice_note(clients: Clients, call: Call) -> None:
+async def test_customer_reads_no_email_address_or_invoice_note(
+    clients: Clients, call: Call
+) -> None:
     response = await call.send_request(clients[Caller.CUSTOMER])
 
     assert response.status_code == 200
     assert "@example.com" not in response.text
     assert INVOICE_NOTE not in response.text
+
+
+@pytest.mark.parametrize("caller", [Caller.PROVIDER, Caller.ANONYMOUS])
+async def test_no_read_may_be_cached(clients: Clients, caller: Caller) -> None:
+    for call in READS:
+        response = await call.send_request(clients[caller])
+
+        assert "no-store" in response.headers["Cache-Control"], call

@@ -19,7 +19,7 @@ TABLE_NAMES_QUERY = """
     SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'
 """
 # The columns of 0001 whose values a migration changes. That migration has its own test.
-MIGRATED_COLUMNS: dict[str, set[str]] = {}
+MIGRATED_COLUMNS = {"job": {"acceptance", "version"}}
 BILLING_STATUSES = {"not_done", "eligible", "requested", "approved", "invoiced"}
 ATTACHMENT_ID = str(get_id("ready_attachment"))
 FILE_NAME_PREFIX = f"{ATTACHMENT_ID}.0123456789abcdef0123456789abcdef"

@@ -48,6 +48,7 @@ def settings(
         database_url=database_url,
         database_pool_size=POOL_SIZE,
         jwt_secret="test-secret-of-at-least-32-characters",
+        public_url="https://benestare.example.com",
         media_directory=tmp_path_factory.mktemp("media"),
         smtp_host=LOOPBACK_HOST,
         smtp_port=smtp_catcher.port,

@@ -66,6 +66,7 @@ def build_environment(settings: Settings) -> dict[str, str]:
         "DATABASE_URL": settings.database_url,
         "DATABASE_POOL_SIZE": str(settings.database_pool_size),
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
+        "PUBLIC_URL": settings.public_url,
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "SMTP_HOST": settings.smtp_host,
         "SMTP_PORT": str(settings.smtp_port),

@@ -9,7 +9,13 @@ from tests.support.factories import create_user
 
 
 @pytest.mark.parametrize(
-    "changes", [{"displayName": "Marco B."}, {"language": "it"}, {"notificationsEnabled": False}]
+    "changes",
+    [
+        {"displayName": "Marco B."},
+        {"phoneNumber": "+39 333 123 4567"},
+        {"language": "it"},
+        {"notificationsEnabled": False},
+    ],
 )
 async def test_update_profile_changes_only_sent_field(
     provider_client: AsyncClient, changes: dict[str, object]
@@ -38,6 +44,17 @@ async def test_only_display_name_completes_profile(
     assert response.json()["isProfileComplete"] is expected_is_complete
 
 
+@pytest.mark.parametrize("value", [None, " "])
+async def test_update_profile_clears_phone_number(
+    provider_client: AsyncClient, value: str | None
+) -> None:
+    await provider_client.patch("/me", json={"phoneNumber": "333 123 4567"})
+
+    response = await provider_client.patch("/me", json={"phoneNumber": value})
+
+    assert response.json()["phoneNumber"] is None
+
+
 async def test_update_profile_ignores_email(provider_client: AsyncClient) -> None:
     response = await provider_client.patch("/me", json={"email": "other@example.com"})
 
@@ -50,6 +67,7 @@ async def test_update_profile_ignores_email(provider_client: AsyncClient) -> Non
         ("displayName", " "),
         ("displayName", "x" * 61),
         ("displayName", None),
+        ("phoneNumber", "call me"),
         ("language", "fr"),
         ("language", None),
         ("notificationsEnabled", None),
