@@ -74,6 +74,8 @@ const config: ExpoConfig = {
   ],
   extra: {
     apiUrl: process.env.API_URL?.replace(/\/+$/, ""),
+    privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
+    supportEmail: process.env.SUPPORT_EMAIL,
     sentryDsn: process.env.SENTRY_DSN || undefined,
   },
 };

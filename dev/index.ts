@@ -1,5 +1,6 @@
 import { registerApp } from "@/app/registerApp";
 import { createDeviceServices } from "@/platform/createDeviceServices";
+import type { AppConfig } from "@/shared/config/appConfig";
 import type { AppServices } from "@/shared/services/AppServices";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
@@ -10,14 +11,22 @@ import { emulatePhoneInputs } from "./preview/emulatePhoneInputs";
 
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? "8000";
 
+function buildDevConfig(hostname: string): AppConfig {
+  return {
+    apiUrl: `http://${hostname}:${API_PORT}`,
+    privacyPolicyUrl: "https://example.com/privacy",
+    supportEmail: "support@example.com",
+  };
+}
+
 /** The dev API runs on the machine that serves the bundle. */
 function createDevServices(): AppServices {
   if (Platform.OS === "web") {
     emulatePhoneInputs();
-    return createPreviewServices(`http://${window.location.hostname}:${API_PORT}`);
+    return createPreviewServices(buildDevConfig(window.location.hostname));
   }
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  return createDeviceServices({ apiUrl: `http://${hostname}:${API_PORT}` });
+  return createDeviceServices(buildDevConfig(hostname));
 }
 
 registerApp(addDevPushMenu(createDevServices()));

@@ -1,7 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+/** Waits until the button is enabled, then presses it. */
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
+  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
 /** Replaces the text of the field that has `label`. */

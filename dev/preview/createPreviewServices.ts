@@ -1,3 +1,4 @@
+import type { AppConfig } from "@/shared/config/appConfig";
 import type { AppServices, ConnectivityMonitor, FileSharer } from "@/shared/services/AppServices";
 
 import { browserTokenStore } from "./browserTokenStore";
@@ -25,15 +26,17 @@ const downloadFileSharer: FileSharer = {
 };
 
 /** Stand-ins for the services that a browser lacks. */
-export function createPreviewServices(apiUrl: string): AppServices {
+export function createPreviewServices(config: AppConfig): AppServices {
   return {
-    apiUrl,
+    ...config,
     tokenStore: browserTokenStore,
     connectivityMonitor: browserConnectivityMonitor,
     crashReporter: { reportError: console.error },
     fileSharer: downloadFileSharer,
+    textSharer: { shareText: async (text) => console.info(`shareText: ${text}`) },
+    urlOpener: { openUrl: async (url) => window.open(url, "_blank", "noopener") },
     systemSettings: { openAppSettings: async () => console.info("openAppSettings was called") },
     ...createPreviewMediaServices(),
-    ...createPreviewNotificationServices(apiUrl),
+    ...createPreviewNotificationServices(config.apiUrl),
   };
 }

@@ -39,10 +39,14 @@ class FakeConnectivityMonitor implements ConnectivityMonitor {
 export function createFakeServices() {
   return {
     apiUrl: API_URL,
+    privacyPolicyUrl: "https://example.com/privacy",
+    supportEmail: "support@example.com",
     tokenStore: new InMemoryTokenStore(),
     connectivityMonitor: new FakeConnectivityMonitor(),
     crashReporter: { reportError: jest.fn() },
     fileSharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
+    textSharer: { shareText: jest.fn().mockResolvedValue(undefined) },
+    urlOpener: { openUrl: jest.fn().mockResolvedValue(undefined) },
     systemSettings: { openAppSettings: jest.fn().mockResolvedValue(undefined) },
     ...createFakeMediaServices(),
     ...createFakeNotificationServices(),

@@ -2,7 +2,9 @@ import Constants from "expo-constants";
 import { z } from "zod";
 
 const extraSchema = z.object({
-  apiUrl: z.url("API_URL must be set to the server's URL when the app is built"),
+  apiUrl: z.url(),
+  privacyPolicyUrl: z.url(),
+  supportEmail: z.email(),
   sentryDsn: z.url().optional(),
 });
 

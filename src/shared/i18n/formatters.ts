@@ -4,6 +4,7 @@ import {
   differenceInMinutes,
   format,
   formatDistanceStrict,
+  isThisYear,
   isToday,
   isYesterday,
 } from "date-fns";
@@ -25,6 +26,8 @@ export interface Formatters {
   /** "€1,040.00" from the API's "1040.00". */
   formatAmount: (amount: string) => string;
   formatCents: (cents: number) => string;
+  /** "6.5" from the API's "6.50". */
+  formatQuantity: (quantity: string) => string;
   /** "8 Jan 2027" */
   formatDate: (value: DateInput) => string;
   /** "09:12" */
@@ -37,14 +40,21 @@ export interface Formatters {
   formatTimeAgo: (value: DateInput) => string;
   /** "January 2027" */
   formatMonth: (value: DateInput) => string;
-  /** "Friday 8 January" */
+  /** "Friday 8 January", with the year unless it is the current one. */
   formatWeekday: (value: DateInput) => string;
+  /** "Tue 12 Jan" */
+  formatShortWeekday: (value: DateInput) => string;
   /** "15 minutes", rounded up. */
   formatDuration: (seconds: number) => string;
 }
 
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function getDayPattern(value: DateInput): string {
+  const distanceDays = Math.abs(differenceInDays(Date.now(), parseDate(value)));
+  return distanceDays <= MAX_AGE_WITHOUT_YEAR_DAYS ? "d MMM" : "d MMM yyyy";
 }
 
 function createFormatters(language: Language): Formatters {
@@ -55,6 +65,7 @@ function createFormatters(language: Language): Formatters {
     currency: "EUR",
     useGrouping: true,
   });
+  const decimalFormat = new Intl.NumberFormat(locale.code);
 
   function formatPattern(value: DateInput, pattern: string): string {
     return format(parseDate(value), pattern, { locale });
@@ -68,8 +79,12 @@ function createFormatters(language: Language): Formatters {
     const date = parseDate(value);
     if (isToday(date)) return t("dates.today");
     if (isYesterday(date)) return t("dates.yesterday");
-    const isRecent = Math.abs(differenceInDays(Date.now(), date)) <= MAX_AGE_WITHOUT_YEAR_DAYS;
-    return formatPattern(date, isRecent ? "d MMM" : "d MMM yyyy");
+    return formatPattern(date, getDayPattern(date));
+  }
+
+  function formatWeekday(value: DateInput): string {
+    const pattern = isThisYear(parseDate(value)) ? "EEEE d MMMM" : "EEEE d MMMM yyyy";
+    return capitalizeText(formatPattern(value, pattern));
   }
 
   function formatDayPhrase(value: DateInput): string {
@@ -93,13 +108,15 @@ function createFormatters(language: Language): Formatters {
   return {
     formatAmount: (amount) => formatCents(toCents(amount)),
     formatCents,
+    formatQuantity: (quantity) => decimalFormat.format(Number(quantity)),
     formatDate: (value) => formatPattern(value, "d MMM yyyy"),
     formatTime: (value) => formatPattern(value, "HH:mm"),
     formatDay,
     formatDayPhrase,
     formatTimeAgo,
     formatMonth: (value) => capitalizeText(formatPattern(value, "LLLL yyyy")),
-    formatWeekday: (value) => capitalizeText(formatPattern(value, "EEEE d MMMM")),
+    formatWeekday,
+    formatShortWeekday: (value) => formatPattern(value, `EEE ${getDayPattern(value)}`),
     formatDuration: (seconds) =>
       formatDistanceStrict(seconds * 1000, 0, { locale, roundingMethod: "ceil" }),
   };

@@ -26,7 +26,7 @@ export type AuthStackParamList = {
 
 export type TabParamList = {
   Home: undefined;
-  Invoicing: { section?: "requests" | "invoices" } | undefined;
+  Invoicing: { section?: "requests" | "invoices"; projectId?: string } | undefined;
   Activity: undefined;
   Settings: undefined;
 };
@@ -35,13 +35,16 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProjectFeed: { projectId: string };
   Members: { projectId: string };
-  JobEditor: { projectId: string; jobId?: string };
+  JobEditor: { projectId: string; jobId?: string; draftId?: string; sourceJobId?: string };
   JobDetail: { jobId: string; focusComposer?: boolean; showComments?: boolean };
   JobList: { kind: JobListKind; projectId?: string };
   InvoicingChecklist: { projectId: string; billingRequestId?: string; jobId?: string };
+  BulkRequest: undefined;
+  BulkRequestJobs: { projectId: string };
   BillingRequest: { billingRequestId: string };
   ProjectInvoices: { projectId: string };
   InvoiceDetail: { invoiceId: string };
+  Outbox: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<

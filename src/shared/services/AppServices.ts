@@ -27,6 +27,16 @@ export interface FileSharer {
   shareFile: (file: SharedFile) => Promise<void>;
 }
 
+export interface TextSharer {
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<unknown>;
+}
+
+export interface UrlOpener {
+  /** Opens an https:, mailto: or tel: URL outside the app. Rejects if no app handles it. */
+  openUrl: (url: string) => Promise<unknown>;
+}
+
 export interface SystemSettings {
   /** Opens this app's page in the phone's settings. */
   openAppSettings: () => Promise<void>;
@@ -35,9 +45,13 @@ export interface SystemSettings {
 /** Everything that an entry point hands to the app. */
 export interface AppServices extends MediaServices, NotificationServices {
   apiUrl: string;
+  privacyPolicyUrl: string;
+  supportEmail: string;
   tokenStore: TokenStore;
   connectivityMonitor: ConnectivityMonitor;
   crashReporter: CrashReporter;
   fileSharer: FileSharer;
+  textSharer: TextSharer;
+  urlOpener: UrlOpener;
   systemSettings: SystemSettings;
 }

@@ -11,6 +11,7 @@ export const colors = {
   onPrimary: "#ffffff",
   onPrimaryVariant: "#ccfbf1",
   accent: "#99f6e4",
+  chartBar: "#8fd9cd",
   error: "#b91c1c",
   inputFill: "#f8fafc",
   inputBorder: "#cbd5e1",

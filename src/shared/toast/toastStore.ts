@@ -27,11 +27,17 @@ export function dismissToast(): void {
 }
 
 /**
- * Removes the current toast's action and keeps its message. Every press, edit and dismissal calls
- * this, because a Retry would then send outdated values or run a cancelled operation.
+ * Removes the current toast's action and keeps its message. Every press and dismissal calls this,
+ * because a Retry would then send outdated values or run a cancelled operation.
  */
 export function expireToastAction(): void {
   useToastStore.setState({ isActionExpired: true });
+}
+
+/** Does nothing unless the current toast has an action. */
+export function replaceToastActionHandler(onPress: () => void): void {
+  const { toast } = useToastStore.getState();
+  if (toast?.action) showToast({ ...toast, action: { ...toast.action, onPress } });
 }
 
 export function useCurrentToast(): ToastOptions | null {

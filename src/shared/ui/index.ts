@@ -9,6 +9,7 @@ export { useIsCompactLayout } from "./base/useIsCompactLayout";
 
 export { AppButton } from "./buttons/AppButton";
 export { ButtonRow } from "./buttons/ButtonRow";
+export { DoubleTapGuard } from "./buttons/DoubleTapGuard";
 export { FloatingActionButton } from "./buttons/FloatingActionButton";
 export { IconButton } from "./buttons/IconButton";
 export { TextButton } from "./buttons/TextButton";
@@ -37,11 +38,19 @@ export { DateField } from "./forms/DateField";
 export { FieldLayout } from "./forms/FieldLayout";
 export { FieldRow } from "./forms/FieldRow";
 export { FilterChips } from "./forms/FilterChips";
+export { Form } from "./forms/Form";
 export { FormField } from "./forms/FormField";
 export { FormikField } from "./forms/FormikField";
+export { FormSheet } from "./forms/FormSheet";
 export { SearchField } from "./forms/SearchField";
 export { SegmentedControl } from "./forms/SegmentedControl";
 export { SwitchRow } from "./forms/SwitchRow";
+export {
+  type SubmitForm,
+  type SubmitFormOptions,
+  useSheetForm,
+  useSubmitForm,
+} from "./forms/useSubmitForm";
 
 export { FooterBar } from "./layout/FooterBar";
 export { HeaderCard } from "./layout/HeaderCard";
@@ -63,7 +72,9 @@ export { EmptyState } from "./states/EmptyState";
 export { ErrorState } from "./states/ErrorState";
 export { InlineNotice } from "./states/InlineNotice";
 export { ListSkeleton } from "./states/ListSkeleton";
+export { NextPageRow } from "./states/NextPageRow";
 export { NextPageSpinner } from "./states/NextPageSpinner";
+export { OfflineBanner } from "./states/OfflineBanner";
 export { QueryFallback } from "./states/QueryFallback";
 export { Skeleton } from "./states/Skeleton";
 export { SkeletonBlock } from "./states/SkeletonBlock";

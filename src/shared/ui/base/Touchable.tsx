@@ -5,6 +5,8 @@ import { TouchableRipple } from "react-native-paper";
 import { colors } from "@/shared/theme";
 import { expireToastAction } from "@/shared/toast/toastStore";
 
+import { useIsControlLocked } from "./ControlLock";
+
 interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
   disabled?: boolean;
@@ -16,9 +18,12 @@ interface TouchableProps extends AccessibilityProps {
 export function Touchable({
   role = "button",
   onPress,
+  disabled = false,
   children,
   ...rippleProps
 }: TouchableProps): ReactElement {
+  const isLocked = useIsControlLocked();
+
   function handlePress(): void {
     expireToastAction();
     onPress();
@@ -29,6 +34,7 @@ export function Touchable({
       {...rippleProps}
       borderless
       role={role}
+      disabled={disabled || isLocked}
       rippleColor={colors.ripple}
       underlayColor={colors.ripple}
       onPress={handlePress}

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type AccessibilityProps } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { colors, spacing, type ColorName, type TextVariant } from "@/shared/theme";
 
@@ -27,6 +33,7 @@ export interface ListRowProps extends Pick<
   chevron?: boolean;
   onPress?: () => void;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
   /** Extra content below the subtitle. */
   children?: ReactNode;
 }
@@ -43,6 +50,7 @@ export function ListRow({
   trailing,
   chevron = false,
   onPress,
+  style,
   children,
   ...touchableProps
 }: ListRowProps): ReactElement {
@@ -66,11 +74,11 @@ export function ListRow({
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={[styles.row, style]}>{content}</View>;
   }
 
   return (
-    <Touchable {...touchableProps} onPress={onPress} style={styles.row}>
+    <Touchable {...touchableProps} onPress={onPress} style={[styles.row, style]}>
       {content}
     </Touchable>
   );

@@ -10,14 +10,14 @@ import {
 } from "react-native";
 
 import { colors, MAX_FONT_SCALE, typography } from "@/shared/theme";
-import { expireToastAction } from "@/shared/toast/toastStore";
 
 import { inputStyles } from "./inputStyles";
 import { useLocalText } from "./useLocalText";
 import { AppIcon, type IconName } from "../base/AppIcon";
 import { AppText } from "../base/AppText";
+import { useIsControlLocked } from "../base/ControlLock";
 
-export interface AppTextInputProps extends Omit<TextInputProps, "maxLength"> {
+export interface AppTextInputProps extends Omit<TextInputProps, "maxLength" | "editable"> {
   /** The accessible name. */
   label: string;
   value: string;
@@ -48,6 +48,7 @@ export function AppTextInput({
 }: AppTextInputProps): ReactElement {
   const [text, setText] = useLocalText(value);
   const [isFocused, setIsFocused] = useState(false);
+  const isLocked = useIsControlLocked();
 
   return (
     <View
@@ -59,8 +60,8 @@ export function AppTextInput({
         {...inputProps}
         aria-label={label}
         value={text}
+        editable={!isLocked}
         onChangeText={(nextText) => {
-          expireToastAction();
           setText(nextText);
           onChangeText(nextText);
         }}
@@ -78,7 +79,12 @@ export function AppTextInput({
         cursorColor={colors.primary}
         selectionHandleColor={colors.primary}
         placeholderTextColor={colors.onSurfaceVariant}
-        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isLocked && styles.locked,
+          style,
+        ]}
       />
       {trailing}
     </View>
@@ -106,5 +112,6 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize,
     color: colors.onSurface,
   },
+  locked: { color: colors.onSurfaceVariant },
   multiline: { maxHeight: 192, lineHeight: typography.body.lineHeight, textAlignVertical: "top" },
 });

@@ -1,4 +1,4 @@
-import { parseISO } from "date-fns";
+import { addYears, endOfYear, parseISO, startOfYear, subYears } from "date-fns";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
@@ -18,13 +18,18 @@ registerTranslation("it", it);
 interface CalendarSheetProps {
   visible: boolean;
   title: string;
-  value: string;
+  value: string | null;
+  /** By default 1 January, ten years ago. */
+  minDate?: string;
+  /** By default 31 December, two years ahead. */
   maxDate?: string;
   onSelect: (calendarDate: string) => void;
   /** Also called when a day is selected. */
   onClose: () => void;
 }
 
+const MAX_PAST_YEARS = 10;
+const MAX_FUTURE_YEARS = 2;
 const SIX_WEEK_CALENDAR_HEIGHT = 428;
 
 // The calendar draws the month in onSurfaceVariant at 70% opacity, which has too little contrast.
@@ -58,11 +63,20 @@ export function CalendarSheet({
   visible,
   title,
   value,
+  minDate,
   maxDate,
   onSelect,
   onClose,
 }: CalendarSheetProps): ReactElement {
   const language = useLanguage();
+  const today = new Date();
+  const selectedDate = value ? parseISO(value) : undefined;
+  const startDate = minDate ? parseISO(minDate) : startOfYear(subYears(today, MAX_PAST_YEARS));
+  const endDate = maxDate ? parseISO(maxDate) : endOfYear(addYears(today, MAX_FUTURE_YEARS));
+  // The calendar counts its months from today and opens at `selectedDate`, so it must list both.
+  const years = [startDate, endDate, today, selectedDate ?? today].map((date) =>
+    date.getFullYear(),
+  );
 
   function selectDate({ date }: { date: Date | undefined }): void {
     if (date) {
@@ -79,8 +93,10 @@ export function CalendarSheet({
             mode="single"
             locale={language}
             startWeekOnMonday
-            date={parseISO(value)}
-            validRange={{ endDate: maxDate ? parseISO(maxDate) : undefined }}
+            date={selectedDate}
+            startYear={Math.min(...years)}
+            endYear={Math.max(...years)}
+            validRange={{ startDate, endDate }}
             onChange={selectDate}
           />
         </PaperProvider>

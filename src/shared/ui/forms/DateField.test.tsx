@@ -40,3 +40,12 @@ it("disables the days after maxDate", async () => {
   expect(screen.getByTestId("react-native-paper-dates-day-2027-0-10")).toBeEnabled();
   expect(screen.getByTestId("react-native-paper-dates-day-2027-0-11")).toBeDisabled();
 });
+
+it("offers no year before the last ten", async () => {
+  jest.setSystemTime(new Date("2027-01-09"));
+
+  await openCalendar();
+
+  const [firstYear] = screen.getAllByText(/^\d{4}$/, { includeHiddenElements: true });
+  expect(firstYear).toHaveTextContent("2017");
+});

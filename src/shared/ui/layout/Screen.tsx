@@ -27,6 +27,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** A query's `dataUpdatedAt`, shown in the offline banner. */
   lastUpdatedAt?: number;
+  /** Replaces the offline banner. */
+  banner?: ReactNode;
   /** Enables pull to refresh on the "scroll" body. */
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
@@ -38,6 +40,7 @@ export function Screen({
   body = "scroll",
   footer,
   lastUpdatedAt,
+  banner = <OfflineBanner lastUpdatedAt={lastUpdatedAt} />,
   onRefresh,
   scrollRef,
   children,
@@ -59,7 +62,7 @@ export function Screen({
       {hasTopSection && (
         <PageSection>
           {header}
-          <OfflineBanner lastUpdatedAt={lastUpdatedAt} />
+          {banner}
         </PageSection>
       )}
       {body === "plain" ? (

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Animated, {
@@ -24,6 +24,8 @@ export interface ModalTransitionProps {
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Animates the scrim and content of a `ModalLayer`. While closing, neither can be reached. */
 export function ModalTransition({
@@ -69,8 +71,21 @@ export function ModalTransition({
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }, style]}>
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
+      {isOpen && <DoubleTapBlocker />}
     </View>
   );
+}
+
+/** Absorbs the second tap of the double tap that opened the layer, which would close or confirm it. */
+function DoubleTapBlocker(): ReactElement | null {
+  const [isBlocking, setIsBlocking] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return isBlocking ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, COMPACT_MAX_FONT_SCALE, radii, spacing } from "@/shared/theme";
+import { colors, COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from "@/shared/theme";
 
 import { useDragToClose } from "./useDragToClose";
 import { AppText } from "../base/AppText";
@@ -16,6 +16,8 @@ import { useBottomPadding } from "../layout/useBottomPadding";
 export interface SheetPanelProps {
   title: string;
   subtitle?: string;
+  /** An avatar before the title. */
+  leading?: ReactNode;
   /** Called for the close button, a downward drag, a press on the scrim and Android's back button. */
   onClose: () => void;
   /** "plain" is for `children` that scroll by themselves. They get no margins. */
@@ -29,6 +31,7 @@ export interface SheetPanelProps {
 export function SheetPanel({
   title,
   subtitle,
+  leading,
   onClose,
   body = "scroll",
   footer,
@@ -56,6 +59,7 @@ export function SheetPanel({
         <View>
           <View style={styles.handle} />
           <View style={styles.header}>
+            {leading ? <View style={styles.leading}>{leading}</View> : null}
             <View style={styles.titles}>
               <AppText
                 role="heading"
@@ -107,6 +111,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inputBorder,
   },
   header: { flexDirection: "row", gap: spacing.gap, paddingHorizontal: 20 },
+  leading: { height: sizes.touchTarget, justifyContent: "center" },
   titles: { flex: 1, justifyContent: "center", gap: 2 },
   section: { gap: spacing.gap, paddingHorizontal: 20 },
 });

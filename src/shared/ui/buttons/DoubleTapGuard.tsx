@@ -1,0 +1,23 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+
+import { ControlLock } from "../base/ControlLock";
+
+interface DoubleTapGuardProps {
+  /** Changes whenever a button in `children` is replaced by another. */
+  stateKey: string | number | boolean | null;
+  children: ReactNode;
+}
+
+const LOCK_DURATION_MS = 500;
+
+/** Keeps the second tap of a double tap from pressing the button that the first tap revealed. */
+export function DoubleTapGuard({ stateKey, children }: DoubleTapGuardProps): ReactElement {
+  const [settledKey, setSettledKey] = useState(stateKey);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledKey(stateKey), LOCK_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [stateKey]);
+
+  return <ControlLock locked={stateKey !== settledKey}>{children}</ControlLock>;
+}
