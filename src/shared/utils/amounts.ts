@@ -15,3 +15,10 @@ export function sumAmounts(items: readonly { amount: string | null }[]): AmountS
     missingAmountCount: items.length - amounts.length,
   };
 }
+
+/** The inverse of `toCents`: -2250 becomes "-22.50". */
+export function toAmount(cents: number): string {
+  const sign = cents < 0 ? "-" : "";
+  const digits = String(Math.abs(cents)).padStart(3, "0");
+  return `${sign}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
