@@ -13,6 +13,7 @@ from app.notifications.listener import run_listener
 from app.notifications.push import PushSender, WebSocketPushSender
 from app.notifications.registry import SocketRegistry
 from app.scheduler import run_scheduler
+from app.storage.availability import initialize_storage
 from app.storage.file_storage import FileStorage
 
 
@@ -30,6 +31,7 @@ def create_app(
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        await initialize_storage(session_factory, file_storage)
         async with (
             run_listener(settings.database_url, session_factory, socket_registry, push_sender),
             run_scheduler(settings, session_factory, file_storage, mailer, socket_registry),

@@ -7,7 +7,7 @@ from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from app.attachments.uploads import fail_expired_uploads
+from app.attachments.uploads import delete_failed_attachments, fail_expired_uploads
 from app.billing.reminders import send_automatic_reminders
 from app.core.config import Settings
 from app.core.database import SessionFactory
@@ -16,6 +16,7 @@ from app.notifications.emails import send_due_emails
 from app.notifications.registry import SocketRegistry
 from app.notifications.sessions import close_expired_sockets
 from app.sign_in.cleanup import delete_expired_rows
+from app.storage.availability import initialize_storage
 from app.storage.deletion import retry_file_deletions
 from app.storage.file_storage import FileStorage
 
@@ -38,6 +39,8 @@ async def run_scheduler(
     cleanup_tasks = (
         partial(delete_expired_rows, session_factory),
         partial(fail_expired_uploads, session_factory, file_storage),
+        partial(delete_failed_attachments, session_factory),
+        partial(initialize_storage, session_factory, file_storage),
         partial(retry_file_deletions, session_factory, file_storage),
         partial(close_expired_sockets, session_factory, socket_registry),
     )

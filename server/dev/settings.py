@@ -11,6 +11,7 @@ import psutil
 from pydantic import SecretStr
 
 from app.core.config import Settings
+from app.storage.file_storage import MARKER_FILE_NAME
 from dev.databases import (
     SERVER_DIRECTORY,
     create_database_if_missing,
@@ -33,7 +34,10 @@ def prepare_persistent_settings(api_port: int, smtp_port: int) -> Settings:
     create_database_if_missing(database_url)
     migrate_database(database_url)
     public_url = f"http://{_find_network_address()}:{api_port}"
-    return _build_settings(database_url, DEV_MEDIA_DIRECTORY, public_url, smtp_port)
+    settings = _build_settings(database_url, DEV_MEDIA_DIRECTORY, public_url, smtp_port)
+    # The database outlives a clone, so the directory may lack its files.
+    (DEV_MEDIA_DIRECTORY / MARKER_FILE_NAME).touch()
+    return settings
 
 
 @contextmanager

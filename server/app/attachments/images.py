@@ -1,62 +1,73 @@
 """Decoding and encoding of photos and thumbnails."""
 
-from typing import IO
+from pathlib import Path
 
 from PIL import Image, ImageOps
 
-from app.attachments.limits import MAX_PIXEL_COUNT, check_pixel_count
+from app.attachments.limits import check_pixel_count
 from app.core.errors import ApiError, ErrorCode
 
 PHOTO_QUALITY = 90
-THUMBNAIL_QUALITY = 80
-# The app scales photos down to this size.
+# A JPEG above the maximum is reduced, as far as both minimums allow.
 PHOTO_MAX_EDGE_PIXELS = 2560
+PHOTO_MIN_LONG_EDGE_PIXELS = 1920
+PHOTO_MIN_SHORT_EDGE_PIXELS = 1080
+THUMBNAIL_QUALITY = 80
 THUMBNAIL_MAX_EDGE_PIXELS = 960
+THUMBNAIL_MAX_ASPECT_RATIO = 2.5
 THUMBNAIL_MIME = "image/jpeg"
+# Each decodes in at most 190 MB. The decoders need from 4 (PNG) to 14 (WebP) bytes per pixel.
+MAX_PIXEL_COUNT_BY_FORMAT = {
+    "GIF": 32_000_000,
+    "JPEG": 26_000_000,
+    "PNG": 32_000_000,
+    "WEBP": 13_000_000,
+}
 # The metadata that affects rendering, and the frame timestamp that Pillow needs for a WebP.
 RETAINED_INFO_KEYS = ("icc_profile", "transparency", "timestamp")
 
+# Pillow's own limit would refuse a 200-megapixel JPEG, which is decoded at an eighth of its size.
+Image.MAX_IMAGE_PIXELS = None
 
-def decode_photo(source: IO[bytes], pillow_format: str) -> Image.Image:
-    """Return the first frame of `source`, upright and without metadata.
 
-    Raises `payload_too_large` for too many pixels, and `unsupported_media_type` for bad data.
+def decode_photo(source_path: Path, pillow_format: str) -> Image.Image:
+    """Return the first frame of a photo, upright and without metadata.
+
+    Raises `payload_too_large` for too many pixels, and `damaged_file` for bad data.
     """
     try:
-        with Image.open(source, formats=[pillow_format]) as image:
-            check_pixel_count(image.width, image.height)
-            if max(image.size) > PHOTO_MAX_EDGE_PIXELS:
-                # Decodes a JPEG at 1/2, 1/4 or 1/8 scale, which bounds the worker's memory.
-                image.draft(None, scale_size(image.size, PHOTO_MAX_EDGE_PIXELS * 3 // 4))
+        with Image.open(source_path, formats=[pillow_format]) as image:
+            _limit_decoded_size(image, MAX_PIXEL_COUNT_BY_FORMAT[pillow_format])
+            image.load()
+            # Pillow keeps the parsed tags. Without the raw ones, it rewrites no malformed tag.
+            image.getexif()
+            image.info = {key: image.info[key] for key in RETAINED_INFO_KEYS if key in image.info}
             ImageOps.exif_transpose(image, in_place=True)
-    except Image.DecompressionBombError as error:
-        message = f"The image exceeds {MAX_PIXEL_COUNT=}"
-        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message) from error
-    except ApiError:
+    except (ApiError, MemoryError):
         raise
     # Pillow's decoders report malformed data with many unrelated exception types.
     except Exception as error:
-        message = f"The file cannot be decoded as {pillow_format}"
-        raise ApiError(ErrorCode.UNSUPPORTED_MEDIA_TYPE, message) from error
-    image.info = {key: value for key, value in image.info.items() if key in RETAINED_INFO_KEYS}
+        message = f"The file is damaged: it cannot be decoded as {pillow_format}"
+        raise ApiError(ErrorCode.DAMAGED_FILE, message) from error
     return image
 
 
-def write_photo(image: Image.Image, pillow_format: str, destination: IO[bytes]) -> None:
+def write_photo(image: Image.Image, pillow_format: str, output_path: Path) -> None:
     icc_profile = image.info.get("icc_profile")
-    image.save(destination, pillow_format, quality=PHOTO_QUALITY, icc_profile=icc_profile)
+    image.save(output_path, pillow_format, quality=PHOTO_QUALITY, icc_profile=icc_profile)
 
 
-def write_thumbnail(image: Image.Image, destination: IO[bytes]) -> None:
-    """Write `image` as a small JPEG."""
-    if max(image.size) > PHOTO_MAX_EDGE_PIXELS:
-        # NEAREST is the only filter that makes no full-size copy of an image with alpha.
-        size = scale_size(image.size, PHOTO_MAX_EDGE_PIXELS)
-        image = image.resize(size, Image.Resampling.NEAREST)
+def write_thumbnail(image: Image.Image, output_path: Path) -> None:
+    """Write `image` as a small JPEG. Of a very long image, it shows the middle."""
+    box = _compute_thumbnail_box(image.size)
+    left, top, right, bottom = box
+    size = scale_size((right - left, bottom - top), PHOTO_MAX_EDGE_PIXELS)
+    # NEAREST is the only filter that makes no full-size copy of an image with alpha.
+    image = image.resize(size, Image.Resampling.NEAREST, box)
     rgb_image = image if image.mode == "RGB" else _convert_to_rgb(image)
-    thumbnail = rgb_image.resize(scale_size(image.size, THUMBNAIL_MAX_EDGE_PIXELS))
+    thumbnail = rgb_image.resize(scale_size(size, THUMBNAIL_MAX_EDGE_PIXELS))
     icc_profile = thumbnail.info.get("icc_profile")
-    thumbnail.save(destination, "JPEG", quality=THUMBNAIL_QUALITY, icc_profile=icc_profile)
+    thumbnail.save(output_path, "JPEG", quality=THUMBNAIL_QUALITY, icc_profile=icc_profile)
 
 
 def scale_size(size: tuple[int, int], max_edge_pixels: int) -> tuple[int, int]:
@@ -64,6 +75,26 @@ def scale_size(size: tuple[int, int], max_edge_pixels: int) -> tuple[int, int]:
     width, height = size
     scale = min(1, max_edge_pixels / max(width, height))
     return max(1, round(width * scale)), max(1, round(height * scale))
+
+
+def _limit_decoded_size(image: Image.Image, max_pixel_count: int) -> None:
+    if image.info.get("progressive"):
+        # A progressive JPEG is buffered at its full size, whatever the scale of the output.
+        check_pixel_count(image.size, max_pixel_count)
+    if max(image.size) > PHOTO_MAX_EDGE_PIXELS:
+        width, height = scale_size(image.size, PHOTO_MIN_LONG_EDGE_PIXELS)
+        min_size = max(width, PHOTO_MIN_SHORT_EDGE_PIXELS), max(height, PHOTO_MIN_SHORT_EDGE_PIXELS)
+        # Decodes a JPEG at 1/2, 1/4 or 1/8 scale. Other formats ignore it.
+        image.draft(None, min_size)
+    check_pixel_count(image.size, max_pixel_count)
+
+
+def _compute_thumbnail_box(size: tuple[int, int]) -> tuple[int, int, int, int]:
+    width, height = size
+    max_edge_pixels = round(min(size) * THUMBNAIL_MAX_ASPECT_RATIO)
+    left = max(0, width - max_edge_pixels) // 2
+    top = max(0, height - max_edge_pixels) // 2
+    return left, top, width - left, height - top
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:

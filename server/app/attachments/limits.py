@@ -4,7 +4,6 @@ from app.core.errors import ApiError, ErrorCode
 
 MAX_ATTACHMENTS_PER_JOB = 10
 MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024
-MAX_PIXEL_COUNT = 80_000_000
 
 PILLOW_FORMAT_BY_MIME = {
     "image/gif": "GIF",
@@ -33,7 +32,8 @@ def check_size_bytes(size_bytes: int) -> None:
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)
 
 
-def check_pixel_count(width: int, height: int) -> None:
-    if width * height > MAX_PIXEL_COUNT:
-        message = f"{width=} times {height=} exceeds {MAX_PIXEL_COUNT=}"
+def check_pixel_count(size: tuple[int, int], max_pixel_count: int) -> None:
+    width, height = size
+    if width * height > max_pixel_count:
+        message = f"{width=} times {height=} exceeds {max_pixel_count=}"
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)

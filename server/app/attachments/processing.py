@@ -1,32 +1,27 @@
-"""Converts an uploaded file to the content and thumbnail that are stored."""
+"""Runs the conversion of uploads in a child process, so that no file can exhaust a worker."""
 
 import asyncio
 import os
+import resource
+import shutil
 from collections.abc import AsyncIterator
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
-from io import BytesIO
-from tempfile import TemporaryFile
+from pathlib import Path
+from tempfile import NamedTemporaryFile
 from typing import IO
 
-import filetype
+from anyio import BrokenWorkerProcess, to_process
 
-from app.attachments.images import decode_photo, write_photo, write_thumbnail
-from app.attachments.limits import (
-    FFMPEG_FORMAT_BY_MIME,
-    PILLOW_FORMAT_BY_MIME,
-    check_mime,
-    check_size_bytes,
-)
-from app.attachments.videos import decode_first_frame, remux_video
+from app.attachments.conversion import convert_file
+from app.core.errors import ApiError, ErrorCode
 
-HEADER_BYTES = 8192
-# Subtypes that `filetype` reports separately from their container format.
-MIME_BY_ALIAS = {"image/apng": "image/png", "video/x-m4v": "video/mp4"}
+# The pixel limits keep photos well below this. It stops a file whose header understates its cost.
+MAX_CONVERTER_MEMORY_BYTES = 400 * 1024 * 1024
+CONVERSION_TIMEOUT_SECONDS = 60
 
-# Processing one file at a time bounds a worker's memory under concurrent uploads.
-_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="media")
+# Each worker converts one file at a time, in one process that it reuses.
+_converter_lock = asyncio.Lock()
 
 
 @dataclass(frozen=True)
@@ -39,39 +34,36 @@ class ProcessedMedia:
 
 @asynccontextmanager
 async def process_media(source: IO[bytes]) -> AsyncIterator[ProcessedMedia]:
-    """Yield `source` without metadata, in a temporary file, and its thumbnail.
-
-    Raises `payload_too_large` or `unsupported_media_type`, judging by the bytes alone.
-    """
-    with TemporaryFile() as content:
-        loop = asyncio.get_running_loop()
-        yield await loop.run_in_executor(_executor, _convert_media, source, content)
-
-
-def _convert_media(source: IO[bytes], content: IO[bytes]) -> ProcessedMedia:
-    check_size_bytes(_get_size_bytes(source))
-    mime = _detect_mime(source)
-    check_mime(mime)
-    if mime in PILLOW_FORMAT_BY_MIME:
-        image = decode_photo(source, PILLOW_FORMAT_BY_MIME[mime])
-        write_photo(image, PILLOW_FORMAT_BY_MIME[mime], content)
-    else:
-        image = decode_first_frame(source, FFMPEG_FORMAT_BY_MIME[mime])
-        remux_video(source, FFMPEG_FORMAT_BY_MIME[mime], content)
-    thumbnail = BytesIO()
-    write_thumbnail(image, thumbnail)
-    return ProcessedMedia(mime, _get_size_bytes(content), content, thumbnail)
+    """Yield the converted `source` in temporary files. Raises like `convert_file`."""
+    with NamedTemporaryFile() as content, NamedTemporaryFile() as thumbnail:
+        async with _converter_lock:
+            mime = await _run_converter(source, Path(content.name), Path(thumbnail.name))
+        size_bytes = content.seek(0, os.SEEK_END)
+        yield ProcessedMedia(mime, size_bytes, content, thumbnail)
 
 
-def _get_size_bytes(file: IO[bytes]) -> int:
-    return file.seek(0, os.SEEK_END)
+async def _run_converter(source: IO[bytes], content_path: Path, thumbnail_path: Path) -> str:
+    try:
+        with NamedTemporaryFile() as source_copy:
+            source.seek(0)
+            await asyncio.to_thread(shutil.copyfileobj, source, source_copy)
+            source_copy.flush()
+            paths = (Path(source_copy.name), content_path, thumbnail_path)
+            async with asyncio.timeout(CONVERSION_TIMEOUT_SECONDS):
+                return await to_process.run_sync(
+                    _convert_with_memory_limit, *paths, cancellable=True
+                )
+    except (MemoryError, TimeoutError) as error:
+        message = f"The file exceeds {MAX_CONVERTER_MEMORY_BYTES=} or {CONVERSION_TIMEOUT_SECONDS=}"
+        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message) from error
+    except BrokenWorkerProcess as error:
+        # A service manager's signal also ends the process, so the file may be good.
+        raise ChildProcessError("The converter process ended unexpectedly") from error
 
 
-def _detect_mime(source: IO[bytes]) -> str:
-    source.seek(0)
-    header = source.read(HEADER_BYTES)
-    # `filetype` looks for the 3GP brand at offset 0 instead of 4, so it never matches.
-    if header[4:].startswith(b"ftyp3gp"):
-        return "video/3gpp"
-    mime: str = filetype.guess_mime(header) or "application/octet-stream"
-    return MIME_BY_ALIAS.get(mime, mime)
+def _convert_with_memory_limit(source_path: Path, content_path: Path, thumbnail_path: Path) -> str:
+    _, hard_limit = resource.getrlimit(resource.RLIMIT_DATA)
+    # macOS refuses this limit, which its kernel would not enforce.
+    with suppress(ValueError):
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_CONVERTER_MEMORY_BYTES, hard_limit))
+    return convert_file(source_path, content_path, thumbnail_path)

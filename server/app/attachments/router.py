@@ -12,6 +12,7 @@ from app.attachments.multipart import (
 from app.attachments.schemas import AttachmentCreate, UploadTarget
 from app.auth.dependencies import CurrentUser
 from app.core.database import SessionDep
+from app.core.dependencies import SettingsDep
 from app.jobs.attachments import AttachmentRead
 from app.storage.dependencies import FileStorageDep
 from app.storage.keys import FileVariant
@@ -30,9 +31,13 @@ DOWNLOAD_RESPONSES: dict[int | str, dict[str, Any]] = {
 
 @router.post("/jobs/{job_id}/attachments", status_code=status.HTTP_201_CREATED)
 async def create_attachment(
-    session: SessionDep, user: CurrentUser, job_id: UUID, body: AttachmentCreate
+    session: SessionDep,
+    settings: SettingsDep,
+    user: CurrentUser,
+    job_id: UUID,
+    body: AttachmentCreate,
 ) -> UploadTarget:
-    return await service.create_attachment(session, user, job_id, body)
+    return await service.create_attachment(session, settings, user, job_id, body)
 
 
 @router.put(
@@ -43,13 +48,14 @@ async def create_attachment(
 )
 async def upload_attachment_content(
     session: SessionDep,
+    settings: SettingsDep,
     storage: FileStorageDep,
     user: CurrentUser,
     attachment_id: UUID,
     request: Request,
 ) -> None:
     source = receive_multipart_file(request)
-    await uploads.upload_attachment_content(session, storage, user, attachment_id, source)
+    await uploads.upload_attachment_content(session, settings, storage, user, attachment_id, source)
 
 
 @router.post("/attachments/{attachment_id}/confirm")

@@ -1,15 +1,21 @@
 """Creates, confirms, serves and deletes attachments."""
 
+import logging
 from uuid import UUID
 
-from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.responses import Response
 
 from app.attachments.access import authorize_attachment, check_uploader, lock_attachment
 from app.attachments.images import THUMBNAIL_MIME
-from app.attachments.limits import MAX_ATTACHMENTS_PER_JOB, check_mime, check_size_bytes
+from app.attachments.limits import check_mime, check_size_bytes
+from app.attachments.quotas import (
+    check_attachment_limit,
+    check_storage_quota,
+    check_unfinished_upload_limit,
+)
 from app.attachments.schemas import AttachmentCreate, UploadTarget
+from app.core.config import Settings
 from app.core.errors import ApiError, ErrorCode
 from app.core.idempotency import insert_once
 from app.events.publishing import publish_change, publish_event
@@ -20,20 +26,23 @@ from app.models.notification import NotificationKind
 from app.models.project import Role
 from app.models.user import User
 from app.projects.access import build_not_found_error
+from app.storage.availability import report_storage_errors
 from app.storage.deletion import commit_and_delete_files
 from app.storage.file_storage import FileStorage
 from app.storage.keys import FileVariant, build_file_key
+
+logger = logging.getLogger(__name__)
 
 DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 
 async def create_attachment(
-    session: AsyncSession, user: User, job_id: UUID, body: AttachmentCreate
+    session: AsyncSession, settings: Settings, user: User, job_id: UUID, body: AttachmentCreate
 ) -> UploadTarget:
     """Add an attachment that awaits its content. A retry returns the stored one.
 
-    Raises `id_conflict`, `unsupported_media_type`, `payload_too_large` or
-    `attachment_limit_reached`.
+    Raises `id_conflict`, `unsupported_media_type`, `payload_too_large`,
+    `attachment_limit_reached`, `rate_limited` or `storage_quota_exceeded`.
     """
     await lock_job(session, user, job_id)
     check_mime(body.mime)
@@ -52,18 +61,19 @@ async def create_attachment(
     # The tombstone of a deleted attachment with this id would delete the new files too.
     if await session.get(FileTombstone, str(body.id)) is not None:
         raise ApiError(ErrorCode.ID_CONFLICT, f"id={body.id} belongs to a deleted attachment")
-    if await _count_attachments(session, job_id) > MAX_ATTACHMENTS_PER_JOB:
-        message = f"job_id={job_id} has reached {MAX_ATTACHMENTS_PER_JOB=}"
-        raise ApiError(ErrorCode.ATTACHMENT_LIMIT_REACHED, message)
+    await check_attachment_limit(session, job_id)
+    await check_unfinished_upload_limit(session, job_id, user.id)
+    await check_storage_quota(session, user.id, settings.storage_quota_bytes)
     return _build_upload_target(attachment, user)
 
 
 async def confirm_attachment(
     session: AsyncSession, user: User, attachment_id: UUID
 ) -> AttachmentRead:
-    """Make an uploaded attachment visible and notify the provider. A repeat changes nothing.
+    """Make an uploaded attachment visible and notify of it. A repeat changes nothing.
 
-    Raises `forbidden` unless `user` is the uploader, and `invalid_state` without stored content.
+    Raises `forbidden` unless `user` is the uploader, `invalid_state` without stored content,
+    and `attachment_limit_reached`.
     """
     attachment, access = await lock_attachment(session, user, attachment_id)
     check_uploader(attachment, user)
@@ -72,6 +82,7 @@ async def confirm_attachment(
     if attachment.object_key is None:
         message = f"attachment_id={attachment_id} has state={attachment.state} and no content"
         raise ApiError(ErrorCode.INVALID_STATE, message)
+    await check_attachment_limit(session, attachment.job_id)
 
     attachment.state = AttachmentState.READY
     await publish_event(
@@ -99,10 +110,12 @@ async def create_download_response(
 
     key = build_file_key(attachment.object_key, variant)
     mime = THUMBNAIL_MIME if variant is FileVariant.THUMBNAIL else attachment.mime
-    try:
-        response = await storage.create_response(key, mime)
-    except FileNotFoundError as error:
-        raise build_not_found_error() from error
+    with report_storage_errors():
+        try:
+            response = await storage.create_response(key, mime)
+        except FileNotFoundError as error:
+            logger.error("The file of a ready attachment is missing: key=%s", key)
+            raise build_not_found_error() from error
     response.headers.update(DOWNLOAD_HEADERS)
     return response
 
@@ -118,13 +131,6 @@ async def delete_attachment(
     await session.delete(attachment)
     await publish_change(session, access.project.id, job_id=attachment.job_id)
     await commit_and_delete_files(session, storage, [attachment_id])
-
-
-async def _count_attachments(session: AsyncSession, job_id: UUID) -> int:
-    statement = select(func.count()).where(
-        col(Attachment.job_id) == job_id, col(Attachment.state) != AttachmentState.FAILED
-    )
-    return (await session.exec(statement)).one()
 
 
 def _build_upload_target(attachment: Attachment, user: User) -> UploadTarget:

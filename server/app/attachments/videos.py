@@ -1,77 +1,137 @@
 """Remuxing of videos, and decoding of the frame that becomes their thumbnail."""
 
+import errno
+import struct
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import IO
+from io import BytesIO
+from pathlib import Path
 
 import av
 from av.container import InputContainer
-from PIL import Image
+from av.video.reformatter import ColorPrimaries, ColorTrc
+from PIL import Image, ImageOps
 
 from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS, scale_size
-from app.attachments.limits import MAX_PIXEL_COUNT, check_pixel_count
+from app.attachments.limits import FFMPEG_FORMAT_BY_MIME, check_pixel_count
 from app.core.errors import ApiError, ErrorCode
 
+MAX_FRAME_PIXEL_COUNT = 8192 * 4352
 # Opening a video decodes frames, which can be larger than its header declares.
-DECODER_OPTIONS = {"max_pixels": str(MAX_PIXEL_COUNT)}
+DECODER_OPTIONS = {"max_pixels": str(MAX_FRAME_PIXEL_COUNT)}
+# PQ and HLG.
+HDR_TRANSFER_FUNCTIONS = (ColorTrc.SMPTE2084, ColorTrc.ARIB_STD_B67)
+FULL_DISK_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
+QUICKTIME_MIME = "video/quicktime"
+
+MediaStream = av.VideoStream | av.AudioStream
 
 
-def decode_first_frame(source: IO[bytes], ffmpeg_format: str) -> Image.Image:
-    """Return the first frame of `source`, upright and no larger than a thumbnail.
+def decode_first_frame(source_path: Path, mime: str) -> Image.Image:
+    """Return the first frame as a player shows it, no larger than a thumbnail.
 
-    Raises `payload_too_large` for too many pixels, and `unsupported_media_type` for bad data.
+    Raises `payload_too_large`, `unsupported_media_type` or `damaged_file`.
     """
-    with _open_video(source, ffmpeg_format) as container:
+    with _open_video(source_path, mime) as container:
         stream = container.streams.video[0]
-        check_pixel_count(stream.cctx.width, stream.cctx.height)
-        # Each additional decoder thread allocates its own buffers.
+        check_pixel_count((stream.cctx.width, stream.cctx.height), MAX_FRAME_PIXEL_COUNT)
+        # Each additional thread allocates its own buffers.
         stream.cctx.thread_count = 1
         frame = next(container.decode(stream), None)
         if frame is None:
-            raise _build_undecodable_error(ffmpeg_format)
-        width, height = scale_size((frame.width, frame.height), THUMBNAIL_MAX_EDGE_PIXELS)
-        image = frame.to_image(width=width, height=height)
+            raise _build_damaged_error(mime)
+        display_width = round(frame.width * float(stream.sample_aspect_ratio or 1))
+        width, height = scale_size((display_width, frame.height), THUMBNAIL_MAX_EDGE_PIXELS)
+        image = _convert_to_srgb(frame.reformat(width, height, threads=1))
+        if _is_mirrored(frame):
+            image = ImageOps.flip(image)
         return image.rotate(frame.rotation, expand=True)
 
 
-def remux_video(source: IO[bytes], ffmpeg_format: str, destination: IO[bytes]) -> None:
+def select_output_mime(source_path: Path, mime: str) -> str:
+    """Return `mime`, or QuickTime's for a codec that a camera added to it, such as AMR in MP4."""
+    with (
+        _open_video(source_path, mime) as input_container,
+        av.open(BytesIO(), "w", format=FFMPEG_FORMAT_BY_MIME[mime]) as output_container,
+    ):
+        codec_names = {stream.cctx.name for stream in _list_media_streams(input_container)}
+        return mime if codec_names <= output_container.supported_codecs else QUICKTIME_MIME
+
+
+def remux_video(source_path: Path, mime: str, output_path: Path, output_mime: str) -> None:
     """Copy the video and audio packets, omitting the tags and data tracks that hold a location.
 
-    Raises `unsupported_media_type` for bad data.
+    Raises `damaged_file` for bad data, and OSError when the disk is full.
     """
+    decode_times = _compute_decode_times(source_path, mime)
     with (
-        _open_video(source, ffmpeg_format) as input_container,
-        av.open(destination, "w", format=ffmpeg_format) as output_container,
+        _open_video(source_path, mime) as input_container,
+        av.open(output_path, "w", format=FFMPEG_FORMAT_BY_MIME[output_mime]) as output_container,
     ):
-        input_streams: list[av.VideoStream | av.AudioStream] = [
-            input_container.streams.video[0],
-            *filter(_has_known_codec, input_container.streams.audio),
-        ]
         output_stream_by_index = {}
-        for input_stream in input_streams:
+        for input_stream in _list_media_streams(input_container):
             output_stream = output_container.add_stream_from_template(input_stream, opaque=True)
-            # FFmpeg's default tag for HEVC is hev1, and iOS plays only hvc1.
-            output_stream.cctx.codec_tag = input_stream.cctx.codec_tag
+            if input_stream.cctx.name == "hevc":
+                # FFmpeg's default tag is hev1, and iOS plays only hvc1.
+                output_stream.cctx.codec_tag = input_stream.cctx.codec_tag
             output_stream_by_index[input_stream.index] = output_stream
-        for packet in input_container.demux(*input_streams):
-            # `demux` ends with one empty packet per stream, which only flushes a decoder.
-            if packet.size > 0:
-                packet.stream = output_stream_by_index[packet.stream_index]
-                output_container.mux(packet)
+        for packet, decode_time in zip(_demux_packets(input_container), decode_times, strict=True):
+            packet.dts = decode_time
+            packet.stream = output_stream_by_index[packet.stream_index]
+            output_container.mux(packet)
+
+
+def _compute_decode_times(source_path: Path, mime: str) -> list[int]:
+    """Return each packet's `dts`, moved before its `pts` and before the stream's next `dts`.
+
+    The muxer requires both, and players neither: negative composition offsets break the first
+    rule, and a trimmed or spliced video the second.
+    """
+    with _open_video(source_path, mime) as container:
+        packet_times = [
+            (packet.stream_index, packet.pts, packet.dts) for packet in _demux_packets(container)
+        ]
+    decode_times = []
+    max_time_by_stream_index: dict[int, int] = {}
+    for stream_index, pts, dts in reversed(packet_times):
+        upper_bounds = (pts, dts, max_time_by_stream_index.get(stream_index))
+        decode_time = min((time for time in upper_bounds if time is not None), default=0)
+        decode_times.append(decode_time)
+        max_time_by_stream_index[stream_index] = decode_time - 1
+    return decode_times[::-1]
 
 
 @contextmanager
-def _open_video(source: IO[bytes], ffmpeg_format: str) -> Iterator[InputContainer]:
-    source.seek(0)
+def _open_video(source_path: Path, mime: str) -> Iterator[InputContainer]:
+    ffmpeg_format = FFMPEG_FORMAT_BY_MIME[mime]
     try:
         # With `format` named, FFmpeg cannot pick a demuxer that opens other files or URLs.
-        with av.open(source, "r", format=ffmpeg_format, options=DECODER_OPTIONS) as container:
-            video_streams = container.streams.video
-            if not video_streams or not _has_known_codec(video_streams[0]):
-                raise _build_undecodable_error(ffmpeg_format)
+        with av.open(source_path, "r", format=ffmpeg_format, options=DECODER_OPTIONS) as container:
+            _check_video_stream(container)
             yield container
+    except MemoryError:
+        raise
     except (av.FFmpegError, ValueError) as error:
-        raise _build_undecodable_error(ffmpeg_format) from error
+        if isinstance(error, OSError) and error.errno in FULL_DISK_ERRNOS:
+            raise OSError(error.errno, error.strerror) from error
+        raise _build_damaged_error(mime) from error
+
+
+def _check_video_stream(container: InputContainer) -> None:
+    video_streams = container.streams.video
+    if not video_streams or not _has_known_codec(video_streams[0]):
+        message = "The file has no video stream with a known codec"
+        raise ApiError(ErrorCode.UNSUPPORTED_MEDIA_TYPE, message)
+
+
+def _list_media_streams(container: InputContainer) -> list[MediaStream]:
+    return [container.streams.video[0], *filter(_has_known_codec, container.streams.audio)]
+
+
+def _demux_packets(container: InputContainer) -> Iterator["av.Packet[MediaStream]"]:
+    # `demux` ends with one empty packet per stream, which only flushes a decoder.
+    packets = container.demux(*_list_media_streams(container))
+    return (packet for packet in packets if packet.size > 0)
 
 
 def _has_known_codec(stream: av.stream.Stream) -> bool:
@@ -79,6 +139,23 @@ def _has_known_codec(stream: av.stream.Stream) -> bool:
     return stream.cctx is not None
 
 
-def _build_undecodable_error(ffmpeg_format: str) -> ApiError:
-    message = f"The file cannot be decoded as {ffmpeg_format} video"
-    return ApiError(ErrorCode.UNSUPPORTED_MEDIA_TYPE, message)
+def _convert_to_srgb(frame: av.VideoFrame) -> Image.Image:
+    if frame.color_trc not in HDR_TRANSFER_FUNCTIONS:
+        return frame.to_image(threads=1)
+    # FFmpeg takes about 3 seconds to build the lookup table of this conversion.
+    return frame.to_image(
+        dst_color_trc=ColorTrc.IEC61966_2_1, dst_color_primaries=ColorPrimaries.BT709, threads=1
+    )
+
+
+def _is_mirrored(frame: av.VideoFrame) -> bool:
+    """Return whether the frame's 3 × 3 display matrix has a negative determinant."""
+    display_matrix = frame.side_data.get("DISPLAYMATRIX")
+    if display_matrix is None:
+        return False
+    values: tuple[int, ...] = struct.unpack("9i", bytes(display_matrix))
+    return values[0] * values[4] < values[1] * values[3]
+
+
+def _build_damaged_error(mime: str) -> ApiError:
+    return ApiError(ErrorCode.DAMAGED_FILE, f"The file is damaged: it cannot be decoded as {mime}")

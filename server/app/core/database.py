@@ -6,8 +6,11 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, Enum, make_url
+from sqlalchemy import URL, Enum, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
+from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.config import DEFAULT_POOL_SIZE
@@ -16,6 +19,11 @@ from app.core.connection_pool import BoundedCheckoutPool
 POOL_TIMEOUT_SECONDS = 15
 CONNECT_TIMEOUT_SECONDS = 3
 TCP_USER_TIMEOUT_MS = 5000
+# Far below POOL_TIMEOUT_SECONDS, so that the calls to a locked project return their connections
+# before the calls of other projects give up waiting for one.
+LOCK_TIMEOUT_SECONDS = 2
+STATEMENT_TIMEOUT_SECONDS = 15
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 30
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -25,7 +33,7 @@ def build_driver_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str, pool_size: int = DEFAULT_POOL_SIZE) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(database_url),
         poolclass=BoundedCheckoutPool,
         pool_size=pool_size,
@@ -39,6 +47,8 @@ def create_database_engine(database_url: str, pool_size: int = DEFAULT_POOL_SIZE
             "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
         },
     )
+    event.listen(engine.sync_engine, "connect", _set_session_timeouts)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
@@ -65,3 +75,19 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
         length=32,
         values_callable=lambda members: [member.value for member in members],
     )
+
+
+async def acquire_advisory_lock(session: AsyncSession, key: str) -> None:
+    """Wait for the other transactions that hold `key`, and hold it until this one ends."""
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def _set_session_timeouts(connection: DBAPIConnection, _pool_entry: ConnectionPoolEntry) -> None:
+    # A pooler such as PgBouncer refuses these as startup options.
+    cursor = connection.cursor()
+    cursor.execute(f"SET lock_timeout = '{LOCK_TIMEOUT_SECONDS}s'")
+    cursor.execute(f"SET statement_timeout = '{STATEMENT_TIMEOUT_SECONDS}s'")
+    cursor.execute(
+        f"SET idle_in_transaction_session_timeout = '{IDLE_TRANSACTION_TIMEOUT_SECONDS}s'"
+    )
+    connection.commit()

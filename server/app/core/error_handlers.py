@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Mapping
+from itertools import islice
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -15,6 +16,8 @@ from app.core.middleware import build_default_headers
 
 logger = logging.getLogger(__name__)
 
+MAX_FIELD_ERRORS = 20
+MAX_FIELD_NAME_LENGTH = 100
 ERROR_CODE_BY_FRAMEWORK_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
@@ -61,13 +64,16 @@ def register_error_handlers(app: FastAPI) -> None:
 
 
 def _list_field_errors(error: RequestValidationError) -> list[FieldError]:
-    """Return the first error of each top-level field."""
+    """Return the first error of each top-level field, bounded since a caller chooses the names."""
     message_by_name: dict[str, str] = {}
     for detail in error.errors():
         source, *path = detail["loc"]
         has_field_name = bool(path) and isinstance(path[0], str)
         message_by_name.setdefault(path[0] if has_field_name else source, detail["msg"])
-    return [FieldError(name=name, message=message) for name, message in message_by_name.items()]
+    return [
+        FieldError(name=name[:MAX_FIELD_NAME_LENGTH], message=message)
+        for name, message in islice(message_by_name.items(), MAX_FIELD_ERRORS)
+    ]
 
 
 def _build_response(

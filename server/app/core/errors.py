@@ -100,6 +100,10 @@ class ApiError(Exception):
         self.remaining_attempts: int | None = None
         self.headers: dict[str, str] = {}
 
+    def __reduce__(self) -> tuple[type["ApiError"], tuple[ErrorCode, str]]:
+        """Lets the process that converts uploads pickle the error."""
+        return ApiError, (self.code, self.message)
+
 
 class InvalidFieldError(ApiError):
     """A 422 for a rule that a schema cannot check. `name` is the field's JSON name."""

@@ -7,6 +7,8 @@ from sqlmodel import literal, select
 
 from app.core.database import SessionDep
 from app.core.schemas import ApiModel
+from app.storage.availability import report_storage_errors
+from app.storage.dependencies import FileStorageDep
 
 router = APIRouter(tags=["health"])
 
@@ -16,6 +18,8 @@ class HealthRead(ApiModel):
 
 
 @router.get("/health")
-async def check_health(session: SessionDep) -> HealthRead:
+async def check_health(session: SessionDep, storage: FileStorageDep) -> HealthRead:
     await session.exec(select(literal(1)))
+    with report_storage_errors():
+        await storage.check_available()
     return HealthRead(status="ok")

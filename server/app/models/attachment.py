@@ -19,9 +19,9 @@ class Attachment(SQLModel, table=True):
     __table_args__ = (
         Index("ix_attachment_job_id_created_at", "job_id", "created_at"),
         Index(
-            "ix_attachment_uploading_created_at",
+            "ix_attachment_unready_created_at",
             "created_at",
-            postgresql_where=text("state = 'uploading'"),
+            postgresql_where=text("state <> 'ready'"),
         ),
         CheckConstraint(
             "state <> 'ready' OR object_key IS NOT NULL", name="ck_attachment_ready_has_object_key"

@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
 from app.core.config import Settings
+from app.core.database import acquire_advisory_lock
 from app.core.errors import RateLimitError
 from app.core.hashing import compute_keyed_hash
 from app.models.rate_limit_hit import RateLimitHit
@@ -28,7 +29,7 @@ async def consume_rate_limit(
     """Count one call for `key` and return the hit's id. Raises `rate_limited` at the limit."""
     key_hash = compute_keyed_hash(settings, limit.name, key)
     # The lock lasts until commit, so concurrent calls for one key are counted one at a time.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key_hash, 0))))
+    await acquire_advisory_lock(session, key_hash)
 
     now = get_current_time()
     statement = select(func.count(), func.min(col(RateLimitHit.expires_at))).where(

@@ -51,7 +51,9 @@ async def try_delete_files(storage: FileStorage, key_prefixes: list[str]) -> boo
     try:
         await storage.delete_files(key_prefixes)
     except OSError as error:
-        logger.error("Cannot delete the files of key_prefix_count=%d: %s", len(key_prefixes), error)
+        logger.warning(
+            "Cannot delete the files of key_prefix_count=%d: %s", len(key_prefixes), error
+        )
         return False
     return True
 

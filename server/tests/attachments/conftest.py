@@ -7,7 +7,10 @@ from app.storage.file_storage import DiskFileStorage
 
 
 @pytest.fixture
-def media_directory(app: FastAPI, tmp_path: Path) -> Path:
+async def media_directory(app: FastAPI, tmp_path: Path) -> Path:
     """Make the application store files on disk, and return their directory."""
-    app.state.file_storage = DiskFileStorage(tmp_path)
-    return tmp_path
+    directory = tmp_path / "media"
+    directory.mkdir()
+    app.state.file_storage = DiskFileStorage(directory)
+    await app.state.file_storage.initialize(stored_keys=[])
+    return directory

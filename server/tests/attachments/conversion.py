@@ -3,7 +3,10 @@
 from dataclasses import dataclass
 from io import BytesIO
 
+import pytest
+
 from app.attachments.processing import process_media
+from app.core.errors import ApiError, ErrorCode
 
 
 @dataclass(frozen=True)
@@ -18,3 +21,9 @@ async def convert_media(source: bytes) -> ConversionResult:
         media.content.seek(0)
         media.thumbnail.seek(0)
         return ConversionResult(media.mime, media.content.read(), media.thumbnail.read())
+
+
+async def get_refusal_code(source: bytes) -> ErrorCode:
+    with pytest.raises(ApiError) as refusal:
+        await convert_media(source)
+    return refusal.value.code

@@ -1,5 +1,6 @@
 """Creates attachments, as a row alone or through the HTTP API."""
 
+from pathlib import Path
 from uuid import UUID, uuid4
 
 from httpx import AsyncClient, Response
@@ -33,6 +34,12 @@ async def create_attachment(
     return await save_row(session, Attachment(**defaults | fields))
 
 
+async def create_attachments(
+    session: AsyncSession, job: Job, uploader: User, count: int, **fields: object
+) -> list[Attachment]:
+    return [await create_attachment(session, job, uploader, **fields) for _ in range(count)]
+
+
 async def post_attachment(client: AsyncClient, job: Job, **fields: object) -> Response:
     defaults = {"id": str(uuid4()), "mime": "image/jpeg", "sizeBytes": len(PHOTO)}
     return await client.post(f"/jobs/{job.id}/attachments", json=defaults | fields)
@@ -58,3 +65,7 @@ async def upload_attachment(client: AsyncClient, job: Job, content: bytes = PHOT
 async def get_attachment_state(session: AsyncSession, attachment_id: UUID) -> AttachmentState:
     statement = select(col(Attachment.state)).where(col(Attachment.id) == attachment_id)
     return (await session.exec(statement)).one()
+
+
+def list_files(media_directory: Path) -> list[Path]:
+    return list(media_directory.glob("*/*"))

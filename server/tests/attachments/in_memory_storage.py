@@ -1,6 +1,6 @@
 """A FileStorage for tests that keeps files in a dictionary."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from typing import IO
 
 from starlette.responses import Response
@@ -11,6 +11,12 @@ class InMemoryFileStorage:
 
     def __init__(self) -> None:
         self.files: dict[str, bytes] = {}
+
+    async def initialize(self, stored_keys: Sequence[str]) -> None:
+        """A dictionary needs no initialization."""
+
+    async def check_available(self) -> None:
+        """A dictionary is always available."""
 
     async def save_file(self, key: str, source: IO[bytes]) -> None:
         source.seek(0)

@@ -6,6 +6,7 @@ from io import BytesIO
 
 import av
 from av.container import OutputContainer
+from av.video.reformatter import ColorPrimaries, Colorspace, ColorTrc
 from PIL import ExifTags, Image
 
 WIDTH = 128
@@ -15,7 +16,16 @@ FRAME_RATE = 10
 SAMPLE_RATE = 48_000
 # ISO 6709, as a phone writes it.
 LOCATION = "+41.8902+012.4922/"
-VIDEO_ENCODER_OPTIONS = {"libx265": {"x265-params": "log-level=none"}}
+VIDEO_ENCODER_OPTIONS = {
+    # Forces B-frames, which phones use and a still image would not need.
+    "libx264": {"x264-params": "bframes=3:b-adapt=0"},
+    "libx265": {"x265-params": "log-level=none"},
+}
+# sRGB's red at the brightness of reference white, as 10-bit BT.2020 Y, Cb and Cr.
+RED_BY_TRANSFER_FUNCTION = {
+    ColorTrc.ARIB_STD_B67: (360, 418, 718),
+    ColorTrc.SMPTE2084: (392, 438, 608),
+}
 
 
 def build_image(width: int = WIDTH, height: int = HEIGHT) -> Image.Image:
@@ -55,16 +65,21 @@ def build_video(
     audio_codec: str | None = None,
     codec_tag: str | None = None,
     rotation_degrees: int = 0,
+    is_mirrored: bool = False,
+    pixel_aspect_ratio: Fraction = Fraction(1),
+    muxer_flags: str | None = None,
 ) -> bytes:
     """Return a short video whose metadata holds LOCATION."""
     buffer = BytesIO()
-    with av.open(buffer, "w", format=ffmpeg_format) as container:
+    muxer_options = {} if muxer_flags is None else {"movflags": muxer_flags}
+    with av.open(buffer, "w", format=ffmpeg_format, options=muxer_options) as container:
         container.metadata["location"] = LOCATION
         options = VIDEO_ENCODER_OPTIONS.get(video_codec)
         stream = container.add_stream(video_codec, rate=FRAME_RATE, options=options)
         stream.cctx.width = WIDTH
         stream.cctx.height = HEIGHT
-        stream.set_display_rotation(rotation_degrees)
+        stream.cctx.sample_aspect_ratio = pixel_aspect_ratio
+        stream.set_display_rotation(rotation_degrees, hflip=is_mirrored)
         if codec_tag is not None:
             stream.cctx.codec_tag = codec_tag
         if audio_codec is not None:
@@ -72,6 +87,23 @@ def build_video(
         for _ in range(FRAME_COUNT):
             container.mux(stream.encode(av.VideoFrame.from_image(build_image())))
         container.mux(stream.encode())
+    return buffer.getvalue()
+
+
+def build_red_hdr_video(transfer_function: ColorTrc) -> bytes:
+    frame = av.VideoFrame(WIDTH, HEIGHT, "yuv420p10le")
+    for plane, value in zip(frame.planes, RED_BY_TRANSFER_FUNCTION[transfer_function], strict=True):
+        plane.update(value.to_bytes(2, "little") * (plane.buffer_size // 2))
+    buffer = BytesIO()
+    with av.open(buffer, "w", format="mov") as container:
+        options = VIDEO_ENCODER_OPTIONS["libx265"]
+        stream = container.add_stream("libx265", rate=FRAME_RATE, options=options)
+        stream.cctx.width, stream.cctx.height = WIDTH, HEIGHT
+        stream.cctx.pix_fmt = frame.format.name
+        stream.cctx.color_trc = transfer_function
+        stream.cctx.color_primaries = ColorPrimaries.BT2020
+        stream.cctx.colorspace = Colorspace.BT2020
+        container.mux(stream.encode(frame) + stream.encode())
     return buffer.getvalue()
 
 

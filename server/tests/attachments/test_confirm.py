@@ -1,11 +1,13 @@
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.attachments.limits import MAX_ATTACHMENTS_PER_JOB
 from app.models.attachment import AttachmentState
 from app.models.job import Job
 from app.models.user import User
 from tests.attachments.factories import (
     create_attachment,
+    create_attachments,
     put_content,
     start_upload,
     upload_attachment,
@@ -61,13 +63,25 @@ async def test_repeated_confirm_notifies_the_provider_once(
     ]
 
 
-async def test_attachment_of_the_provider_notifies_nobody(
-    provider_client: AsyncClient, customer_client: AsyncClient, job: Job
+async def test_confirm_is_refused_when_ten_are_ready(
+    provider_client: AsyncClient, session: AsyncSession, provider: User, job: Job
 ) -> None:
-    await upload_attachment(provider_client, job)
+    upload = await create_attachment(session, job, provider, state=AttachmentState.UPLOADING)
+    await create_attachments(session, job, provider, MAX_ATTACHMENTS_PER_JOB)
 
-    assert await list_notification_titles(provider_client) == []
-    assert await list_notification_titles(customer_client) == []
+    response = await provider_client.post(f"/attachments/{upload.id}/confirm")
+
+    assert_error(response, 409, "attachment_limit_reached")
+
+
+async def test_repeated_confirm_of_the_tenth_attachment_succeeds(
+    provider_client: AsyncClient, session: AsyncSession, provider: User, job: Job
+) -> None:
+    attachments = await create_attachments(session, job, provider, MAX_ATTACHMENTS_PER_JOB)
+
+    response = await provider_client.post(f"/attachments/{attachments[-1].id}/confirm")
+
+    assert response.status_code == 200
 
 
 async def test_job_lists_only_ready_attachments_oldest_first(

@@ -1,4 +1,3 @@
-import asyncio
 from uuid import uuid4
 
 import pytest
@@ -6,11 +5,17 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.limits import MAX_ATTACHMENTS_PER_JOB
+from app.attachments.quotas import MAX_UNFINISHED_UPLOADS
 from app.models.attachment import AttachmentState
 from app.models.job import Job
 from app.models.project import Project
 from app.models.user import User
-from tests.attachments.factories import create_attachment, post_attachment, start_upload
+from tests.attachments.factories import (
+    create_attachments,
+    post_attachment,
+    start_upload,
+    upload_attachment,
+)
 from tests.jobs.factories import create_job
 from tests.support.assertions import assert_error, assert_invalid_field
 
@@ -54,52 +59,56 @@ async def test_create_attachment_refuses_an_empty_file(
     assert_invalid_field(response, "sizeBytes")
 
 
-@pytest.mark.parametrize("state", [AttachmentState.UPLOADING, AttachmentState.READY])
-async def test_eleventh_attachment_is_refused(
-    provider_client: AsyncClient,
-    session: AsyncSession,
-    customer: User,
-    job: Job,
-    state: AttachmentState,
+async def test_attachment_is_refused_when_ten_are_ready(
+    provider_client: AsyncClient, session: AsyncSession, customer: User, job: Job
 ) -> None:
-    for _ in range(MAX_ATTACHMENTS_PER_JOB):
-        await create_attachment(session, job, customer, state=state)
+    await create_attachments(session, job, customer, MAX_ATTACHMENTS_PER_JOB)
 
     response = await post_attachment(provider_client, job)
 
     assert_error(response, 409, "attachment_limit_reached")
 
 
-async def test_failed_attachments_do_not_count_toward_the_limit(
-    provider_client: AsyncClient, session: AsyncSession, provider: User, job: Job
+@pytest.mark.parametrize("state", [AttachmentState.UPLOADING, AttachmentState.FAILED])
+async def test_unfinished_attachments_do_not_count_toward_the_limit(
+    provider_client: AsyncClient,
+    session: AsyncSession,
+    provider: User,
+    job: Job,
+    state: AttachmentState,
 ) -> None:
-    for _ in range(MAX_ATTACHMENTS_PER_JOB):
-        await create_attachment(session, job, provider, state=AttachmentState.FAILED)
+    await create_attachments(session, job, provider, MAX_ATTACHMENTS_PER_JOB, state=state)
 
     response = await post_attachment(provider_client, job)
 
     assert response.status_code == 201
 
 
-async def test_attachment_limit_holds_under_concurrent_calls(
-    provider_client: AsyncClient, job: Job
+async def test_unfinished_uploads_are_limited_per_uploader(
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    session: AsyncSession,
+    provider: User,
+    job: Job,
 ) -> None:
-    responses = await asyncio.gather(*(post_attachment(provider_client, job) for _ in range(14)))
+    await create_attachments(
+        session, job, provider, MAX_UNFINISHED_UPLOADS, state=AttachmentState.UPLOADING
+    )
 
-    assert sorted(response.status_code for response in responses) == [201] * 10 + [409] * 4
+    assert_error(await post_attachment(provider_client, job), 429, "rate_limited")
+    assert (await post_attachment(customer_client, job)).status_code == 201
 
 
-async def test_retry_returns_the_stored_attachment_even_at_the_limit(
+async def test_retry_returns_the_confirmed_attachment_even_at_the_limit(
     provider_client: AsyncClient, session: AsyncSession, provider: User, job: Job
 ) -> None:
-    for _ in range(MAX_ATTACHMENTS_PER_JOB - 1):
-        await create_attachment(session, job, provider)
-    attachment_id = str(await start_upload(provider_client, job))
+    await create_attachments(session, job, provider, MAX_ATTACHMENTS_PER_JOB - 1)
+    attachment_id = str(await upload_attachment(provider_client, job))
 
     response = await post_attachment(provider_client, job, id=attachment_id)
 
-    assert response.status_code == 201
-    assert response.json()["attachment"]["id"] == attachment_id
+    attachment = response.json()["attachment"]
+    assert (attachment["id"], attachment["state"]) == (attachment_id, "ready")
 
 
 async def test_id_of_another_uploader_is_refused(

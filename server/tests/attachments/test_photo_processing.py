@@ -5,8 +5,8 @@ from PIL import ExifTags, Image, ImageCms
 from PIL.PngImagePlugin import PngInfo
 
 from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS
-from app.core.errors import ApiError, ErrorCode
-from tests.attachments.conversion import convert_media
+from app.core.errors import ErrorCode
+from tests.attachments.conversion import convert_media, get_refusal_code
 from tests.attachments.sample_media import (
     HEIGHT,
     LOCATION,
@@ -126,14 +126,11 @@ async def test_thumbnail_of_a_16_bit_photo_keeps_its_brightness() -> None:
     assert Image.open(BytesIO(result.thumbnail)).getpixel((0, 0)) == (128, 128, 128)
 
 
-@pytest.mark.parametrize("size", [(10_000, 8_001), (20_000, 10_000)])
-async def test_photo_over_80_megapixels_is_refused(size: tuple[int, int]) -> None:
-    photo = encode_image(Image.new("1", size), "PNG")
+@pytest.mark.parametrize("pillow_format", ["GIF", "PNG"])
+async def test_photo_over_the_pixel_limit_is_refused(pillow_format: str) -> None:
+    photo = encode_image(Image.new("1", (8000, 4001)), pillow_format)
 
-    with pytest.raises(ApiError) as refusal:
-        await convert_media(photo)
-
-    assert refusal.value.code is ErrorCode.PAYLOAD_TOO_LARGE
+    assert await get_refusal_code(photo) is ErrorCode.PAYLOAD_TOO_LARGE
 
 
 @pytest.mark.parametrize(
@@ -144,31 +141,53 @@ async def test_photo_over_80_megapixels_is_refused(size: tuple[int, int]) -> Non
         pytest.param(b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic", id="heic"),
         pytest.param(build_photo("TIFF"), id="tiff"),
         pytest.param(b"", id="empty"),
+    ],
+)
+async def test_unsupported_file_is_refused(content: bytes) -> None:
+    assert await get_refusal_code(content) is ErrorCode.UNSUPPORTED_MEDIA_TYPE
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
         pytest.param(build_photo("JPEG")[:-100], id="truncated_jpeg"),
         pytest.param(build_photo("PNG")[:100], id="truncated_png"),
         pytest.param(b"GIF89a<html></html>", id="gif_signature_only"),
     ],
 )
-async def test_unsupported_or_undecodable_file_is_refused(content: bytes) -> None:
-    with pytest.raises(ApiError) as refusal:
-        await convert_media(content)
+async def test_undecodable_photo_is_refused_as_damaged(content: bytes) -> None:
+    assert await get_refusal_code(content) is ErrorCode.DAMAGED_FILE
 
-    assert refusal.value.code is ErrorCode.UNSUPPORTED_MEDIA_TYPE
+
+async def test_photo_with_malformed_exif_is_accepted() -> None:
+    result = await convert_media(build_photo(exif=b"Exif\x00\x00malformed"))
+
+    assert result.mime == "image/jpeg"
 
 
 @pytest.mark.parametrize(
-    ("size", "expected_size"), [((2560, 1920), (2560, 1920)), ((4000, 3000), (2000, 1500))]
+    ("size", "expected_size"),
+    [
+        ((2560, 1920), (2560, 1920)),
+        ((4000, 3000), (2000, 1500)),
+        pytest.param((1080, 12_000), (1080, 12_000), id="scrolling_screenshot"),
+        pytest.param((16_000, 3600), (8000, 1800), id="panorama"),
+    ],
 )
-async def test_jpeg_is_scaled_down_only_above_2560_pixels(
+async def test_jpeg_is_reduced_while_it_stays_legible(
     size: tuple[int, int], expected_size: tuple[int, int]
 ) -> None:
-    result = await convert_media(encode_image(build_image(*size), "JPEG"))
+    result = await convert_media(encode_image(Image.new("L", size), "JPEG"))
 
     assert Image.open(BytesIO(result.content)).size == expected_size
 
 
-@pytest.mark.parametrize("size", [(1920, 1), (4000, 2)])
-async def test_thumbnail_of_thin_image_is_one_pixel_high(size: tuple[int, int]) -> None:
-    result = await convert_media(encode_image(build_image(*size), "PNG"))
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [((1080, 12_000), (384, 960)), ((1920, 1), (2, 1))]
+)
+async def test_thumbnail_of_long_image_is_cropped(
+    size: tuple[int, int], expected_size: tuple[int, int]
+) -> None:
+    result = await convert_media(encode_image(Image.new("L", size), "PNG"))
 
-    assert Image.open(BytesIO(result.thumbnail)).size == (THUMBNAIL_MAX_EDGE_PIXELS, 1)
+    assert Image.open(BytesIO(result.thumbnail)).size == expected_size

@@ -1,15 +1,18 @@
+from fractions import Fraction
 from io import BytesIO
 
 import av
 import pytest
+from av.video.reformatter import ColorTrc
 from PIL import Image
 
-from app.core.errors import ApiError, ErrorCode
-from tests.attachments.conversion import convert_media
+from app.core.errors import ErrorCode
+from tests.attachments.conversion import convert_media, get_refusal_code
 from tests.attachments.sample_media import (
     HEIGHT,
     WIDTH,
     build_audio_only_mp4,
+    build_red_hdr_video,
     build_video,
     get_dominant_channel,
     read_packets,
@@ -26,6 +29,11 @@ FORMATS = [
 def has_location_tag(video: bytes) -> bool:
     with av.open(BytesIO(video)) as container:
         return any("location" in key.lower() for key in container.metadata)
+
+
+def read_frame_times(video: bytes) -> list[float]:
+    with av.open(BytesIO(video)) as container:
+        return [frame.time for frame in container.decode(video=0)]
 
 
 @pytest.mark.parametrize(
@@ -122,12 +130,64 @@ async def test_video_with_an_unknown_audio_codec_keeps_its_video_stream() -> Non
         pytest.param(build_video("avi", video_codec="mpeg4"), id="avi"),
         pytest.param(build_video("matroska"), id="matroska"),
         pytest.param(build_audio_only_mp4(), id="audio_only"),
-        pytest.param(build_video()[:600], id="truncated"),
         pytest.param(build_video().replace(b"avc1", b"zzzz"), id="unknown_video_codec"),
     ],
 )
-async def test_unsupported_or_undecodable_video_is_refused(content: bytes) -> None:
-    with pytest.raises(ApiError) as refusal:
-        await convert_media(content)
+async def test_unsupported_video_is_refused(content: bytes) -> None:
+    assert await get_refusal_code(content) is ErrorCode.UNSUPPORTED_MEDIA_TYPE
 
-    assert refusal.value.code is ErrorCode.UNSUPPORTED_MEDIA_TYPE
+
+async def test_truncated_video_is_refused_as_damaged() -> None:
+    assert await get_refusal_code(build_video()[:600]) is ErrorCode.DAMAGED_FILE
+
+
+@pytest.mark.parametrize(
+    "video",
+    [
+        pytest.param(build_video("mov", muxer_flags="negative_cts_offsets"), id="negative_offsets"),
+        pytest.param(build_video("mov").replace(b"ftyp", b"free"), id="no_ftyp_box"),
+        pytest.param(build_video(muxer_flags="frag_keyframe+delay_moov"), id="fragmented"),
+        pytest.param(build_video().replace(b"isom", b"XAVC").replace(b"mp41", b"XAVC"), id="brand"),
+        pytest.param(build_video("3g2"), id="3g2"),
+        pytest.param(
+            build_video("3gp", video_codec="h263").replace(b"3gp4", b"mp42"), id="h263_in_mp4"
+        ),
+        pytest.param(
+            build_video("mov", audio_codec="pcm_s16be").replace(b"qt  ", b"mp42"), id="pcm_in_mp4"
+        ),
+        pytest.param(build_video().replace(b"Lavf", b"\xe8\xff\xe8\xff"), id="tag_not_utf8"),
+    ],
+)
+async def test_playable_video_keeps_the_times_of_its_frames(video: bytes) -> None:
+    result = await convert_media(video)
+
+    assert read_frame_times(result.content) == pytest.approx([0, 0.1, 0.2, 0.3, 0.4])
+
+
+@pytest.mark.parametrize(
+    ("rotation_degrees", "expected_top_left_channel"), [(0, "blue"), (-90, "red")]
+)
+async def test_thumbnail_of_mirrored_video_is_mirrored(
+    rotation_degrees: int, expected_top_left_channel: str
+) -> None:
+    result = await convert_media(build_video(rotation_degrees=rotation_degrees, is_mirrored=True))
+
+    thumbnail = Image.open(BytesIO(result.thumbnail))
+    assert get_dominant_channel(thumbnail, x=0, y=0) == expected_top_left_channel
+
+
+async def test_thumbnail_of_anamorphic_video_has_its_display_shape() -> None:
+    result = await convert_media(build_video(pixel_aspect_ratio=Fraction(3, 2)))
+
+    assert Image.open(BytesIO(result.thumbnail)).size == (WIDTH * 1.5, HEIGHT)
+
+
+@pytest.mark.parametrize(
+    "transfer_function", [ColorTrc.ARIB_STD_B67, ColorTrc.SMPTE2084], ids=["hlg", "pq"]
+)
+async def test_thumbnail_of_red_hdr_video_is_red(transfer_function: ColorTrc) -> None:
+    result = await convert_media(build_red_hdr_video(transfer_function))
+
+    assert Image.open(BytesIO(result.thumbnail)).getpixel((0, 0)) == pytest.approx(
+        (255, 0, 0), abs=35
+    )

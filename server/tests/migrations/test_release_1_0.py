@@ -11,6 +11,7 @@ from app.core.config import Settings
 from app.factory import create_app
 from app.mail.smtp import SmtpMailer
 from app.models.billing_request import BillingRequestState
+from app.storage.availability import initialize_storage
 from app.storage.file_storage import DiskFileStorage
 from tests.migrations.release_1_0 import create_release_1_0_database, get_id, query_rows
 from tests.support.app_fixtures import build_client
@@ -50,6 +51,7 @@ async def upgraded_app(
         file_storage=DiskFileStorage(media_directory),
         mailer=SmtpMailer(settings),
     )
+    await initialize_storage(app.state.session_factory, app.state.file_storage)
     yield app
     await app.state.engine.dispose()
 

@@ -10,11 +10,12 @@ from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.config import Settings
+from app.models.attachment import AttachmentState
 from app.models.job import Job
 from app.models.project import Project
 from app.models.sign_in import SignInCode
 from app.models.user import User
-from tests.attachments.factories import post_attachment
+from tests.attachments.factories import create_attachments
 from tests.auth.sign_in import EMAIL, INCORRECT_CODE, post_code_request, verify_code
 from tests.billing.calls import post_request
 from tests.jobs.factories import create_done_job
@@ -85,10 +86,16 @@ async def test_provider_sends_100_invite_emails_across_projects(
     assert statuses == {201: 5, 429: 15}
 
 
-async def test_job_gets_10_attachments(client: AsyncClient, job: Job) -> None:
-    statuses = await count_statuses(post_attachment(client, job) for _ in range(20))
+async def test_job_gets_10_attachments(
+    client: AsyncClient, session: AsyncSession, provider: User, job: Job
+) -> None:
+    uploads = await create_attachments(session, job, provider, 20, state=AttachmentState.UPLOADING)
 
-    assert statuses == {201: 10, 409: 10}
+    statuses = await count_statuses(
+        client.post(f"/attachments/{upload.id}/confirm") for upload in uploads
+    )
+
+    assert statuses == {200: 10, 409: 10}
 
 
 @pytest.mark.usefixtures("customer")
