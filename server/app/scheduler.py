@@ -7,6 +7,7 @@ from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from app.account_deletion.purge import purge_deleted_accounts
 from app.attachments.uploads import delete_failed_attachments, fail_expired_uploads
 from app.billing.reminders import send_automatic_reminders
 from app.core.config import Settings
@@ -22,6 +23,7 @@ from app.storage.file_storage import FileStorage
 
 EMAIL_INTERVAL_SECONDS = 10
 REMINDER_INTERVAL_SECONDS = 60
+PURGE_INTERVAL_SECONDS = 60
 CLEANUP_INTERVAL_SECONDS = 300
 
 
@@ -36,6 +38,7 @@ async def run_scheduler(
     email_delay_seconds = settings.notification_email_delay_seconds
     email_task = partial(send_due_emails, session_factory, mailer, email_delay_seconds)
     reminder_task = partial(send_automatic_reminders, session_factory)
+    purge_task = partial(purge_deleted_accounts, session_factory, file_storage)
     cleanup_tasks = (
         partial(delete_expired_rows, session_factory),
         partial(fail_expired_uploads, session_factory, file_storage),
@@ -49,6 +52,7 @@ async def run_scheduler(
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(email_task, "interval", seconds=EMAIL_INTERVAL_SECONDS)
     scheduler.add_job(reminder_task, "interval", seconds=REMINDER_INTERVAL_SECONDS)
+    scheduler.add_job(purge_task, "interval", seconds=PURGE_INTERVAL_SECONDS)
     for cleanup_task in cleanup_tasks:
         scheduler.add_job(cleanup_task, "interval", seconds=CLEANUP_INTERVAL_SECONDS)
 

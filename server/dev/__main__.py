@@ -27,6 +27,7 @@ from dev.smtp_catcher import LOOPBACK_HOST, SmtpCatcher, print_email
 ALL_INTERFACES = "0.0.0.0"
 SHUTDOWN_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 SHUTDOWN_TIMEOUT_SECONDS = 2
+MAX_FRAME_BYTES = 4096
 
 
 def parse_arguments() -> Namespace:
@@ -73,6 +74,7 @@ def run_dev_server(arguments: Namespace) -> None:
             create_dev_app(settings),
             log_level="warning",
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+            ws_max_size=MAX_FRAME_BYTES,
         )
         uvicorn.Server(config).run([api_socket])
 

@@ -60,12 +60,13 @@ def migrate_database(database_url: str, revision: str = "head") -> None:
 
 
 @contextmanager
-def create_temporary_database(name_prefix: str, revision: str = "head") -> Iterator[str]:
-    """Yield the URL of an empty database at `revision`, on the server of `DATABASE_URL`."""
+def create_temporary_database(name_prefix: str, revision: str | None = "head") -> Iterator[str]:
+    """Yield the URL of a new database beside `DATABASE_URL`, migrated to `revision` if given."""
     database_url = _replace_database_name(get_database_url(), f"{name_prefix}_{uuid4().hex[:12]}")
     create_database_if_missing(database_url)
     try:
-        migrate_database(database_url, revision)
+        if revision is not None:
+            migrate_database(database_url, revision)
         yield database_url
     finally:
         drop_database(database_url)

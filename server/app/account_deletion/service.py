@@ -1,29 +1,21 @@
-"""Deletes an account with its data in every domain."""
+"""Erases an account's identity and ends all access. `purge` deletes its data afterwards."""
 
-from collections.abc import Sequence
-from uuid import UUID
-
-from sqlalchemy import union
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.events.publishing import delete_like_notifications, publish_change, publish_session_end
-from app.models.attachment import Attachment
-from app.models.job import Job
-from app.models.membership import Membership
+from app.core.clock import get_current_time
+from app.events.publishing import publish_change, publish_session_end
+from app.models.membership import Membership, MembershipStatus
 from app.models.project import Project
-from app.models.sign_in import SignInCode
+from app.models.sign_in import SessionToken, SignInCode
 from app.models.user import User
 from app.projects.access import select_visible_project_ids
-from app.storage.deletion import commit_and_delete_files
-from app.storage.file_storage import FileStorage
 
 
-async def delete_account(session: AsyncSession, file_storage: FileStorage, user: User) -> None:
-    """Delete the account and commit, then delete its files.
+async def delete_account(session: AsyncSession, user: User) -> None:
+    """Mark the account for purging, and free its address for a new account.
 
-    Foreign keys delete the user's projects, memberships, comments, likes, attachments and
-    sessions, and set the actor of the user's answers in other projects to null.
+    The time taken grows with the user's projects, but not with their jobs.
     """
     # Locking in id order keeps two concurrent deletions from deadlocking.
     project_ids = await session.exec(
@@ -32,22 +24,27 @@ async def delete_account(session: AsyncSession, file_storage: FileStorage, user:
     for project_id in project_ids:
         await publish_change(session, project_id)
     await publish_session_end(session, user.id)
-    attachment_ids = await _list_account_attachment_ids(session, user.id)
 
+    await session.exec(delete(SessionToken).where(col(SessionToken.user_id) == user.id))
     await session.exec(delete(SignInCode).where(col(SignInCode.email) == user.email))
+    # Unique, and refused as input because .invalid is a reserved domain.
+    erased_email = f"{user.id}@deleted.invalid"
+    await _end_memberships(session, user, erased_email)
+    user.email = erased_email
+    user.display_name = ""
+    user.phone_number = None
+    user.notifications_enabled = False
+    user.deleted_at = get_current_time()
+
+
+async def _end_memberships(session: AsyncSession, user: User, erased_email: str) -> None:
+    owned_project_ids = select(Project.id).where(Project.owner_id == user.id)
+    await session.exec(delete(Membership).where(col(Membership.project_id).in_(owned_project_ids)))
+    # The user's own memberships tell the purge which projects hold the user's contributions.
+    await session.exec(
+        update(Membership)
+        .where(col(Membership.user_id) == user.id)
+        .values(email=erased_email, status=MembershipStatus.REMOVED)
+    )
     # An invite that never became active holds the address without a user_id.
     await session.exec(delete(Membership).where(col(Membership.email) == user.email))
-    await delete_like_notifications(session, user.id)
-    await session.exec(delete(User).where(col(User.id) == user.id))
-    await commit_and_delete_files(session, file_storage, attachment_ids)
-
-
-async def _list_account_attachment_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
-    """Return the ids of a user's own attachments and of all attachments in the user's projects."""
-    uploaded_ids = select(col(Attachment.id)).where(col(Attachment.uploader_id) == user_id)
-    owned_project_ids = select(col(Project.id)).where(col(Project.owner_id) == user_id)
-    ids_in_owned_projects = (
-        select(col(Attachment.id)).join(Job).where(col(Job.project_id).in_(owned_project_ids))
-    )
-    attachment_ids = union(uploaded_ids, ids_in_owned_projects).subquery()
-    return (await session.exec(select(attachment_ids.c.id))).all()

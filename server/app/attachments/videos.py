@@ -24,8 +24,6 @@ HDR_TRANSFER_FUNCTIONS = (ColorTrc.SMPTE2084, ColorTrc.ARIB_STD_B67)
 FULL_DISK_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 QUICKTIME_MIME = "video/quicktime"
 
-MediaStream = av.VideoStream | av.AudioStream
-
 
 def decode_first_frame(source_path: Path, mime: str) -> Image.Image:
     """Return the first frame as a player shows it, no larger than a thumbnail.
@@ -124,11 +122,11 @@ def _check_video_stream(container: InputContainer) -> None:
         raise ApiError(ErrorCode.UNSUPPORTED_MEDIA_TYPE, message)
 
 
-def _list_media_streams(container: InputContainer) -> list[MediaStream]:
+def _list_media_streams(container: InputContainer) -> list[av.VideoStream | av.AudioStream]:
     return [container.streams.video[0], *filter(_has_known_codec, container.streams.audio)]
 
 
-def _demux_packets(container: InputContainer) -> Iterator["av.Packet[MediaStream]"]:
+def _demux_packets(container: InputContainer) -> Iterator["av.Packet[av.stream.Stream]"]:
     # `demux` ends with one empty packet per stream, which only flushes a decoder.
     packets = container.demux(*_list_media_streams(container))
     return (packet for packet in packets if packet.size > 0)

@@ -1,6 +1,7 @@
 """The application under test, its services, and in-process HTTP clients."""
 
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
+from pathlib import Path
 
 import pytest
 from fastapi import FastAPI
@@ -13,6 +14,7 @@ from app.factory import create_app
 from app.mail.mailer import Email
 from app.mail.smtp import SmtpMailer
 from app.models.user import User
+from app.storage.file_storage import DiskFileStorage
 from dev.smtp_catcher import LOOPBACK_HOST, SmtpCatcher
 from tests.attachments.in_memory_storage import InMemoryFileStorage
 from tests.support.database import POOL_SIZE
@@ -82,6 +84,16 @@ def app(
     shared_app.state.file_storage = file_storage
     shared_app.state.mailer = SmtpMailer(settings)
     return shared_app
+
+
+@pytest.fixture
+async def media_directory(app: FastAPI, tmp_path: Path) -> Path:
+    """Make the application store files on disk, and return their directory."""
+    directory = tmp_path / "media"
+    directory.mkdir()
+    app.state.file_storage = DiskFileStorage(directory)
+    await app.state.file_storage.initialize(stored_keys=[])
+    return directory
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ import signal
 import subprocess
 import sys
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from functools import cached_property
 from pathlib import Path
@@ -17,6 +17,7 @@ from httpx import AsyncClient, Limits
 from app.core.config import Settings
 from dev.databases import SERVER_DIRECTORY
 from dev.smtp_catcher import LOOPBACK_HOST
+from tests.support.documentation import read_code_block
 from tests.support.network import is_port_open
 from tests.support.polling import wait_until
 
@@ -27,6 +28,7 @@ REQUEST_TIMEOUT_SECONDS = 120
 
 @dataclass(frozen=True)
 class ServerProcess:
+    process: asyncio.subprocess.Process
     log_path: Path
 
     @cached_property
@@ -82,24 +84,31 @@ async def run_server_process(
     log_directory: Path,
     entry_point: str = "app.main:app",
     worker_count: int = WORKER_COUNT,
+    server_directory: Path = SERVER_DIRECTORY,
 ) -> AsyncIterator[ServerProcess]:
-    server = ServerProcess(log_directory / "server.log")
+    """Run uvicorn with the options of the manual's start command."""
+    _executable, _entry_point, *documented_options = read_code_block(
+        "deployment.md", "uvicorn"
+    ).split()
+    log_path = log_directory / "server.log"
     arguments = [
+        *documented_options,
         f"--host={LOOPBACK_HOST}",
         "--port=0",
         f"--workers={worker_count}",
         # On a loaded machine, the default makes uvicorn replace a worker that is still starting.
         f"--timeout-worker-healthcheck={START_TIMEOUT_SECONDS}",
     ]
-    with server.log_path.open("w") as log_file:
+    with log_path.open("w") as log_file:
         process = await asyncio.create_subprocess_exec(
             *[sys.executable, "-m", "uvicorn", entry_point, *arguments],
-            cwd=SERVER_DIRECTORY,
+            cwd=server_directory,
             env=build_environment(settings),
             stdout=log_file,
             stderr=subprocess.STDOUT,
             start_new_session=True,
         )
+    server = ServerProcess(process, log_path)
     try:
         await server.wait_for_log_text("Application startup complete", count=worker_count)
         await server.wait_for_log_text("Uvicorn running on")
@@ -107,5 +116,6 @@ async def run_server_process(
         yield server
     finally:
         # The new session's process group holds only this server and its workers.
-        os.killpg(process.pid, signal.SIGKILL)
+        with suppress(ProcessLookupError):
+            os.killpg(process.pid, signal.SIGKILL)
         await process.wait()
