@@ -23,6 +23,7 @@ from pydantic.json_schema import SkipJsonSchema
 from app.core.contacts import extract_email_address
 
 MAX_REASON_LENGTH = 500
+MAX_INPUT_ITEMS = 1000
 MAX_AMOUNT_INTEGER_DIGITS = 8
 AMOUNT_DECIMAL_DIGITS = 2
 AMOUNT_INPUT_PATTERN = (
@@ -96,6 +97,16 @@ def _reject_null(value: object) -> object:
         raise ValueError("field may be omitted but must not be null")
     return value
 
+
+def check_item_count(value: object) -> object:
+    if isinstance(value, list | dict) and len(value) > MAX_INPUT_ITEMS:
+        raise ValueError(f"item_count={len(value)} exceeds {MAX_INPUT_ITEMS=}")
+    return value
+
+
+# Marks a list, set or dict of a request. Pydantic applies `max_length` only after it has
+# validated the items, and keeps about a kilobyte for each invalid one.
+BOUNDED_INPUT = BeforeValidator(check_item_count)
 
 # Trimmed before its length is checked. PostgreSQL cannot store U+0000.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
