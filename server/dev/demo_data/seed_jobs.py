@@ -75,8 +75,10 @@ async def _seed_photo(context: SeedContext, job_id: UUID, photo: DemoPhoto) -> N
     body = AttachmentCreate(id=uuid4(), mime="image/jpeg", size_bytes=len(content))
     source = nullcontext(BytesIO(content))
     async with context.open_session_at(photo.at) as session:
-        await create_attachment(session, user, job_id, body)
-        await upload_attachment_content(session, context.file_storage, user, body.id, source)
+        await create_attachment(session, context.settings, user, job_id, body)
+        await upload_attachment_content(
+            session, context.settings, context.file_storage, user, body.id, source
+        )
         await confirm_attachment(session, user, body.id)
 
 
