@@ -26,6 +26,8 @@ export const sizes = {
   iconBox: 42,
   avatar: 36,
   fab: 60,
+  /** From the top of the safe area to below a header's Back or Close button. */
+  headerArea: 84,
 } as const;
 
 /** Values for the `boxShadow` style. */

@@ -58,6 +58,7 @@ export { PageSection } from "./layout/PageSection";
 export { PullToRefresh } from "./layout/PullToRefresh";
 export { Screen } from "./layout/Screen";
 export { useListContentStyle } from "./layout/useListContentStyle";
+export { VirtualList } from "./layout/VirtualList";
 
 export { ActionSheet, type SheetAction } from "./overlays/ActionSheet";
 export { BottomSheet } from "./overlays/BottomSheet";

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,7 +6,14 @@ import { StyleSheet, View } from "react-native";
 import { ProjectRow } from "@/features/projects/components/ProjectRow";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
-import { AppIcon, CardListItem, ListRow, TonalIcon, useListContentStyle } from "@/shared/ui";
+import {
+  AppIcon,
+  CardListItem,
+  ListRow,
+  TonalIcon,
+  useListContentStyle,
+  VirtualList,
+} from "@/shared/ui";
 
 type ListItem = ProjectRead | "archiveToggle";
 
@@ -57,7 +64,7 @@ export function ProjectList({ projects, ...listProps }: ProjectListProps): React
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       data={items}
       renderItem={renderItem}

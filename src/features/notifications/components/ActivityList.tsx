@@ -1,9 +1,15 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { NotificationRead } from "@/shared/api/schema.generated";
-import { CardListItem, PullToRefresh, SectionHeader, useListContentStyle } from "@/shared/ui";
+import {
+  CardListItem,
+  PullToRefresh,
+  SectionHeader,
+  useListContentStyle,
+  VirtualList,
+} from "@/shared/ui";
 import { useRerenderEveryMinute } from "@/shared/utils/useRerenderEveryMinute";
 
 import { type ActivityItem, buildActivityItems } from "../activityItems";
@@ -47,7 +53,7 @@ export function ActivityList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={buildActivityItems(notifications)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

@@ -6,7 +6,7 @@ import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { NotificationRead } from "@/shared/api/schema.generated";
-import { colors, radii, shadows, spacing, TRANSITION_DURATION_MS } from "@/shared/theme";
+import { colors, radii, shadows, sizes, spacing, TRANSITION_DURATION_MS } from "@/shared/theme";
 import { AppText, IconButton, Touchable } from "@/shared/ui";
 
 import { formatPreview } from "../formatPreview";
@@ -41,7 +41,7 @@ export function NotificationBanner({
       <Animated.View
         role="alert"
         entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
-        style={[styles.banner, { top: Math.max(insets.top, spacing.small) }]}
+        style={[styles.banner, { top: insets.top + sizes.headerArea }]}
       >
         <Touchable role="link" onPress={onPress} style={styles.content}>
           <NotificationIcon kind={notification.kind} />

@@ -47,6 +47,17 @@ describe("a push in the foreground", () => {
     expect(queryBanner()).toBeNull();
   });
 
+  test("waits until an open sheet closes", async () => {
+    const services = await renderRegisteredApp();
+    await pressButton("New project");
+    await firePushMessage(services, pushFrame);
+    expect(queryBanner()).toBeNull();
+
+    await pressButton("Close");
+
+    expect(queryBanner()).toBeOnTheScreen();
+  });
+
   test("opens its job from the banner", async () => {
     const services = await renderRegisteredApp();
     await firePushMessage(services, pushFrame);

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { useIsModalOpen } from "@/shared/ui";
+
 import { useBannerNotification } from "../useBannerNotification";
 import { useFirstPermissionPrompt } from "../useFirstPermissionPrompt";
 import { useLiveUpdates } from "../useLiveUpdates";
@@ -16,8 +18,10 @@ export function NotificationHost(): ReactElement | null {
   useFirstPermissionPrompt();
   const { notification, dismissBanner } = useBannerNotification();
   const openNotification = useOpenNotification();
+  const isModalOpen = useIsModalOpen();
 
-  if (!notification) return null;
+  // The banner waits for an open sheet, whose Close button can be at any height.
+  if (!notification || isModalOpen) return null;
 
   return (
     <NotificationBanner

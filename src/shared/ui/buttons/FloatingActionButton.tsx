@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { type ReactElement, use } from "react";
 import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,7 +21,9 @@ export function FloatingActionButton({
   label,
   onPress,
 }: FloatingActionButtonProps): ReactElement {
-  const bottom = useSafeAreaInsets().bottom + spacing.page;
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottom = spacing.page + (isAboveTabBar ? 0 : insets.bottom);
   useToastInset(bottom + sizes.fab);
 
   return (

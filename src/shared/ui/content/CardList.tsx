@@ -9,7 +9,7 @@ interface CardListProps {
   children: ReactNode;
 }
 
-/** A card of a few rows with dividers. A long list uses FlashList with `CardListItem`. */
+/** A card of a few rows with dividers. A long list uses `VirtualList` with `CardListItem`. */
 export function CardList({ children }: CardListProps): ReactElement {
   const rows = Children.toArray(children);
 

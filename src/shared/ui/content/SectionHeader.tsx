@@ -9,7 +9,7 @@ interface SectionHeaderProps {
   title: string;
   /** A `TextButton` or a caption. */
   action?: ReactNode;
-  /** Set it in a FlashList, whose items have no gap between them. */
+  /** Set it in a `VirtualList`, whose items have no gap between them. */
   inList?: boolean;
 }
 

@@ -5,6 +5,7 @@ import { colors, COMPACT_MAX_FONT_SCALE, radii, shadows, spacing } from "@/share
 
 import { AppText } from "../base/AppText";
 import { Touchable } from "../base/Touchable";
+import { useIsCompactLayout } from "../base/useIsCompactLayout";
 import { CountBadge } from "../content/CountBadge";
 
 interface SegmentedControlProps<Value extends string> {
@@ -21,6 +22,8 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isCompactLayout = useIsCompactLayout();
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -32,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompactLayout && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -57,15 +60,19 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: "row",
+    flexWrap: "wrap",
     borderRadius: radii.input,
     backgroundColor: colors.surfaceVariant,
   },
+  // A segment is at least as wide as its label, and wraps to the next line if it does not fit.
   target: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     padding: spacing.tiny,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceVariant,
   },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     minHeight: 38,
@@ -73,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.tiny,
+    paddingHorizontal: spacing.tiny,
     borderRadius: radii.input - spacing.tiny,
   },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.segment },

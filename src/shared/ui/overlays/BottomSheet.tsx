@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { spacing } from "@/shared/theme";
+
 import { ModalLayer } from "./ModalLayer";
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
 
@@ -14,6 +16,7 @@ export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): React
     <ModalLayer
       visible={visible}
       transition="slide"
+      toastOffset={spacing.tiny}
       onDismiss={panelProps.onClose}
       style={styles.layer}
     >

@@ -56,7 +56,12 @@ export function ConfirmDialog({
   }
 
   return (
-    <ModalLayer visible={visible} onDismiss={handleDismiss} style={styles.layer}>
+    <ModalLayer
+      visible={visible}
+      toastOffset={spacing.tiny}
+      onDismiss={handleDismiss}
+      style={styles.layer}
+    >
       <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, { maxHeight }]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.icon}>

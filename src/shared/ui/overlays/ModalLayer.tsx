@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode
 import { Keyboard } from "react-native";
 import { Portal } from "react-native-paper";
 
-import { TRANSITION_DURATION_MS } from "@/shared/theme";
+import { sizes, TRANSITION_DURATION_MS } from "@/shared/theme";
 import { dismissToast, expireToastAction } from "@/shared/toast/toastStore";
 
 import { registerOpenModal } from "./modalStore";
@@ -11,6 +11,8 @@ import { ModalTransition, type ModalTransitionProps } from "./ModalTransition";
 
 interface ModalLayerProps extends Omit<ModalTransitionProps, "isOpen"> {
   visible: boolean;
+  /** Where a toast appears below the top of the safe area. By default it clears a header. */
+  toastOffset?: number;
 }
 
 /** Returns `children` while open, their last value during the closing transition, and then null. */
@@ -36,6 +38,7 @@ function useRetainedChildren(children: ReactNode, isOpen: boolean): ReactNode {
 /** The base of sheets and dialogs. The portal mounts on opening, so the newest layer is on top. */
 export function ModalLayer({
   visible,
+  toastOffset = sizes.headerArea,
   onDismiss,
   children,
   ...transitionProps
@@ -49,14 +52,14 @@ export function ModalLayer({
       return undefined;
     }
     Keyboard.dismiss();
-    // An earlier toast would move to the top of the screen, over a tall sheet's title.
+    // An earlier toast would move to the top of the screen and seem to concern this layer.
     dismissToast();
-    const unregisterModal = registerOpenModal();
+    const unregisterModal = registerOpenModal({ toastOffset });
     return () => {
       Keyboard.dismiss();
       unregisterModal();
     };
-  }, [isOpen]);
+  }, [isOpen, toastOffset]);
 
   function handleDismiss(): void {
     expireToastAction();

@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 
 import { colors, COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from "@/shared/theme";
 
+import { useToastHeight } from "./modalStore";
 import { useDragToClose } from "./useDragToClose";
 import { AppText } from "../base/AppText";
 import { IconButton } from "../buttons/IconButton";
@@ -38,7 +39,9 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
-  const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - spacing.gap;
+  // A tall sheet ends below the toast, which would otherwise cover its Close button.
+  const topMargin = useSafeAreaInsets().top + useToastHeight() + spacing.gap;
+  const maxHeight = useSafeAreaFrame().height - topMargin;
   const bottomPadding = useBottomPadding();
   const { dragGesture, dragOffset } = useDragToClose(onClose);
   // keyboardOffset runs from 0 to the negated height of the keyboard.

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, spacing, TRANSITION_DURATION_MS } from "@/shared/theme";
 import { dismissToast, useCurrentToast, useToastAction } from "@/shared/toast/toastStore";
 
-import { useIsModalOpen } from "./modalStore";
-import { useMaxToastInset } from "./useToastInset";
+import { setToastHeight, useTopModal } from "./modalStore";
+import { useTotalToastInset } from "./useToastInset";
 import { AppText } from "../base/AppText";
 import { SplitRow } from "../base/SplitRow";
 import { TextButton } from "../buttons/TextButton";
@@ -21,9 +21,9 @@ const MIN_MESSAGE_WIDTH = 150;
 export function Toast(): ReactElement | null {
   const toast = useCurrentToast();
   const action = useToastAction();
-  const isModalOpen = useIsModalOpen();
+  const topModal = useTopModal();
   const safeAreaInsets = useSafeAreaInsets();
-  const toastInset = useMaxToastInset();
+  const toastInset = useTotalToastInset();
 
   useEffect(() => {
     if (toast) {
@@ -43,8 +43,8 @@ export function Toast(): ReactElement | null {
     return null;
   }
 
-  const position = isModalOpen
-    ? { top: safeAreaInsets.top + spacing.gap }
+  const position = topModal
+    ? { top: safeAreaInsets.top + topModal.toastOffset }
     : { bottom: Math.max(toastInset, safeAreaInsets.bottom) + spacing.gap };
   const actionButton = action && (
     <TextButton
@@ -60,11 +60,15 @@ export function Toast(): ReactElement | null {
 
   return (
     <KeyboardStickyView
-      enabled={!isModalOpen}
+      enabled={!topModal}
       style={[styles.container, position, !action && styles.nonInteractive]}
     >
       <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)}>
-        <View role="status" style={styles.toast}>
+        <View
+          role="status"
+          onLayout={(event) => setToastHeight(event.nativeEvent.layout.height)}
+          style={styles.toast}
+        >
           <SplitRow end={actionButton} minStartWidth={MIN_MESSAGE_WIDTH}>
             <AppText variant="bodySmall" color="inverseOnSurface">
               {toast.message}

@@ -4,7 +4,7 @@ import { create } from "zustand";
 
 const useInsetStore = create<{ insets: { height: number }[] }>(() => ({ insets: [] }));
 
-/** Keeps toasts out of the bottom `height` points of the window while the screen is focused. */
+/** Raises toasts by `height` points while the screen is focused. */
 export function useToastInset(height: number): void {
   const isScreenFocused = useIsFocused();
 
@@ -21,6 +21,6 @@ export function useToastInset(height: number): void {
   }, [height, isScreenFocused]);
 }
 
-export function useMaxToastInset(): number {
-  return useInsetStore(({ insets }) => Math.max(0, ...insets.map(({ height }) => height)));
+export function useTotalToastInset(): number {
+  return useInsetStore(({ insets }) => insets.reduce((total, { height }) => total + height, 0));
 }
