@@ -1,22 +1,32 @@
 import type { ProjectRead } from "@/shared/api/schema.generated";
 
-import { getOtherPartyName } from "./getOtherPartyName";
+const COMBINING_MARK_PATTERN = /\p{M}/gu;
+const APOSTROPHE_PATTERN = /['’‘`´ʼ]/g;
+const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+/** Letters that Unicode does not decompose, as PostgreSQL's `unaccent` writes them in a job search. */
+const PLAIN_LETTERS: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", đ: "d", ł: "l" };
 
 function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(COMBINING_MARK_PATTERN, "")
-    .replaceAll("’", "'")
-    .toLowerCase();
+  const baseText = text.normalize("NFKD").toLowerCase().replace(COMBINING_MARK_PATTERN, "");
+  return Array.from(baseText, (letter) => PLAIN_LETTERS[letter] ?? letter).join("");
 }
 
-/** Matches the name and the other party, ignoring case, accents and the shape of an apostrophe. */
+function buildSearchableText({ name, customerCompany, owner, role }: ProjectRead): string {
+  const providerName = role === "customer" ? owner.displayName : null;
+  const text = [name, customerCompany, providerName].join(" ");
+  return normalizeSearchText(text.replace(APOSTROPHE_PATTERN, ""));
+}
+
+/** Returns the projects that hold every word of `searchText`, whatever its case and accents. */
 export function searchProjects(projects: ProjectRead[], searchText: string): ProjectRead[] {
-  const searchTerm = normalizeSearchText(searchText.trim());
+  const words = normalizeSearchText(searchText.replace(APOSTROPHE_PATTERN, " ")).match(
+    WORD_PATTERN,
+  );
+  if (!words) return [];
+
   return projects.filter((project) => {
-    const searchableText = [project.name, getOtherPartyName(project)].join(" ");
-    return normalizeSearchText(searchableText).includes(searchTerm);
+    const searchableText = buildSearchableText(project);
+    return words.every((word) => searchableText.includes(word));
   });
 }

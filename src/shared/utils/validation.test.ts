@@ -17,8 +17,24 @@ it.each([
   ["d'angelo+work@example.co.uk", true],
   ["info@caffè.it", true],
   ["mario@example", false],
+  ["Anna <anna@example.com>, Luca <luca@example.com>", false],
+  ["anna@example.com, Luca <luca@example.com>", false],
   ["mario@example,com", false],
   ["mario rossi@example.com", false],
 ])("the email address %j is valid=%s", (email, isValid) => {
   expect(buildEmailSchema(t).safeParse(email).success).toBe(isValid);
+});
+
+it.each([
+  " Anna@Example.com ",
+  "Anna Neri <anna@example.com>",
+  '"Neri, Anna" <anna@example.com>;',
+  '"anna@example.com" <anna@example.com>',
+  "<anna@example.com>",
+  "anna@example.com\u200b",
+  "\u202aanna@example.com\u202c\u00a0",
+  "mailto:anna@example.com?subject=Hello",
+  "(anna@example.com).",
+])("the pasted text %j gives its address", (text) => {
+  expect(buildEmailSchema(t).parse(text)).toBe("anna@example.com");
 });

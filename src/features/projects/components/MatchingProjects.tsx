@@ -22,7 +22,7 @@ export function MatchingProjects({ searchText }: MatchingProjectsProps): ReactEl
   const [isExpanded, setIsExpanded] = useState(false);
   const projects = searchProjects(allProjects, searchText);
 
-  if (searchText === "" || projects.length === 0) return null;
+  if (projects.length === 0) return null;
 
   const visibleProjects = isExpanded ? projects : projects.slice(0, COLLAPSED_ROW_COUNT);
   return (
