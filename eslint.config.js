@@ -56,6 +56,17 @@ const layerZones = [
   ...buildOrderedZones("./src/shared", SHARED_ORDER, API_DEFINITIONS),
 ];
 
+// Node and Chromium have these built-ins, so only a phone would fail on them.
+const MISSING_HERMES_PROPERTIES = [
+  { property: "toSorted" },
+  { property: "formatToParts" },
+  { property: "formatRange" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }));
+
 module.exports = defineConfig([
   globalIgnores(["server", "**/dist", "**/.expo", "test-results", "**/*.generated.ts"]),
   expoConfig,
@@ -101,6 +112,7 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "import/no-restricted-paths": ["error", { zones: layerZones }],
+      "no-restricted-properties": ["error", ...MISSING_HERMES_PROPERTIES],
       "no-restricted-imports": [
         "error",
         { patterns: [{ group: ["@/shared/ui/*"], message: 'Import from "@/shared/ui".' }] },

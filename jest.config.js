@@ -21,9 +21,7 @@ const TRANSFORMED_PACKAGES = [
   "until-async",
 ];
 
-module.exports = {
-  preset: "jest-expo",
-  roots: ["<rootDir>/src", "<rootDir>/dev"],
+const projectConfig = {
   resolver: "react-native-worklets/jest/resolver",
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
@@ -36,5 +34,22 @@ module.exports = {
     "/node_modules/.+/lib/commonjs/.+\\.js$",
   ],
   setupFilesAfterEnv: ["<rootDir>/test/mockNativeModules.ts", "<rootDir>/test/setup.ts"],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...projectConfig,
+      displayName: "ios",
+      preset: "jest-expo",
+      roots: ["<rootDir>/src", "<rootDir>/dev"],
+    },
+    {
+      ...projectConfig,
+      displayName: "android",
+      preset: "jest-expo/android",
+      roots: ["<rootDir>/src/platform"],
+    },
+  ],
   testTimeout: 60_000,
 };

@@ -1,9 +1,12 @@
+import { isRunningInExpoGo } from "expo";
 import { Platform } from "react-native";
 
 import { i18n } from "@/shared/i18n/i18n";
 import { buildNotification } from "@test/factories";
 
 import { createLocalNotificationPresenter } from "./localNotificationPresenter";
+
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: jest.fn() }));
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
@@ -67,6 +70,13 @@ test("requestPermission creates the Android channel before the prompt", async ()
   const [channelOrder] = expoNotifications.setNotificationChannelAsync.mock.invocationCallOrder;
   const [promptOrder] = expoNotifications.requestPermissionsAsync.mock.invocationCallOrder;
   expect(channelOrder).toBeLessThan(promptOrder);
+});
+
+test("requestPermission prompts without a channel in Expo Go", async () => {
+  jest.mocked(isRunningInExpoGo).mockReturnValueOnce(true);
+
+  expect(await presenter.requestPermission()).toBe("granted");
+  expect(expoNotifications.setNotificationChannelAsync).not.toHaveBeenCalled();
 });
 
 test("the Android channel is named in the app's language", async () => {

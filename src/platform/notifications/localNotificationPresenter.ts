@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from "expo";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { z } from "zod";
@@ -30,7 +31,8 @@ function toPermission(
 
 /** Creates the channel, or renames it after a change of language. */
 async function updateAndroidChannel(): Promise<void> {
-  if (Platform.OS !== "android") return;
+  // In Expo Go the channel module can reject. Notifications then use the library's fallback channel.
+  if (Platform.OS !== "android" || isRunningInExpoGo()) return;
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: i18n.t("notifications.channelName"),
     importance: Notifications.AndroidImportance.HIGH,
