@@ -12,7 +12,7 @@ import { http, server } from "./server";
 export const MEGABYTE = 1024 * 1024;
 
 export function buildPickedMedia(overrides: Partial<PickedMedia> = {}): PickedMedia {
-  return { uri: `file:///${randomUUID()}`, mime: "image/jpeg", sizeBytes: MEGABYTE, ...overrides };
+  return { fileName: `${randomUUID()}.jpg`, mime: "image/jpeg", sizeBytes: MEGABYTE, ...overrides };
 }
 
 export function buildAttachments(count: number) {

@@ -19,6 +19,10 @@ export function createFakeMediaServices() {
       uploadFile: jest.fn(async (_request: UploadRequest) => ({ status: 204, body: "" })),
     },
     userFileStore: {
+      restoreFiles: async () => undefined,
+      listFileNames: jest.fn((): string[] => []),
+      getUri: (fileName: string) => `file:///${fileName}`,
+      readFile: async (fileName: string) => new TextEncoder().encode(`Content of ${fileName}`),
       hasFile: jest.fn().mockReturnValue(true),
       deleteFile: jest.fn(),
       deleteAllFiles: jest.fn(),

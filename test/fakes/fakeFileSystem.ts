@@ -10,7 +10,7 @@ const MIME_BY_EXTENSION: Record<string, string> = {
 const directoryUris = new Set<string>();
 
 export const fileSizeByUri = new Map<string, number>();
-export const Paths = { cache: { uri: "file:///cache" } };
+export const Paths = { cache: { uri: "file:///cache" }, document: { uri: "file:///documents" } };
 
 export function resetFileSystem() {
   fileSizeByUri.clear();
@@ -28,6 +28,10 @@ class Entry {
 
   constructor(...segments: (string | { uri: string })[]) {
     this.uri = segments.map((part) => (typeof part === "string" ? part : part.uri)).join("/");
+  }
+
+  get name() {
+    return basename(this.uri);
   }
 
   get exists() {
@@ -48,6 +52,14 @@ export class Directory extends Entry {
   create({ idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error(`uri=${this.uri} already exists`);
     directoryUris.add(this.uri);
+  }
+
+  list() {
+    const isChild = (uri: string) => dirname(uri) === this.uri;
+    return [
+      ...[...directoryUris].filter(isChild).map((uri) => new Directory(uri)),
+      ...[...fileSizeByUri.keys()].filter(isChild).map((uri) => new File(uri)),
+    ];
   }
 }
 

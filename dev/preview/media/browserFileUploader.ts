@@ -2,8 +2,8 @@ import type { FileUploader } from "@/shared/services/media";
 
 /** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
 export const browserFileUploader: FileUploader = {
-  async uploadFile({ media, destination, signal, onProgress }) {
-    const localResponse = await fetch(media.uri, { signal });
+  async uploadFile({ file, destination, signal, onProgress }) {
+    const localResponse = await fetch(file.uri, { signal });
     const form = new FormData();
     form.append("file", await localResponse.blob());
 

@@ -1,5 +1,7 @@
 import type { MediaPicker, MediaSource } from "@/shared/services/media";
 
+import { storeBrowserFile } from "./browserUserFileStore";
+
 /** Set this localStorage entry to any value to simulate a denied permission. */
 export const MEDIA_PERMISSION_DENIED_KEY = "benestare.dev.mediaPermissionDenied";
 
@@ -28,11 +30,13 @@ export const browserMediaPicker: MediaPicker = {
 
   async pickMedia(source) {
     const selectedFiles = await openFileChooser(source);
-    const files = selectedFiles.map((file) => ({
-      uri: URL.createObjectURL(file),
-      mime: file.type,
-      sizeBytes: file.size,
-    }));
+    const files = await Promise.all(
+      selectedFiles.map(async (file) => ({
+        fileName: await storeBrowserFile(file),
+        mime: file.type,
+        sizeBytes: file.size,
+      })),
+    );
     return { files, unreadableCount: 0 };
   },
 };

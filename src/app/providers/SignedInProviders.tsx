@@ -1,15 +1,21 @@
 import { useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
-import { createApiClient } from "@/shared/api/client";
-import { createQueryClient } from "@/shared/api/queryClient";
 import { createPersistOptions } from "@/shared/api/queryPersistence";
 import type { UserRead } from "@/shared/api/schema.generated";
 import { ApiClientContext } from "@/shared/api/useApiClient";
+import { startSessionQueue } from "@/shared/offline/startSessionQueue";
 import { useServices } from "@/shared/services/useServices";
-import { expireSession, type Session } from "@/shared/session/sessionStore";
-import { CurrentUserContext, SessionContext } from "@/shared/session/useSession";
+import { createSessionClients } from "@/shared/session/sessionClients";
+import type { Session } from "@/shared/session/sessionStore";
+import {
+  CurrentUserContext,
+  SessionClientsContext,
+  useSessionClients,
+} from "@/shared/session/useSession";
+
+import { useRestoreUserFiles } from "./useRestoreUserFiles";
 
 interface SignedInProvidersProps {
   session: Session;
@@ -17,38 +23,36 @@ interface SignedInProvidersProps {
   children: ReactNode;
 }
 
-/** Each session has its own API client and query cache, so no data passes to the next user. */
 export function SignedInProviders({
   session,
   user,
   children,
 }: SignedInProvidersProps): ReactElement {
-  const { apiUrl, crashReporter, tokenStore } = useServices();
-  const { token, signal } = session;
-  const [apiClient] = useState(() => createApiClient({ apiUrl, token, signal }));
-  const [persistOptions] = useState(() => createPersistOptions(user.id, signal));
-  const [queryClient] = useState(() =>
-    createQueryClient({
-      signal,
-      onUnauthenticated: () => void expireSession(tokenStore),
-      onUnexpectedError: crashReporter.reportError,
-    }),
-  );
+  const services = useServices();
+  const [clients] = useState(() => createSessionClients(services, session));
+  const [persistOptions] = useState(() => createPersistOptions(user.id, session.signal));
 
   return (
-    <SessionContext value={session}>
+    <SessionClientsContext value={clients}>
       <CurrentUserContext value={user}>
-        <ApiClientContext value={apiClient}>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-            <AfterCacheRestore>{children}</AfterCacheRestore>
+        <ApiClientContext value={clients.api}>
+          <PersistQueryClientProvider client={clients.queryClient} persistOptions={persistOptions}>
+            <AfterRestore>{children}</AfterRestore>
           </PersistQueryClientProvider>
         </ApiClientContext>
       </CurrentUserContext>
-    </SessionContext>
+    </SessionClientsContext>
   );
 }
 
-/** Delays the first render until the cache is read, so cached screens show no skeleton. */
-function AfterCacheRestore({ children }: { children: ReactNode }): ReactNode {
-  return useIsRestoring() ? null : children;
+/** Delays the first render and the queue until the saved cache and files are available. */
+function AfterRestore({ children }: { children: ReactNode }): ReactNode {
+  const clients = useSessionClients();
+  const isCacheRestored = !useIsRestoring();
+  const areFilesRestored = useRestoreUserFiles();
+  const isRestored = isCacheRestored && areFilesRestored;
+
+  useEffect(() => (isRestored ? startSessionQueue(clients) : undefined), [isRestored, clients]);
+
+  return isRestored ? children : null;
 }

@@ -23,7 +23,7 @@ export function toMegabytes(sizeBytes: number): number {
 }
 
 function getFileRefusal(file: PickedMedia, t: TFunction): string | null {
-  if (!SUPPORTED_MIMES.includes(file.mime)) return t("attachments.refusals.unsupportedFormat");
+  if (!SUPPORTED_MIMES.includes(file.mime)) return t("errors.codes.unsupported_media_type");
   const megabytes = toMegabytes(file.sizeBytes);
   if (megabytes <= MAX_ATTACHMENT_MEGABYTES) return null;
   return t(`attachments.${getMediaKind(file)}.tooLarge`, {

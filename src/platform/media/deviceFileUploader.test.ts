@@ -12,7 +12,7 @@ jest.mock("expo-file-system", () => ({
 }));
 
 const request: UploadRequest = {
-  media: { uri: "file:///photo.jpg", mime: "image/jpeg", sizeBytes: 800_000 },
+  file: { uri: "file:///photo.jpg", mime: "image/jpeg" },
   destination: { uri: "http://localhost/content", headers: { Authorization: "Bearer token" } },
   signal: new AbortController().signal,
   onProgress: jest.fn(),

@@ -14,12 +14,12 @@ const picker = jest.mocked(ImagePicker);
 const PHOTO_ASSET = { uri: "file:///cache/photo.heic", type: "image" } as const;
 const VIDEO_ASSET = { uri: "file:///cache/video.mov", type: "video" } as const;
 const CONVERTED_PHOTO = {
-  uri: "file:///cache/userFiles/converted.jpg",
+  fileName: "converted.jpg",
   mime: "image/jpeg",
   sizeBytes: 800_000,
 };
 const VIDEO = {
-  uri: "file:///cache/userFiles/video.mov",
+  fileName: "video.mov",
   mime: "video/quicktime",
   sizeBytes: 9_000_000,
 };
@@ -80,6 +80,19 @@ it.each([
 
   expect(picker.launchCameraAsync).toHaveBeenCalledWith(
     expect.objectContaining({ mediaTypes: [expectedType] }),
+  );
+});
+
+it.each([
+  ["library", "launchImageLibraryAsync"],
+  ["videoCamera", "launchCameraAsync"],
+] as const)("exports a video from %s as H.264", async (source, launcherName) => {
+  picker[launcherName].mockResolvedValue(CANCELLED);
+
+  await deviceMediaPicker.pickMedia(source, 1);
+
+  expect(picker[launcherName]).toHaveBeenCalledWith(
+    expect.objectContaining({ videoExportPreset: ImagePicker.VideoExportPreset.H264_960x540 }),
   );
 });
 

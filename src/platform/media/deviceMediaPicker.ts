@@ -7,16 +7,20 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerControllerQualityType,
+  VideoExportPreset,
 } from "expo-image-picker";
 import { Platform } from "react-native";
 
 import type { MediaPicker, MediaSource, PickedMedia } from "@/shared/services/media";
 
 import { convertPhoto } from "./convertPhoto";
-import { getOrCreateUserDirectory } from "../deviceUserFileStore";
+import { getOrCreateMediaDirectory } from "../deviceUserFileStore";
 
 // Keeps a typical recording under 25 MB. Android ignores `videoQuality` and records in full HD.
 const MAX_RECORDING_SECONDS = Platform.select({ ios: 45, android: 10 });
+// An iPhone's own HDR HEVC fills 25 MB in about 15 seconds, and may not play on Android.
+// Only iOS applies the preset.
+const VIDEO_EXPORT_PRESET = VideoExportPreset.H264_960x540;
 
 function launchPicker(source: MediaSource, maxCount: number): Promise<ImagePickerResult> {
   if (source === "library") {
@@ -25,13 +29,13 @@ function launchPicker(source: MediaSource, maxCount: number): Promise<ImagePicke
       allowsMultipleSelection: true,
       selectionLimit: maxCount,
       orderedSelection: true,
-      // Without this, iOS fails on a video that is stored only in iCloud.
-      shouldDownloadFromNetwork: true,
+      videoExportPreset: VIDEO_EXPORT_PRESET,
     });
   }
   return launchCameraAsync({
     mediaTypes: source === "videoCamera" ? ["videos"] : ["images"],
     videoQuality: UIImagePickerControllerQualityType.VGA640x480,
+    videoExportPreset: VIDEO_EXPORT_PRESET,
     videoMaxDuration: MAX_RECORDING_SECONDS,
   });
 }
@@ -56,9 +60,9 @@ async function prepareFile({ type, uri }: ImagePickerAsset): Promise<File> {
 /** Reads the size and type from the file, as the asset's own are optional or the original's. */
 async function storeAsset(asset: ImagePickerAsset): Promise<PickedMedia> {
   const file = await prepareFile(asset);
-  await file.move(getOrCreateUserDirectory());
+  await file.move(getOrCreateMediaDirectory());
   if (file.size === 0) throw new Error(`File at uri=${file.uri} is empty or unreadable`);
-  return { uri: file.uri, mime: getMime(file), sizeBytes: file.size };
+  return { fileName: file.name, mime: getMime(file), sizeBytes: file.size };
 }
 
 export const deviceMediaPicker: MediaPicker = {

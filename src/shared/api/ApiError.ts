@@ -1,7 +1,10 @@
 import type { ErrorCode } from "./schema.generated";
 
-/** The server's codes, plus `network_error` for a call that timed out or got no response. */
-export type ApiErrorCode = ErrorCode | "network_error";
+/**
+ * The server's codes, plus `network_error` for a call that timed out or did not reach the API, and
+ * `missing_file` for an upload whose file is no longer on the phone.
+ */
+export type ApiErrorCode = ErrorCode | "network_error" | "missing_file";
 
 const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
   "network_error",

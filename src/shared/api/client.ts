@@ -1,9 +1,18 @@
 import createClient, { type Client } from "openapi-fetch";
 
-import { ApiError } from "./ApiError";
+import { ApiError, type ApiErrorCode, hasErrorCode } from "./ApiError";
 import type { ErrorResponse, paths } from "./schema.generated";
+import { setServerReachable } from "./useIsServerReachable";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+const ERROR_CODE_BY_PROXY_STATUS: Record<number, ApiErrorCode> = {
+  413: "payload_too_large",
+  429: "rate_limited",
+  502: "network_error",
+  503: "network_error",
+  504: "network_error",
+};
 
 export type ApiClient = Client<paths>;
 
@@ -14,7 +23,7 @@ interface ApiClientOptions {
   signal?: AbortSignal;
 }
 
-interface ApiResult<Data> {
+export interface ApiResult<Data> {
   data?: Data;
   error?: unknown;
   response: Response;
@@ -25,11 +34,16 @@ export function buildAuthorizationHeaders(token: string): Record<string, string>
 }
 
 export function createApiClient({ apiUrl, token, signal }: ApiClientOptions): ApiClient {
-  function fetchWithTimeout(request: Request): Promise<Response> {
+  async function fetchWithTimeout(request: Request): Promise<Response> {
     const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    return fetch(request, {
-      signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
-    });
+    try {
+      return await fetch(request, {
+        signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
+      });
+    } catch (error) {
+      if (!signal?.aborted) setServerReachable(false);
+      throw error;
+    }
   }
 
   return createClient<paths>({
@@ -48,7 +62,7 @@ export function buildApiError(status: number, body: unknown, retryAfter?: string
   if (isErrorResponse(body)) {
     return new ApiError(body.code, body.message, retryAfter ? Number(retryAfter) : null);
   }
-  const code = status === 413 ? "payload_too_large" : "internal_error";
+  const code = ERROR_CODE_BY_PROXY_STATUS[status] ?? "internal_error";
   return new ApiError(code, `Response with status=${status} has no error code`);
 }
 
@@ -58,8 +72,11 @@ export async function unwrapResponse<Data>(call: Promise<ApiResult<Data>>): Prom
     throw new ApiError("network_error", `Request got no response: ${String(cause)}`);
   });
   if (!response.ok) {
-    throw buildApiError(response.status, error, response.headers.get("Retry-After"));
+    const apiError = buildApiError(response.status, error, response.headers.get("Retry-After"));
+    setServerReachable(!hasErrorCode(apiError, "network_error", "database_unavailable"));
+    throw apiError;
   }
+  setServerReachable(true);
   // openapi-fetch's result type does not narrow on `response.ok`.
   return data as Data;
 }

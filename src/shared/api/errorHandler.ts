@@ -56,7 +56,6 @@ export function handleFailedCall(
     options.onUnauthenticated?.();
     return;
   }
-  if (hasErrorCode(error, "membership_removed")) removeInactiveQueries(queryClient);
   if (isStaleDataError(error)) {
     // Refetching a query that is gone would fail again and re-enter this handler without end.
     void queryClient.invalidateQueries(

@@ -2,7 +2,7 @@ import type { InfiniteData, QueryClient } from "@tanstack/react-query";
 
 import type { AppQueryKey } from "./queryKeys";
 
-interface ListedItem<Item> {
+export interface CachedItem<Item> {
   item: Item;
   fetchedAt: number;
 }
@@ -12,7 +12,7 @@ export function findListedItem<Item extends { id: string }>(
   queryClient: QueryClient,
   listKey: AppQueryKey,
   itemId: string,
-): ListedItem<Item> | undefined {
+): CachedItem<Item> | undefined {
   const lists = queryClient.getQueriesData<InfiniteData<{ items: Item[] }>>({ queryKey: listKey });
   const copies = lists.flatMap(([queryKey, list]) => {
     const item = list?.pages.flatMap((page) => page.items).find(({ id }) => id === itemId);

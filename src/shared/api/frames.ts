@@ -1,4 +1,4 @@
-import type { ChangeFrame, PushFrame, ReadyFrame } from "./schema.generated";
+import type { ChangeFrame, PushFrame, ReadFrame, ReadyFrame } from "./schema.generated";
 
 /** A message from the server's `/ws` endpoint. */
-export type ServerFrame = ReadyFrame | ChangeFrame | PushFrame;
+export type ServerFrame = ReadyFrame | ChangeFrame | PushFrame | ReadFrame;

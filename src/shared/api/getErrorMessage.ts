@@ -4,7 +4,12 @@ import { FORMATTERS } from "@/shared/i18n/formatters";
 import { i18n } from "@/shared/i18n/i18n";
 import { toSupportedLanguage } from "@/shared/i18n/language";
 
-import { ApiError } from "./ApiError";
+import { ApiError, type ApiErrorCode } from "./ApiError";
+
+export function getErrorCodeMessage(code: ApiErrorCode): string {
+  // A newer server can send a code that this build has no text for.
+  return i18n.t([`errors.codes.${code}`, "errors.codes.internal_error"]);
+}
 
 /** Returns the text that the user sees for `error`, in the current language. */
 export function getErrorMessage(error: unknown): string {
@@ -16,6 +21,5 @@ export function getErrorMessage(error: unknown): string {
     const { formatDuration } = FORMATTERS[toSupportedLanguage(i18n.language)];
     return i18n.t("errors.rateLimitedFor", { duration: formatDuration(error.retryAfterSeconds) });
   }
-  // A newer server can send a code that this build has no text for.
-  return i18n.t([`errors.codes.${error.code}`, "errors.codes.internal_error"]);
+  return getErrorCodeMessage(error.code);
 }

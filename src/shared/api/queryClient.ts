@@ -4,6 +4,7 @@ import { dismissToast } from "@/shared/toast/toastStore";
 
 import { type ApiErrorCode, hasErrorCode, isGoneError, isTransientError } from "./ApiError";
 import { type ErrorHandlerOptions, handleFailedCall } from "./errorHandler";
+import { listQueryJobs, reconcileJobs, removeListedJob } from "./jobCache";
 import type { AppQueryKey } from "./queryKeys";
 
 // Change frames invalidate queries, so a screen that mounts need not refetch recent data.
@@ -23,10 +24,21 @@ declare module "@tanstack/react-query" {
   }
 }
 
-export function createQueryClient(options: ErrorHandlerOptions): QueryClient {
+interface QueryClientOptions extends ErrorHandlerOptions {
+  /** Called after a successful mutation, unless it has `skipInvalidation`. */
+  onMutationSuccess?: () => void;
+}
+
+export function createQueryClient(options: QueryClientOptions): QueryClient {
   const queryCache = new QueryCache({
+    onSuccess: (_data, { queryKey }) =>
+      reconcileJobs(queryClient, listQueryJobs(queryClient, queryKey)),
     onError: (error, query) => {
-      if (isGoneError(error)) query.setState({ data: undefined });
+      if (isGoneError(error)) {
+        const [, { jobId }] = query.queryKey;
+        if (jobId) removeListedJob(queryClient, jobId);
+        query.setState({ data: undefined });
+      }
       handleFailedCall(queryClient, options, {
         error,
         isShownByScreen: query.state.data === undefined,
@@ -41,7 +53,7 @@ export function createQueryClient(options: ErrorHandlerOptions): QueryClient {
       if (!mutation.meta?.skipInvalidation) dismissToast();
     },
     onSuccess: (_data, _variables, _onMutateResult, mutation) => {
-      if (!mutation.meta?.skipInvalidation) void queryClient.invalidateQueries();
+      if (!mutation.meta?.skipInvalidation) options.onMutationSuccess?.();
     },
     onError: (error, variables, _onMutateResult, mutation) => {
       handleFailedCall(queryClient, options, {

@@ -1,6 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 
-import type { paths } from "./schema.generated";
+import type { paths, Role } from "./schema.generated";
 
 type ListFilters<Path extends "/jobs" | "/billing-requests" | "/invoices"> = Omit<
   NonNullable<paths[Path]["get"]["parameters"]["query"]>,
@@ -27,6 +27,7 @@ export const queryKeys = {
   project: (projectId: string) => ["project", { projectId }] as const,
   members: (projectId: string) => ["members", { projectId }] as const,
   jobs: (filters: JobFilters) => ["jobs", filters] as const,
+  jobSummary: (filters: JobFilters) => ["jobSummary", filters] as const,
   job: (jobId: string) => ["job", { jobId }] as const,
   jobEvents: (jobId: string) => ["jobEvents", { jobId }] as const,
   comments: (jobId: string) => ["comments", { jobId }] as const,
@@ -35,6 +36,11 @@ export const queryKeys = {
   billingRequest: (billingRequestId: string) => ["billingRequest", { billingRequestId }] as const,
   invoices: (filters: InvoiceFilters) => ["invoices", filters] as const,
   invoice: (invoiceId: string) => ["invoice", { invoiceId }] as const,
+  eligibleProjects: () => ["eligibleProjects", {}] as const,
+  waitingRequests: (role: Role) => ["waitingRequests", { role }] as const,
+  invoiceMonths: (filters: { role: Role; projectId?: string }) =>
+    ["invoiceMonths", filters] as const,
+  lastLinkedInvoice: () => ["lastLinkedInvoice", {}] as const,
   notifications: () => ["notifications", {}] as const,
 };
 
@@ -43,7 +49,10 @@ export interface ProjectChange {
   jobId?: string | null;
 }
 
-function isAffectedByChange([resource, parameters]: AppQueryKey, change: ProjectChange): boolean {
+export function isAffectedByChange(
+  [resource, parameters]: AppQueryKey,
+  change: ProjectChange,
+): boolean {
   if (resource === "currentUser") return false;
   if (parameters.projectId) return parameters.projectId === change.projectId;
   if (parameters.jobId && change.jobId) return parameters.jobId === change.jobId;

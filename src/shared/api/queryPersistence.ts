@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { DehydratedState, InfiniteData } from "@tanstack/react-query";
+import type { DehydratedState, Query } from "@tanstack/react-query";
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
@@ -8,24 +8,28 @@ import type {
 
 import { QUERY_CACHE_STORAGE_KEY } from "@/shared/session/storageKeys";
 
+import { isPagedData } from "./pagination";
+
 /** Raise this when the shape of a cached response or a query key changes. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 // An AsyncStorage entry holds about 2 MB on Android, and a UTF-16 unit takes up to 3 bytes.
 export const MAX_CACHE_LENGTH = 650_000;
-const MAX_PERSISTED_PAGE_COUNT = 3;
+// A merged page holds up to 100 items.
+const MAX_PERSISTED_PAGE_COUNT = 2;
 
 type DehydratedQuery = DehydratedState["queries"][number];
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === "object" && data !== null && "pages" in data;
-}
-
 function truncatePages(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
+  if (!isPagedData(data)) return data;
   return {
     pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
     pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
   };
+}
+
+function shouldPersistQuery({ queryKey: [, parameters], state }: Query): boolean {
+  const isSearch = Boolean(parameters.query);
+  return state.data !== undefined && !isSearch;
 }
 
 /** Keeps the last good data of a query, marked stale because change frames are missed meanwhile. */
@@ -79,6 +83,6 @@ export function createPersistOptions(
     persister,
     buster: `${CACHE_VERSION}:${userId}`,
     maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   };
 }

@@ -1,30 +1,39 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
-import { ApiError, hasErrorCode, isTransientError } from "@/shared/api/ApiError";
+import { ApiError, type ApiErrorCode } from "@/shared/api/ApiError";
 
+import { isPendingItem, isVisibleItem, type QueueItem, type VisibleQueueItem } from "./queueItems";
 import {
-  isItemPending,
-  markCommentFailed,
+  isItemQueued,
+  listQueueItems,
   persistQueue,
-  type QueuedItem,
-  removePendingItem,
+  removeQueueItem,
+  updateQueueItem,
   useQueueStore,
 } from "./queueStore";
 
 export const INITIAL_RETRY_DELAY_MS = 1000;
 export const MAX_RETRY_DELAY_MS = 30_000;
+export const MAX_SERVER_ERROR_COUNT = 5;
+
+// These say nothing about the item. After an expired token, it waits for the user's next sign-in.
+const OUTAGE_ERROR_CODES: ApiErrorCode[] = [
+  "network_error",
+  "database_unavailable",
+  "rate_limited",
+  "unauthenticated",
+];
+// The item itself can cause these, so unlimited retries could block the items behind it forever.
+const SERVER_ERROR_CODES: ApiErrorCode[] = ["internal_error", "storage_unavailable"];
 
 interface QueueProcessorOptions {
   /** Must be idempotent: an item whose response is lost is sent again. */
-  sendItem: (item: QueuedItem) => Promise<void>;
-  onCommentFailed: () => void;
+  sendItem: (item: QueueItem) => Promise<void>;
+  onItemRefused: (item: VisibleQueueItem) => void;
 }
 
-/** An expired token is not permanent: the queue is kept for the same user's next sign-in. */
-function isPermanentRefusal(error: unknown): error is ApiError {
-  const isRetryable =
-    isTransientError(error) || hasErrorCode(error, "unauthenticated", "rate_limited");
-  return error instanceof ApiError && !isRetryable;
+function isMediaItem({ kind }: QueueItem): boolean {
+  return kind === "upload" || kind === "uploadWithdrawal";
 }
 
 function getRetryDelayMs(failureCount: number): number {
@@ -32,36 +41,44 @@ function getRetryDelayMs(failureCount: number): number {
   return Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }
 
-/** Sends the pending items in order, one at a time, while online. Returns the stop function. */
-export function startQueueProcessor({
-  sendItem,
-  onCommentFailed,
-}: QueueProcessorOptions): () => void {
+/** Sends the pending items that `isAssigned` selects, in order and one at a time, while online. */
+function startWorker(
+  { sendItem, onItemRefused }: QueueProcessorOptions,
+  isAssigned: (item: QueueItem) => boolean,
+): () => void {
   let isStopped = false;
   let isSending = false;
   let failureCount = 0;
+  let serverErrorCount = 0;
   let nextAttemptTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function refuseItem(item: QueueItem, errorCode: ApiErrorCode): void {
+    if (!isVisibleItem(item)) return removeQueueItem(item.id);
+    updateQueueItem(item.id, { errorCode });
+    onItemRefused(item);
+  }
+
   /** Returns false if `item` is still pending. */
-  async function processItem(item: QueuedItem): Promise<boolean> {
+  async function processItem(item: QueueItem): Promise<boolean> {
     try {
       await persistQueue();
       await sendItem(item);
+      removeQueueItem(item.id);
     } catch (error) {
-      if (isStopped || !isPermanentRefusal(error)) return false;
-      if (item.kind === "comment" && isItemPending(item.id)) {
-        markCommentFailed(item, error.code);
-        onCommentFailed();
-        return true;
+      const errorCode = error instanceof ApiError ? error.code : "internal_error";
+      if (!isItemQueued(item.id)) return true;
+      if (isStopped || OUTAGE_ERROR_CODES.includes(errorCode)) return false;
+      if (SERVER_ERROR_CODES.includes(errorCode)) {
+        serverErrorCount += 1;
+        if (serverErrorCount < MAX_SERVER_ERROR_COUNT) return false;
       }
+      refuseItem(item, errorCode);
     }
-    // Any other refused item has no text to keep, so it is removed like a sent one.
-    removePendingItem(item.id);
     return true;
   }
 
   async function processNextItem(): Promise<void> {
-    const [item] = useQueueStore.getState().pendingItems;
+    const item = listQueueItems().filter(isPendingItem).find(isAssigned);
     if (!item || isStopped || isSending || !onlineManager.isOnline()) return;
 
     clearTimeout(nextAttemptTimer);
@@ -71,10 +88,11 @@ export function startQueueProcessor({
     if (isStopped) return;
 
     failureCount = isProcessed ? 0 : failureCount + 1;
+    if (isProcessed) serverErrorCount = 0;
     nextAttemptTimer = setTimeout(processNextItem, getRetryDelayMs(failureCount));
   }
 
-  // A new item, a reconnect and a return to the foreground each end a retry delay early.
+  // A changed queue, a reconnect and a return to the foreground each end a retry delay early.
   const unsubscribeCallbacks = [
     useQueueStore.subscribe(processNextItem),
     onlineManager.subscribe(processNextItem),
@@ -86,5 +104,15 @@ export function startQueueProcessor({
     isStopped = true;
     clearTimeout(nextAttemptTimer);
     unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+  };
+}
+
+/** Files have a worker of their own, so a slow upload delays no comment. Returns the stop function. */
+export function startQueueProcessor(options: QueueProcessorOptions): () => void {
+  const stopMediaWorker = startWorker(options, isMediaItem);
+  const stopDefaultWorker = startWorker(options, (item) => !isMediaItem(item));
+  return () => {
+    stopMediaWorker();
+    stopDefaultWorker();
   };
 }

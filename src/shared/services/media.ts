@@ -3,14 +3,23 @@ import { z } from "zod";
 /** "camera" takes a photo. Android has no system camera with both modes. */
 export type MediaSource = "camera" | "videoCamera" | "library";
 
-export const pickedMediaSchema = z.object({
-  uri: z.string(),
-  mime: z.string(),
-  sizeBytes: z.number(),
-});
+const fileDetailsSchema = z.object({ mime: z.string(), sizeBytes: z.number() });
 
-/** A file on the phone. It is JSON-serializable, so a draft can store it. */
-export type PickedMedia = z.infer<typeof pickedMediaSchema>;
+export const pickedMediaSchema = z.union([
+  fileDetailsSchema.extend({ fileName: z.string() }),
+  // The drafts of release 1.0 hold URIs.
+  fileDetailsSchema.extend({ uri: z.string() }).transform(({ uri, ...details }) => ({
+    ...details,
+    fileName: uri.slice(uri.lastIndexOf("/") + 1),
+  })),
+]);
+
+/** A file in the `UserFileStore`. It has no URI, because iOS changes those at each app update. */
+export interface PickedMedia {
+  fileName: string;
+  mime: string;
+  sizeBytes: number;
+}
 
 export interface PickResult {
   /** Empty when the user cancels. */
@@ -32,7 +41,7 @@ export interface RemoteFile {
 }
 
 export interface UploadRequest {
-  media: PickedMedia;
+  file: { uri: string; mime: string };
   destination: RemoteFile;
   signal: AbortSignal;
   /** Receives the sent fraction, from 0 to 1. */
@@ -49,11 +58,17 @@ export interface FileUploader {
   uploadFile: (request: UploadRequest) => Promise<UploadResponse>;
 }
 
-/** The picked media and exported files in the phone's cache, which the system may purge. */
+/** Keeps picked files across restarts, until they are uploaded. */
 export interface UserFileStore {
-  hasFile: (uri: string) => boolean;
+  /** Makes the files of earlier runs available to the other methods. */
+  restoreFiles: () => Promise<void>;
+  listFileNames: () => string[];
+  getUri: (fileName: string) => string;
+  hasFile: (fileName: string) => boolean;
+  readFile: (fileName: string) => Promise<Uint8Array<ArrayBuffer>>;
   /** Does nothing for a missing file. */
-  deleteFile: (uri: string) => void;
+  deleteFile: (fileName: string) => void;
+  /** Also deletes exported files. */
   deleteAllFiles: () => void;
 }
 

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { MAX_ATTACHMENTS_PER_JOB } from "@/shared/api/limits.generated";
 import type { JobRead } from "@/shared/api/schema.generated";
-import { useIsOnline } from "@/shared/api/useIsOnline";
+import { enqueueUploads } from "@/shared/offline/queueActions";
 import type { MediaSource } from "@/shared/services/media";
 import { ActionSheet, IconButton, type SheetAction, showToast } from "@/shared/ui";
 
-import { useUploadActions } from "../api/useUploadActions";
 import { MAX_ATTACHMENT_MEGABYTES } from "../mediaRules";
 import { MEDIA_SOURCES } from "../mediaSources";
-import { useJobUploads } from "../uploadStore";
+import { useJobUploads } from "../useJobUploads";
 import { useMediaPicker } from "../useMediaPicker";
 import { PermissionDialog } from "./PermissionDialog";
 
@@ -22,9 +21,7 @@ interface AttachButtonProps {
 
 export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const uploads = useJobUploads(job);
-  const { startUploads } = useUploadActions();
   const { pickMedia, isPicking, deniedSource, dismissDenial } = useMediaPicker();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const remainingCount = MAX_ATTACHMENTS_PER_JOB - job.attachments.length - uploads.length;
@@ -34,7 +31,7 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
     const { acceptedFiles, refusalMessage } = await pickMedia(source, remainingCount);
     if (refusalMessage) showToast({ message: refusalMessage });
     if (acceptedFiles.length === 0) return;
-    startUploads(job.id, acceptedFiles);
+    enqueueUploads(job, acceptedFiles);
     onUploadsStarted?.();
   }
 
@@ -44,7 +41,6 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
     icon,
     description: source === "videoCamera" ? videoHint : undefined,
     disabled: isAtLimit,
-    requiresConnection: true,
     onPress: () => void attachMedia(source),
   }));
 
@@ -53,7 +49,7 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
       <IconButton
         icon="add-a-photo"
         label={t("attachments.add")}
-        color={isOnline ? "primary" : "inactive"}
+        color="primary"
         loading={isPicking}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -1,15 +1,17 @@
 import { type ReactElement, useState } from "react";
 
-import type { JobRead } from "@/shared/api/schema.generated";
+import type { AttachmentRead, JobRead } from "@/shared/api/schema.generated";
 
 import { AttachmentMosaic } from "./AttachmentMosaic";
 import { MediaViewer } from "./viewer/MediaViewer";
 
-const MAX_TILE_COUNT_BY_VARIANT = { feed: 3, detail: 5 };
+const MAX_TILE_COUNT_BY_VARIANT = { feed: 3, detail: 5, timeline: 5 };
 
 interface AttachmentGridProps {
   job: JobRead;
   variant: keyof typeof MAX_TILE_COUNT_BY_VARIANT;
+  /** The attachments to show, by default all. The viewer always pages through all of the job's. */
+  attachments?: readonly AttachmentRead[];
 }
 
 /** A job's thumbnails, each of which opens the viewer. Renders nothing without attachments. */
@@ -18,16 +20,25 @@ export function AttachmentGrid(props: AttachmentGridProps): ReactElement | null 
   return props.job.attachments.length > 0 ? <NonEmptyGrid {...props} /> : null;
 }
 
-function NonEmptyGrid({ job, variant }: AttachmentGridProps): ReactElement {
+function NonEmptyGrid({
+  job,
+  variant,
+  attachments = job.attachments,
+}: AttachmentGridProps): ReactElement {
   // FlashList can recycle this component for another job while the viewer is open.
   const [selection, setSelection] = useState<{ jobId: string; index: number } | null>(null);
+
+  function openViewer(tileIndex: number): void {
+    const index = job.attachments.findIndex(({ id }) => id === attachments[tileIndex]?.id);
+    setSelection({ jobId: job.id, index });
+  }
 
   return (
     <>
       <AttachmentMosaic
-        attachments={job.attachments}
+        attachments={attachments}
         maxTileCount={MAX_TILE_COUNT_BY_VARIANT[variant]}
-        onSelect={(index) => setSelection({ jobId: job.id, index })}
+        onSelect={openViewer}
       />
       {selection?.jobId === job.id && (
         <MediaViewer job={job} initialIndex={selection.index} onClose={() => setSelection(null)} />

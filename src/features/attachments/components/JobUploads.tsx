@@ -3,25 +3,26 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { JobRead } from "@/shared/api/schema.generated";
+import { isPendingItem } from "@/shared/offline/queueItems";
 import { spacing } from "@/shared/theme";
-import { InlineNotice } from "@/shared/ui";
 
-import { useJobUploads } from "../uploadStore";
-import { UploadFailureNotice } from "./UploadFailureNotice";
+import { useJobUploads } from "../useJobUploads";
+import { PendingUploadsNotice } from "./PendingUploadsNotice";
+import { RefusedUploadsNotice } from "./RefusedUploadsNotice";
 import { UploadTile } from "./UploadTile";
 
 interface JobUploadsProps {
   job: JobRead;
 }
 
-/** This phone's running and failed uploads to `job`. Renders nothing when there are none. */
+/** This phone's pending and refused uploads to `job`. Renders nothing when there are none. */
 export function JobUploads({ job }: JobUploadsProps): ReactElement | null {
   const { t } = useTranslation();
   const uploads = useJobUploads(job);
   if (uploads.length === 0) return null;
 
-  const failedUploads = uploads.filter(({ error }) => error !== null);
-  const runningCount = uploads.length - failedUploads.length;
+  const pendingUploads = uploads.filter(isPendingItem);
+  const refusedUploads = uploads.filter((upload) => !isPendingItem(upload));
 
   return (
     <View style={styles.uploads}>
@@ -30,13 +31,8 @@ export function JobUploads({ job }: JobUploadsProps): ReactElement | null {
           <UploadTile key={upload.id} upload={upload} position={index + 1} />
         ))}
       </View>
-      {runningCount > 0 && (
-        <InlineNotice
-          icon="cloud-upload"
-          message={t("attachments.uploads.running", { count: runningCount })}
-        />
-      )}
-      {failedUploads.length > 0 && <UploadFailureNotice failedUploads={failedUploads} />}
+      {pendingUploads.length > 0 && <PendingUploadsNotice uploads={pendingUploads} />}
+      {refusedUploads.length > 0 && <RefusedUploadsNotice uploads={refusedUploads} />}
     </View>
   );
 }

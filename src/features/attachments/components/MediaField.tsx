@@ -10,7 +10,7 @@ import { FieldLayout, IconButton } from "@/shared/ui";
 
 import { getMediaKind } from "../mediaRules";
 import { MEDIA_SOURCES } from "../mediaSources";
-import { useJobUploads } from "../uploadStore";
+import { useJobUploads } from "../useJobUploads";
 import { useMediaPicker } from "../useMediaPicker";
 import { DeleteAttachmentDialog } from "./DeleteAttachmentDialog";
 import { JobUploads } from "./JobUploads";
@@ -22,7 +22,7 @@ import { PreparingOverlay } from "./PreparingOverlay";
 import { ThumbnailImage } from "./ThumbnailImage";
 
 interface MediaFieldProps {
-  /** The files to pass to `startUploads` once the job is saved. */
+  /** The files to pass to `enqueueUploads` once the job is saved. */
   value: readonly PickedMedia[];
   onChange: (files: PickedMedia[]) => void;
   /** The job being edited. Its attachments come first and count toward the limit. */
@@ -71,7 +71,7 @@ export function MediaField({ value, onChange, job }: MediaFieldProps): ReactElem
         ))}
         {value.map((file, index) => (
           <MediaTile
-            key={file.uri}
+            key={file.fileName}
             removeLabel={t(`attachments.${getMediaKind(file)}.remove`, {
               position: attachments.length + index + 1,
             })}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { PickedMedia } from "@/shared/services/media";
+import { useServices } from "@/shared/services/useServices";
 import { colors, COMPACT_MAX_FONT_SCALE } from "@/shared/theme";
 import { AppIcon, AppText } from "@/shared/ui";
 
@@ -16,11 +17,12 @@ interface PickedMediaPreviewProps {
 /** Fills its parent. A video shows its size, as it has no thumbnail before the upload. */
 export function PickedMediaPreview({ media }: PickedMediaPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const { userFileStore } = useServices();
 
   if (getMediaKind(media) === "photo") {
     return (
       <Image
-        source={media.uri}
+        source={userFileStore.getUri(media.fileName)}
         cachePolicy="memory"
         accessibilityLabel=""
         style={StyleSheet.absoluteFill}

@@ -1,34 +1,36 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { QueuedUpload } from "@/shared/offline/queueItems";
+import { useUploadProgress } from "@/shared/offline/uploadAttemptStore";
 import { colors, radii, spacing } from "@/shared/theme";
 import { AppIcon, ProgressBar } from "@/shared/ui";
 
-import { useUploadActions } from "../api/useUploadActions";
 import { getMediaKind } from "../mediaRules";
-import type { Upload } from "../uploadStore";
+import { DiscardUploadDialog } from "./DiscardUploadDialog";
 import { MediaTile } from "./MediaTile";
 import { PickedMediaPreview } from "./PickedMediaPreview";
 
 interface UploadTileProps {
-  upload: Upload;
+  upload: QueuedUpload;
   /** Starts at 1. */
   position: number;
 }
 
 export function UploadTile({ upload, position }: UploadTileProps): ReactElement {
   const { t } = useTranslation();
-  const { cancelUpload } = useUploadActions();
+  const progress = useUploadProgress(upload.id);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const kind = getMediaKind(upload.media);
 
   return (
     <MediaTile
       removeLabel={t(`attachments.${kind}.remove`, { position })}
-      onRemove={() => cancelUpload(upload)}
+      onRemove={() => setIsDialogOpen(true)}
     >
       <PickedMediaPreview media={upload.media} />
-      {upload.error ? (
+      {upload.errorCode ? (
         <View style={[StyleSheet.absoluteFill, styles.failure]}>
           <View style={styles.failureBadge}>
             <AppIcon name="priority-high" size={14} color={colors.onPrimary} />
@@ -37,10 +39,13 @@ export function UploadTile({ upload, position }: UploadTileProps): ReactElement 
       ) : (
         <View style={styles.progress}>
           <ProgressBar
-            progress={upload.progress}
+            progress={progress}
             label={t(`attachments.${kind}.progress`, { position })}
           />
         </View>
+      )}
+      {isDialogOpen && (
+        <DiscardUploadDialog upload={upload} onClose={() => setIsDialogOpen(false)} />
       )}
     </MediaTile>
   );

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { JobRead } from "@/shared/api/schema.generated";
-import { listQueuedComments, useQueueStore } from "@/shared/offline/queueStore";
+import { isPendingItem } from "@/shared/offline/queueItems";
+import { useJobQueueItems } from "@/shared/offline/queueSelectors";
 import { AppIcon } from "@/shared/ui";
 
 import { CounterButton } from "./CounterButton";
@@ -14,9 +15,7 @@ interface CommentCountButtonProps {
 
 export function CommentCountButton({ job, onPress }: CommentCountButtonProps): ReactElement {
   const { t } = useTranslation();
-  const pendingCount = useQueueStore(
-    (state) => listQueuedComments(state.pendingItems, job.id).length,
-  );
+  const pendingCount = useJobQueueItems(job.id, "comment").filter(isPendingItem).length;
   const count = job.commentCount + pendingCount;
 
   return (

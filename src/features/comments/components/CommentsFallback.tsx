@@ -15,7 +15,7 @@ const SKELETON_ROW_COUNT = 2;
 const SKELETON_BUBBLE_HEIGHT = 58;
 
 /** The offline, error or loading state of comments that are not in the cache. */
-export function CommentsFallback({ query }: CommentsFallbackProps): ReactElement {
+export function CommentsFallback({ query }: CommentsFallbackProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
@@ -38,6 +38,9 @@ export function CommentsFallback({ query }: CommentsFallbackProps): ReactElement
       />
     );
   }
+
+  // A new comment raises the job's count shortly before it reaches the list.
+  if (query.isSuccess && !query.isFetching) return null;
 
   return (
     <Skeleton>

@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { discardQueueItem } from "@/shared/offline/queueActions";
+import type { QueuedComment } from "@/shared/offline/queueItems";
 import { ConfirmDialog, QuotedText } from "@/shared/ui";
 
 interface DiscardCommentDialogProps {
-  body: string;
-  onConfirm: () => void;
-  onCancel: () => void;
+  comment: QueuedComment;
+  onClose: () => void;
 }
 
-/** Confirms the removal of a pending or failed comment, which needs no connection. */
+/** Confirms the removal of a pending or refused comment, which needs no connection. */
 export function DiscardCommentDialog({
-  body,
-  onConfirm,
-  onCancel,
+  comment,
+  onClose,
 }: DiscardCommentDialogProps): ReactElement {
   const { t } = useTranslation();
 
@@ -25,10 +25,13 @@ export function DiscardCommentDialog({
       title={t("comments.discard.title")}
       message={t("comments.discard.message")}
       confirmLabel={t("comments.discard.confirm")}
-      onConfirm={onConfirm}
-      onCancel={onCancel}
+      onConfirm={() => {
+        discardQueueItem(comment);
+        onClose();
+      }}
+      onCancel={onClose}
     >
-      <QuotedText text={body} numberOfLines={3} />
+      <QuotedText text={comment.body} numberOfLines={3} />
     </ConfirmDialog>
   );
 }

@@ -8,12 +8,14 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { applyLike } from "@/shared/api/jobCache";
 import type { JobRead } from "@/shared/api/schema.generated";
-import { enqueueLike, findQueuedLike, useQueueStore } from "@/shared/offline/queueStore";
+import { enqueueLike } from "@/shared/offline/queueActions";
+import { isPendingItem } from "@/shared/offline/queueItems";
+import { useJobQueueItems } from "@/shared/offline/queueSelectors";
 import { colors, TRANSITION_DURATION_MS } from "@/shared/theme";
 import { AppIcon } from "@/shared/ui";
 
-import { applyLike } from "../likeState";
 import { CounterButton } from "./CounterButton";
 
 interface LikeButtonProps {
@@ -25,14 +27,14 @@ const UNLIKE_PEAK_SCALE = 0.8;
 
 export function LikeButton({ job }: LikeButtonProps): ReactElement {
   const { t } = useTranslation();
-  const queuedLike = useQueueStore((state) => findQueuedLike(state.pendingItems, job.id));
+  const queuedLike = useJobQueueItems(job.id, "like").find(isPendingItem);
   const { likedByMe, likeCount } = queuedLike ? applyLike(job, queuedLike.isLiked) : job;
   const heartScale = useSharedValue(1);
   const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: heartScale.get() }] }));
 
   // The press starts the transition, so that a recycled list cell does not replay it.
   function toggleLike(): void {
-    enqueueLike(job.id, !likedByMe);
+    enqueueLike(job, !likedByMe);
     void impactAsync(ImpactFeedbackStyle.Light);
     const peakScale = likedByMe ? UNLIKE_PEAK_SCALE : LIKE_PEAK_SCALE;
     heartScale.set(

@@ -1,41 +1,48 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { CommentRead } from "@/shared/api/schema.generated";
+import type { CommentRead, JobRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useCurrentUser } from "@/shared/session/useSession";
 import { AppText } from "@/shared/ui";
 
+import { CommentActionButton } from "./CommentActionButton";
 import { CommentBubble } from "./CommentBubble";
-import { DeleteCommentButton } from "./DeleteCommentButton";
+import { DeleteCommentDialog } from "./DeleteCommentDialog";
 
 interface SentCommentProps {
   comment: CommentRead;
-  providerId: string;
-  onDelete: (comment: CommentRead) => void;
+  job: JobRead;
 }
 
-export function SentComment({ comment, providerId, onDelete }: SentCommentProps): ReactElement {
+export function SentComment({ comment, job }: SentCommentProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormatters();
+  const { formatTime } = useFormatters();
   const isOwnComment = comment.author.id === useCurrentUser().id;
+  // FlashList can recycle this component for another comment while a dialog is open.
+  const [commentToDelete, setCommentToDelete] = useState<CommentRead | null>(null);
 
   return (
     <CommentBubble
       author={comment.author}
-      isAuthorProvider={comment.author.id === providerId}
+      isAuthorProvider={comment.author.id === job.owner.id}
       body={comment.body}
       status={
         <>
-          <AppText variant="caption">{formatTimeAgo(comment.createdAt)}</AppText>
+          <AppText variant="caption">{formatTime(comment.createdAt)}</AppText>
           {isOwnComment && (
-            <DeleteCommentButton
+            <CommentActionButton
+              icon="delete-outline"
               label={t("comments.deleteComment")}
-              onPress={() => onDelete(comment)}
+              onPress={() => setCommentToDelete(comment)}
             />
           )}
         </>
       }
-    />
+    >
+      {commentToDelete && (
+        <DeleteCommentDialog comment={commentToDelete} onClose={() => setCommentToDelete(null)} />
+      )}
+    </CommentBubble>
   );
 }

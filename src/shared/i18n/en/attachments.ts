@@ -19,6 +19,9 @@ export const attachments = {
     delete: "Delete photo",
     deleteTitle: "Delete this photo?",
     deleted: "Photo deleted",
+    discard: "Discard photo",
+    discardTitle: "Discard this photo?",
+    discardMessage: "It won’t be sent. If you took it in Benestare, there is no other copy.",
     loadFailed: "We couldn’t load this photo",
   },
   video: {
@@ -29,13 +32,14 @@ export const attachments = {
     delete: "Delete video",
     deleteTitle: "Delete this video?",
     deleted: "Video deleted",
+    discard: "Discard video",
+    discardTitle: "Discard this video?",
+    discardMessage: "It won’t be sent. If you recorded it in Benestare, there is no other copy.",
     loadFailed: "We couldn’t play this video",
   },
   deleteMessage: "It disappears from the job for everyone. You can’t undo this.",
   refusals: {
-    unsupportedFormat: "This format isn’t supported. Try a JPEG photo or an MP4 video.",
     unreadable: "We couldn’t open a file that you chose. Try another one.",
-    missingFile: "The file is no longer available. Remove it and add it again.",
     cameraFailed: "We couldn’t open the camera.",
   },
   permission: {
@@ -50,9 +54,11 @@ export const attachments = {
   uploads: {
     running_one: "Uploading {{count}} file…",
     running_other: "Uploading {{count}} files…",
+    offline_one: "{{count}} file will be sent when you’re back online.",
+    offline_other: "{{count}} files will be sent when you’re back online.",
+    interrupted: "Upload interrupted. We’ll keep trying.",
     failed_one: "{{count}} file wasn’t uploaded",
     failed_other: "{{count}} files weren’t uploaded",
-    failedToast: "An upload failed. You’ll find it on the job.",
     retry: "Retry upload",
   },
 };

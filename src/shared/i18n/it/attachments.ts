@@ -21,6 +21,9 @@ export const attachments: typeof english = {
     delete: "Elimina foto",
     deleteTitle: "Eliminare questa foto?",
     deleted: "Foto eliminata",
+    discard: "Elimina foto",
+    discardTitle: "Eliminare questa foto?",
+    discardMessage: "Non verrà inviata. Se l’hai scattata in Benestare, non ce n’è un’altra copia.",
     loadFailed: "Non riusciamo ad aprire questa foto",
   },
   video: {
@@ -31,13 +34,15 @@ export const attachments: typeof english = {
     delete: "Elimina video",
     deleteTitle: "Eliminare questo video?",
     deleted: "Video eliminato",
+    discard: "Elimina video",
+    discardTitle: "Eliminare questo video?",
+    discardMessage:
+      "Non verrà inviato. Se l’hai registrato in Benestare, non ce n’è un’altra copia.",
     loadFailed: "Non riusciamo a riprodurre questo video",
   },
   deleteMessage: "Sparisce dal lavoro per tutti. Non si può annullare.",
   refusals: {
-    unsupportedFormat: "Questo formato non è supportato. Prova con una foto JPEG o un video MP4.",
     unreadable: "Non riusciamo ad aprire un file che hai scelto. Provane un altro.",
-    missingFile: "Il file non è più disponibile. Toglilo e aggiungilo di nuovo.",
     cameraFailed: "Non riusciamo ad aprire la fotocamera.",
   },
   permission: {
@@ -52,9 +57,11 @@ export const attachments: typeof english = {
   uploads: {
     running_one: "Caricamento di {{count}} file…",
     running_other: "Caricamento di {{count}} file…",
+    offline_one: "{{count}} file partirà quando torni online.",
+    offline_other: "{{count}} file partiranno quando torni online.",
+    interrupted: "Caricamento interrotto. Riproviamo in automatico.",
     failed_one: "{{count}} file non caricato",
     failed_other: "{{count}} file non caricati",
-    failedToast: "Un caricamento non è riuscito. Lo trovi nel lavoro.",
     retry: "Riprova il caricamento",
   },
 };

@@ -25,7 +25,9 @@ export const errors: typeof english = {
     project_archived: "Il progetto è archiviato. Ripristinalo per pubblicare un lavoro.",
     id_conflict: "Salvataggio non riuscito. Chiudi il modulo e riprova.",
     payload_too_large: "È troppo grande per essere inviato.",
-    unsupported_media_type: "Puoi allegare solo foto e video.",
+    unsupported_media_type:
+      "Questo formato non è supportato. Prova con una foto JPEG o un video MP4.",
+    missing_file: "Il file non è più disponibile. Toglilo e aggiungilo di nuovo.",
     validation_failed: "Alcuni dati non sono validi. Controllali e riprova.",
     rate_limited: "Troppi tentativi. Riprova più tardi.",
     internal_error: SERVER_ERROR,

@@ -1,12 +1,12 @@
 import type { UploadRequest } from "@/shared/services/media";
-import { buildPickedMedia, waitForAbort } from "@test/attachments";
+import { waitForAbort } from "@test/attachments";
 
 import { IDLE_TIMEOUT_SECONDS, transferFile } from "./transferFile";
 
 const IDLE_TIMEOUT_MS = IDLE_TIMEOUT_SECONDS * 1000;
 
 const request: UploadRequest = {
-  media: buildPickedMedia(),
+  file: { uri: "file:///photo.jpg", mime: "image/jpeg" },
   destination: { uri: "http://localhost/content", headers: {} },
   signal: new AbortController().signal,
   onProgress: jest.fn(),
@@ -22,7 +22,7 @@ it.each([
     "unsupported_media_type",
   ],
   [413, "Content Too Large", "payload_too_large"],
-  [502, "<html>Bad Gateway</html>", "internal_error"],
+  [502, "<html>Bad Gateway</html>", "network_error"],
 ])("converts a response with status %d to an error code", async (status, body, code) => {
   const transfer = transferFile({ uploadFile: async () => ({ status, body }) }, request);
 

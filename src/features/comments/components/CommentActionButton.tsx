@@ -2,18 +2,23 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { radii, sizes, spacing } from "@/shared/theme";
-import { AppIcon, Touchable } from "@/shared/ui";
+import { AppIcon, type IconName, Touchable } from "@/shared/ui";
 
-interface DeleteCommentButtonProps {
+interface CommentActionButtonProps {
+  icon: IconName;
   label: string;
   onPress: () => void;
 }
 
 /** Takes one text line in the layout. Its touch target extends beyond that. */
-export function DeleteCommentButton({ label, onPress }: DeleteCommentButtonProps): ReactElement {
+export function CommentActionButton({
+  icon,
+  label,
+  onPress,
+}: CommentActionButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <AppIcon name="delete-outline" size={18} />
+      <AppIcon name={icon} size={18} />
     </Touchable>
   );
 }

@@ -25,6 +25,7 @@ async function uploadWithIdleTimeout(
   }, 1000);
 
   try {
+    if (request.signal.aborted) throw new Error("request.signal is already aborted");
     return await uploader.uploadFile({
       ...request,
       signal: AbortSignal.any([request.signal, timeoutController.signal]),

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PickedMediaPreview } from "@/features/attachments/components/PickedMediaPreview";
+import { getMediaKind } from "@/features/attachments/mediaRules";
+import type { VisibleQueueItem } from "@/shared/offline/queueItems";
+import { colors, radii, sizes } from "@/shared/theme";
+import { TonalIcon } from "@/shared/ui";
+
+interface QueueItemIconProps {
+  item: VisibleQueueItem;
+}
+
+const ICON_BY_KIND = {
+  comment: { icon: "chat-bubble-outline", tone: "info" },
+  completion: { icon: "check", tone: "success" },
+  like: { icon: "favorite-border", tone: "neutral" },
+  upload: { icon: "videocam", tone: "neutral" },
+} as const;
+
+export function QueueItemIcon({ item }: QueueItemIconProps): ReactElement {
+  if (item.kind === "upload" && getMediaKind(item.media) === "photo") {
+    return (
+      <View style={styles.photo}>
+        <PickedMediaPreview media={item.media} />
+      </View>
+    );
+  }
+  return <TonalIcon {...ICON_BY_KIND[item.kind]} />;
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    width: sizes.iconBox,
+    height: sizes.iconBox,
+    overflow: "hidden",
+    borderRadius: radii.box,
+    backgroundColor: colors.skeleton,
+  },
+});

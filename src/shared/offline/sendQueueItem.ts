@@ -1,0 +1,85 @@
+// Each sender also applies its write to the cache, so that it stays visible if the refetch fails.
+import { unwrapResponse } from "@/shared/api/client";
+import { addCachedComment } from "@/shared/api/commentCache";
+import { applyLike, cacheJob, updateCachedJob } from "@/shared/api/jobCache";
+import { markCachedNotificationsRead } from "@/shared/api/notificationCache";
+import { queryKeys } from "@/shared/api/queryKeys";
+import type { SessionClients } from "@/shared/session/sessionClients";
+
+import { deleteAttachment, deleteComment } from "./deletions";
+import type {
+  QueuedComment,
+  QueuedCompletion,
+  QueuedLike,
+  QueueItem,
+  ReadFilter,
+} from "./queueItems";
+import { sendUpload } from "./sendUpload";
+
+async function sendComment(
+  { api, queryClient, scheduleRefresh }: SessionClients,
+  { id, jobId, body }: QueuedComment,
+): Promise<void> {
+  const params = { path: { job_id: jobId } };
+  const comment = await unwrapResponse(
+    api.POST("/jobs/{job_id}/comments", { params, body: { id, body } }),
+  );
+  // The body is empty if the author deleted the comment between a lost response and its retry.
+  if (comment.body !== "") addCachedComment(queryClient, comment);
+  scheduleRefresh({ type: "change", subject: "comment", jobId, commentId: id });
+}
+
+async function sendLike(
+  { api, queryClient, scheduleRefresh }: SessionClients,
+  { jobId, isLiked }: QueuedLike,
+): Promise<void> {
+  const options = { params: { path: { job_id: jobId } } };
+  await unwrapResponse(
+    isLiked ? api.PUT("/jobs/{job_id}/like", options) : api.DELETE("/jobs/{job_id}/like", options),
+  );
+  updateCachedJob(queryClient, jobId, (job) => applyLike(job, isLiked));
+  scheduleRefresh({ type: "change", subject: "like", jobId, commentId: null });
+}
+
+/** Sends no `version`, so that an answer given meanwhile is no conflict. */
+async function sendCompletion(
+  { api, queryClient, scheduleRefresh }: SessionClients,
+  { jobId, doneAt }: QueuedCompletion,
+): Promise<void> {
+  const params = { path: { job_id: jobId } };
+  const job = await unwrapResponse(
+    api.POST("/jobs/{job_id}/complete", { params, body: { doneAt } }),
+  );
+  cacheJob(queryClient, job);
+  scheduleRefresh({ type: "mutation" });
+}
+
+async function sendNotificationRead(
+  { api, queryClient }: SessionClients,
+  filter: ReadFilter,
+): Promise<void> {
+  await unwrapResponse(api.POST("/notifications/read", { body: filter }));
+  markCachedNotificationsRead(queryClient, filter);
+  // The response to a running fetch could predate the write.
+  const queryKey = queryKeys.notifications();
+  void queryClient.invalidateQueries({ queryKey, fetchStatus: "fetching" });
+}
+
+export function sendQueueItem(clients: SessionClients, item: QueueItem): Promise<void> {
+  switch (item.kind) {
+    case "comment":
+      return sendComment(clients, item);
+    case "like":
+      return sendLike(clients, item);
+    case "completion":
+      return sendCompletion(clients, item);
+    case "upload":
+      return sendUpload(clients, item);
+    case "commentWithdrawal":
+      return deleteComment(clients, item.jobId, item.commentId);
+    case "uploadWithdrawal":
+      return deleteAttachment(clients, item.jobId, item.attachmentId);
+    case "notificationRead":
+      return sendNotificationRead(clients, item.filter);
+  }
+}

@@ -1,0 +1,45 @@
+import { noop, type QueryClient } from "@tanstack/react-query";
+
+import { type ApiClient, createApiClient } from "@/shared/api/client";
+import { type ErrorHandlerOptions, handleFailedCall } from "@/shared/api/errorHandler";
+import { createQueryClient } from "@/shared/api/queryClient";
+import { createRefreshScheduler, type ScheduleRefresh } from "@/shared/api/refreshScheduler";
+import type { AppServices } from "@/shared/services/AppServices";
+
+import { expireSession, type Session, useProfileStore } from "./sessionStore";
+
+/** What code outside React needs in order to call the API and update the cache. */
+export interface SessionClients {
+  services: AppServices;
+  session: Session;
+  api: ApiClient;
+  queryClient: QueryClient;
+  scheduleRefresh: ScheduleRefresh;
+  /** Handles `error` like that of a query or mutation, without a toast. */
+  handleBackgroundError: (error: unknown) => void;
+}
+
+/** Each session has its own API client and query cache, so no data passes to the next user. */
+export function createSessionClients(services: AppServices, session: Session): SessionClients {
+  const { token, signal } = session;
+  const errorHandlerOptions: ErrorHandlerOptions = {
+    signal,
+    onUnauthenticated: () => void expireSession(services.tokenStore),
+    onUnexpectedError: services.crashReporter.reportError,
+  };
+  const api = createApiClient({ apiUrl: services.apiUrl, token, signal });
+  const queryClient = createQueryClient({
+    ...errorHandlerOptions,
+    onMutationSuccess: () => scheduleRefresh({ type: "mutation" }),
+  });
+  const isPushEnabled = (): boolean =>
+    useProfileStore.getState().user?.notificationsEnabled ?? true;
+  const scheduleRefresh = createRefreshScheduler({ api, queryClient, isPushEnabled }, signal);
+
+  function handleBackgroundError(error: unknown): void {
+    const failedCall = { error, isShownByScreen: true, retry: noop };
+    handleFailedCall(queryClient, errorHandlerOptions, failedCall);
+  }
+
+  return { services, session, api, queryClient, scheduleRefresh, handleBackgroundError };
+}
