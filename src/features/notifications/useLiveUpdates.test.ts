@@ -2,16 +2,27 @@ import { setTimeout as waitForTimeout } from "node:timers/promises";
 
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import type { JobRead } from "@/shared/api/schema.generated";
-import { buildJob } from "@test/factories";
-import { firePushMessage, renderRegisteredApp } from "@test/notifications";
+import { BATCH_WINDOW_MS } from "@/shared/api/refreshScheduler";
+import type { ChangeFrame, JobRead } from "@/shared/api/schema.generated";
+import { buildJob, buildUser } from "@test/factories";
+import {
+  buildNotification,
+  firePushMessage,
+  mockNotifications,
+  renderRegisteredApp,
+} from "@test/notifications";
+import { renderApp } from "@test/renderApp";
 import { http, server } from "@test/server";
-
-import { BATCH_WINDOW_MS } from "./useLiveUpdates";
 
 const job = buildJob({ title: "Old title" });
 const editedJob = { ...job, title: "New title", version: 2 };
-const changeFrame = { type: "change", projectId: job.projectId, jobId: job.id } as const;
+const changeFrame: ChangeFrame = {
+  type: "change",
+  subject: "other",
+  projectId: job.projectId,
+  jobId: job.id,
+  commentId: null,
+};
 
 /** Serves `firstResponse` once, then the edited job. */
 function mockJobFetch(firstResponse: Promise<JobRead>) {
@@ -72,4 +83,27 @@ test("a change frame during the first fetch causes a refetch after it", async ()
   resolveFirstResponse(job);
 
   expect(await screen.findByText("New title")).toBeOnTheScreen();
+});
+
+test("reading on another phone clears the badge", async () => {
+  const notification = buildNotification();
+  mockNotifications([notification]);
+  const services = await renderRegisteredApp();
+  await screen.findByLabelText("Activity, 1");
+  mockNotifications([{ ...notification, readAt: new Date().toISOString() }]);
+
+  await firePushMessage(services, { type: "read", unreadCount: 0 });
+
+  expect(await screen.findByLabelText("Activity")).toBeOnTheScreen();
+});
+
+test("a comment raises the badge of a user who gets no push frames", async () => {
+  mockNotifications([buildNotification()]);
+  const services = await renderApp({ user: buildUser({ notificationsEnabled: false }) });
+  await screen.findByLabelText("Activity, 1");
+  mockNotifications([buildNotification({ kind: "comment_added" }), buildNotification()]);
+
+  await firePushMessage(services, { ...changeFrame, subject: "comment", commentId: "comment-1" });
+
+  expect(await screen.findByLabelText("Activity, 2")).toBeOnTheScreen();
 });

@@ -14,8 +14,11 @@ function queueRenderedImage(width: number, height: number) {
   return image;
 }
 
-it("saves a small photo as JPEG at its own size", async () => {
-  const image = queueRenderedImage(2560, 1920);
+it.each([
+  [2560, 1920],
+  [1080, 12_000],
+])("saves a %i by %i picture as JPEG at its own size", async (width, height) => {
+  const image = queueRenderedImage(width, height);
 
   await convertPhoto("file:///cache/photo.heic");
 
@@ -25,19 +28,17 @@ it("saves a small photo as JPEG at its own size", async () => {
 
 it.each([
   { width: 4032, height: 3024, expectedSize: { width: 2560 } },
-  { width: 3024, height: 4032, expectedSize: { height: 2560 } },
-])(
-  "scales the longer edge of a $width by $height photo",
-  async ({ width, height, expectedSize }) => {
-    queueRenderedImage(width, height);
-    queueRenderedImage(2560, 2560);
+  { width: 3024, height: 4032, expectedSize: { width: 1920 } },
+  { width: 32_000, height: 2000, expectedSize: { width: 16_000 } },
+])("scales down a $width by $height photo", async ({ width, height, expectedSize }) => {
+  queueRenderedImage(width, height);
+  queueRenderedImage(2560, 2560);
 
-    const uri = await convertPhoto("file:///cache/photo.heic");
+  const uri = await convertPhoto("file:///cache/photo.heic");
 
-    expect(mockContext.resize).toHaveBeenCalledWith(expectedSize);
-    expect(uri).toBe("file:///cache/2560x2560.jpg");
-  },
-);
+  expect(mockContext.resize).toHaveBeenCalledWith(expectedSize);
+  expect(uri).toBe("file:///cache/2560x2560.jpg");
+});
 
 it("releases each native bitmap", async () => {
   const original = queueRenderedImage(4032, 3024);

@@ -1,9 +1,12 @@
+import { noop } from "@tanstack/react-query";
+import { renderHook } from "@testing-library/react-native";
 import { delay, HttpResponse } from "msw";
 
 import { buildUser } from "@test/factories";
 import { API_URL, buildErrorResponse, http, server } from "@test/server";
 
 import { createApiClient, REQUEST_TIMEOUT_MS, unwrapResponse } from "./client";
+import { setServerReachable, useIsServerReachable } from "./useIsServerReachable";
 
 function fetchCurrentUser(options: { token?: string; signal?: AbortSignal } = {}) {
   return unwrapResponse(createApiClient({ apiUrl: API_URL, ...options }).GET("/me"));
@@ -38,7 +41,9 @@ it("throws the server's error code and Retry-After", async () => {
 
 it.each([
   [413, "payload_too_large"],
-  [502, "internal_error"],
+  [429, "rate_limited"],
+  [500, "internal_error"],
+  [502, "network_error"],
 ])("classifies a plain-text %i response as %s", async (status, code) => {
   mockResponse(HttpResponse.text("Refused by the proxy", { status }));
 
@@ -61,4 +66,18 @@ it("discards a response that arrives after the client's signal is aborted", asyn
   await expect(fetchCurrentUser({ signal: abortController.signal })).rejects.toMatchObject({
     code: "network_error",
   });
+});
+
+it.each([
+  { outcome: "no response", response: HttpResponse.error(), expected: false },
+  { outcome: "a proxy's 502", response: HttpResponse.text("", { status: 502 }), expected: false },
+  { outcome: "a refusal", response: buildErrorResponse(403, "forbidden"), expected: true },
+  { outcome: "a success", response: HttpResponse.json(buildUser()), expected: true },
+])("reports reachable=$expected after $outcome", async ({ response, expected }) => {
+  setServerReachable(!expected);
+  mockResponse(response);
+
+  await fetchCurrentUser().catch(noop);
+
+  expect(renderHook(useIsServerReachable).result.current).toBe(expected);
 });

@@ -4,20 +4,27 @@ import { onlineManager } from "@tanstack/react-query";
 import { ApiError, type ApiErrorCode } from "@/shared/api/ApiError";
 import { USER_STORAGE_KEY_PREFIX } from "@/shared/session/storageKeys";
 import { clearUserStores } from "@/shared/session/userStores";
+import { buildPickedMedia } from "@test/attachments";
 
-import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS, startQueueProcessor } from "./queueProcessor";
 import {
+  discardQueueItem,
   enqueueComment,
   enqueueLike,
-  listQueuedComments,
-  type QueuedItem,
-  useQueueStore,
-  withdrawComment,
-} from "./queueStore";
+  enqueueNotificationRead,
+  enqueueUploads,
+} from "./queueActions";
+import { isVisibleItem, type QueueItem } from "./queueItems";
+import {
+  INITIAL_RETRY_DELAY_MS,
+  MAX_RETRY_DELAY_MS,
+  MAX_SERVER_ERROR_COUNT,
+  startQueueProcessor,
+} from "./queueProcessor";
+import { listQueueItems } from "./queueStore";
 
 const JOB = { id: "job-1", title: "Replace the fuse box" };
 
-const sendItem = jest.fn<Promise<void>, [QueuedItem]>();
+const sendItem = jest.fn<Promise<void>, [QueueItem]>();
 let stopProcessor: () => void;
 
 function buildError(code: ApiErrorCode) {
@@ -42,15 +49,15 @@ function deferNextSend() {
   return deferred;
 }
 
-function withdrawPendingComments() {
-  listQueuedComments(useQueueStore.getState().pendingItems, JOB.id).forEach(withdrawComment);
+function discardAllItems() {
+  listQueueItems().filter(isVisibleItem).forEach(discardQueueItem);
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   onlineManager.setOnline(true);
   sendItem.mockReset().mockResolvedValue();
-  stopProcessor = startQueueProcessor({ sendItem, onCommentFailed: jest.fn() });
+  stopProcessor = startQueueProcessor({ sendItem, onItemRefused: jest.fn() });
 });
 
 afterEach(() => {
@@ -77,7 +84,7 @@ it("sends items in order after a reconnect", async () => {
   await runProcessor();
 
   expect(getSentItems()).toMatchObject([{ body: "First" }, { isLiked: true }, { body: "Second" }]);
-  expect(useQueueStore.getState().pendingItems).toEqual([]);
+  expect(listQueueItems()).toEqual([]);
 });
 
 it("stores an item before sending it", async () => {
@@ -152,19 +159,37 @@ it("keeps the text of a refused comment and sends the next item", async () => {
   await runProcessor();
 
   expect(getSentItems()).toMatchObject([{ body: "First" }, { body: "Second" }]);
-  expect(useQueueStore.getState()).toMatchObject({
-    pendingItems: [],
-    failedComments: [{ body: "First", errorCode: "not_found" }],
-  });
+  expect(listQueueItems()).toMatchObject([{ body: "First", errorCode: "not_found" }]);
 });
 
-it("removes a refused like", async () => {
-  sendItem.mockRejectedValueOnce(buildError("not_found"));
+it("removes a refused read mark", async () => {
+  sendItem.mockRejectedValueOnce(buildError("validation_failed"));
 
-  enqueueLike(JOB.id, true);
+  enqueueNotificationRead({ jobId: JOB.id });
   await runProcessor();
 
-  expect(useQueueStore.getState()).toEqual({ pendingItems: [], failedComments: [] });
+  expect(listQueueItems()).toEqual([]);
+});
+
+it("sets aside an item that causes a server error at every attempt", async () => {
+  sendItem.mockRejectedValue(buildError("internal_error"));
+
+  enqueueComment(JOB, "First");
+  await jest.advanceTimersByTimeAsync(100_000);
+
+  expect(sendItem).toHaveBeenCalledTimes(MAX_SERVER_ERROR_COUNT);
+  expect(listQueueItems()).toMatchObject([{ body: "First", errorCode: "internal_error" }]);
+});
+
+it("sends a comment while an earlier upload is in flight", async () => {
+  deferNextSend();
+  enqueueUploads(JOB, [buildPickedMedia(), buildPickedMedia()]);
+  await runProcessor();
+
+  enqueueComment(JOB, "First");
+  await runProcessor();
+
+  expect(getSentItems()).toMatchObject([{ kind: "upload" }, { kind: "comment" }]);
 });
 
 it("sends only the last of a job's likes and unlikes made offline", async () => {
@@ -201,14 +226,14 @@ it("discards a refusal that arrives after sign-out", async () => {
   commentCall.reject(buildError("not_found"));
   await runProcessor();
 
-  expect(useQueueStore.getState().failedComments).toEqual([]);
+  expect(listQueueItems()).toEqual([]);
 });
 
 it("sends a withdrawal after the comment that was in flight", async () => {
   const commentCall = deferNextSend();
   enqueueComment(JOB, "First");
   await runProcessor();
-  withdrawPendingComments();
+  discardAllItems();
 
   commentCall.resolve();
   await runProcessor();
@@ -221,10 +246,10 @@ it("discards a refusal of a withdrawn comment", async () => {
   const commentCall = deferNextSend();
   enqueueComment(JOB, "First");
   await runProcessor();
-  withdrawPendingComments();
+  discardAllItems();
 
   commentCall.reject(buildError("not_found"));
   await runProcessor();
 
-  expect(useQueueStore.getState().failedComments).toEqual([]);
+  expect(listQueueItems()).toEqual([]);
 });

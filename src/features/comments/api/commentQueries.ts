@@ -13,6 +13,8 @@ import { usePagedQuery } from "@/shared/api/usePagedQuery";
 import { deleteComment } from "@/shared/offline/deletions";
 import { useSessionClients } from "@/shared/session/useSession";
 
+const COMMENT_PAGE_SIZE = 60;
+
 /** The data is newest first. Each next page holds earlier comments. */
 export function useCommentsQuery(jobId: string): UseInfiniteQueryResult<CommentRead[]> {
   const api = useApiClient();
@@ -21,6 +23,7 @@ export function useCommentsQuery(jobId: string): UseInfiniteQueryResult<CommentR
     queryKey: queryKeys.comments(jobId),
     fetchPage: (query) =>
       unwrapResponse(api.GET("/jobs/{job_id}/comments", { params: { path, query } })),
+    minItemCount: COMMENT_PAGE_SIZE,
     select: flattenPages<CommentRead>,
   });
 }

@@ -98,9 +98,7 @@ it("keeps a sent comment visible when the refetch after it fails", async () => {
   serveJobWithComments(job, [buildComment({ body: "Could you come on Monday?" })]);
   await renderApp({ path });
   await screen.findByText("Could you come on Monday?");
-  server.use(
-    http.get("/jobs/{job_id}/comments", ({ response }) => response.untyped(HttpResponse.error())),
-  );
+  server.use(http.get("/jobs/{job_id}", ({ response }) => response.untyped(HttpResponse.error())));
 
   await sendComment(BODY);
 
@@ -140,4 +138,21 @@ it("never posts a pending comment that is discarded offline", async () => {
   await waitUntilSent();
   expect(storedComments).toMatchObject([{ body: "Tuesday is better." }]);
   expect(screen.queryByText(BODY)).not.toBeOnTheScreen();
+});
+
+it("sends a refused comment again on Retry", async () => {
+  const storedComments = serveJobWithComments(job);
+  server.use(
+    http.post("/jobs/{job_id}/comments", () => buildErrorResponse(422, "validation_failed"), {
+      once: true,
+    }),
+  );
+  await renderApp({ path });
+  await sendComment(BODY);
+
+  await pressButton("Retry");
+
+  await waitUntilSent();
+  expect(storedComments).toMatchObject([{ body: BODY }]);
+  expect(screen.queryByText("Not sent")).not.toBeOnTheScreen();
 });

@@ -6,9 +6,15 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { TRANSITION_DURATION_MS } from "@/shared/theme";
 
-import { clampOffset, MIN_SCALE, NO_ZOOM, scaleAroundPoint, type Size } from "./zoomMath";
+import {
+  clampOffset,
+  getDoubleTapScale,
+  MIN_SCALE,
+  NO_ZOOM,
+  scaleAroundPoint,
+  type Size,
+} from "./zoomMath";
 
-const DOUBLE_TAP_SCALE = 2.5;
 const TIMING = { duration: TRANSITION_DURATION_MS };
 
 export interface ZoomProps {
@@ -34,6 +40,8 @@ export function ZoomableView({
 }: ZoomableViewProps): ReactElement {
   const zoom = useSharedValue(NO_ZOOM);
   const center = { x: viewport.width / 2, y: viewport.height / 2 };
+  const doubleTapScale = getDoubleTapScale(contentSize, viewport);
+  const maxScale = 2 * doubleTapScale;
 
   useEffect(() => {
     if (!isZoomed) zoom.set(withTiming(NO_ZOOM, TIMING));
@@ -42,7 +50,7 @@ export function ZoomableView({
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       const focalPoint = { x: focalX - center.x, y: focalY - center.y };
-      const scaled = scaleAroundPoint(zoom.get(), scaleChange, focalPoint);
+      const scaled = scaleAroundPoint(zoom.get(), scaleChange, focalPoint, maxScale);
       zoom.set(clampOffset(scaled, contentSize, viewport));
     })
     .onEnd(() => scheduleOnRN(onZoomChange, zoom.get().scale > MIN_SCALE));
@@ -60,7 +68,7 @@ export function ZoomableView({
     .onStart(({ x, y }) => {
       if (!isZoomed) {
         const focalPoint = { x: x - center.x, y: y - center.y };
-        const scaled = scaleAroundPoint(NO_ZOOM, DOUBLE_TAP_SCALE, focalPoint);
+        const scaled = scaleAroundPoint(NO_ZOOM, doubleTapScale, focalPoint, maxScale);
         zoom.set(withTiming(clampOffset(scaled, contentSize, viewport), TIMING));
       }
       scheduleOnRN(onZoomChange, !isZoomed);

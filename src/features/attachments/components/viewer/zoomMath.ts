@@ -1,7 +1,7 @@
 // Offsets and points are measured from the centre of the viewport.
 
 export const MIN_SCALE = 1;
-export const MAX_SCALE = 5;
+const DEFAULT_DOUBLE_TAP_SCALE = 2.5;
 
 export interface Size {
   width: number;
@@ -28,10 +28,21 @@ export function getContainedSize(image: Size, viewport: Size): Size {
   return { width: image.width * ratio, height: image.height * ratio };
 }
 
+/** Enlarges at least until `content` covers the viewport, so that a long screenshot is legible. */
+export function getDoubleTapScale(content: Size, viewport: Size): number {
+  const coverScale = Math.max(viewport.width / content.width, viewport.height / content.height);
+  return Math.max(DEFAULT_DOUBLE_TAP_SCALE, coverScale);
+}
+
 /** Multiplies the scale by `factor`, keeping the part of the image under `focalPoint` there. */
-export function scaleAroundPoint(zoom: Zoom, factor: number, focalPoint: Point): Zoom {
+export function scaleAroundPoint(
+  zoom: Zoom,
+  factor: number,
+  focalPoint: Point,
+  maxScale: number,
+): Zoom {
   "worklet";
-  const scale = clampValue(zoom.scale * factor, MIN_SCALE, MAX_SCALE);
+  const scale = clampValue(zoom.scale * factor, MIN_SCALE, maxScale);
   const appliedFactor = scale / zoom.scale;
   return {
     scale,
