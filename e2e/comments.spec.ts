@@ -74,7 +74,7 @@ test("a comment whose response is lost is stored once, before the next one", asy
   expect(postCount).toBe(3);
 });
 
-test("a comment on a job that was deleted meanwhile keeps its text on Home", async ({
+test("a comment on a job that was deleted meanwhile keeps its text in Not sent yet", async ({
   openApp,
   provider,
   customer,
@@ -87,9 +87,10 @@ test("a comment on a job that was deleted meanwhile keeps its text on Home", asy
 
   await page.context().setOffline(false);
   await page.getByRole("button", { name: "Back to Home" }).click();
+  await page.getByRole("button", { name: "1 change not sent" }).click();
 
   await expect(getVisibleText(page, `“${BODY}”`)).toBeVisible();
-  await expect(getVisibleText(page, "Not sent")).toBeVisible();
+  await expect(getVisibleText(page, "This job was deleted.")).toBeVisible();
 });
 
 test("a deleted comment disappears from the other side's screen", async ({
@@ -138,7 +139,7 @@ test("discarding a pending comment deletes the copy whose response was lost", as
 }) => {
   const job = await createJob(provider, project);
   const page = await openApp(customer, `/jobs/${job.id}`);
-  await page.route("**/comments", async (route) => {
+  await page.route("**/comments*", async (route) => {
     if (route.request().method() === "POST") await route.fetch();
     await route.abort();
   });

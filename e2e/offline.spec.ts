@@ -1,24 +1,6 @@
-import type { Page } from "@playwright/test";
-
-import { QUERY_CACHE_STORAGE_KEY } from "@/shared/session/storageKeys";
-
 import { createComment, createDoneJobs, createJob } from "./support/api";
-import { expect, getVisibleText, test } from "./support/fixtures";
-import { API_URL } from "./support/ports";
-
-async function waitUntilPersisted(page: Page, text: string) {
-  await expect
-    .poll(() => page.evaluate((key) => localStorage.getItem(key) ?? "", QUERY_CACHE_STORAGE_KEY))
-    .toContain(text);
-}
-
-/** The preview loads its bundle over the network, so only the API is blocked during the reload. */
-async function restartOffline(page: Page) {
-  await page.route(`${API_URL}/**`, (route) => route.abort("internetdisconnected"));
-  await page.reload();
-  await expect(page.getByRole("heading").first()).toBeVisible();
-  await page.context().setOffline(true);
-}
+import { expect, getVisibleText, tapButton, test } from "./support/fixtures";
+import { blockApi, restartOffline, waitUntilPersisted } from "./support/offline";
 
 test("Home shows cached totals and projects after an offline restart", async ({
   openApp,
@@ -69,4 +51,62 @@ test("an opened job shows cached comments after an offline restart", async ({
 
   await expect(getVisibleText(page, comment.body)).toBeVisible();
   await expect(getVisibleText(page, /^Offline/)).toBeVisible();
+});
+
+test("Home says when its totals were updated if the server cannot be reached", async ({
+  openApp,
+  provider,
+  project,
+}) => {
+  const page = await openApp(provider);
+  await waitUntilPersisted(page, "doneTodayCount");
+  await waitUntilPersisted(page, project.name);
+  await blockApi(page);
+
+  await page.reload();
+
+  await expect(getVisibleText(page, /last updated/)).toBeVisible();
+});
+
+test("a job that only Home has listed opens from Activity after an offline restart", async ({
+  openApp,
+  provider,
+  customer,
+  project,
+}) => {
+  const job = await createJob(provider, project, { description: "New 20-way panel" });
+  const page = await openApp(customer);
+  await waitUntilPersisted(page, job.description);
+  await waitUntilPersisted(page, "job_created");
+  await restartOffline(page, "/activity");
+
+  await getVisibleText(page, `New job: ${job.title}`).tap();
+
+  await expect(getVisibleText(page, job.description)).toBeVisible();
+});
+
+test("a saved feed shows the amount that was accepted outside it", async ({
+  openApp,
+  provider,
+  customer,
+  project,
+}) => {
+  const job = await createJob(provider, project, { amount: "100.00" });
+  const page = await openApp(customer, `/projects/${project.id}`);
+  await waitUntilPersisted(page, `["jobs",{"projectId":"${project.id}"`);
+  await page.goto("/activity");
+  await provider.api.PATCH("/jobs/{job_id}", {
+    params: { path: { job_id: job.id } },
+    body: { version: job.version, amount: "750.00" },
+  });
+  await getVisibleText(page, `New job: ${job.title}`).tap();
+  await getVisibleText(page, "€750.00").first().waitFor();
+  await tapButton(page, "Accept");
+  await tapButton(page, "Accept job");
+  await waitUntilPersisted(page, '"acceptance":"accepted"');
+
+  await restartOffline(page, `/projects/${project.id}`);
+
+  await expect(getVisibleText(page, "€750.00")).toBeVisible();
+  await expect(getVisibleText(page, "Accepted")).toBeVisible();
 });

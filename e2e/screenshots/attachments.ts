@@ -63,10 +63,6 @@ test("sources, refusal and permission", async ({ customer, provider, project, op
   await getButton(page, t("attachments.add")).click();
   await captureScreen(page, "attachments-sources");
 
-  await page.context().setOffline(true);
-  await captureScreen(page, "attachments-sources-offline");
-  await page.context().setOffline(false);
-
   await page.evaluate((key) => localStorage.setItem(key, "true"), MEDIA_PERMISSION_DENIED_KEY);
   await getButton(page, t("attachments.sources.library")).click();
   await captureScreen(page, "attachments-sources-permission-denied");
@@ -102,7 +98,7 @@ test("uploads", async ({ provider, project, openApp, t }) => {
 
   await page.route(CONTENT_URL_PATTERN, (route) => route.abort());
   await getButton(page, t("attachments.uploads.retry")).waitFor();
-  await captureScreen(page, "attachments-uploads-failed");
+  await captureScreen(page, "attachments-uploads-interrupted");
 });
 
 test("viewer", async ({ provider, project, openApp, t }) => {

@@ -1,12 +1,13 @@
 import {
   clampOffset,
   getContainedSize,
-  MAX_SCALE,
+  getDoubleTapScale,
   MIN_SCALE,
   NO_ZOOM,
   scaleAroundPoint,
 } from "./zoomMath";
 
+const MAX_SCALE = 5;
 const VIEWPORT = { width: 400, height: 800 };
 const CONTENT = { width: 400, height: 300 };
 
@@ -24,14 +25,18 @@ it.each([
 });
 
 it("keeps the focal point fixed while scaling", () => {
-  expect(scaleAroundPoint(NO_ZOOM, 2, { x: 100, y: -50 })).toEqual({ scale: 2, x: -100, y: 50 });
+  expect(scaleAroundPoint(NO_ZOOM, 2, { x: 100, y: -50 }, MAX_SCALE)).toEqual({
+    scale: 2,
+    x: -100,
+    y: 50,
+  });
 });
 
 it.each([
   [0.5, MIN_SCALE],
   [20, MAX_SCALE],
 ])("limits a scale factor of %d", (factor, expectedScale) => {
-  expect(scaleAroundPoint(NO_ZOOM, factor, { x: 0, y: 0 }).scale).toBe(expectedScale);
+  expect(scaleAroundPoint(NO_ZOOM, factor, { x: 0, y: 0 }, MAX_SCALE).scale).toBe(expectedScale);
 });
 
 it("stops panning at the edge of the picture", () => {
@@ -40,4 +45,10 @@ it("stops panning at the edge of the picture", () => {
 
 it("centres the picture on an axis that does not overflow", () => {
   expect(clampOffset({ scale: 2, x: 0, y: 90 }, CONTENT, VIEWPORT).y).toBe(0);
+});
+
+it("enlarges a long screenshot to the viewport's width on a double tap", () => {
+  const content = getContainedSize({ width: 1080, height: 12_000 }, VIEWPORT);
+
+  expect(content.width * getDoubleTapScale(content, VIEWPORT)).toBeCloseTo(VIEWPORT.width);
 });
