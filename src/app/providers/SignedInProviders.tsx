@@ -4,16 +4,13 @@ import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import { createPersistOptions } from "@/shared/api/queryPersistence";
 import type { UserRead } from "@/shared/api/schema.generated";
+import { createSessionClients } from "@/shared/api/sessionClients";
 import { ApiClientContext } from "@/shared/api/useApiClient";
+import { SessionClientsContext, useSessionClients } from "@/shared/api/useSessionClients";
 import { startSessionQueue } from "@/shared/offline/startSessionQueue";
 import { useServices } from "@/shared/services/useServices";
-import { createSessionClients } from "@/shared/session/sessionClients";
 import type { Session } from "@/shared/session/sessionStore";
-import {
-  CurrentUserContext,
-  SessionClientsContext,
-  useSessionClients,
-} from "@/shared/session/useSession";
+import { CurrentUserContext, SessionContext } from "@/shared/session/useSession";
 
 import { useRestoreUserFiles } from "./useRestoreUserFiles";
 
@@ -33,15 +30,20 @@ export function SignedInProviders({
   const [persistOptions] = useState(() => createPersistOptions(user.id, session.signal));
 
   return (
-    <SessionClientsContext value={clients}>
-      <CurrentUserContext value={user}>
-        <ApiClientContext value={clients.api}>
-          <PersistQueryClientProvider client={clients.queryClient} persistOptions={persistOptions}>
-            <AfterRestore>{children}</AfterRestore>
-          </PersistQueryClientProvider>
-        </ApiClientContext>
-      </CurrentUserContext>
-    </SessionClientsContext>
+    <SessionContext value={session}>
+      <SessionClientsContext value={clients}>
+        <CurrentUserContext value={user}>
+          <ApiClientContext value={clients.api}>
+            <PersistQueryClientProvider
+              client={clients.queryClient}
+              persistOptions={persistOptions}
+            >
+              <AfterRestore>{children}</AfterRestore>
+            </PersistQueryClientProvider>
+          </ApiClientContext>
+        </CurrentUserContext>
+      </SessionClientsContext>
+    </SessionContext>
   );
 }
 

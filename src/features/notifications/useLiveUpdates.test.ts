@@ -4,13 +4,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { BATCH_WINDOW_MS } from "@/shared/api/refreshScheduler";
 import type { ChangeFrame, JobRead } from "@/shared/api/schema.generated";
-import { buildJob, buildUser } from "@test/factories";
-import {
-  buildNotification,
-  firePushMessage,
-  mockNotifications,
-  renderRegisteredApp,
-} from "@test/notifications";
+import { buildJob, buildUser, buildNotification } from "@test/factories";
+import { firePushMessage, mockNotifications, renderRegisteredApp } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
 import { http, server } from "@test/server";
 

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { useSessionClients } from "@/shared/session/useSession";
+import { useSessionClients } from "@/shared/api/useSessionClients";
 
 /** Refreshes what the server's frames report as changed. */
 export function useLiveUpdates(): void {

@@ -2,7 +2,7 @@
 import { removeCachedComment } from "@/shared/api/commentCache";
 import { removeCachedAttachment } from "@/shared/api/jobCache";
 import { sendDeletion } from "@/shared/api/sendDeletion";
-import type { SessionClients } from "@/shared/session/sessionClients";
+import type { SessionClients } from "@/shared/api/sessionClients";
 
 export async function deleteComment(
   { api, queryClient, scheduleRefresh }: SessionClients,

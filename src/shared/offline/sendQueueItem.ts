@@ -4,7 +4,7 @@ import { addCachedComment } from "@/shared/api/commentCache";
 import { applyLike, cacheJob, updateCachedJob } from "@/shared/api/jobCache";
 import { markCachedNotificationsRead } from "@/shared/api/notificationCache";
 import { queryKeys } from "@/shared/api/queryKeys";
-import type { SessionClients } from "@/shared/session/sessionClients";
+import type { SessionClients } from "@/shared/api/sessionClients";
 
 import { deleteAttachment, deleteComment } from "./deletions";
 import type {

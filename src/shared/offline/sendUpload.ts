@@ -4,7 +4,7 @@ import { ApiError, hasErrorCode } from "@/shared/api/ApiError";
 import { type ApiClient, buildAuthorizationHeaders, unwrapResponse } from "@/shared/api/client";
 import { addCachedAttachment } from "@/shared/api/jobCache";
 import type { AttachmentRead, UploadTarget } from "@/shared/api/schema.generated";
-import type { SessionClients } from "@/shared/session/sessionClients";
+import type { SessionClients } from "@/shared/api/sessionClients";
 
 import type { QueuedUpload } from "./queueItems";
 import { isItemQueued, persistQueue, updateQueueItem, useQueueStore } from "./queueStore";

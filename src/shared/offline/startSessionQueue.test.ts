@@ -3,7 +3,7 @@ import { waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import type { AttachmentRead } from "@/shared/api/schema.generated";
-import { createSessionClients } from "@/shared/session/sessionClients";
+import { createSessionClients } from "@/shared/api/sessionClients";
 import { buildPickedMedia, serveJobAttachments } from "@test/attachments";
 import { buildAttachment, buildJob } from "@test/factories";
 import { createFakeServices, type FakeServices } from "@test/fakes/createFakeServices";

@@ -1,7 +1,7 @@
 import { notifyManager } from "@tanstack/react-query";
 
+import type { SessionClients } from "@/shared/api/sessionClients";
 import { i18n } from "@/shared/i18n/i18n";
-import type { SessionClients } from "@/shared/session/sessionClients";
 import { showToast } from "@/shared/toast/toastStore";
 
 import type { QueueItem } from "./queueItems";

@@ -2,8 +2,8 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import type { AttachmentRead } from "@/shared/api/schema.generated";
+import { useSessionClients } from "@/shared/api/useSessionClients";
 import { deleteAttachment } from "@/shared/offline/deletions";
-import { useSessionClients } from "@/shared/session/useSession";
 import { showToast } from "@/shared/ui";
 
 import { getMediaKind } from "../mediaRules";

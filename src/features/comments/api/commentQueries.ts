@@ -10,8 +10,8 @@ import { queryKeys } from "@/shared/api/queryKeys";
 import type { CommentRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import { usePagedQuery } from "@/shared/api/usePagedQuery";
+import { useSessionClients } from "@/shared/api/useSessionClients";
 import { deleteComment } from "@/shared/offline/deletions";
-import { useSessionClients } from "@/shared/session/useSession";
 
 const COMMENT_PAGE_SIZE = 60;
 

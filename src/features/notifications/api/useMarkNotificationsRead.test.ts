@@ -3,9 +3,8 @@ import { setTimeout as waitForTimeout } from "node:timers/promises";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { BATCH_WINDOW_MS } from "@/shared/api/refreshScheduler";
-import { buildBillingRequest, buildJob } from "@test/factories";
+import { buildBillingRequest, buildJob, buildNotification } from "@test/factories";
 import {
-  buildNotification,
   firePushMessage,
   mockNotifications,
   recordReadCalls,

@@ -1,12 +1,12 @@
 import { noop, type QueryClient } from "@tanstack/react-query";
 
-import { type ApiClient, createApiClient } from "@/shared/api/client";
-import { type ErrorHandlerOptions, handleFailedCall } from "@/shared/api/errorHandler";
-import { createQueryClient } from "@/shared/api/queryClient";
-import { createRefreshScheduler, type ScheduleRefresh } from "@/shared/api/refreshScheduler";
 import type { AppServices } from "@/shared/services/AppServices";
+import { expireSession, type Session, useProfileStore } from "@/shared/session/sessionStore";
 
-import { expireSession, type Session, useProfileStore } from "./sessionStore";
+import { type ApiClient, createApiClient } from "./client";
+import { type ErrorHandlerOptions, handleFailedCall } from "./errorHandler";
+import { createQueryClient } from "./queryClient";
+import { createRefreshScheduler, type ScheduleRefresh } from "./refreshScheduler";
 
 /** What code outside React needs in order to call the API and update the cache. */
 export interface SessionClients {
