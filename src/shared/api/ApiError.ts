@@ -14,15 +14,20 @@ const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
   "storage_unavailable",
 ];
 
+type ApiErrorDetails = Partial<Pick<ApiError, "retryAfterSeconds" | "remainingAttempts">>;
+
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly retryAfterSeconds: number | null;
+  /** For `invalid_code`. At 0, only a new code can succeed. */
+  readonly remainingAttempts: number | null;
 
-  constructor(code: ApiErrorCode, message: string, retryAfterSeconds: number | null = null) {
+  constructor(code: ApiErrorCode, message: string, details: ApiErrorDetails = {}) {
     super(message);
     this.name = "ApiError";
     this.code = code;
-    this.retryAfterSeconds = retryAfterSeconds;
+    this.retryAfterSeconds = details.retryAfterSeconds ?? null;
+    this.remainingAttempts = details.remainingAttempts ?? null;
   }
 }
 

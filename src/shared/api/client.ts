@@ -60,7 +60,10 @@ function isErrorResponse(body: unknown): body is ErrorResponse {
 /** Builds the error of a refused call. A proxy's plain-text `body` is classified by `status`. */
 export function buildApiError(status: number, body: unknown, retryAfter?: string | null): ApiError {
   if (isErrorResponse(body)) {
-    return new ApiError(body.code, body.message, retryAfter ? Number(retryAfter) : null);
+    return new ApiError(body.code, body.message, {
+      retryAfterSeconds: retryAfter ? Number(retryAfter) : null,
+      remainingAttempts: body.remainingAttempts,
+    });
   }
   const code = ERROR_CODE_BY_PROXY_STATUS[status] ?? "internal_error";
   return new ApiError(code, `Response with status=${status} has no error code`);

@@ -38,6 +38,8 @@ function isStaleDataError(error: unknown): boolean {
       "job_locked",
       "job_not_eligible",
       "no_active_member",
+      "approval_not_allowed",
+      "no_recipient",
       "project_archived",
     )
   );

@@ -74,6 +74,7 @@ export function isPendingItem({ errorCode }: QueueItem): boolean {
 const FINAL_ERROR_CODES: ApiErrorCode[] = [
   "not_found",
   "missing_file",
+  "damaged_file",
   "payload_too_large",
   "unsupported_media_type",
 ];

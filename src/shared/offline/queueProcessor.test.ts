@@ -77,7 +77,7 @@ it("sends nothing while offline", async () => {
 it("sends items in order after a reconnect", async () => {
   onlineManager.setOnline(false);
   enqueueComment(JOB, "First");
-  enqueueLike(JOB.id, true);
+  enqueueLike(JOB, true);
   enqueueComment(JOB, "Second");
 
   onlineManager.setOnline(true);
@@ -194,9 +194,9 @@ it("sends a comment while an earlier upload is in flight", async () => {
 
 it("sends only the last of a job's likes and unlikes made offline", async () => {
   onlineManager.setOnline(false);
-  enqueueLike(JOB.id, true);
-  enqueueLike(JOB.id, false);
-  enqueueLike(JOB.id, true);
+  enqueueLike(JOB, true);
+  enqueueLike(JOB, false);
+  enqueueLike(JOB, true);
 
   onlineManager.setOnline(true);
   await runProcessor();
@@ -206,9 +206,9 @@ it("sends only the last of a job's likes and unlikes made offline", async () => 
 
 it("sends an unlike after the like that was in flight", async () => {
   const likeCall = deferNextSend();
-  enqueueLike(JOB.id, true);
+  enqueueLike(JOB, true);
   await runProcessor();
-  enqueueLike(JOB.id, false);
+  enqueueLike(JOB, false);
 
   likeCall.resolve();
   await runProcessor();
@@ -239,7 +239,7 @@ it("sends a withdrawal after the comment that was in flight", async () => {
   await runProcessor();
 
   const [comment, withdrawal] = getSentItems();
-  expect(withdrawal).toMatchObject({ kind: "withdrawal", commentId: comment?.id });
+  expect(withdrawal).toMatchObject({ kind: "commentWithdrawal", commentId: comment?.id });
 });
 
 it("discards a refusal of a withdrawn comment", async () => {

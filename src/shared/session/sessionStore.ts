@@ -33,6 +33,7 @@ const userSchema: z.ZodType<UserRead> = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),
+  phoneNumber: z.string().nullable().default(null),
   language: z.enum(["en", "it"]),
   notificationsEnabled: z.boolean(),
   isProfileComplete: z.boolean(),
@@ -42,7 +43,7 @@ const userSchema: z.ZodType<UserRead> = z.object({
 /** The user whose data is on this phone. It outlives an expired token, but not a sign-out. */
 export const useProfileStore = createPersistedUserStore({
   name: "profile",
-  version: 1,
+  version: 2,
   schema: z.object({ user: userSchema.nullable() }),
   initialState: { user: null },
 });

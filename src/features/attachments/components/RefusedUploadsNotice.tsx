@@ -32,7 +32,7 @@ export function RefusedUploadsNotice({ uploads }: RefusedUploadsNoticeProps): Re
           label={t("common.retry")}
           aria-label={t("attachments.uploads.retry")}
           color="error"
-          onPress={() => retryableUploads.forEach(retryUpload)}
+          onPress={() => retryableUploads.forEach(retryQueueItem)}
         />
       )}
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput, View } from "react-native";
 
 import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import type { JobRead } from "@/shared/api/schema.generated";
-import { enqueueComment } from "@/shared/offline/queueStore";
+import { enqueueComment } from "@/shared/offline/queueActions";
 import { sizes, spacing } from "@/shared/theme";
 import { AppText, AppTextInput, FooterBar, IconButton, SplitRow } from "@/shared/ui";
 import { countCodePoints } from "@/shared/utils/text";

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ReportDialog } from "@/features/attachments/components/ReportDialog";
 import type { CommentRead, JobRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useCurrentUser } from "@/shared/session/useSession";
@@ -21,6 +22,7 @@ export function SentComment({ comment, job }: SentCommentProps): ReactElement {
   const isOwnComment = comment.author.id === useCurrentUser().id;
   // FlashList can recycle this component for another comment while a dialog is open.
   const [commentToDelete, setCommentToDelete] = useState<CommentRead | null>(null);
+  const [commentToReport, setCommentToReport] = useState<CommentRead | null>(null);
 
   return (
     <CommentBubble
@@ -30,11 +32,17 @@ export function SentComment({ comment, job }: SentCommentProps): ReactElement {
       status={
         <>
           <AppText variant="caption">{formatTime(comment.createdAt)}</AppText>
-          {isOwnComment && (
+          {isOwnComment ? (
             <CommentActionButton
               icon="delete-outline"
               label={t("comments.deleteComment")}
               onPress={() => setCommentToDelete(comment)}
+            />
+          ) : (
+            <CommentActionButton
+              icon="outlined-flag"
+              label={t("attachments.report.titles.comment")}
+              onPress={() => setCommentToReport(comment)}
             />
           )}
         </>
@@ -42,6 +50,13 @@ export function SentComment({ comment, job }: SentCommentProps): ReactElement {
     >
       {commentToDelete && (
         <DeleteCommentDialog comment={commentToDelete} onClose={() => setCommentToDelete(null)} />
+      )}
+      {commentToReport && (
+        <ReportDialog
+          kind="comment"
+          content={commentToReport}
+          onClose={() => setCommentToReport(null)}
+        />
       )}
     </CommentBubble>
   );

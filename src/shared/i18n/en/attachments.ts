@@ -51,6 +51,17 @@ export const attachments = {
       "Benestare needs your photo library to attach photos and videos. Turn it on in Settings. Everything else keeps working.",
     dismiss: "Not now",
   },
+  report: {
+    titles: { comment: "Report comment", photo: "Report photo", video: "Report video" },
+    message: "Is it abusive or unlawful? Tell us at {{supportEmail}}. Its author isn’t notified.",
+    confirm: "Write email",
+    subjects: {
+      comment: "Reporting a comment on Benestare",
+      photo: "Reporting a photo on Benestare",
+      video: "Reporting a video on Benestare",
+    },
+    emailBody: "Reference: {{id}}\r\nJob: {{jobId}}\r\n\r\nWhat is wrong with it:\r\n",
+  },
   uploads: {
     running_one: "Uploading {{count}} file…",
     running_other: "Uploading {{count}} files…",

@@ -54,6 +54,18 @@ export const attachments: typeof english = {
       "A Benestare serve la tua galleria per allegare foto e video. Attivala nelle Impostazioni. Tutto il resto funziona comunque.",
     dismiss: "Non ora",
   },
+  report: {
+    titles: { comment: "Segnala il commento", photo: "Segnala la foto", video: "Segnala il video" },
+    message:
+      "È un contenuto offensivo o illecito? Scrivici a {{supportEmail}}. L’autore non riceve avvisi.",
+    confirm: "Scrivi l’email",
+    subjects: {
+      comment: "Segnalazione di un commento su Benestare",
+      photo: "Segnalazione di una foto su Benestare",
+      video: "Segnalazione di un video su Benestare",
+    },
+    emailBody: "Riferimento: {{id}}\r\nLavoro: {{jobId}}\r\n\r\nChe cosa non va:\r\n",
+  },
   uploads: {
     running_one: "Caricamento di {{count}} file…",
     running_other: "Caricamento di {{count}} file…",

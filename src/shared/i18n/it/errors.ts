@@ -17,7 +17,11 @@ export const errors: typeof english = {
     invalid_state: CONFLICT,
     job_locked: "Questo lavoro è in una richiesta o in una fattura e non si può modificare.",
     job_not_eligible: "Alcuni lavori non si possono più fatturare. Ricontrolla l’elenco.",
-    no_active_member: "Nessun cliente è ancora entrato nel progetto. Invitane prima uno.",
+    approval_not_allowed: "Qui puoi leggere e commentare, ma non accettare o approvare.",
+    no_recipient:
+      "Il sollecito non arriverebbe a nessuno che possa approvare. Condividi la richiesta.",
+    no_active_member:
+      "Nel progetto non c’è ancora nessuno che possa approvare. Controlla i membri.",
     duplicate_invoice_number: "Il progetto ha già una fattura con questo numero in quell’anno.",
     already_member: "Questa persona è già nel progetto.",
     member_limit_reached: "Un progetto può avere al massimo 100 membri.",
@@ -27,6 +31,8 @@ export const errors: typeof english = {
     payload_too_large: "È troppo grande per essere inviato.",
     unsupported_media_type:
       "Questo formato non è supportato. Prova con una foto JPEG o un video MP4.",
+    damaged_file: "Il file è danneggiato e non si apre. Scegline un altro.",
+    storage_quota_exceeded: "Hai esaurito lo spazio. Elimina qualche tua foto o video e riprova.",
     missing_file: "Il file non è più disponibile. Toglilo e aggiungilo di nuovo.",
     validation_failed: "Alcuni dati non sono validi. Controllali e riprova.",
     rate_limited: "Troppi tentativi. Riprova più tardi.",

@@ -10,9 +10,11 @@ import { colors } from "@/shared/theme";
 import { ModalLayer } from "@/shared/ui";
 
 import { DeleteAttachmentDialog } from "../DeleteAttachmentDialog";
+import { ReportDialog } from "../ReportDialog";
 import { MediaPager } from "./MediaPager";
 import { THUMBNAIL_STRIP_HEIGHT, ThumbnailStrip } from "./ThumbnailStrip";
 import { VIEWER_HEADER_HEIGHT, ViewerHeader } from "./ViewerHeader";
+import { getMediaKind } from "../../mediaRules";
 
 interface MediaViewerProps {
   job: JobRead;
@@ -28,6 +30,7 @@ export function MediaViewer({ job, initialIndex, onClose }: MediaViewerProps): R
   const pagerRef = useRef<FlatList<AttachmentRead>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [attachmentToDelete, setAttachmentToDelete] = useState<AttachmentRead | null>(null);
+  const [attachmentToReport, setAttachmentToReport] = useState<AttachmentRead | null>(null);
 
   const { attachments } = job;
   // A deletion can shorten the list while the viewer is open.
@@ -35,6 +38,7 @@ export function MediaViewer({ job, initialIndex, onClose }: MediaViewerProps): R
   const attachment = attachments[currentIndex];
   if (!attachment) return null;
 
+  const isOwnAttachment = attachment.uploaderId === user.id;
   const safeHeight = height - insets.top - insets.bottom;
   const pageSize = { width, height: safeHeight - VIEWER_HEADER_HEIGHT - THUMBNAIL_STRIP_HEIGHT };
 
@@ -59,7 +63,9 @@ export function MediaViewer({ job, initialIndex, onClose }: MediaViewerProps): R
               total: attachments.length,
             })}
             attachment={attachment}
-            canDelete={job.role === "provider" || attachment.uploaderId === user.id}
+            canDelete={job.role === "provider" || isOwnAttachment}
+            canReport={!isOwnAttachment}
+            onReport={() => setAttachmentToReport(attachment)}
             onDelete={() => setAttachmentToDelete(attachment)}
             onClose={onClose}
           />
@@ -85,6 +91,13 @@ export function MediaViewer({ job, initialIndex, onClose }: MediaViewerProps): R
         <DeleteAttachmentDialog
           attachment={attachmentToDelete}
           onClose={() => setAttachmentToDelete(null)}
+        />
+      )}
+      {attachmentToReport && (
+        <ReportDialog
+          kind={getMediaKind(attachmentToReport)}
+          content={attachmentToReport}
+          onClose={() => setAttachmentToReport(null)}
         />
       )}
     </>

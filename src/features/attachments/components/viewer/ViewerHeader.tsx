@@ -4,18 +4,20 @@ import { StyleSheet, View } from "react-native";
 
 import type { AttachmentRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
-import { colors, COMPACT_MAX_FONT_SCALE, sizes, spacing } from "@/shared/theme";
+import { colors, COMPACT_MAX_FONT_SCALE, spacing } from "@/shared/theme";
 import { AppText, IconButton } from "@/shared/ui";
 
 import { getMediaKind } from "../../mediaRules";
 
-export const VIEWER_HEADER_HEIGHT = 64;
+export const VIEWER_HEADER_HEIGHT = 80;
 
 interface ViewerHeaderProps {
   title: string;
   attachment: AttachmentRead;
   canDelete: boolean;
+  canReport: boolean;
   onDelete: () => void;
+  onReport: () => void;
   onClose: () => void;
 }
 
@@ -23,7 +25,9 @@ export function ViewerHeader({
   title,
   attachment,
   canDelete,
+  canReport,
   onDelete,
+  onReport,
   onClose,
 }: ViewerHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +42,7 @@ export function ViewerHeader({
         onPress={onClose}
         style={styles.button}
       />
-      <View aria-live="polite" style={[styles.titles, !canDelete && styles.titlesWithoutButton]}>
+      <View aria-live="polite" style={styles.titles}>
         <AppText
           variant="heading"
           color="inverseOnSurface"
@@ -46,10 +50,32 @@ export function ViewerHeader({
         >
           {title}
         </AppText>
-        <AppText variant="caption" color="inactive" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <AppText
+          variant="captionStrong"
+          color="inverseOnSurface"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {attachment.uploader?.displayName ?? t("common.deletedUser")}
+        </AppText>
+        <AppText
+          numberOfLines={1}
+          variant="caption"
+          color="inactive"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {formatDate(attachment.createdAt)} · {formatTime(attachment.createdAt)}
         </AppText>
       </View>
+      {canReport && (
+        <IconButton
+          icon="outlined-flag"
+          label={t(`attachments.report.titles.${getMediaKind(attachment)}`)}
+          color="inverseOnSurface"
+          onPress={onReport}
+          style={styles.button}
+        />
+      )}
       {canDelete && (
         <IconButton
           icon="delete-outline"
@@ -68,9 +94,9 @@ const styles = StyleSheet.create({
     height: VIEWER_HEADER_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
+    gap: spacing.small,
     paddingHorizontal: spacing.page,
   },
   button: { backgroundColor: colors.bodyText },
-  titles: { flex: 1, alignItems: "center" },
-  titlesWithoutButton: { marginRight: sizes.touchTarget },
+  titles: { flex: 1, marginLeft: spacing.tiny },
 });
