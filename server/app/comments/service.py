@@ -88,7 +88,8 @@ async def _read_comments(session: AsyncSession, comment_ids: list[UUID]) -> list
     statement = (
         select(Comment, User.display_name)
         .join(User)
-        .where(col(Comment.id).in_(comment_ids), col(Comment.deleted_at).is_(None))
+        .where(col(Comment.id).in_(comment_ids))
+        .where(col(Comment.deleted_at).is_(None), col(User.deleted_at).is_(None))
     )
     rows = await session.exec(statement)
     return [_build_comment_read(comment, author_name) for comment, author_name in rows]

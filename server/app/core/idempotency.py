@@ -22,7 +22,7 @@ async def insert_once(session: AsyncSession, row: RowT, is_retry: Callable[[RowT
     False. `row` is not attached to the session.
     """
     model = type(row)
-    values = row.model_dump()
+    values = dict(row)
     statement = insert(model).on_conflict_do_nothing(index_elements=["id"])
     connection = await session.connection()
     result = await connection.execute(statement.execution_options(preserve_rowcount=True), values)

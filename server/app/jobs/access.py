@@ -8,9 +8,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.models.job import Job
-from app.models.project import Project, Role
+from app.models.project import Role
 from app.models.user import User
 from app.projects.access import (
+    ProjectAccess,
     authorize_project,
     build_not_found_error,
     lock_project,
@@ -18,10 +19,8 @@ from app.projects.access import (
 
 
 @dataclass(frozen=True)
-class JobAccess:
+class JobAccess(ProjectAccess):
     job: Job
-    project: Project
-    role: Role
 
 
 async def authorize_job(session: AsyncSession, user: User, job_id: UUID) -> None:
@@ -38,7 +37,7 @@ async def lock_job(
     # The job may have been deleted during the wait for the lock.
     if job is None:
         raise build_not_found_error()
-    return JobAccess(job, access.project, access.role)
+    return JobAccess(access.project, access.role, access.can_approve, job)
 
 
 def _select_project_id(job_id: UUID) -> SelectOfScalar[UUID]:

@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from app.models.billing_request import BillingRequestState
-from app.models.job import JobStatus
+from app.models.job import Job, JobStatus
 
 
 class BillingStatus(StrEnum):
@@ -13,6 +13,14 @@ class BillingStatus(StrEnum):
     REQUESTED = "requested"
     APPROVED = "approved"
     INVOICED = "invoiced"
+    NO_CHARGE = "no_charge"
+
+
+def get_billing_status(job: Job, request_state: BillingRequestState | None) -> BillingStatus:
+    """`request_state` is the state of the request that holds the job, if any."""
+    if not job.is_billable:
+        return BillingStatus.NO_CHARGE
+    return derive_billing_status(job.status, job.invoice_id, request_state)
 
 
 def derive_billing_status(

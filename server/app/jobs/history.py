@@ -1,6 +1,7 @@
 """A job's events, which both sides rely on in a dispute."""
 
 from collections.abc import Sequence
+from decimal import Decimal
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -10,11 +11,17 @@ from app.core.clock import get_current_time
 from app.core.schemas import UserSummary
 from app.jobs.access import authorize_job
 from app.jobs.schemas import JobEventRead
-from app.models.job import Job, JobEvent, JobEventKind
+from app.models.job import AnswerChannel, Job, JobEvent, JobEventKind
 from app.models.user import User
 
-_KINDS_WITH_AMOUNT = frozenset(
-    {JobEventKind.CREATED, JobEventKind.EDITED, JobEventKind.ACCEPTED, JobEventKind.REJECTED}
+_KINDS_WITH_SNAPSHOT = frozenset(
+    {
+        JobEventKind.CREATED,
+        JobEventKind.EDITED,
+        JobEventKind.ACCEPTED,
+        JobEventKind.REJECTED,
+        JobEventKind.BILLING_APPROVED,
+    }
 )
 
 
@@ -23,7 +30,7 @@ async def list_job_events(session: AsyncSession, user: User, job_id: UUID) -> li
     await authorize_job(session, user, job_id)
     statement = (
         select(JobEvent, User)
-        .outerjoin(User)
+        .outerjoin(User, (col(User.id) == JobEvent.actor_id) & col(User.deleted_at).is_(None))
         .where(JobEvent.job_id == job_id)
         .order_by(col(JobEvent.sequence_number))
     )
@@ -37,25 +44,46 @@ async def record_job_events(
     kind: JobEventKind,
     *,
     reason: str | None = None,
+    answer_channel: AnswerChannel | None = None,
+    billing_request_id: UUID | None = None,
     invoice_number: str | None = None,
+    vat_rate: Decimal | None = None,
 ) -> list[UUID]:
-    """Add an event to the history of each of `jobs`, and return the ids in the same order."""
+    """Add an event to the history of each of `jobs`, and return the ids in the same order.
+
+    A creation, edit or answer keeps a snapshot of the job, with `vat_rate`.
+    """
     now = get_current_time()
-    events = [
-        JobEvent(
+    events = []
+    for job in jobs:
+        event = JobEvent(
             job_id=job.id,
             actor_id=actor.id,
             kind=kind,
             at=now,
             reason=reason,
-            amount=job.amount if kind in _KINDS_WITH_AMOUNT else None,
+            answer_channel=answer_channel,
+            done_at=job.done_at if kind is JobEventKind.DONE else None,
+            billing_request_id=billing_request_id,
             invoice_number=invoice_number,
         )
-        for job in jobs
-    ]
+        if kind in _KINDS_WITH_SNAPSHOT:
+            _set_snapshot(event, job, vat_rate)
+        events.append(event)
     session.add_all(events)
     await session.flush()
     return [event.id for event in events]
+
+
+def _set_snapshot(event: JobEvent, job: Job, vat_rate: Decimal | None) -> None:
+    event.title = job.title
+    event.description = job.description
+    event.priority = job.priority
+    event.planned_date = job.planned_date
+    event.amount = job.charged_amount
+    event.price_items = job.price_items
+    event.is_billable = job.is_billable
+    event.vat_rate = vat_rate
 
 
 def _build_event_read(event: JobEvent, actor: User | None) -> JobEventRead:
@@ -65,6 +93,16 @@ def _build_event_read(event: JobEvent, actor: User | None) -> JobEventRead:
         actor=None if actor is None else UserSummary.model_validate(actor),
         at=event.at,
         reason=event.reason,
-        amount=event.amount,
+        answer_channel=event.answer_channel,
+        done_at=event.done_at,
+        billing_request_id=event.billing_request_id,
         invoice_number=event.invoice_number,
+        title=event.title,
+        description=event.description,
+        priority=event.priority,
+        planned_date=event.planned_date,
+        amount=event.amount,
+        price_items=event.price_items,
+        is_billable=event.is_billable,
+        vat_rate=event.vat_rate,
     )

@@ -13,8 +13,10 @@ from app.jobs.schemas import (
     JobCompletion,
     JobCreate,
     JobEventRead,
+    JobFilter,
     JobQuery,
     JobRead,
+    JobSummaryRead,
     JobUpdate,
     TotalsQuery,
     TotalsRead,
@@ -29,6 +31,13 @@ async def list_jobs(
     session: SessionDep, user: CurrentUser, job_query: Annotated[JobQuery, Query()]
 ) -> Page[JobRead]:
     return await listing.list_jobs(session, user, job_query)
+
+
+@router.get("/jobs/summary")
+async def summarize_jobs(
+    session: SessionDep, user: CurrentUser, filters: Annotated[JobFilter, Query()]
+) -> JobSummaryRead:
+    return await listing.summarize_jobs(session, user, filters)
 
 
 @router.get("/jobs/{job_id}")

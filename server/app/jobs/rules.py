@@ -1,6 +1,5 @@
 """The conditions under which a job may change."""
 
-from collections.abc import Collection
 from datetime import datetime, timedelta
 
 from app.core.clock import get_current_time
@@ -8,8 +7,6 @@ from app.core.errors import ApiError, ErrorCode, InvalidFieldError
 from app.models.job import Job, JobAcceptance, JobStatus
 
 MAX_CLOCK_SKEW_MINUTES = 5
-
-_FIELDS_COVERED_BY_ACCEPTANCE = frozenset({"title", "description", "amount"})
 
 
 def check_version(job: Job, version: int) -> None:
@@ -38,12 +35,6 @@ def check_unlocked(job: Job) -> None:
     if job.billing_request_id is not None:
         message = f"job_id={job.id} is held by billing_request_id={job.billing_request_id}"
         raise ApiError(ErrorCode.JOB_LOCKED, message)
-
-
-def is_acceptance_reset_by_edit(job: Job, changed_fields: Collection[str]) -> bool:
-    if job.acceptance is JobAcceptance.ACCEPTED:
-        return any(field in _FIELDS_COVERED_BY_ACCEPTANCE for field in changed_fields)
-    return job.acceptance is JobAcceptance.REJECTED
 
 
 def check_done_at(done_at: datetime | None) -> None:

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -8,6 +8,7 @@ from app.core.schemas import (
     Amount,
     AmountInput,
     ApiModel,
+    DateInput,
     Omittable,
     Reason,
     Text,
@@ -16,9 +17,18 @@ from app.core.schemas import (
 )
 from app.jobs.attachments import AttachmentRead
 from app.jobs.billing_status import BillingStatus
-from app.models.job import JobAcceptance, JobEventKind, JobPriority, JobStatus
+from app.jobs.pricing import PriceItemsInput
+from app.models.job import (
+    Answer,
+    AnswerChannel,
+    JobAcceptance,
+    JobEventKind,
+    JobPriority,
+    JobStatus,
+)
+from app.models.price_item import PriceItem
 from app.models.project import Role
-from app.projects.paging import ProjectPageQuery
+from app.projects.paging import ProjectFilter, ProjectPageQuery
 
 MAX_TITLE_LENGTH = 120
 MAX_DESCRIPTION_LENGTH = 4000
@@ -35,6 +45,9 @@ class JobCreate(ApiModel):
     description: JobDescription | None = None
     priority: JobPriority = JobPriority.NORMAL
     amount: AmountInput | None = None
+    price_items: PriceItemsInput = Field(default_factory=list)
+    is_billable: bool = True
+    planned_date: DateInput | None = None
     status: JobStatus = JobStatus.TODO
 
 
@@ -49,6 +62,9 @@ class JobUpdate(JobChange):
     description: JobDescription | None = None
     priority: Omittable[JobPriority] = None
     amount: AmountInput | None = None
+    price_items: Omittable[PriceItemsInput] = None
+    is_billable: Omittable[bool] = None
+    planned_date: DateInput | None = None
 
 
 class JobCompletion(ApiModel):
@@ -65,27 +81,61 @@ class JobAnswer(JobChange):
     reason: Reason = None
 
 
-class JobQuery(ProjectPageQuery):
+class JobFilter(ProjectFilter):
     status: JobStatus | None = None
     priority: JobPriority | None = None
     acceptance: JobAcceptance | None = None
-    invoiced: bool | None = None
+    awaiting_answer: bool = Field(
+        default=False,
+        description="Only the jobs with isAwaitingAnswer. A customer who cannot approve has none.",
+    )
+    invoiced: bool | None = Field(
+        default=None, description="A no-charge job that is done matches neither value."
+    )
     done_since: TimestampInput | None = None
     query: SearchText | None = None
+    include_archived: bool | None = Field(
+        default=None, description="Ignored with projectId. The default is true only with query."
+    )
+
+
+class JobQuery(JobFilter, ProjectPageQuery):
+    pass
+
+
+class JobSummaryRead(ApiModel):
+    """The figures of all jobs that match a filter. A no-charge job adds only to `jobCount`."""
+
+    job_count: int
+    amount: Amount
+    missing_amount_count: int
 
 
 class JobRead(ApiModel):
     id: UUID
     project_id: UUID
     project_name: str
+    project_archived: bool
     owner: UserSummary
+    owner_phone_number: str | None
     role: Role
+    can_approve: bool = Field(description="The caller is a customer who can approve.")
+    has_approver: bool = Field(description="An active or invited member can approve.")
     title: str
     description: str
     priority: JobPriority
     amount: Amount | None
+    price_items: list[PriceItem]
+    is_billable: bool
+    vat_rate: Amount | None
+    planned_date: date | None
     status: JobStatus
     acceptance: JobAcceptance
+    last_answer: Answer | None
+    is_awaiting_answer: bool = Field(
+        description="The job is pending, in no request or invoice, billable or still to do, and "
+        "its project is not archived."
+    )
     reject_reason: str | None
     done_at: datetime | None
     billing_status: BillingStatus
@@ -102,13 +152,25 @@ class JobRead(ApiModel):
 
 
 class JobEventRead(ApiModel):
+    """The fields from `title` on are the job as it stood at a creation, edit or answer."""
+
     id: UUID
     kind: JobEventKind
     actor: UserSummary | None
     at: datetime
     reason: str | None
-    amount: Amount | None
+    answer_channel: AnswerChannel | None
+    done_at: datetime | None
+    billing_request_id: UUID | None
     invoice_number: str | None
+    title: str | None
+    description: str | None
+    priority: JobPriority | None
+    planned_date: date | None
+    amount: Amount | None
+    price_items: list[PriceItem] | None
+    is_billable: bool | None
+    vat_rate: Amount | None
 
 
 class TotalsQuery(ApiModel):

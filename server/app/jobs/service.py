@@ -14,10 +14,12 @@ from app.events.publishing import publish_change, publish_event
 from app.jobs import rules
 from app.jobs.access import lock_job
 from app.jobs.attachments import list_job_attachment_ids
+from app.jobs.edits import apply_edit, is_new_answer_needed
 from app.jobs.history import record_job_events
-from app.jobs.queries import build_new_job_read, read_job
+from app.jobs.pricing import build_price_items, resolve_amount
+from app.jobs.queries import read_job
 from app.jobs.schemas import JobAnswer, JobChange, JobCompletion, JobCreate, JobRead, JobUpdate
-from app.models.job import Job, JobAcceptance, JobEventKind, JobStatus
+from app.models.job import Answer, AnswerChannel, Job, JobAcceptance, JobEventKind, JobStatus
 from app.models.notification import NotificationKind
 from app.models.project import Role
 from app.models.user import User
@@ -25,28 +27,36 @@ from app.projects.access import lock_project
 from app.storage.deletion import commit_and_delete_files
 from app.storage.file_storage import FileStorage
 
-NOTIFICATION_KIND_BY_EVENT_KIND = {
-    JobEventKind.CREATED: NotificationKind.JOB_CREATED,
-    JobEventKind.EDITED: NotificationKind.JOB_UPDATED,
-    JobEventKind.DONE: NotificationKind.JOB_COMPLETED,
-    JobEventKind.ACCEPTED: NotificationKind.JOB_ACCEPTED,
-    JobEventKind.REJECTED: NotificationKind.JOB_REJECTED,
+_EVENT_KIND_BY_ANSWER = {
+    JobAcceptance.ACCEPTED: JobEventKind.ACCEPTED,
+    JobAcceptance.REJECTED: JobEventKind.REJECTED,
+}
+_NOTIFICATION_KIND_BY_ANSWER = {
+    JobAcceptance.ACCEPTED: NotificationKind.JOB_ACCEPTED,
+    JobAcceptance.REJECTED: NotificationKind.JOB_REJECTED,
 }
 
 
 async def create_job(
     session: AsyncSession, user: User, project_id: UUID, body: JobCreate
 ) -> JobRead:
-    """Publish a job, or return it on a retry. Raises `id_conflict` and `project_archived`."""
+    """Publish a job, or return it on a retry.
+
+    Raises `id_conflict`, `project_archived`, and like `resolve_amount`.
+    """
     project = (await lock_project(session, user, project_id, Role.PROVIDER)).project
     now = get_current_time()
+    price_items = build_price_items(body.price_items)
     job = Job(
         id=body.id,
         project_id=project_id,
         title=body.title,
         description=body.description or "",
         priority=body.priority,
-        amount=body.amount,
+        amount=resolve_amount(price_items, body.amount),
+        price_items=price_items,
+        is_billable=body.is_billable,
+        planned_date=body.planned_date,
         status=body.status,
         done_at=now if body.status is JobStatus.DONE else None,
         created_at=now,
@@ -58,35 +68,53 @@ async def create_job(
     if project.archived:
         raise ApiError(ErrorCode.PROJECT_ARCHIVED, f"project_id={project_id} is archived")
 
-    await _publish_job_event(session, job, user, JobEventKind.CREATED)
+    [event_id] = await record_job_events(
+        session, [job], user, JobEventKind.CREATED, vat_rate=project.vat_rate
+    )
     if job.status is JobStatus.DONE:
-        await _publish_job_event(session, job, user, JobEventKind.DONE)
-    return build_new_job_read(job, project, user)
+        # With this event, the "New job" notification says that the job is completed.
+        [event_id] = await record_job_events(session, [job], user, JobEventKind.DONE)
+    await _publish_job_event(session, job, user, NotificationKind.JOB_CREATED, event_id)
+    return await read_job(session, user, job.id)
 
 
 async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobUpdate) -> JobRead:
-    """Edit a job, unless no value differs. Raises `version_conflict` and `job_locked`."""
-    job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
+    """Edit a job, unless no value differs.
+
+    Raises `version_conflict`, `job_locked`, and like `apply_edit`.
+    """
+    access = await lock_job(session, user, job_id, Role.PROVIDER)
+    job = access.job
     write_hash = compute_write_hash(JobEventKind.EDITED, user.id, body)
     if job.last_write_hash == write_hash:
         return await read_job(session, user, job_id)
     rules.check_version(job, body.version)
     rules.check_unlocked(job)
-    changed_values = _get_changed_values(job, body)
-    if not changed_values:
-        return await read_job(session, user, job_id)
 
-    is_acceptance_reset = rules.is_acceptance_reset_by_edit(job, changed_values.keys())
-    job.sqlmodel_update(changed_values)
-    if is_acceptance_reset:
+    changed_fields = apply_edit(job, body)
+    if not changed_fields:
+        return await read_job(session, user, job_id)
+    needs_new_answer = is_new_answer_needed(job, changed_fields)
+    if needs_new_answer:
         job.acceptance = JobAcceptance.PENDING
         job.reject_reason = None
     job.increment_version(write_hash)
 
-    if is_acceptance_reset:
-        await _publish_job_event(session, job, user, JobEventKind.EDITED)
+    [event_id] = await record_job_events(
+        session, [job], user, JobEventKind.EDITED, vat_rate=access.project.vat_rate
+    )
+    if needs_new_answer:
+        await _publish_job_event(session, job, user, NotificationKind.JOB_UPDATED, event_id)
+    elif "planned_date" in changed_fields:
+        await publish_event(
+            session,
+            NotificationKind.JOB_PLANNED,
+            project_id=job.project_id,
+            actor_id=user.id,
+            job_id=job_id,
+            planned_date=job.planned_date,
+        )
     else:
-        await record_job_events(session, [job], user, JobEventKind.EDITED)
         await publish_change(session, job.project_id, job_id=job_id)
     return await read_job(session, user, job_id)
 
@@ -121,7 +149,8 @@ async def complete_job(
     job.status = JobStatus.DONE
     job.increment_version(write_hash)
 
-    await _publish_job_event(session, job, user, JobEventKind.DONE)
+    [event_id] = await record_job_events(session, [job], user, JobEventKind.DONE)
+    await _publish_job_event(session, job, user, NotificationKind.JOB_COMPLETED, event_id)
     return await read_job(session, user, job_id)
 
 
@@ -144,52 +173,67 @@ async def reopen_job(session: AsyncSession, user: User, job_id: UUID, body: JobC
     return await read_job(session, user, job_id)
 
 
-async def accept_job(session: AsyncSession, user: User, job_id: UUID, body: JobAnswer) -> JobRead:
-    """Raises `version_conflict`, and `invalid_state` if the job is already answered."""
-    return await _answer_job(session, user, job_id, body, JobAcceptance.ACCEPTED)
+async def accept_job(
+    session: AsyncSession,
+    user: User,
+    job_id: UUID,
+    body: JobAnswer,
+    channel: AnswerChannel = AnswerChannel.APP,
+) -> JobRead:
+    """Raises `approval_not_allowed`, `version_conflict`, and `invalid_state` if answered."""
+    return await _answer_job(session, user, job_id, body, JobAcceptance.ACCEPTED, channel)
 
 
-async def reject_job(session: AsyncSession, user: User, job_id: UUID, body: JobAnswer) -> JobRead:
+async def reject_job(
+    session: AsyncSession,
+    user: User,
+    job_id: UUID,
+    body: JobAnswer,
+    channel: AnswerChannel = AnswerChannel.APP,
+) -> JobRead:
     """Raises like `accept_job`."""
-    return await _answer_job(session, user, job_id, body, JobAcceptance.REJECTED)
+    return await _answer_job(session, user, job_id, body, JobAcceptance.REJECTED, channel)
 
 
 async def _answer_job(
-    session: AsyncSession, user: User, job_id: UUID, body: JobAnswer, acceptance: JobAcceptance
+    session: AsyncSession,
+    user: User,
+    job_id: UUID,
+    body: JobAnswer,
+    answer: Answer,
+    channel: AnswerChannel,
 ) -> JobRead:
-    is_accepted = acceptance is JobAcceptance.ACCEPTED
-    event_kind = JobEventKind.ACCEPTED if is_accepted else JobEventKind.REJECTED
-    job = (await lock_job(session, user, job_id, Role.CUSTOMER)).job
-    write_hash = compute_write_hash(event_kind, user.id, body)
+    access = await lock_job(session, user, job_id, Role.CUSTOMER)
+    job = access.job
+    write_hash = compute_write_hash(answer, user.id, body)
     if job.last_write_hash == write_hash:
         return await read_job(session, user, job_id)
+    access.check_can_approve()
     rules.check_version(job, body.version)
     rules.check_unanswered(job)
 
-    job.acceptance = acceptance
-    job.reject_reason = None if is_accepted else body.reason
+    job.record_answer(answer, body.reason)
     job.increment_version(write_hash)
 
-    await _publish_job_event(session, job, user, event_kind, body.reason)
+    [event_id] = await record_job_events(
+        session,
+        [job],
+        user,
+        _EVENT_KIND_BY_ANSWER[answer],
+        reason=body.reason,
+        answer_channel=channel,
+        vat_rate=access.project.vat_rate,
+    )
+    await _publish_job_event(session, job, user, _NOTIFICATION_KIND_BY_ANSWER[answer], event_id)
     return await read_job(session, user, job_id)
 
 
-def _get_changed_values(job: Job, body: JobUpdate) -> dict[str, object]:
-    sent_values = body.model_dump(exclude_unset=True, exclude={"version"})
-    if "description" in sent_values:
-        sent_values["description"] = body.description or ""
-    stored_values = job.model_dump()
-    return {field: value for field, value in sent_values.items() if value != stored_values[field]}
-
-
 async def _publish_job_event(
-    session: AsyncSession, job: Job, actor: User, kind: JobEventKind, reason: str | None = None
+    session: AsyncSession, job: Job, actor: User, kind: NotificationKind, event_id: UUID
 ) -> None:
-    """Record an event in the job's history, and notify its recipients."""
-    [event_id] = await record_job_events(session, [job], actor, kind, reason=reason)
     await publish_event(
         session,
-        NOTIFICATION_KIND_BY_EVENT_KIND[kind],
+        kind,
         project_id=job.project_id,
         actor_id=actor.id,
         job_id=job.id,

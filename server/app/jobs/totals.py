@@ -55,7 +55,7 @@ async def _sum_uninvoiced_jobs(
 ) -> tuple[int, Decimal, int]:
     statement = select(
         func.count(), func.sum(col(Job.amount)), func.count().filter(col(Job.amount).is_(None))
-    ).where(is_counted, _IS_DONE, col(Job.invoice_id).is_(None))
+    ).where(is_counted, _IS_DONE, col(Job.invoice_id).is_(None), col(Job.is_billable))
     job_count, amount, missing_amount_count = (await session.exec(statement)).one()
     return job_count, amount or Decimal(0), missing_amount_count
 

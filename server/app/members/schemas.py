@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from app.core.schemas import ApiModel, EmailAddress, Omittable, UserSummary
-from app.models.membership import MembershipStatus
+from app.models.membership import InviteFailure, MembershipStatus
 
 
 class MemberCreate(ApiModel):
@@ -11,6 +11,7 @@ class MemberCreate(ApiModel):
 
 class MemberUpdate(ApiModel):
     notifications_enabled: Omittable[bool] = None
+    can_approve: Omittable[bool] = None
 
 
 class MemberRead(ApiModel):
@@ -20,5 +21,7 @@ class MemberRead(ApiModel):
     user: UserSummary | None
     status: MembershipStatus
     notifications_enabled: bool
+    can_approve: bool
     invited_at: datetime
     invite_failed: bool
+    invite_failure: InviteFailure | None

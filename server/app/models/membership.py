@@ -14,6 +14,11 @@ class MembershipStatus(StrEnum):
     REMOVED = "removed"
 
 
+class InviteFailure(StrEnum):
+    RECIPIENT_REFUSED = "recipient_refused"
+    MAIL_UNAVAILABLE = "mail_unavailable"
+
+
 class Membership(SQLModel, table=True):
     __tablename__ = "membership"
     __table_args__ = (
@@ -33,5 +38,10 @@ class Membership(SQLModel, table=True):
         default=MembershipStatus.INVITED, sa_type=build_enum_type(MembershipStatus)
     )
     notifications_enabled: bool = True
+    can_approve: bool = Field(default=True, sa_column_kwargs={"server_default": "true"})
     invited_at: datetime = Field(default_factory=get_current_time)
     invite_failed: bool = False
+    # The cause of invite_failed, if it is known.
+    invite_failure: InviteFailure | None = Field(
+        default=None, sa_type=build_enum_type(InviteFailure)
+    )

@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
@@ -21,5 +22,7 @@ class Project(SQLModel, table=True):
     owner_id: UUID = Field(foreign_key="user_account.id", ondelete="CASCADE", index=True)
     name: str
     customer_company: str | None = None
+    # A percentage, for display only.
+    vat_rate: Decimal | None = Field(default=None, max_digits=5, decimal_places=2)
     archived: bool = False
     created_at: datetime = Field(default_factory=get_current_time)

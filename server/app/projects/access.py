@@ -25,6 +25,13 @@ _OwnedProject = aliased(Project, name="owned_project")
 class ProjectAccess:
     project: Project
     role: Role
+    can_approve: bool
+
+    def check_can_approve(self) -> None:
+        """Raise `approval_not_allowed` unless the caller may answer jobs and billing requests."""
+        if not self.can_approve:
+            message = f"The caller has can_approve=False in project_id={self.project.id}"
+            raise ApiError(ErrorCode.APPROVAL_NOT_ALLOWED, message)
 
 
 async def authorize_project(
@@ -128,7 +135,9 @@ def _check_access(
     if required_role is not None and role is not required_role:
         message = f"The call requires role={required_role}, but the caller has role={role}"
         raise ApiError(ErrorCode.FORBIDDEN, message)
-    return ProjectAccess(project, role)
+    return ProjectAccess(
+        project, role, can_approve=membership is not None and membership.can_approve
+    )
 
 
 def _check_active(membership: Membership | None) -> None:

@@ -15,14 +15,19 @@ from app.core.pagination import (
     fetch_id_page,
     limit_to_page,
 )
+from app.core.schemas import ApiModel
 from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import authorize_project, build_visibility_condition
 
 
-class ProjectPageQuery(PageQuery):
+class ProjectFilter(ApiModel):
     project_id: UUID | None = None
     role: Role | None = None
+
+
+class ProjectPageQuery(ProjectFilter, PageQuery):
+    pass
 
 
 async def fetch_visible_id_page(

@@ -16,24 +16,32 @@ from app.models.billing_request import (
     BillingRequest,
     BillingRequestState,
 )
-from app.models.job import Job, JobAcceptance, JobStatus
-from app.models.project import Project
+from app.models.invoice import Invoice
+from app.models.job import Job, JobStatus
+from app.models.membership import Membership, MembershipStatus
+from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import build_not_found_error, build_visibility_condition, get_role
+from app.projects.approval import APPROVER_IDS_OF_PROJECT, IS_AWAITING_ANSWER
 from app.projects.schemas import ProjectRead
 
 _IS_DONE = col(Job.status) == JobStatus.DONE
+_IS_TO_INVOICE = _IS_DONE & col(Job.is_billable)
 
-_JOB_COUNTS = (
-    select(func.count().label("job_count")).where(col(Job.project_id) == Project.id).lateral()
+_JOB_COUNT = select(func.count()).where(Job.project_id == Project.id).scalar_subquery()
+_INVOICE_COUNT = select(func.count()).where(Invoice.project_id == Project.id).scalar_subquery()
+_MEMBERSHIP_COUNT = (
+    select(func.count())
+    .where(Membership.project_id == Project.id, Membership.status != MembershipStatus.REMOVED)
+    .scalar_subquery()
 )
 # The partial index ix_job_uninvoiced answers this subquery without reading the table.
 _UNINVOICED_JOB_COUNTS = (
     select(
         func.count().filter(~_IS_DONE).label("todo_count"),
-        func.count().filter(_IS_DONE).label("done_count"),
-        func.count().filter(col(Job.acceptance) == JobAcceptance.PENDING).label("pending_count"),
-        func.coalesce(func.sum(Job.amount).filter(_IS_DONE), 0).label("done_amount"),
+        func.count().filter(_IS_TO_INVOICE).label("to_invoice_count"),
+        func.coalesce(func.sum(Job.amount).filter(_IS_TO_INVOICE), 0).label("to_invoice_amount"),
+        func.count().filter(IS_AWAITING_ANSWER).label("pending_count"),
     )
     .where(col(Job.project_id) == Project.id, col(Job.invoice_id).is_(None))
     .lateral()
@@ -57,6 +65,9 @@ class _ProjectRow(NamedTuple):
 
     project: Project
     provider: User
+    approver_ids: list[UUID | None]
+    membership_count: int
+    invoice_count: int
     job_count: int
     todo_count: int
     uninvoiced_count: int
@@ -67,19 +78,21 @@ class _ProjectRow(NamedTuple):
 
 
 _SELECT_PROJECTS = (
-    Select[Project, User, int, int, int, Decimal, int, int, int](
+    Select[Project, User, list[UUID | None], int, int, int, int, int, Decimal, int, int, int](
         Project,
         User,
-        _JOB_COUNTS.c.job_count,
+        APPROVER_IDS_OF_PROJECT,
+        _MEMBERSHIP_COUNT,
+        _INVOICE_COUNT,
+        _JOB_COUNT,
         _UNINVOICED_JOB_COUNTS.c.todo_count,
-        _UNINVOICED_JOB_COUNTS.c.done_count,
-        _UNINVOICED_JOB_COUNTS.c.done_amount,
+        _UNINVOICED_JOB_COUNTS.c.to_invoice_count,
+        _UNINVOICED_JOB_COUNTS.c.to_invoice_amount,
         _UNINVOICED_JOB_COUNTS.c.pending_count,
         _REQUEST_COUNTS.c.pending_count,
         _REQUEST_COUNTS.c.approved_count,
     )
     .join_from(Project, User)
-    .join(_JOB_COUNTS, true())
     .join(_UNINVOICED_JOB_COUNTS, true())
     .join(_REQUEST_COUNTS, true())
 )
@@ -102,19 +115,28 @@ async def read_project(session: AsyncSession, user: User, project_id: UUID) -> P
 
 def _build_project_read(row: _ProjectRow, user: User) -> ProjectRead:
     project = row.project
+    role = get_role(project.owner_id, user.id)
+    can_approve = user.id in row.approver_ids
+    is_pending_counted = role is Role.PROVIDER or can_approve
     return ProjectRead(
         id=project.id,
         name=project.name,
         customer_company=project.customer_company,
+        vat_rate=project.vat_rate,
         archived=project.archived,
         created_at=project.created_at,
         owner=UserSummary.model_validate(row.provider),
-        role=get_role(project.owner_id, user.id),
+        owner_phone_number=row.provider.phone_number,
+        role=role,
+        can_approve=can_approve,
+        has_approver=bool(row.approver_ids),
+        member_count=row.membership_count,
         job_count=row.job_count,
         done_count=row.job_count - row.todo_count,
         uninvoiced_count=row.uninvoiced_count,
         uninvoiced_amount=row.uninvoiced_amount,
-        pending_job_count=row.pending_job_count,
-        pending_request_count=row.pending_request_count,
+        invoice_count=row.invoice_count,
+        pending_job_count=row.pending_job_count if is_pending_counted else 0,
+        pending_request_count=row.pending_request_count if is_pending_counted else 0,
         approved_request_count=row.approved_request_count,
     )

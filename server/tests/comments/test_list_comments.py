@@ -73,3 +73,18 @@ async def test_list_comments_returns_422_for_malformed_cursor(
     response = await provider_client.get(f"/jobs/{job.id}/comments", params={"cursor": "invalid"})
 
     assert_invalid_field(response, "cursor")
+
+
+async def test_comment_of_deleted_account_is_hidden_before_its_purge(
+    session: AsyncSession,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    customer: User,
+    job: Job,
+) -> None:
+    await create_comment(session, job, customer)
+    await customer_client.delete("/me")
+
+    response = await provider_client.get(f"/jobs/{job.id}/comments")
+
+    assert response.json()["items"] == []

@@ -9,7 +9,7 @@ from app.core.clock import get_current_time
 from app.jobs.billing_status import BillingStatus
 from app.models.billing_request import BillingRequest, BillingRequestState
 from app.models.invoice import Invoice
-from app.models.job import Job, JobStatus
+from app.models.job import Job, JobAcceptance, JobStatus
 from app.models.project import Project
 from tests.support.factories import save_row
 
@@ -23,7 +23,10 @@ async def create_job(session: AsyncSession, project: Project, **fields: object) 
         "title": "Replace the fuse box",
         "amount": Decimal("100.00"),
     }
-    return await save_row(session, Job(**defaults | fields))
+    job = Job(**defaults | fields)
+    if job.acceptance != JobAcceptance.PENDING:
+        job.record_answer(JobAcceptance(job.acceptance), job.reject_reason)
+    return await save_row(session, job)
 
 
 async def create_done_job(session: AsyncSession, project: Project, **fields: object) -> Job:
@@ -39,6 +42,8 @@ async def create_job_with_billing_status(
         return await create_job(session, project, **fields)
     if billing_status is BillingStatus.ELIGIBLE:
         return await create_done_job(session, project, **fields)
+    if billing_status is BillingStatus.NO_CHARGE:
+        return await create_done_job(session, project, is_billable=False, **fields)
     if billing_status is BillingStatus.INVOICED:
         invoice = Invoice(
             id=uuid4(),

@@ -7,8 +7,18 @@ from httpx import AsyncClient
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.models.job import Job
 from app.models.notification import Notification
+from app.models.project import Project
 from app.models.user import User
+
+
+async def get_job(client: AsyncClient, job: Job) -> dict[str, Any]:
+    return (await client.get(f"/jobs/{job.id}")).raise_for_status().json()
+
+
+async def get_project(client: AsyncClient, project: Project) -> dict[str, Any]:
+    return (await client.get(f"/projects/{project.id}")).raise_for_status().json()
 
 
 async def list_events(client: AsyncClient, job_id: UUID | str) -> list[dict[str, Any]]:

@@ -1,4 +1,4 @@
-from typing import Any
+from decimal import Decimal
 from uuid import uuid4
 
 import pytest
@@ -20,11 +20,8 @@ from tests.jobs.factories import (
     create_job,
     create_job_with_billing_status,
 )
+from tests.jobs.inspection import get_job
 from tests.support.factories import save_row
-
-
-async def get_job(client: AsyncClient, job: Job) -> dict[str, Any]:
-    return (await client.get(f"/jobs/{job.id}")).raise_for_status().json()
 
 
 async def test_customer_sees_provider_and_own_role(
@@ -111,3 +108,39 @@ async def test_job_lists_only_ready_attachments(
     attachments = (await get_job(provider_client, job))["attachments"]
 
     assert [attachment["id"] for attachment in attachments] == [str(ready_attachment.id)]
+
+
+async def test_job_has_the_phone_number_and_vat_rate_of_its_project(
+    session: AsyncSession, customer_client: AsyncClient, provider: User, project: Project, job: Job
+) -> None:
+    provider.phone_number = "+39 333 1234567"
+    project.vat_rate = Decimal(22)
+    await session.commit()
+
+    resource = await get_job(customer_client, job)
+
+    assert (resource["ownerPhoneNumber"], resource["vatRate"]) == ("+39 333 1234567", "22.00")
+
+
+async def test_attachment_names_its_uploader(
+    session: AsyncSession, provider_client: AsyncClient, customer: User, job: Job
+) -> None:
+    await create_attachment(session, job, customer)
+
+    [attachment] = (await get_job(provider_client, job))["attachments"]
+
+    assert attachment["uploader"] == {"id": str(customer.id), "displayName": customer.display_name}
+
+
+async def test_attachment_of_deleted_account_is_hidden_before_its_purge(
+    session: AsyncSession,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    customer: User,
+    job: Job,
+) -> None:
+    await create_attachment(session, job, customer)
+
+    await customer_client.delete("/me")
+
+    assert (await get_job(provider_client, job))["attachments"] == []

@@ -1,14 +1,15 @@
 import asyncio
+from decimal import Decimal
 
 import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.jobs.billing_status import BillingStatus
-from app.models.job import JobAcceptance, JobEvent
+from app.models.job import Job, JobAcceptance, JobEvent
 from app.models.project import Project
 from app.models.user import User
-from tests.jobs.calls import post_answer
+from tests.jobs.calls import patch_job, post_answer
 from tests.jobs.factories import create_job, create_job_with_billing_status
 from tests.jobs.inspection import list_notification_kinds
 from tests.support.app_fixtures import ClientFactory
@@ -138,3 +139,30 @@ async def test_answer_keeps_billing_status(
     response = await post_answer(customer_client, job, action)
 
     assert response.json()["billingStatus"] == billing_status
+
+
+async def test_edit_keeps_last_answer_and_accepted_amount(
+    session: AsyncSession, provider_client: AsyncClient, customer_client: AsyncClient, job: Job
+) -> None:
+    await post_answer(customer_client, job, "accept")
+
+    await patch_job(provider_client, job, version=2, amount="650.00")
+
+    await session.refresh(job)
+    assert (job.acceptance, job.last_answer, job.accepted_amount) == (
+        "pending",
+        "accepted",
+        Decimal(100),
+    )
+
+
+async def test_rejection_keeps_the_amount_last_accepted(
+    session: AsyncSession, provider_client: AsyncClient, customer_client: AsyncClient, job: Job
+) -> None:
+    await post_answer(customer_client, job, "accept")
+    await patch_job(provider_client, job, version=2, amount="650.00")
+
+    await post_answer(customer_client, job, "reject", version=3)
+
+    await session.refresh(job)
+    assert (job.last_answer, job.accepted_amount) == ("rejected", Decimal(100))

@@ -6,6 +6,7 @@ from pydantic import BaseModel, ValidationError
 from app.jobs.schemas import JobAnswer, JobCompletion, JobCreate, JobQuery, JobUpdate
 
 VALID_VALUES = {"id": uuid4(), "title": "Oven line", "version": 1}
+PRICE_ITEM = {"description": "Labour", "quantity": "6.5", "unitPrice": "45"}
 
 
 @pytest.mark.parametrize(
@@ -20,6 +21,19 @@ VALID_VALUES = {"id": uuid4(), "title": "Oven line", "version": 1}
         (JobCreate, "amount", "-5"),
         (JobCreate, "amount", "1.234"),
         (JobCreate, "amount", "100000000"),
+        (JobCreate, "plannedDate", "2027-02-30"),
+        (JobCreate, "plannedDate", "2027-01-12T09:00:00Z"),
+        (JobCreate, "priceItems", [PRICE_ITEM] * 51),
+        (JobCreate, "priceItems", [PRICE_ITEM | {"description": " "}]),
+        (JobCreate, "priceItems", [PRICE_ITEM | {"description": "null\x00byte"}]),
+        (JobCreate, "priceItems", [PRICE_ITEM | {"quantity": "0.00"}]),
+        (JobCreate, "priceItems", [PRICE_ITEM | {"quantity": "-1"}]),
+        (JobCreate, "priceItems", [PRICE_ITEM | {"quantity": "0.125"}]),
+        (JobCreate, "priceItems", [PRICE_ITEM | {"unitPrice": "-0.125"}]),
+        (JobCreate, "priceItems", [PRICE_ITEM | {"unitPrice": "-100000000"}]),
+        (JobCreate, "priceItems", [PRICE_ITEM | {"unitPrice": "NaN"}]),
+        (JobUpdate, "priceItems", None),
+        (JobUpdate, "isBillable", None),
         (JobUpdate, "title", None),
         (JobUpdate, "priority", None),
         (JobUpdate, "version", None),

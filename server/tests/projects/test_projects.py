@@ -4,10 +4,12 @@ from uuid import uuid4
 
 import pytest
 from httpx import AsyncClient
+from pydantic import ValidationError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.project import Project
 from app.models.user import User
+from app.projects.schemas import ProjectUpdate
 from tests.jobs.factories import create_job
 from tests.support.assertions import assert_error, assert_invalid_field
 from tests.support.database import count_rows
@@ -30,6 +32,12 @@ async def test_create_project_returns_empty_project_with_provider_role(
         "createdAt": ANY,
         "owner": {"id": str(provider.id), "displayName": provider.display_name},
         "role": "provider",
+        "ownerPhoneNumber": None,
+        "vatRate": None,
+        "canApprove": False,
+        "hasApprover": False,
+        "memberCount": 0,
+        "invoiceCount": 0,
         "jobCount": 0,
         "doneCount": 0,
         "uninvoicedCount": 0,
@@ -198,3 +206,38 @@ async def test_list_projects_puts_project_with_newest_job_first(
     response = await provider_client.get("/projects")
 
     assert [item["id"] for item in response.json()] == [str(project.id), str(newer_project.id)]
+
+
+@pytest.mark.parametrize(
+    ("sent_rate", "expected_rate"),
+    [("5.5", "5.50"), ("0", "0.00"), ("100", "100.00"), (None, None)],
+)
+async def test_update_project_replaces_vat_rate(
+    session: AsyncSession,
+    provider_client: AsyncClient,
+    provider: User,
+    sent_rate: str | None,
+    expected_rate: str | None,
+) -> None:
+    project = await create_project(session, provider, vat_rate=22)
+
+    response = await provider_client.patch(f"/projects/{project.id}", json={"vatRate": sent_rate})
+
+    assert response.json()["vatRate"] == expected_rate
+
+
+@pytest.mark.parametrize("vat_rate", ["-1", "100.01", "22.555", "22%", "NaN", ""])
+def test_vat_rate_must_be_a_percentage(vat_rate: str) -> None:
+    with pytest.raises(ValidationError, match="vatRate"):
+        ProjectUpdate.model_validate({"vatRate": vat_rate})
+
+
+async def test_customer_sees_phone_number_of_provider(
+    session: AsyncSession, customer_client: AsyncClient, provider: User
+) -> None:
+    provider.phone_number = "+39 333 1234567"
+    await session.commit()
+
+    [project] = (await customer_client.get("/projects")).json()
+
+    assert project["ownerPhoneNumber"] == "+39 333 1234567"

@@ -1,0 +1,30 @@
+"""Which jobs wait for an answer, and who can give it."""
+
+from sqlalchemy import func
+from sqlmodel import and_, col, or_, select
+
+from app.models.job import Job, JobAcceptance
+from app.models.membership import Membership, MembershipStatus
+from app.models.project import Project
+
+# A condition on `Job` and its `Project`. A job in a request is answered through that request.
+IS_AWAITING_ANSWER = and_(
+    col(Job.acceptance) == JobAcceptance.PENDING,
+    col(Job.billing_request_id).is_(None),
+    col(Job.invoice_id).is_(None),
+    or_(col(Job.is_billable), col(Job.done_at).is_(None)),
+    ~col(Project.archived),
+)
+
+# A column for a select from `Project`: the user ids of the customers and invitees who can
+# approve. An invitee's is null until the first activation.
+APPROVER_IDS_OF_PROJECT = func.array(
+    select(Membership.user_id)
+    .where(
+        Membership.project_id == Project.id,
+        Membership.status != MembershipStatus.REMOVED,
+        col(Membership.can_approve),
+    )
+    .correlate(Project)
+    .scalar_subquery()
+)
