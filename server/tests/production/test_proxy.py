@@ -1,10 +1,13 @@
 """The manual's nginx configuration, in front of a live server."""
 
+import asyncio
 import shutil
 from collections.abc import AsyncIterator
+from functools import partial
 from pathlib import Path
 from uuid import uuid4
 
+import httpx
 import pytest
 from httpx import AsyncClient
 
@@ -46,9 +49,13 @@ async def test_json_is_compressed(client: AsyncClient) -> None:
 
 
 async def test_refusal_during_an_upload_reaches_the_client(client: AsyncClient) -> None:
-    path = f"/attachments/{uuid4()}/content"
+    url = client.base_url.join(f"/attachments/{uuid4()}/content")
+    # From a thread, the body keeps arriving while the server answers on this event loop.
+    send_upload = partial(
+        httpx.put, url, content=bytes(MAX_ATTACHMENT_BYTES), timeout=60, trust_env=False
+    )
 
-    responses = [await client.put(path, content=bytes(MAX_ATTACHMENT_BYTES)) for _ in range(10)]
+    responses = [await asyncio.to_thread(send_upload) for _ in range(10)]
 
     assert {response.status_code for response in responses} == {401}
 
