@@ -1,6 +1,9 @@
+import type { JobRead } from "@/shared/api/schema.generated";
+
 import { createComment, createJob } from "./support/api";
-import { expect, getVisibleText, test } from "./support/fixtures";
+import { expect, getVisibleText, tapButton, test } from "./support/fixtures";
 import { updateJob } from "./support/jobs";
+import { API_URL } from "./support/ports";
 
 test("a customer rejects a job", async ({ openApp, provider, customer, project }) => {
   const job = await createJob(provider, project);
@@ -52,13 +55,40 @@ test("a customer cannot accept an amount that changed unseen", async ({
   const job = await createJob(provider, project, { amount: "680.00" });
   const page = await openApp(customer, `/jobs/${job.id}`);
   await page.getByRole("button", { name: "Accept" }).click();
+
   await updateJob(provider, job, { amount: "900.00" });
 
-  await page.getByRole("button", { name: "Accept job" }).click();
+  const sheet = page.getByRole("dialog");
+  await expect(sheet.getByText("This job has just changed")).toBeVisible();
+  await expect(sheet.getByText("€900.00")).toBeVisible();
+  await expect(sheet.getByRole("button", { name: "Accept job" })).toBeHidden();
+});
 
-  await expect(page.getByText("Updated by someone else")).toBeVisible();
-  await expect(getVisibleText(page, "€900.00 before VAT")).toBeVisible();
-  await expect(getVisibleText(page, "Awaiting answer")).toBeVisible();
+test("a job published after a lost response does not replace the first one", async ({
+  openApp,
+  provider,
+  project,
+}) => {
+  const page = await openApp(provider, `/projects/${project.id}`);
+  await page.route(
+    `${API_URL}/projects/${project.id}/jobs`,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await tapButton(page, "New job");
+  await page.getByLabel("Title").fill("Bathroom fan");
+  await tapButton(page, "Publish job");
+  await expect(page.getByText("We couldn’t reach the server.")).toBeVisible();
+  await tapButton(page, "Close");
+
+  await tapButton(page, "New job");
+  await page.getByLabel("Title").fill("Doorbell");
+  await tapButton(page, "Publish job");
+
+  await expect(page.getByTestId("feed").getByText(/^(Doorbell|Bathroom fan)$/)).toHaveCount(2);
 });
 
 test("an edit that meets a conflict is saved together with the other edit", async ({
@@ -116,10 +146,11 @@ test.describe("a new post in an open feed", () => {
 });
 
 test.describe("a job with a long conversation", () => {
-  const COMMENT_COUNT = 12;
+  const COMMENT_COUNT = 30;
+  let job: JobRead;
 
   test.beforeEach(async ({ provider, customer, project }) => {
-    const job = await createJob(provider, project);
+    job = await createJob(provider, project);
     for (let commentNumber = 1; commentNumber <= COMMENT_COUNT; commentNumber += 1) {
       await createComment(customer, job, `Question ${commentNumber}`);
     }
@@ -135,6 +166,21 @@ test.describe("a job with a long conversation", () => {
     await page.getByRole("button", { name: `${COMMENT_COUNT} comments` }).click();
 
     await expect(getVisibleText(page, `Question ${COMMENT_COUNT}`)).toBeInViewport();
+  });
+
+  test("leads to a comment that arrives below the fold", async ({
+    openApp,
+    provider,
+    customer,
+  }) => {
+    const page = await openApp(customer, `/jobs/${job.id}`);
+    await expect(getVisibleText(page, "Question 1")).toBeVisible();
+    await createComment(provider, job, "Wait, the price will be higher");
+
+    await tapButton(page, "New comment");
+
+    const timeline = page.getByTestId("timeline");
+    await expect(timeline.getByText("Wait, the price will be higher")).toBeInViewport();
   });
 
   test("scrolls to a comment that was just sent", async ({ openApp, provider, project, t }) => {

@@ -1,16 +1,20 @@
-import { randomUUID } from "node:crypto";
-
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import type { JobEventRead, JobRead } from "@/shared/api/schema.generated";
 
-import { buildPage, buildUser, CUSTOMER, PROVIDER } from "./factories";
-import { renderRegisteredApp } from "./notifications";
+import { buildJob, buildPage, buildUser, CUSTOMER, PROVIDER } from "./factories";
+import type { FakeServices } from "./fakes/createFakeServices";
+import { firePushMessage, renderRegisteredApp } from "./notifications";
 import { http, server } from "./server";
 
 /** A job that the call stores and returns, or the response that refuses the call. */
 type WriteResult = JobRead | Response;
+
+/** Builds a job as a customer who can answer it sees it. */
+export function buildCustomerJob(overrides: Partial<JobRead> = {}): JobRead {
+  return buildJob({ role: "customer", canApprove: true, isAwaitingAnswer: true, ...overrides });
+}
 
 export function mockJob(job: JobRead) {
   server.use(http.get("/jobs/{job_id}", ({ response }) => response(200).json(job)));
@@ -61,19 +65,19 @@ export function mockJobWrites(...results: WriteResult[]) {
   return requests;
 }
 
-/** Serves one event as the history of every job. */
-export function mockJobEvent(overrides: Partial<JobEventRead>) {
-  const event: JobEventRead = {
-    id: randomUUID(),
-    kind: "created",
-    actor: PROVIDER,
-    at: "2027-01-04T09:00:00Z",
-    reason: null,
-    amount: null,
-    invoiceNumber: null,
-    ...overrides,
-  };
-  server.use(http.get("/jobs/{job_id}/events", ({ response }) => response(200).json([event])));
+/** Serves `events` as the history of every job. */
+export function mockJobEvents(...events: JobEventRead[]) {
+  server.use(http.get("/jobs/{job_id}/events", ({ response }) => response(200).json(events)));
+}
+
+/** Serves `job`, and sends the frame that announces its change. */
+export async function publishJobChange(services: FakeServices, job: JobRead) {
+  mockJob(job);
+  await fireJobChange(services, job);
+}
+
+export async function fireJobChange(services: FakeServices, { id, projectId }: JobRead) {
+  await firePushMessage(services, { type: "change", projectId, jobId: id });
 }
 
 /** Opens `job` as the user of its `role`. */
@@ -83,4 +87,10 @@ export async function renderJobDetail(job: JobRead) {
   const services = await renderRegisteredApp({ path: `/jobs/${job.id}`, user });
   await screen.findByRole("heading", { name: job.title });
   return services;
+}
+
+/** Selects a day in the open calendar, which draws no days without a measured layout. */
+export async function selectCalendarDate(calendarDate: string) {
+  const calendar = screen.UNSAFE_getByProps({ mode: "single" });
+  await fireEventAsync(calendar, "change", { date: new Date(`${calendarDate}T00:00`) });
 }

@@ -1,3 +1,8 @@
+import type { Page } from "@playwright/test";
+import { addDays, subDays } from "date-fns";
+
+import { toCalendarDate } from "@/shared/utils/dates";
+
 import {
   approveBillingRequest,
   createAccount,
@@ -18,6 +23,17 @@ import { API_URL } from "../support/ports";
 
 const LONGEST_TITLE =
   "Sostituzione completa del quadro elettrico generale con interruttori magnetotermici differenziali e scaricatori di linea";
+
+/** Moves every timestamp in the responses of `apiPath` back by `dayCount` days. */
+async function backdateResponse(page: Page, apiPath: string, dayCount: number) {
+  await page.route(API_URL + apiPath, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/\d{4}-\d\d-\d\dT[^"]+/g, (timestamp) =>
+      subDays(timestamp, dayCount).toISOString(),
+    );
+    await route.fulfill({ response, body });
+  });
+}
 
 test("job detail of a customer", async ({ openApp, provider, customer, project, t }) => {
   const job = await createJob(provider, project, {
@@ -50,6 +66,86 @@ test("job detail of a customer", async ({ openApp, provider, customer, project, 
   await captureScreen(page, "jobs-detail-deleted");
 });
 
+test("job that changed since it was accepted", async ({ openApp, provider, customer, t }) => {
+  await provider.api.PATCH("/me", { body: { phoneNumber: "+39 333 123 4567" } });
+  const project = await createProject(provider, { vatRate: "22" });
+  await inviteMember(provider, project, customer.user.email);
+  const job = await createJob(provider, project, {
+    title: "Three worktop sockets",
+    description: "Flush fitted. Tiles are included.",
+    amount: "140.00",
+    plannedDate: toCalendarDate(addDays(new Date(), 3)),
+  });
+  const editedJob = await updateJob(provider, await answerJob(customer, job, "accept"), {
+    description: "Flush fitted. Tiles are not included.",
+    priceItems: [
+      { description: "Labour", quantity: "3", unitPrice: "45" },
+      { description: "Socket", quantity: "3", unitPrice: "15" },
+    ],
+  });
+  const page = await openApp(customer, `/jobs/${job.id}`);
+  await expect(page.getByText(t("jobs.changes.byCurrentUser.accepted"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-changed");
+
+  await tapButton(page, t("jobs.answer.accept.action"));
+  await updateJob(provider, editedJob, { title: "Three sockets, without the cover plates" });
+  await expect(page.getByRole("dialog")).toContainText(t("jobs.changes.unreviewedTitle"));
+  await captureScreen(page, "jobs-detail-changed-in-sheet");
+
+  await tapButton(page, t("ui.close"));
+  await captureScreen(page, "jobs-detail-changed-while-open");
+
+  await page.getByRole("button", { name: t("jobs.history.byCurrentUser.accepted") }).click();
+  await captureScreen(page, "jobs-detail-snapshot");
+});
+
+test("timeline of a job of several days", async ({ openApp, provider, customer, project, t }) => {
+  const job = await createJob(provider, project);
+  await answerJob(customer, job, "accept");
+  await uploadPhoto(provider, job, "breaker-panel.jpg");
+  await uploadPhoto(provider, job, "wall-sockets.jpg");
+  await createComment(customer, job, "How long will the power be off?");
+  await createComment(provider, job, "About two hours this morning.");
+  const page = await openApp(provider);
+  await backdateResponse(page, `/jobs/${job.id}/events`, 9);
+  await backdateResponse(page, `/jobs/${job.id}`, 1);
+  await page.goto(`/jobs/${job.id}`);
+  await expect(page.getByText(t("dates.yesterdayTitle"))).toBeVisible();
+  await captureScreen(page, "jobs-timeline-new-comment");
+
+  await tapButton(page, t("jobs.history.newComment"));
+  await expect(page.getByText("About two hours this morning.")).toBeInViewport();
+  await captureScreen(page, "jobs-timeline");
+});
+
+test("job at no charge", async ({ openApp, provider, project, t }) => {
+  const job = await createJob(provider, project, {
+    title: "Faulty spotlight, under warranty",
+    status: "done",
+  });
+  const page = await openApp(provider, `/jobs/${job.id}`);
+  await tapButton(page, t("jobs.detail.actions"));
+  await captureScreen(page, "jobs-detail-menu");
+
+  await tapButton(page, t("jobs.noCharge.mark.action"));
+  await captureScreen(page, "jobs-detail-no-charge-dialog");
+
+  await tapButton(page, t("jobs.noCharge.mark.confirm"));
+  await expect(page.getByText(t("jobs.noCharge.mark.done"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-no-charge");
+});
+
+test("job whose request nobody can answer", async ({ openApp, provider, customer, project, t }) => {
+  const job = await createJob(provider, project, { status: "done" });
+  await createBillingRequest(provider, project, [job]);
+  await customer.api.POST("/projects/{project_id}/leave", {
+    params: { path: { project_id: project.id } },
+  });
+  const page = await openApp(provider, `/jobs/${job.id}`);
+  await expect(page.getByText(t("jobs.lock.requested.action"))).toBeVisible();
+  await captureScreen(page, "jobs-detail-no-approver");
+});
+
 test("job detail of the provider", async ({ openApp, provider, customer, project, t }) => {
   const job = await createJob(provider, project, {
     title: "Bathroom extractor fan",
@@ -58,15 +154,16 @@ test("job detail of the provider", async ({ openApp, provider, customer, project
   const rejectedJob = await answerJob(customer, job, "reject", "Is there a cheaper model?");
   const editedJob = await updateJob(provider, rejectedJob, { amount: "140.00" });
   await answerJob(customer, editedJob, "accept");
-  await createComment(customer, job, "Could you come on Monday?");
   const page = await openApp(provider, `/jobs/${job.id}`);
   const menuButton = page.getByRole("button", { name: t("jobs.detail.actions") });
   const closeButton = page.getByRole("dialog").getByRole("button", { name: t("ui.close") });
-  await expect(page.getByText(t("jobs.history.byCurrentUser.edited"))).toBeVisible();
+  await expect(page.getByText(t("jobs.history.byCurrentUser.created"))).toBeVisible();
   await captureScreen(page, "jobs-detail-provider");
 
   await page.context().setOffline(true);
+  await tapButton(page, t("jobs.detail.markDone"));
   await captureScreen(page, "jobs-detail-offline");
+  await tapButton(page, t("jobs.detail.undoCompletion"));
   await page.context().setOffline(false);
 
   await menuButton.click();
@@ -118,6 +215,7 @@ test("job with the longest texts and amount", async ({ openApp, customer, t }) =
     description: `${LONGEST_TITLE}. `.repeat(32),
     priority: "high",
     amount: "99999999.99",
+    priceItems: [{ description: LONGEST_TITLE, quantity: "1", unitPrice: "99999999.99" }],
   });
 
   const page = await openApp(customer, `/projects/${project.id}`);

@@ -1,10 +1,10 @@
 import { createJob } from "../support/api";
 import { chooseFromLibrary, listPhotoPaths } from "../support/attachments";
 import { captureScreen } from "../support/captureScreen";
-import { expect, getVisibleText, test } from "../support/fixtures";
+import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
 import { answerJob } from "../support/jobs";
 
-test("editor of a new job", async ({ openApp, provider, project, t }) => {
+test("editor of a new job", async ({ openApp, provider, project, language, t }) => {
   await createJob(provider, project, { title: "Hallway dimmer", amount: "75.00" });
   const page = await openApp(provider, `/projects/${project.id}`);
   const newJobButton = page.getByRole("button", { name: t("jobs.newJob") });
@@ -14,7 +14,7 @@ test("editor of a new job", async ({ openApp, provider, project, t }) => {
   await newJobButton.click();
   await captureScreen(page, "jobs-editor-empty");
 
-  await amountField.fill("100000000");
+  await amountField.fill(language === "en" ? "1.250" : "1,250");
   await publishButton.click();
   await captureScreen(page, "jobs-editor-invalid");
 
@@ -30,12 +30,46 @@ test("editor of a new job", async ({ openApp, provider, project, t }) => {
   await page.getByRole("button", { name: t("ui.close") }).click();
   await page.context().setOffline(true);
   await newJobButton.click();
-  await captureScreen(page, "jobs-editor-draft-offline");
+  await captureScreen(page, "jobs-editor-drafts-offline");
+
+  await page.getByRole("button", { name: "Replace the fuse box" }).click();
+  await captureScreen(page, "jobs-editor-draft");
 
   await page.context().setOffline(false);
   await publishButton.click();
   await expect(getVisibleText(page, "Replace the fuse box")).toBeVisible();
   await captureScreen(page, "jobs-editor-published");
+});
+
+test("editor with price items", async ({ openApp, provider, project, t }) => {
+  const job = await createJob(provider, project, {
+    amount: "292.50",
+    priceItems: [{ description: "Labour", quantity: "6.5", unitPrice: "45" }],
+  });
+  const page = await openApp(provider, `/projects/${project.id}/job-editor?sourceJobId=${job.id}`);
+  const discountField = page.getByLabel(t("jobs.priceItems.discount.unitPrice"));
+
+  await tapButton(page, t("jobs.priceItems.charge.action"));
+  await tapButton(page, t("jobs.priceItems.add"));
+  await captureScreen(page, "jobs-editor-price-item-invalid");
+
+  await page
+    .getByLabel(t("jobs.priceItems.description"), { exact: true })
+    .fill("Panel and breakers");
+  await page.getByLabel(t("jobs.priceItems.charge.unitPrice")).fill("410");
+  await tapButton(page, t("jobs.priceItems.add"));
+  await tapButton(page, t("jobs.priceItems.discount.action"));
+  await discountField.fill("2250");
+  await tapButton(page, t("jobs.priceItems.add"));
+  await captureScreen(page, "jobs-editor-price-items-negative");
+
+  await page.getByRole("button", { name: /2.250/ }).click();
+  await discountField.fill("22.50");
+  await captureScreen(page, "jobs-editor-discount");
+
+  await tapButton(page, t("common.save"));
+  await page.getByRole("switch", { name: t("jobs.price.noCharge") }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "jobs-editor-price-items");
 });
 
 test("editor of an existing job", async ({ openApp, provider, customer, project, t }) => {

@@ -1,3 +1,7 @@
+import { addDays } from "date-fns";
+
+import { toCalendarDate } from "@/shared/utils/dates";
+
 import {
   createBillingRequest,
   createComment,
@@ -17,8 +21,11 @@ const JOB_LIST_URL = `${API_URL}/jobs?*`;
 
 test("feed and lists with jobs", async ({ openApp, provider, customer, project, t }) => {
   const [intercom, sockets, lights] = await createDoneJobs(provider, project);
+  await provider.api.PATCH("/me", { body: { phoneNumber: "+39 333 123 4567" } });
+  await answerJob(customer, intercom, "reject");
   const job = await createJob(provider, project, {
     priority: "high",
+    plannedDate: toCalendarDate(addDays(new Date(), 3)),
     description: "The old one has no safety switch. New 20-way panel, every circuit labelled.",
   });
   await uploadPhoto(provider, job, "breaker-panel.jpg");
@@ -50,6 +57,14 @@ test("feed and lists with jobs", async ({ openApp, provider, customer, project, 
   await page.goto("/job-list/uninvoiced");
   await expect(getVisibleText(page, lights.title)).toBeVisible();
   await captureScreen(page, "jobs-list-uninvoiced");
+
+  await provider.api.PATCH("/projects/{project_id}", {
+    params: { path: { project_id: bakery.id } },
+    body: { archived: true },
+  });
+  await page.goto("/job-list/search");
+  await expect(getVisibleText(page, t("jobs.tags.archived"))).toBeVisible();
+  await captureScreen(page, "jobs-search-all-projects");
 
   const customerPage = await openApp(customer, `/projects/${project.id}`);
   await expect(getVisibleText(customerPage, job.title)).toBeVisible();

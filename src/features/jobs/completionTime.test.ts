@@ -7,7 +7,12 @@ describe("getCompletionTime", () => {
     expect(getCompletionTime("2025-07-01")).toBe("2025-07-01T10:00:00.000Z");
   });
 
-  it("leaves today's time to the server, as midday may be in the future", () => {
-    expect(getCompletionTime(toCalendarDate(new Date()))).toBeUndefined();
+  it("returns the current time for today, as midday may be in the future", () => {
+    const startTime = Date.now();
+
+    const doneTime = Date.parse(getCompletionTime(toCalendarDate(new Date())));
+
+    expect(doneTime).toBeGreaterThanOrEqual(startTime);
+    expect(doneTime).toBeLessThanOrEqual(Date.now());
   });
 });

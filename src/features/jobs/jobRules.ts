@@ -1,12 +1,25 @@
-import type { BillingStatus, JobRead } from "@/shared/api/schema.generated";
+import type { JobAcceptance, JobRead } from "@/shared/api/schema.generated";
 
-export type LockReason = Exclude<BillingStatus, "not_done" | "eligible">;
+const LOCK_REASONS = ["requested", "approved", "invoiced"] as const;
 
-export function isAwaitingAnswer(job: JobRead): boolean {
-  return job.acceptance === "pending" && job.billingStatus !== "invoiced";
-}
+export type LockReason = (typeof LOCK_REASONS)[number];
 
 /** Returns why `job` cannot be edited, reopened or deleted, or null when it can. */
 export function getLockReason({ billingStatus }: JobRead): LockReason | null {
-  return billingStatus === "not_done" || billingStatus === "eligible" ? null : billingStatus;
+  return LOCK_REASONS.find((lockReason) => lockReason === billingStatus) ?? null;
+}
+
+export type JobStep = JobAcceptance | LockReason;
+
+/** Returns `job.acceptance`, or null for an unanswered job that needs no answer. */
+export function getAcceptanceStep(job: JobRead): JobAcceptance | null {
+  return job.acceptance === "pending" && !job.isAwaitingAnswer ? null : job.acceptance;
+}
+
+/** Returns the furthest step that `job` has reached, preceded by its rejection if it has one. */
+export function listTaggedSteps(job: JobRead): JobStep[] {
+  const acceptanceStep = getAcceptanceStep(job);
+  const billingStep = getLockReason(job);
+  if (billingStep) return acceptanceStep === "rejected" ? ["rejected", billingStep] : [billingStep];
+  return acceptanceStep ? [acceptanceStep] : [];
 }

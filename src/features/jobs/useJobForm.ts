@@ -1,21 +1,29 @@
-import { type FormikProps, useFormik } from "formik";
 import { type RefObject, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
-import { toFormikValidate } from "zod-formik-adapter";
 
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { showToast } from "@/shared/ui";
+import { showToast, type SubmitForm, useSubmitForm } from "@/shared/ui";
 
-import { deleteJobDraft, type JobFormBase, readJobDraft, saveJobDraft } from "./jobDrafts";
+import type { JobDraft, JobFormBase } from "./drafts/jobDraft";
+import {
+  deleteJobDraft,
+  type JobFormState,
+  readJobDraft,
+  readUnconfirmedWrite,
+  saveJobDraft,
+} from "./drafts/jobDraftStore";
+import type { JobContent } from "./jobContent";
 import { buildJobSchema, type JobFormValues, rebaseFormValues } from "./jobForm";
 
 interface JobFormOptions {
-  draftKey: string;
+  projectId: string;
+  /** The job whose draft is restored, if it has one. */
+  draftId?: string;
   /** Called when there is no draft, and when the draft is discarded. */
   createBase: () => JobFormBase;
-  onSubmit: (values: JobFormValues, base: JobFormBase) => void;
+  onSubmit: (content: JobContent, formState: JobFormState) => Promise<void>;
 }
 
 export type JobInputRefs = Record<
@@ -24,10 +32,11 @@ export type JobInputRefs = Record<
 >;
 
 interface JobForm {
-  formik: FormikProps<JobFormValues>;
+  form: SubmitForm<JobFormValues>;
   inputRefs: JobInputRefs;
   base: JobFormBase;
-  isDraftRestored: boolean;
+  /** The draft as it was when the editor opened. */
+  restoredDraft?: JobDraft;
   /** Submits, or focuses the first invalid field, which may be scrolled out of view. */
   submitForm: () => Promise<void>;
   discardDraft: () => void;
@@ -36,61 +45,64 @@ interface JobForm {
 }
 
 /** The editor's form state, stored as a draft for as long as it differs from its base. */
-export function useJobForm({ draftKey, createBase, onSubmit }: JobFormOptions): JobForm {
+export function useJobForm({ projectId, draftId, createBase, onSubmit }: JobFormOptions): JobForm {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useRootNavigation();
-  const [restoredDraft, setRestoredDraft] = useState(() => readJobDraft(draftKey));
+  const [restoredDraft, setRestoredDraft] = useState(() =>
+    draftId ? readJobDraft(draftId) : undefined,
+  );
   const [base, setBase] = useState(() => restoredDraft?.base ?? createBase());
-  const formik = useFormik({
+  const form: SubmitForm<JobFormValues> = useSubmitForm({
     initialValues: restoredDraft?.values ?? base.values,
-    validate: toFormikValidate(buildJobSchema(t, language)),
-    onSubmit: (submittedValues) => onSubmit(submittedValues, base),
+    schema: buildJobSchema(t, language),
+    onSubmit: (content) => onSubmit(content, { projectId, base, values: form.values }),
   });
-  const { values } = formik;
+  const { values } = form;
+  const { jobId } = base;
   const titleRef = useRef<TextInput>(null);
   const descriptionRef = useRef<TextInput>(null);
   const amountRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    const isUnchanged = JSON.stringify(values) === JSON.stringify(base.values);
-    if (isUnchanged) deleteJobDraft(draftKey);
-    else saveJobDraft(draftKey, { base, values });
-  }, [draftKey, base, values]);
+    saveJobDraft({ projectId, base, values }, readUnconfirmedWrite(base.jobId));
+  }, [projectId, base, values]);
 
   useEffect(() => {
     return navigation.addListener("beforeRemove", () => {
-      if (readJobDraft(draftKey)) showToast({ message: t("jobs.editor.draftSaved") });
+      if (readJobDraft(jobId)) showToast({ message: t("jobs.editor.draftSaved") });
     });
-  }, [navigation, draftKey, t]);
+  }, [navigation, jobId, t]);
 
   async function submitForm(): Promise<void> {
-    const errors = await formik.validateForm();
+    const errors = await form.validateForm();
     if (errors.title) titleRef.current?.focus();
     else if (errors.description) descriptionRef.current?.focus();
     else if (errors.amountText) amountRef.current?.focus();
-    await formik.submitForm();
+    else if (errors.priceItems) showToast({ message: t("jobs.priceItems.errors.checkSum") });
+    await form.submitForm();
   }
 
   function discardDraft(): void {
     const newBase = createBase();
+    deleteJobDraft(jobId);
     setBase(newBase);
     setRestoredDraft(undefined);
-    formik.resetForm({ values: newBase.values });
+    form.resetForm({ values: newBase.values });
   }
 
   function rebaseForm(latestBase: JobFormBase): void {
     setBase(latestBase);
-    void formik.setValues((editedValues) =>
+    void form.setValues((editedValues) =>
       rebaseFormValues(editedValues, base.values, latestBase.values),
     );
   }
 
   return {
-    formik,
+    form,
     inputRefs: { titleRef, descriptionRef, amountRef },
     base,
-    isDraftRestored: restoredDraft !== undefined,
+    restoredDraft,
     submitForm,
     discardDraft,
     rebaseForm,

@@ -1,7 +1,9 @@
+import { hasErrorCode } from "@/shared/api/ApiError";
 import { type ApiClient, unwrapResponse } from "@/shared/api/client";
-import type { JobEventRead, JobRead, JobStatus } from "@/shared/api/schema.generated";
+import type { JobCreate, JobRead } from "@/shared/api/schema.generated";
+import { sendDeletion } from "@/shared/api/sendDeletion";
 
-import type { JobContent } from "../jobForm";
+import type { JobContent } from "../jobContent";
 
 /** A job at the version that the user saw. */
 export type JobVersion = Pick<JobRead, "id" | "version">;
@@ -14,71 +16,34 @@ export interface JobAnswer {
   reason: string;
 }
 
-export interface JobEdit {
-  job: JobVersion;
-  content: JobContent;
-  /** The content of an earlier attempt that received no response. */
-  unconfirmedContent: JobContent | null;
+export interface JobAnswerAttempt {
+  answer: JobAnswer;
+  /** Earlier answers that received no response. The server may have stored one. */
+  unconfirmedAnswers: JobAnswer[];
 }
 
-export interface NewJob {
-  id: string;
-  projectId: string;
-  content: JobContent;
-  status: JobStatus;
+export interface JobAnswerResult {
+  job: JobRead;
+  recordedAnswer: JobAnswer;
 }
 
-export function fetchJob(api: ApiClient, jobId: string): Promise<JobRead> {
-  return unwrapResponse(api.GET("/jobs/{job_id}", { params: { path: { job_id: jobId } } }));
+export function createJob(api: ApiClient, projectId: string, body: JobCreate): Promise<JobRead> {
+  const params = { path: { project_id: projectId } };
+  return unwrapResponse(api.POST("/projects/{project_id}/jobs", { params, body }));
 }
 
-export function fetchJobEvents(api: ApiClient, jobId: string): Promise<JobEventRead[]> {
-  return unwrapResponse(api.GET("/jobs/{job_id}/events", { params: { path: { job_id: jobId } } }));
-}
-
-function hasContent(job: JobRead, content: JobContent): boolean {
-  return (
-    job.title === content.title &&
-    job.description === content.description &&
-    job.priority === content.priority &&
-    job.amount === content.amount
-  );
-}
-
-function patchJob(
+export function updateJob(
   api: ApiClient,
   { id, version }: JobVersion,
-  content: JobContent,
+  content: Partial<JobContent>,
 ): Promise<JobRead> {
   const params = { path: { job_id: id } };
   return unwrapResponse(api.PATCH("/jobs/{job_id}", { params, body: { version, ...content } }));
 }
 
-/** Edits `job` unless it already has `content`. */
-async function patchJobIfChanged(
-  api: ApiClient,
-  job: JobRead,
-  content: JobContent,
-): Promise<JobRead> {
-  return hasContent(job, content) ? job : patchJob(api, job, content);
-}
-
-/** Resends `unconfirmedContent` first, since the server accepts only an identical retry. */
-export async function updateJob(
-  api: ApiClient,
-  { job, content, unconfirmedContent }: JobEdit,
-): Promise<JobRead> {
-  if (!unconfirmedContent) return patchJob(api, job, content);
-  return patchJobIfChanged(api, await patchJob(api, job, unconfirmedContent), content);
-}
-
-export function completeJob(
-  api: ApiClient,
-  { id, version }: JobVersion,
-  doneAt?: string,
-): Promise<JobRead> {
+export function completeJob(api: ApiClient, { id, version }: JobVersion): Promise<JobRead> {
   const params = { path: { job_id: id } };
-  return unwrapResponse(api.POST("/jobs/{job_id}/complete", { params, body: { version, doneAt } }));
+  return unwrapResponse(api.POST("/jobs/{job_id}/complete", { params, body: { version } }));
 }
 
 export function reopenJob(api: ApiClient, { id, version }: JobVersion): Promise<JobRead> {
@@ -86,27 +51,29 @@ export function reopenJob(api: ApiClient, { id, version }: JobVersion): Promise<
   return unwrapResponse(api.POST("/jobs/{job_id}/reopen", { params, body: { version } }));
 }
 
-export function answerJob(api: ApiClient, { job, kind, reason }: JobAnswer): Promise<JobRead> {
+function sendAnswer(api: ApiClient, { job, kind, reason }: JobAnswer): Promise<JobRead> {
   const params = { path: { job_id: job.id } };
   const body = { version: job.version, reason };
   return unwrapResponse(api.POST(`/jobs/{job_id}/${kind}`, { params, body }));
 }
 
-export async function deleteJob(api: ApiClient, jobId: string): Promise<void> {
-  await unwrapResponse(api.DELETE("/jobs/{job_id}", { params: { path: { job_id: jobId } } }));
+/**
+ * Sends `answer`. If the job is already answered, resends each of `unconfirmedAnswers`: the server
+ * responds with 200 to the one that it stored, and with 409 to any other.
+ */
+export async function answerJob(
+  api: ApiClient,
+  { answer, unconfirmedAnswers }: JobAnswerAttempt,
+): Promise<JobAnswerResult> {
+  try {
+    return { job: await sendAnswer(api, answer), recordedAnswer: answer };
+  } catch (error) {
+    const [earlierAnswer, ...remainingAnswers] = unconfirmedAnswers;
+    if (!earlierAnswer || !hasErrorCode(error, "version_conflict", "invalid_state")) throw error;
+    return answerJob(api, { answer: earlierAnswer, unconfirmedAnswers: remainingAnswers });
+  }
 }
 
-/**
- * Creates a job. After a lost response the server answers a retry with the job of the first
- * attempt, so whatever was changed in between is then saved as an edit.
- */
-export async function publishJob(api: ApiClient, newJob: NewJob): Promise<JobRead> {
-  const { id, projectId, content, status } = newJob;
-  const params = { path: { project_id: projectId } };
-  const createdJob = await unwrapResponse(
-    api.POST("/projects/{project_id}/jobs", { params, body: { id, ...content, status } }),
-  );
-  const job = await patchJobIfChanged(api, createdJob, content);
-  if (job.status === status) return job;
-  return status === "done" ? completeJob(api, job) : reopenJob(api, job);
+export function deleteJob(api: ApiClient, jobId: string): Promise<void> {
+  return sendDeletion(() => api.DELETE("/jobs/{job_id}", { params: { path: { job_id: jobId } } }));
 }

@@ -1,84 +1,70 @@
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
-import { useUploadActions } from "@/features/attachments/api/useUploadActions";
-import { queryKeys } from "@/shared/api/queryKeys";
+import type { ApiErrorCode } from "@/shared/api/ApiError";
+import { cacheJob } from "@/shared/api/jobCache";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
-import type { PickedMedia } from "@/shared/services/media";
+import { enqueueUploads } from "@/shared/offline/queueActions";
 
-import { deleteJobDraft } from "../jobDrafts";
+import { deleteJobDraft } from "../drafts/jobDraftStore";
 import {
   answerJob,
-  completeJob,
   deleteJob,
-  type JobAnswer,
-  type JobEdit,
+  type JobAnswerAttempt,
+  type JobAnswerResult,
   type JobVersion,
-  type NewJob,
-  publishJob,
   reopenJob,
   updateJob,
 } from "./jobCalls";
+import { type JobSubmission, submitJobForm } from "./submitJobForm";
 
 type JobMutation<Variables> = UseMutationResult<JobRead, Error, Variables>;
 
-function useCacheJob(): (job: JobRead) => void {
+/** Queues the form's files and deletes its draft on success, even if the editor has closed. */
+export function useSubmitJobMutation(
+  handledErrorCodes: ApiErrorCode[] = [],
+): JobMutation<JobSubmission> {
+  const api = useApiClient();
   const queryClient = useQueryClient();
-  return (job) => queryClient.setQueryData(queryKeys.job(job.id), job);
-}
-
-/** Deletes the draft and uploads `files` on success, even if the editor has closed by then. */
-export function usePublishJobMutation(): JobMutation<{ newJob: NewJob; files: PickedMedia[] }> {
-  const api = useApiClient();
-  const cacheJob = useCacheJob();
-  const { startUploads } = useUploadActions();
   return useMutation({
-    mutationFn: ({ newJob }) => publishJob(api, newJob),
-    onSuccess: (job, { files }) => {
-      cacheJob(job);
-      deleteJobDraft(job.projectId);
-      startUploads(job.id, files);
+    mutationFn: (submission) => submitJobForm(api, submission),
+    meta: { handledErrorCodes },
+    onSuccess: (job, { formState }) => {
+      cacheJob(queryClient, job);
+      enqueueUploads(job, formState.values.files);
+      deleteJobDraft(formState.base.jobId);
     },
   });
 }
 
-/** Like `usePublishJobMutation`, for an edit. The editor shows a conflict itself. */
-export function useUpdateJobMutation(): JobMutation<{ edit: JobEdit; files: PickedMedia[] }> {
+export function useSetBillableMutation(): JobMutation<{ job: JobVersion; isBillable: boolean }> {
   const api = useApiClient();
-  const cacheJob = useCacheJob();
-  const { startUploads } = useUploadActions();
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ edit }) => updateJob(api, edit),
-    meta: { handledErrorCodes: ["version_conflict"] },
-    onSuccess: (job, { files }) => {
-      cacheJob(job);
-      deleteJobDraft(job.id);
-      startUploads(job.id, files);
-    },
-  });
-}
-
-export function useCompleteJobMutation(): JobMutation<{ job: JobVersion; doneAt?: string }> {
-  const api = useApiClient();
-  const cacheJob = useCacheJob();
-  return useMutation({
-    mutationFn: ({ job, doneAt }) => completeJob(api, job, doneAt),
-    onSuccess: cacheJob,
+    mutationFn: ({ job, isBillable }) => updateJob(api, job, { isBillable }),
+    onSuccess: (job) => cacheJob(queryClient, job),
   });
 }
 
 export function useReopenJobMutation(): JobMutation<JobVersion> {
   const api = useApiClient();
-  const cacheJob = useCacheJob();
-  return useMutation({ mutationFn: (job) => reopenJob(api, job), onSuccess: cacheJob });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (job) => reopenJob(api, job),
+    onSuccess: (job) => cacheJob(queryClient, job),
+  });
 }
 
-export function useAnswerJobMutation(): JobMutation<JobAnswer> {
+export function useAnswerJobMutation(): UseMutationResult<
+  JobAnswerResult,
+  Error,
+  JobAnswerAttempt
+> {
   const api = useApiClient();
-  const cacheJob = useCacheJob();
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (answer) => answerJob(api, answer),
-    onSuccess: cacheJob,
+    mutationFn: (attempt) => answerJob(api, attempt),
+    onSuccess: ({ job }) => cacheJob(queryClient, job),
   });
 }
 

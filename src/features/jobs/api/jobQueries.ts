@@ -1,50 +1,92 @@
 import {
+  type InfiniteData,
   keepPreviousData,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { isGoneError } from "@/shared/api/ApiError";
 import { unwrapResponse } from "@/shared/api/client";
-import { cursorPagination, flattenPages } from "@/shared/api/pagination";
+import { findCachedJob } from "@/shared/api/jobCache";
+import { flattenPages } from "@/shared/api/pagination";
 import { type JobFilters, queryKeys } from "@/shared/api/queryKeys";
-import type { JobEventRead, JobRead } from "@/shared/api/schema.generated";
+import type {
+  JobEventRead,
+  JobRead,
+  JobSummaryRead,
+  PageJobRead,
+} from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
+import { usePagedQuery } from "@/shared/api/usePagedQuery";
+import { useScreenQuery } from "@/shared/api/useScreenQuery";
 
-import { fetchJob, fetchJobEvents } from "./jobCalls";
+import { matchesFilters, TODO_FILTERS } from "../jobFilters";
 
-// Earlier results stay on screen while the user types, and do not fill the persisted cache.
-const SEARCH_OPTIONS = { placeholderData: keepPreviousData, gcTime: 0 };
+const PREFETCHED_JOB_COUNT = 200;
 
 export type JobsQuery = UseInfiniteQueryResult<JobRead[]>;
 
-export function useJobsQuery(filters: JobFilters): JobsQuery {
+export function useJobsQuery(filters: JobFilters, minItemCount?: number): JobsQuery {
   const api = useApiClient();
-  return useInfiniteQuery({
-    ...cursorPagination,
-    ...(filters.query ? SEARCH_OPTIONS : {}),
+  return usePagedQuery({
     queryKey: queryKeys.jobs(filters),
-    queryFn: ({ pageParam }) =>
-      unwrapResponse(api.GET("/jobs", { params: { query: { ...filters, cursor: pageParam } } })),
+    fetchPage: (paging) =>
+      unwrapResponse(api.GET("/jobs", { params: { query: { ...filters, ...paging } } })),
     select: flattenPages<JobRead>,
+    // Earlier results stay on screen while the user types.
+    placeholderData: filters.query ? keepPreviousData : undefined,
+    minItemCount,
+  });
+}
+
+/** Keeps the provider's to-do jobs cached, so that they open offline without an earlier visit. */
+export function usePrefetchTodoJobs(): void {
+  useJobsQuery(TODO_FILTERS, PREFETCHED_JOB_COUNT);
+}
+
+/** Returns the prefetched to-do jobs that match `filters` while `query` cannot load its own. */
+export function useFallbackJobs(query: JobsQuery, filters: JobFilters): JobRead[] {
+  const todoList = useQueryClient().getQueryData<InfiniteData<PageJobRead>>(
+    queryKeys.jobs(TODO_FILTERS),
+  );
+  const isUnavailable = query.isPaused || (query.isError && !isGoneError(query.error));
+  if (!todoList || !isUnavailable || filters.query) return [];
+  return flattenPages(todoList).filter((job) => matchesFilters(job, filters));
+}
+
+export function useJobSummaryQuery(
+  filters: JobFilters,
+  { enabled }: { enabled: boolean },
+): UseQueryResult<JobSummaryRead> {
+  const api = useApiClient();
+  return useScreenQuery({
+    queryKey: queryKeys.jobSummary(filters),
+    queryFn: () => unwrapResponse(api.GET("/jobs/summary", { params: { query: filters } })),
+    enabled,
   });
 }
 
 export function useJobQuery(jobId: string): UseQueryResult<JobRead> {
   const api = useApiClient();
-  return useQuery({
+  const queryClient = useQueryClient();
+  return useScreenQuery({
     queryKey: queryKeys.job(jobId),
-    queryFn: () => fetchJob(api, jobId),
-    // The cached job may have been copied from a list that is out of date.
+    queryFn: () =>
+      unwrapResponse(api.GET("/jobs/{job_id}", { params: { path: { job_id: jobId } } })),
+    // A listed job opens at once, offline too. Its list may be out of date, hence the refetch.
+    initialData: () => findCachedJob(queryClient, jobId)?.item,
+    initialDataUpdatedAt: () => findCachedJob(queryClient, jobId)?.fetchedAt,
     refetchOnMount: "always",
   });
 }
 
+/** The data is oldest first. */
 export function useJobEventsQuery(jobId: string): UseQueryResult<JobEventRead[]> {
   const api = useApiClient();
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.jobEvents(jobId),
-    queryFn: () => fetchJobEvents(api, jobId),
+    queryFn: () =>
+      unwrapResponse(api.GET("/jobs/{job_id}/events", { params: { path: { job_id: jobId } } })),
   });
 }

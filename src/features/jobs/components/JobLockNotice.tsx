@@ -18,17 +18,21 @@ export function JobLockNotice({ job, lockReason }: JobLockNoticeProps): ReactEle
   const navigation = useRootNavigation();
   const { role, invoiceId, invoiceNumber, billingRequestId } = job;
 
+  function getMessage(): string {
+    if (lockReason === "requested" && job.canApprove) return t("jobs.lock.requested.approver");
+    return t(`jobs.lock.${lockReason}.${role}`, { invoiceNumber });
+  }
+
+  // `pop` returns to the request or invoice from which the job was opened.
   function openInvoiceOrRequest(): void {
-    if (invoiceId) navigation.navigate("InvoiceDetail", { invoiceId });
-    else if (billingRequestId) navigation.navigate("BillingRequest", { billingRequestId });
+    if (invoiceId) navigation.navigate("InvoiceDetail", { invoiceId }, { pop: true });
+    else if (billingRequestId)
+      navigation.navigate("BillingRequest", { billingRequestId }, { pop: true });
   }
 
   return (
     <>
-      <InlineNotice
-        icon={role === "provider" ? "lock" : "info-outline"}
-        message={t(`jobs.lock.${lockReason}.${role}`, { invoiceNumber })}
-      />
+      <InlineNotice icon={role === "provider" ? "lock" : "info-outline"} message={getMessage()} />
       <AppButton
         compact
         variant="tonal"

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import type { JobRead } from "@/shared/api/schema.generated";
-import { radii, spacing, tones } from "@/shared/theme";
+import { useLanguage } from "@/shared/i18n/useLanguage";
 import { AppText } from "@/shared/ui";
 
-import { usePriceText } from "../usePriceText";
+import { InsetBox } from "./InsetBox";
+import { formatPriceWithVat } from "../jobPrice";
 
 interface JobSummaryProps {
   job: JobRead;
@@ -14,25 +14,15 @@ interface JobSummaryProps {
 }
 
 export function JobSummary({ job, children }: JobSummaryProps): ReactElement {
-  const priceText = usePriceText(job.amount);
+  const language = useLanguage();
 
   return (
-    <View style={styles.box}>
+    <InsetBox gap={2}>
       <AppText variant="bodyStrong">{job.title}</AppText>
       {children}
       <AppText variant="label" tone="primary">
-        {priceText}
+        {formatPriceWithVat(job, language)}
       </AppText>
-    </View>
+    </InsetBox>
   );
 }
-
-const styles = StyleSheet.create({
-  box: {
-    gap: 2,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.gap,
-    borderRadius: radii.box,
-    backgroundColor: tones.neutral.fill,
-  },
-});

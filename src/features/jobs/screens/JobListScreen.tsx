@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,22 +10,24 @@ import {
   CardListItem,
   FooterBar,
   ListSkeleton,
-  NextPageSpinner,
+  NextPageRow,
   PageSection,
   PullToRefresh,
   QueryFallback,
   Screen,
   SearchField,
   useListContentStyle,
+  VirtualList,
 } from "@/shared/ui";
 
-import { useJobsQuery } from "../api/jobQueries";
+import { useFallbackJobs, useJobsQuery } from "../api/jobQueries";
 import { useTotalsQuery } from "../api/useTotalsQuery";
 import { JobRow } from "../components/JobRow";
 import { EmptyJobList } from "../components/list/EmptyJobList";
 import { JobListHeader } from "../components/list/JobListHeader";
-import { getJobListFilters } from "../jobFilters";
+import { addSearchFilter, getJobListFilters } from "../jobFilters";
 import { getPeriodStarts } from "../periodStarts";
+import { useListSummary } from "../useListSummary";
 import { useSearchText } from "../useSearchText";
 import { useStartOfToday } from "../useStartOfToday";
 
@@ -36,16 +37,19 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
   const contentStyle = useListContentStyle();
   const [inputText, setInputText] = useState("");
   const searchText = useSearchText(inputText);
-  const filters = getJobListFilters(kind, getPeriodStarts(useStartOfToday()));
-  const query = useJobsQuery({ ...filters, projectId, query: searchText || undefined });
+  const kindFilters = getJobListFilters(kind, getPeriodStarts(useStartOfToday()));
+  const filters = addSearchFilter({ ...kindFilters, projectId }, searchText);
+  const query = useJobsQuery(filters);
+  const fallbackJobs = useFallbackJobs(query, filters);
   const totalsQuery = useTotalsQuery();
+  const summary = useListSummary(kind, filters, totalsQuery.data);
   // Offline, the results of the previous search would stand for this one indefinitely.
-  const jobs = query.isPlaceholderData && query.isPaused ? undefined : query.data;
-  const jobCount = jobs?.length ?? 0;
+  const loadedJobs = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const jobs = loadedJobs ?? fallbackJobs;
   const includesProjects = kind === "search" && !projectId;
-  const missingAmountCount = totalsQuery.data?.missingAmountCount ?? 0;
+  const missingAmountCount = summary?.missingAmountCount ?? 0;
 
-  const footer = kind === "uninvoiced" && jobCount > 0 && (
+  const footer = kind === "uninvoiced" && jobs.length > 0 && (
     <FooterBar>
       {missingAmountCount > 0 && !projectId && (
         <AppText variant="caption" align="center">
@@ -55,16 +59,19 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
       <ChooseJobsButton projectId={projectId} />
     </FooterBar>
   );
-  const emptyState = jobs ? (
-    <EmptyJobList kind={kind} searchText={searchText} onClearSearch={() => setInputText("")} />
-  ) : (
-    <QueryFallback query={query} skeleton={<ListSkeleton />} />
-  );
+
+  function renderListFooter(): ReactElement {
+    if (!loadedJobs) return <QueryFallback query={query} skeleton={<ListSkeleton />} />;
+    if (loadedJobs.length > 0) return <NextPageRow query={query} />;
+    return (
+      <EmptyJobList kind={kind} searchText={searchText} onClearSearch={() => setInputText("")} />
+    );
+  }
 
   return (
     <Screen
       body="plain"
-      header={<JobListHeader kind={kind} projectId={projectId} totals={totalsQuery.data} />}
+      header={<JobListHeader kind={kind} projectId={projectId} summary={summary} />}
       footer={footer}
       lastUpdatedAt={query.dataUpdatedAt}
     >
@@ -76,20 +83,19 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
           onChangeText={setInputText}
         />
       </PageSection>
-      <FlashList
+      <VirtualList
         // Each search starts at its first result.
         key={searchText}
         maintainVisibleContentPosition={{ disabled: true }}
         data={jobs}
         keyExtractor={(job) => job.id}
         renderItem={({ item, index }) => (
-          <CardListItem isFirst={index === 0} isLast={index === jobCount - 1}>
-            <JobRow job={item} />
+          <CardListItem isFirst={index === 0} isLast={index === jobs.length - 1}>
+            <JobRow job={item} variant={kind === "awaitingAnswer" ? "waiting" : "default"} />
           </CardListItem>
         )}
         ListHeaderComponent={includesProjects ? <MatchingProjects searchText={searchText} /> : null}
-        ListEmptyComponent={emptyState}
-        ListFooterComponent={query.isFetchingNextPage ? <NextPageSpinner /> : null}
+        ListFooterComponent={renderListFooter()}
         onEndReached={() => void loadNextPage(query)}
         refreshControl={
           <PullToRefresh onRefresh={() => Promise.all([query.refetch(), totalsQuery.refetch()])} />

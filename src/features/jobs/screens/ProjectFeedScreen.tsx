@@ -13,7 +13,7 @@ import {
   Screen,
 } from "@/shared/ui";
 
-import { useJobsQuery } from "../api/jobQueries";
+import { useFallbackJobs, useJobsQuery } from "../api/jobQueries";
 import { useRefreshProject } from "../api/useRefreshProject";
 import { EmptyFeed } from "../components/feed/EmptyFeed";
 import { FeedHeader } from "../components/feed/FeedHeader";
@@ -28,7 +28,9 @@ export function ProjectFeedScreen({
   const { t } = useTranslation();
   const [filterName, setFilterName] = useState<FeedFilterName>("all");
   const projectQuery = useProjectQuery(projectId);
-  const jobsQuery = useJobsQuery({ projectId, ...FEED_FILTERS[filterName] });
+  const filters = { projectId, ...FEED_FILTERS[filterName] };
+  const jobsQuery = useJobsQuery(filters);
+  const fallbackJobs = useFallbackJobs(jobsQuery, filters);
   const refreshProject = useRefreshProject();
   const project = projectQuery.data;
 
@@ -68,6 +70,7 @@ export function ProjectFeedScreen({
     <Screen body="plain" header={header} lastUpdatedAt={jobsQuery.dataUpdatedAt}>
       <FeedList
         query={jobsQuery}
+        fallbackJobs={fallbackJobs}
         header={
           <FeedHeader project={project} filterName={filterName} onFilterChange={setFilterName} />
         }

@@ -6,14 +6,18 @@ import { useRootNavigation } from "@/shared/navigation/routes";
 import { HeaderCard, IconButton } from "@/shared/ui";
 
 import { JobMenu } from "./JobMenu";
+import { useStartCall } from "../../useStartCall";
 
 interface JobHeaderProps {
   job: JobRead;
+  /** Names the job, once the title in its post has scrolled out of view. */
+  showsJobTitle: boolean;
 }
 
-export function JobHeader({ job }: JobHeaderProps): ReactElement {
+export function JobHeader({ job, showsJobTitle }: JobHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const startCall = useStartCall(job);
 
   function openProject(): void {
     navigation.navigate("ProjectFeed", { projectId: job.projectId }, { pop: true });
@@ -21,7 +25,8 @@ export function JobHeader({ job }: JobHeaderProps): ReactElement {
 
   return (
     <HeaderCard
-      title={t("jobs.detail.title")}
+      title={showsJobTitle ? job.title : t("jobs.detail.title")}
+      titleLineCount={1}
       subtitle={job.projectName}
       actions={
         <>
@@ -30,6 +35,13 @@ export function JobHeader({ job }: JobHeaderProps): ReactElement {
             label={t("jobs.detail.openProject")}
             onPress={openProject}
           />
+          {startCall && (
+            <IconButton
+              icon="call"
+              label={t("jobs.callProvider", { name: job.owner.displayName })}
+              onPress={startCall}
+            />
+          )}
           {job.role === "provider" && <JobMenu job={job} />}
         </>
       }

@@ -5,6 +5,7 @@ import type { JobRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { ActionSheet, ConfirmDialog, IconButton, showToast } from "@/shared/ui";
 
+import { NoChargeDialog } from "./NoChargeDialog";
 import { useDeleteJobMutation } from "../../api/jobMutations";
 import { getLockReason } from "../../jobRules";
 
@@ -18,6 +19,7 @@ export function JobMenu({ job }: JobMenuProps): ReactElement {
   const deleteMutation = useDeleteJobMutation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [noChargeDialog, setNoChargeDialog] = useState({ visible: false, job });
   const lockReason = getLockReason(job);
   const lockedActionProps = lockReason && {
     disabled: true,
@@ -53,6 +55,19 @@ export function JobMenu({ job }: JobMenuProps): ReactElement {
               navigation.navigate("JobEditor", { projectId: job.projectId, jobId: job.id }),
           },
           {
+            icon: "content-copy",
+            label: t("jobs.detail.duplicate"),
+            onPress: () =>
+              navigation.navigate("JobEditor", { projectId: job.projectId, sourceJobId: job.id }),
+          },
+          {
+            ...lockedActionProps,
+            icon: job.isBillable ? "redeem" : "euro",
+            label: t(job.isBillable ? "jobs.noCharge.mark.action" : "jobs.noCharge.undo.action"),
+            requiresConnection: true,
+            onPress: () => setNoChargeDialog({ visible: true, job }),
+          },
+          {
             ...lockedActionProps,
             icon: "delete-outline",
             label: t("jobs.detail.delete"),
@@ -62,6 +77,10 @@ export function JobMenu({ job }: JobMenuProps): ReactElement {
           },
         ]}
         onClose={() => setIsMenuOpen(false)}
+      />
+      <NoChargeDialog
+        {...noChargeDialog}
+        onClose={() => setNoChargeDialog({ ...noChargeDialog, visible: false })}
       />
       <ConfirmDialog
         destructive

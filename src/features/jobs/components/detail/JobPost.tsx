@@ -2,8 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AttachmentGrid } from "@/features/attachments/components/AttachmentGrid";
-import { JobUploads } from "@/features/attachments/components/JobUploads";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, QuotedText } from "@/shared/ui";
@@ -15,6 +13,7 @@ import { HighPriorityTag } from "../post/HighPriorityTag";
 import { JobByline } from "../post/JobByline";
 import { JobFooter } from "../post/JobFooter";
 import { JobTags } from "../post/JobTags";
+import { PriceItemList } from "../post/PriceItemList";
 
 interface JobPostProps {
   job: JobRead;
@@ -39,8 +38,6 @@ export function JobPost({ job, onCommentPress }: JobPostProps): ReactElement {
           </AppText>
         )}
       </View>
-      <AttachmentGrid job={job} variant="detail" />
-      <JobUploads job={job} />
       <JobTags job={job} leading={isProvider && job.priority === "high" && <HighPriorityTag />} />
       {job.rejectReason !== null && (
         <View style={styles.text}>
@@ -48,6 +45,7 @@ export function JobPost({ job, onCommentPress }: JobPostProps): ReactElement {
           <QuotedText text={job.rejectReason} />
         </View>
       )}
+      <PriceItemList job={job} />
       <JobFooter job={job} onCommentPress={onCommentPress} />
       {lockReason && <JobLockNotice job={job} lockReason={lockReason} />}
       {isProvider && <JobStatusActions job={job} />}

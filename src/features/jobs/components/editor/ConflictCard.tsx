@@ -6,6 +6,7 @@ import { AppText, ContentCard } from "@/shared/ui";
 
 import { JobSummary } from "../JobSummary";
 import { JobTags } from "../post/JobTags";
+import { PriceItemList } from "../post/PriceItemList";
 
 interface ConflictCardProps {
   latestJob: JobRead;
@@ -26,6 +27,7 @@ export function ConflictCard({ latestJob }: ConflictCardProps): ReactElement {
           </AppText>
         )}
       </JobSummary>
+      <PriceItemList job={latestJob} />
       <JobTags job={latestJob} />
     </ContentCard>
   );

@@ -3,16 +3,17 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
-import { hasErrorCode, isTransientError } from "@/shared/api/ApiError";
+import { hasErrorCode } from "@/shared/api/ApiError";
 import type { JobRead } from "@/shared/api/schema.generated";
-import type { Language } from "@/shared/i18n/language";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { ContentCard, HeaderCard, Screen, showToast } from "@/shared/ui";
+import { ContentCard, Form, HeaderCard, Screen, showToast } from "@/shared/ui";
 
-import { useUpdateJobMutation } from "../../api/jobMutations";
-import type { JobFormBase } from "../../jobDrafts";
-import { type JobContent, type JobFormValues, toFormValues, toJobContent } from "../../jobForm";
+import { useSubmitJobMutation } from "../../api/jobMutations";
+import { buildFormBase, getEditedVersion } from "../../drafts/formBase";
+import { UNPUBLISHED_VERSION } from "../../drafts/jobDraft";
+import { type JobFormState, readUnconfirmedWrite } from "../../drafts/jobDraftStore";
+import type { JobContent } from "../../jobContent";
 import { getLockReason } from "../../jobRules";
 import { useJobForm } from "../../useJobForm";
 import { JobLockNotice } from "../JobLockNotice";
@@ -26,37 +27,35 @@ interface ExistingJobFormProps {
   refetchJob: () => Promise<{ data?: JobRead }>;
 }
 
-function buildBase(job: JobRead, language: Language): JobFormBase {
-  return { jobId: job.id, version: job.version, values: toFormValues(job, language) };
-}
-
 export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useRootNavigation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const updateMutation = useUpdateJobMutation();
-  const [unconfirmedContent, setUnconfirmedContent] = useState<JobContent | null>(null);
+  const submitMutation = useSubmitJobMutation(["version_conflict"]);
   const [conflictingJob, setConflictingJob] = useState<JobRead | null>(null);
-  const { formik, inputRefs, isDraftRestored, submitForm, discardDraft, rebaseForm } = useJobForm({
-    draftKey: job.id,
-    createBase: () => buildBase(job, language),
-    onSubmit: saveJob,
-  });
+  const { form, inputRefs, base, restoredDraft, submitForm, discardDraft, rebaseForm } = useJobForm(
+    {
+      projectId: job.projectId,
+      draftId: job.id,
+      createBase: () => buildFormBase(job, language),
+      onSubmit: saveJob,
+    },
+  );
   const lockReason = getLockReason(job);
   const hint =
     job.acceptance === "pending" ? null : t(`jobs.editor.acceptanceResetHints.${job.acceptance}`);
+  const draftMessageKey =
+    base.version === UNPUBLISHED_VERSION ? "draftAlreadyPublished" : "draftRestored";
 
-  // `job` follows live updates, so only `base` has the version that the form was filled from.
-  function saveJob(values: JobFormValues, base: JobFormBase): void {
-    const content = toJobContent(values, language);
-    const edit = { job: { id: job.id, version: base.version }, content, unconfirmedContent };
-    updateMutation.mutate(
-      { edit, files: values.files },
+  async function saveJob(content: JobContent, formState: JobFormState): Promise<void> {
+    const unconfirmedWrite = readUnconfirmedWrite(job.id);
+    const version = getEditedVersion(job, { base, unconfirmedWrite }, language);
+    await submitMutation.mutateAsync(
+      { formState, version, content },
       {
         onSuccess: closeEditor,
         onError: (error) => {
-          setUnconfirmedContent(isTransientError(error) ? (unconfirmedContent ?? content) : null);
           if (hasErrorCode(error, "version_conflict")) void showConflict();
         },
       },
@@ -71,7 +70,7 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
   async function showConflict(): Promise<void> {
     const { data: latestJob } = await refetchJob();
     if (!latestJob) return;
-    rebaseForm(buildBase(latestJob, language));
+    rebaseForm(buildFormBase(latestJob, language));
     setConflictingJob(latestJob);
     Keyboard.dismiss();
     scrollRef.current?.scrollTo({ y: 0 });
@@ -87,22 +86,24 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
         <EditorFooter
           hint={hint}
           label={t("jobs.editor.save")}
-          loading={updateMutation.isPending}
+          loading={form.isSubmitting}
           disabled={lockReason !== null}
           onPress={() => void submitForm()}
         />
       }
     >
-      {lockReason && (
-        <ContentCard>
-          <JobLockNotice job={job} lockReason={lockReason} />
-        </ContentCard>
-      )}
-      {conflictingJob && <ConflictCard latestJob={conflictingJob} />}
-      {isDraftRestored && (
-        <DraftNotice message={t("jobs.editor.draftRestored")} onDiscard={discardDraft} />
-      )}
-      <JobFields formik={formik} inputRefs={inputRefs} job={job} />
+      <Form form={form}>
+        {lockReason && (
+          <ContentCard>
+            <JobLockNotice job={job} lockReason={lockReason} />
+          </ContentCard>
+        )}
+        {conflictingJob && <ConflictCard latestJob={conflictingJob} />}
+        {restoredDraft && (
+          <DraftNotice message={t(`jobs.editor.${draftMessageKey}`)} onDiscard={discardDraft} />
+        )}
+        <JobFields inputRefs={inputRefs} vatRate={job.vatRate} job={job} />
+      </Form>
     </Screen>
   );
 }

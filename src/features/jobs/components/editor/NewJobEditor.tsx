@@ -1,33 +1,29 @@
-import { useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMembersQuery } from "@/features/members/api/memberQueries";
 import { useProjectQuery } from "@/features/projects/api/projectQueries";
-import { findListedItem } from "@/shared/api/findListedItem";
-import { queryKeys } from "@/shared/api/queryKeys";
-import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { CardList, HeaderCard, Screen, showToast, SwitchRow } from "@/shared/ui";
+import { Form, HeaderCard, Screen, showToast } from "@/shared/ui";
 
-import type { NewJob } from "../../api/jobCalls";
-import { usePublishJobMutation } from "../../api/jobMutations";
-import type { JobFormBase } from "../../jobDrafts";
-import { EMPTY_JOB_FORM_VALUES, type JobFormValues, toJobContent } from "../../jobForm";
+import { useSubmitJobMutation } from "../../api/jobMutations";
+import { createUnpublishedBase } from "../../drafts/formBase";
+import { UNPUBLISHED_VERSION } from "../../drafts/jobDraft";
+import type { JobFormState } from "../../drafts/jobDraftStore";
+import type { JobContent } from "../../jobContent";
+import { EMPTY_JOB_FORM_VALUES, type JobFormValues } from "../../jobForm";
 import { useJobForm } from "../../useJobForm";
 import { ArchivedNotice } from "../ArchivedNotice";
 import { DraftNotice } from "./DraftNotice";
 import { EditorFooter } from "./EditorFooter";
 import { JobFields } from "./JobFields";
+import { ProjectDrafts } from "./ProjectDrafts";
 
 interface NewJobEditorProps {
   projectId: string;
-}
-
-// The id is kept in the draft, so a retry after a restart cannot publish the job twice.
-function createBase(): JobFormBase {
-  return { jobId: randomUUID(), version: 0, values: EMPTY_JOB_FORM_VALUES };
+  /** The draft to continue. Without it, the job gets a new id. */
+  draftId?: string;
+  initialValues?: JobFormValues;
 }
 
 function useRecipientHint(projectId: string): string | null {
@@ -43,32 +39,27 @@ function useRecipientHint(projectId: string): string | null {
   return t(hasPendingInvite ? "jobs.editor.invitePending" : "jobs.editor.noRecipients");
 }
 
-export function NewJobEditor({ projectId }: NewJobEditorProps): ReactElement {
+export function NewJobEditor({
+  projectId,
+  draftId,
+  initialValues,
+}: NewJobEditorProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const navigation = useRootNavigation();
-  const queryClient = useQueryClient();
   const { data: project } = useProjectQuery(projectId);
   const recipientHint = useRecipientHint(projectId);
-  const publishMutation = usePublishJobMutation();
-  const { formik, inputRefs, base, isDraftRestored, submitForm, discardDraft } = useJobForm({
-    draftKey: projectId,
-    createBase,
+  const submitMutation = useSubmitJobMutation();
+  const { form, inputRefs, base, restoredDraft, submitForm, discardDraft } = useJobForm({
+    projectId,
+    draftId,
+    createBase: () => createUnpublishedBase(initialValues ?? EMPTY_JOB_FORM_VALUES),
     onSubmit: publishJob,
   });
-  // A draft outlives a publication whose response was lost.
-  const isAlreadyPublished =
-    isDraftRestored && findListedItem(queryClient, queryKeys.jobs({}), base.jobId) !== undefined;
+  const draftMessageKey = restoredDraft?.unconfirmedWrite ? "draftUnconfirmed" : "draftRestored";
 
-  function publishJob(values: JobFormValues, { jobId }: JobFormBase): void {
-    const status = values.isAlreadyDone ? "done" : "todo";
-    const newJob: NewJob = {
-      id: jobId,
-      projectId,
-      status,
-      content: toJobContent(values, language),
-    };
-    publishMutation.mutate({ newJob, files: values.files }, { onSuccess: closeEditor });
+  async function publishJob(content: JobContent, formState: JobFormState): Promise<void> {
+    const submission = { formState, version: UNPUBLISHED_VERSION, content };
+    await submitMutation.mutateAsync(submission, { onSuccess: closeEditor });
   }
 
   function closeEditor(): void {
@@ -83,30 +74,22 @@ export function NewJobEditor({ projectId }: NewJobEditorProps): ReactElement {
         <EditorFooter
           hint={recipientHint}
           label={t("jobs.editor.publish")}
-          loading={publishMutation.isPending}
+          loading={form.isSubmitting}
           disabled={project?.archived === true}
           onPress={() => void submitForm()}
         />
       }
     >
-      {project && <ArchivedNotice project={project} />}
-      {isDraftRestored && (
-        <DraftNotice
-          message={t(
-            isAlreadyPublished ? "jobs.editor.draftAlreadyPublished" : "jobs.editor.draftRestored",
-          )}
-          onDiscard={discardDraft}
-        />
-      )}
-      <JobFields formik={formik} inputRefs={inputRefs} />
-      <CardList>
-        <SwitchRow
-          title={t("jobs.editor.alreadyDone")}
-          subtitle={t("jobs.editor.alreadyDoneHint")}
-          checked={formik.values.isAlreadyDone}
-          onChange={(isChecked) => void formik.setFieldValue("isAlreadyDone", isChecked)}
-        />
-      </CardList>
+      <Form form={form}>
+        {project && <ArchivedNotice project={project} />}
+        {restoredDraft && (
+          <DraftNotice message={t(`jobs.editor.${draftMessageKey}`)} onDiscard={discardDraft} />
+        )}
+        {!restoredDraft && !initialValues && (
+          <ProjectDrafts projectId={projectId} excludedJobId={base.jobId} />
+        )}
+        <JobFields inputRefs={inputRefs} vatRate={project?.vatRate ?? null} />
+      </Form>
     </Screen>
   );
 }

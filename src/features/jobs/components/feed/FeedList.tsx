@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -8,10 +7,11 @@ import type { JobRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
 import {
   CardSkeleton,
-  NextPageSpinner,
+  NextPageRow,
   PullToRefresh,
   QueryFallback,
   useListContentStyle,
+  VirtualList,
 } from "@/shared/ui";
 import { parseDate } from "@/shared/utils/dates";
 
@@ -20,6 +20,8 @@ import type { JobsQuery } from "../../api/jobQueries";
 
 interface FeedListProps {
   query: JobsQuery;
+  /** Shown while `query` has no data. */
+  fallbackJobs: JobRead[];
   header: ReactElement;
   emptyState: ReactElement;
   hasFab: boolean;
@@ -34,6 +36,7 @@ type FeedItem = typeof HEADER_ITEM | JobRead;
 
 export function FeedList({
   query,
+  fallbackJobs,
   header,
   emptyState,
   hasFab,
@@ -41,8 +44,8 @@ export function FeedList({
 }: FeedListProps): ReactElement {
   const contentStyle = useListContentStyle({ hasFab });
   const [openedAt] = useState(() => new Date());
-  const jobs = query.data;
-  const items = useMemo((): FeedItem[] => [HEADER_ITEM, ...(jobs ?? [])], [jobs]);
+  const jobs = query.data ?? fallbackJobs;
+  const items = useMemo((): FeedItem[] => [HEADER_ITEM, ...jobs], [jobs]);
 
   function renderItem({ item }: { item: FeedItem }): ReactElement {
     if (item === HEADER_ITEM) return header;
@@ -59,14 +62,14 @@ export function FeedList({
     );
   }
 
-  function renderFooter(): ReactElement | null {
-    if (!jobs) return <QueryFallback query={query} skeleton={<CardSkeleton hasPhoto />} />;
+  function renderFooter(): ReactElement {
+    if (!query.data) return <QueryFallback query={query} skeleton={<CardSkeleton hasPhoto />} />;
     if (jobs.length === 0) return emptyState;
-    return query.isFetchingNextPage ? <NextPageSpinner /> : null;
+    return <NextPageRow query={query} />;
   }
 
   return (
-    <FlashList
+    <VirtualList
       testID="feed"
       data={items}
       keyExtractor={(item) => (item === HEADER_ITEM ? item : item.id)}

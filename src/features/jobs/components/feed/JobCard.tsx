@@ -4,11 +4,11 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { AttachmentGrid } from "@/features/attachments/components/AttachmentGrid";
 import { JobUploads } from "@/features/attachments/components/JobUploads";
 import type { JobRead } from "@/shared/api/schema.generated";
+import { useRootNavigation } from "@/shared/navigation/routes";
 import { radii, spacing } from "@/shared/theme";
 import { AppText, ContentCard, Touchable } from "@/shared/ui";
 import { useRerenderEveryMinute } from "@/shared/utils/useRerenderEveryMinute";
 
-import { useOpenJob } from "../../useOpenJob";
 import { JobByline } from "../post/JobByline";
 import { JobFooter } from "../post/JobFooter";
 import { JobTags } from "../post/JobTags";
@@ -18,14 +18,18 @@ interface JobCardProps {
 }
 
 export const JobCard = memo(function JobCard({ job }: JobCardProps): ReactElement {
-  const openJob = useOpenJob();
+  const navigation = useRootNavigation();
   useRerenderEveryMinute();
+
+  function openJob(): void {
+    navigation.navigate("JobDetail", { jobId: job.id });
+  }
 
   // The whole card opens the job. Screen readers get the inner button, as buttons cannot nest.
   return (
-    <Pressable accessible={false} onPress={() => openJob({ jobId: job.id })}>
+    <Pressable accessible={false} onPress={openJob}>
       <ContentCard>
-        <Touchable onPress={() => openJob({ jobId: job.id })} style={styles.summary}>
+        <Touchable onPress={openJob} style={styles.summary}>
           <JobByline job={job} />
           <View style={styles.text}>
             <AppText variant="heading">{job.title}</AppText>
@@ -41,7 +45,9 @@ export const JobCard = memo(function JobCard({ job }: JobCardProps): ReactElemen
         <JobTags job={job} />
         <JobFooter
           job={job}
-          onCommentPress={() => openJob({ jobId: job.id, focusComposer: true })}
+          onCommentPress={() =>
+            navigation.navigate("JobDetail", { jobId: job.id, focusComposer: true })
+          }
         />
       </ContentCard>
     </Pressable>

@@ -1,22 +1,42 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { colors, radii, shadows, sizes, spacing, tones } from "@/shared/theme";
+import { colors, MAX_FONT_SCALE, radii, spacing, typography } from "@/shared/theme";
 import { AppIcon, AppText, type IconName, Touchable } from "@/shared/ui";
 
 interface ShortcutButtonProps {
-  icon: IconName;
   label: string;
+  /** A count or an amount, above the label. */
+  figure?: string;
+  /** Shown instead of a figure. */
+  icon?: IconName;
   onPress: () => void;
 }
 
-export function ShortcutButton({ icon, label, onPress }: ShortcutButtonProps): ReactElement {
+export function ShortcutButton({
+  label,
+  figure,
+  icon,
+  onPress,
+}: ShortcutButtonProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const figureHeight = typography.heading.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <AppIcon name={icon} size={18} color={tones.primary.text} />
-      <AppText variant="captionStrong" tone="primary">
-        {label}
-      </AppText>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={figure}
+      onPress={onPress}
+      style={styles.button}
+    >
+      {icon ? (
+        <AppIcon name={icon} size={figureHeight} color={colors.primary} />
+      ) : (
+        <AppText variant="heading" color="primary">
+          {figure}
+        </AppText>
+      )}
+      <AppText variant="caption">{label}</AppText>
     </Touchable>
   );
 }
@@ -24,16 +44,9 @@ export function ShortcutButton({ icon, label, onPress }: ShortcutButtonProps): R
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minHeight: sizes.touchTarget,
-    flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
-    gap: 5,
-    paddingHorizontal: spacing.tiny,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    borderRadius: radii.input,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.gap,
+    borderRadius: radii.card,
   },
 });

@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { CommentCountButton } from "@/features/comments/components/CommentCountButton";
 import { LikeButton } from "@/features/comments/components/LikeButton";
 import type { JobRead } from "@/shared/api/schema.generated";
-import { AmountText, SplitRow } from "@/shared/ui";
+import { SplitRow } from "@/shared/ui";
+
+import { JobAmount } from "./JobAmount";
 
 interface JobFooterProps {
   job: JobRead;
@@ -13,7 +15,7 @@ interface JobFooterProps {
 
 export function JobFooter({ job, onCommentPress }: JobFooterProps): ReactElement {
   return (
-    <SplitRow end={<AmountText amount={job.amount} />}>
+    <SplitRow end={<JobAmount job={job} />}>
       <View style={styles.buttons}>
         <LikeButton job={job} />
         <CommentCountButton job={job} onPress={onCommentPress} />

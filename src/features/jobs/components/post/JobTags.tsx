@@ -3,48 +3,50 @@ import { useTranslation } from "react-i18next";
 
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useQueuedCompletion } from "@/shared/offline/queueSelectors";
 import { Tag, TagRow } from "@/shared/ui";
 
-import { isAwaitingAnswer } from "../../jobRules";
+import { QueuedCompletionTag } from "./QueuedCompletionTag";
+import { StepTag } from "./StepTag";
+import { listTaggedSteps } from "../../jobRules";
 
 interface JobTagsProps {
   job: JobRead;
   leading?: ReactNode;
 }
 
-export function JobTags({ job, leading }: JobTagsProps): ReactElement {
+function StatusTags({ job }: JobTagsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDayPhrase } = useFormatters();
-  const { doneAt, acceptance, billingStatus, invoiceNumber } = job;
+  const { formatDayPhrase, formatShortWeekday } = useFormatters();
+  const queuedCompletion = useQueuedCompletion(job.id);
 
+  if (job.doneAt) {
+    const label = t("jobs.tags.done", { day: formatDayPhrase(job.doneAt) });
+    return <Tag tone="success" icon="check" label={label} />;
+  }
+  if (queuedCompletion) return <QueuedCompletionTag />;
+  return (
+    <>
+      <Tag tone="info" label={t("jobs.tags.todo")} />
+      {job.plannedDate !== null && (
+        <Tag
+          tone="info"
+          icon="event"
+          label={t("jobs.tags.planned", { day: formatShortWeekday(job.plannedDate) })}
+        />
+      )}
+    </>
+  );
+}
+
+export function JobTags({ job, leading }: JobTagsProps): ReactElement {
   return (
     <TagRow>
       {leading}
-      {doneAt ? (
-        <Tag
-          tone="success"
-          icon="check"
-          label={t("jobs.tags.done", { day: formatDayPhrase(doneAt) })}
-        />
-      ) : (
-        <Tag tone="info" label={t("jobs.tags.todo")} />
-      )}
-      {isAwaitingAnswer(job) && <Tag tone="warning" label={t("jobs.tags.pending")} />}
-      {acceptance === "accepted" && <Tag tone="primary" label={t("jobs.tags.accepted")} />}
-      {acceptance === "rejected" && <Tag tone="error" label={t("jobs.tags.rejected")} />}
-      {billingStatus === "requested" && (
-        <Tag tone="warning" icon="schedule" label={t("jobs.tags.requested")} />
-      )}
-      {billingStatus === "approved" && (
-        <Tag tone="primary" icon="fact-check" label={t("jobs.tags.approved")} />
-      )}
-      {invoiceNumber !== null && (
-        <Tag
-          tone="neutral"
-          icon="receipt-long"
-          label={t("jobs.tags.invoiced", { invoiceNumber })}
-        />
-      )}
+      <StatusTags job={job} />
+      {listTaggedSteps(job).map((step) => (
+        <StepTag key={step} step={step} invoiceNumber={job.invoiceNumber} />
+      ))}
     </TagRow>
   );
 }

@@ -1,7 +1,7 @@
 import { renderHook } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
-import { useCommentScroll } from "./useCommentScroll";
+import { useTimelineScroll } from "./useTimelineScroll";
 
 it.each([
   { isComposerFocused: true, expectedCallCount: 1 },
@@ -9,12 +9,12 @@ it.each([
 ])(
   "scrolls $expectedCallCount times when the keyboard shows with isComposerFocused=$isComposerFocused",
   ({ isComposerFocused, expectedCallCount }) => {
-    const scrollRef = { current: { scrollToEnd: jest.fn() } };
+    const listRef = { current: { scrollToEnd: jest.fn() } };
     const composerRef = { current: { isFocused: () => isComposerFocused } };
-    renderHook(() => useCommentScroll(scrollRef, composerRef, false));
+    renderHook(() => useTimelineScroll(listRef, composerRef, false));
 
     DeviceEventEmitter.emit("keyboardDidShow");
 
-    expect(scrollRef.current.scrollToEnd).toHaveBeenCalledTimes(expectedCallCount);
+    expect(listRef.current.scrollToEnd).toHaveBeenCalledTimes(expectedCallCount);
   },
 );

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { JobEventRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useLanguage } from "@/shared/i18n/useLanguage";
+import { AppText, BottomSheet } from "@/shared/ui";
+
+import { formatPriceWithVat } from "../../jobPrice";
+import { useEventTitle } from "../../timeline/useEventTitle";
+import { PriceItemList } from "../post/PriceItemList";
+
+interface SnapshotSheetProps {
+  visible: boolean;
+  event: JobEventRead;
+  onClose: () => void;
+}
+
+/** The job's text and price as `event` recorded them. */
+export function SnapshotSheet({ visible, event, onClose }: SnapshotSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatDate, formatTime } = useFormatters();
+  const eventTitle = useEventTitle(event);
+
+  return (
+    <BottomSheet
+      visible={visible}
+      title={t("jobs.history.snapshotTitle")}
+      subtitle={`${eventTitle} · ${formatDate(event.at)}, ${formatTime(event.at)}`}
+      onClose={onClose}
+    >
+      <AppText selectable variant="heading">
+        {event.title}
+      </AppText>
+      {event.description ? <AppText selectable>{event.description}</AppText> : null}
+      <PriceItemList job={event} />
+      <AppText variant="bodyBold" tone="primary">
+        {formatPriceWithVat(event, language)}
+      </AppText>
+    </BottomSheet>
+  );
+}

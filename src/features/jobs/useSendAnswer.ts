@@ -1,0 +1,55 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { setCommentDraft, useCommentDraft } from "@/features/comments/commentDrafts";
+import { isTransientError } from "@/shared/api/ApiError";
+import { showToast } from "@/shared/ui";
+
+import type { JobAnswer, JobAnswerKind, JobVersion } from "./api/jobCalls";
+import { useAnswerJobMutation } from "./api/jobMutations";
+
+/** `onFinished` is called once an answer is recorded or refused, not after a transient error. */
+export function useSendAnswer(
+  job: JobVersion,
+  onFinished: () => void,
+): (kind: JobAnswerKind, reason: string) => Promise<void> {
+  const { t } = useTranslation();
+  const answerMutation = useAnswerJobMutation();
+  const commentDraft = useCommentDraft(job.id);
+  const [unconfirmedAnswers, setUnconfirmedAnswers] = useState<JobAnswer[]>([]);
+
+  function reportResult({ kind, reason }: JobAnswer, recordedAnswer: JobAnswer): void {
+    if (kind === recordedAnswer.kind && reason === recordedAnswer.reason) {
+      if (kind === "accept") void notificationAsync(NotificationFeedbackType.Success);
+      showToast({ message: t(`jobs.answer.${kind}.done`) });
+    } else if (reason === "") {
+      showToast({ message: t("jobs.answer.alreadySent") });
+    } else {
+      setCommentDraft(job.id, `${commentDraft}\n${reason}`.trim());
+      showToast({ message: t("jobs.answer.alreadySentWithoutReason") });
+    }
+  }
+
+  function finishAnswer(): void {
+    setUnconfirmedAnswers([]);
+    onFinished();
+  }
+
+  return async (kind, reason) => {
+    const answer = { job, kind, reason };
+    await answerMutation.mutateAsync(
+      { answer, unconfirmedAnswers },
+      {
+        onSuccess: ({ recordedAnswer }) => {
+          reportResult(answer, recordedAnswer);
+          finishAnswer();
+        },
+        onError: (error) => {
+          if (isTransientError(error)) setUnconfirmedAnswers([...unconfirmedAnswers, answer]);
+          else finishAnswer();
+        },
+      },
+    );
+  };
+}
