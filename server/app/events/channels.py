@@ -3,10 +3,20 @@
 PostgreSQL limits a payload to 8,000 bytes. The ids of a provider and 100 customers take half of it.
 """
 
+from enum import StrEnum
 from typing import ClassVar
 from uuid import UUID
 
 from pydantic import BaseModel
+
+
+class ChangeSubject(StrEnum):
+    """What a change concerns, so that a client can refetch less than the whole project."""
+
+    LIKE = "like"
+    COMMENT = "comment"
+    COMMENT_DELETION = "comment_deletion"
+    OTHER = "other"
 
 
 class Payload(BaseModel):
@@ -18,6 +28,8 @@ class ChangePayload(Payload):
 
     project_id: UUID
     job_id: UUID | None
+    subject: ChangeSubject
+    comment_id: UUID | None
     user_ids: list[UUID]
 
 
@@ -28,6 +40,13 @@ class PushPayload(Payload):
     recipient_id: UUID
 
 
+class ReadPayload(Payload):
+    channel = "benestare_read"
+
+    user_id: UUID
+    unread_count: int
+
+
 class SessionEndPayload(Payload):
     channel = "benestare_session_end"
 
@@ -36,4 +55,9 @@ class SessionEndPayload(Payload):
     session_token_id: UUID | None
 
 
-CHANNELS = (ChangePayload.channel, PushPayload.channel, SessionEndPayload.channel)
+CHANNELS = (
+    ChangePayload.channel,
+    PushPayload.channel,
+    ReadPayload.channel,
+    SessionEndPayload.channel,
+)

@@ -3,6 +3,7 @@
 PostgreSQL delivers a NOTIFY at commit and drops it at rollback.
 """
 
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import func
@@ -10,9 +11,21 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.events.channels import ChangePayload, Payload, PushPayload, SessionEndPayload
+from app.events.channels import (
+    ChangePayload,
+    ChangeSubject,
+    Payload,
+    PushPayload,
+    ReadPayload,
+    SessionEndPayload,
+)
 from app.events.recipients import filter_recipients, list_participants
 from app.models.notification import Notification, NotificationKind
+
+CHANGE_SUBJECT_BY_KIND = {
+    NotificationKind.JOB_LIKED: ChangeSubject.LIKE,
+    NotificationKind.COMMENT_ADDED: ChangeSubject.COMMENT,
+}
 
 
 async def publish_event(
@@ -27,9 +40,12 @@ async def publish_event(
     attachment_id: UUID | None = None,
     billing_request_id: UUID | None = None,
     invoice_id: UUID | None = None,
+    invoice_number: str | None = None,
+    planned_date: date | None = None,
 ) -> None:
     """Store one notification per recipient of `kind`. Push them and a `change` frame at commit."""
     participants = await list_participants(session, project_id)
+    recipients = await filter_recipients(session, participants, kind, actor_id, job_id)
     is_emailed = kind is not NotificationKind.JOB_LIKED
     notifications = [
         Notification(
@@ -43,14 +59,21 @@ async def publish_event(
             attachment_id=attachment_id,
             billing_request_id=billing_request_id,
             invoice_id=invoice_id,
+            invoice_number=invoice_number,
+            planned_date=planned_date,
             is_email_pending=is_emailed and recipient.is_delivery_enabled,
         )
-        for recipient in filter_recipients(participants, kind, actor_id)
+        for recipient in recipients
     ]
     pushes = await _insert_notifications(session, notifications)
 
-    user_ids = [participant.user_id for participant in participants]
-    change = ChangePayload(project_id=project_id, job_id=job_id, user_ids=user_ids)
+    change = ChangePayload(
+        project_id=project_id,
+        job_id=job_id,
+        subject=CHANGE_SUBJECT_BY_KIND.get(kind, ChangeSubject.OTHER),
+        comment_id=comment_id,
+        user_ids=[participant.user_id for participant in participants],
+    )
     await _notify_workers(session, [change, *pushes])
 
 
@@ -58,6 +81,9 @@ async def publish_change(
     session: AsyncSession,
     project_id: UUID,
     job_id: UUID | None = None,
+    *,
+    subject: ChangeSubject = ChangeSubject.OTHER,
+    comment_id: UUID | None = None,
     removed_user_id: UUID | None = None,
 ) -> None:
     """Send a `change` frame to the provider, the customers and `removed_user_id` at commit."""
@@ -65,8 +91,19 @@ async def publish_change(
     user_ids = [participant.user_id for participant in participants]
     if removed_user_id is not None:
         user_ids.append(removed_user_id)
-    change = ChangePayload(project_id=project_id, job_id=job_id, user_ids=user_ids)
+    change = ChangePayload(
+        project_id=project_id,
+        job_id=job_id,
+        subject=subject,
+        comment_id=comment_id,
+        user_ids=user_ids,
+    )
     await _notify_workers(session, [change])
+
+
+async def publish_read(session: AsyncSession, user_id: UUID, unread_count: int) -> None:
+    """Send a `read` frame to all of the user's sockets at commit."""
+    await _notify_workers(session, [ReadPayload(user_id=user_id, unread_count=unread_count)])
 
 
 async def publish_session_end(

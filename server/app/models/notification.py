@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -12,6 +12,7 @@ class NotificationKind(StrEnum):
     JOB_CREATED = "job_created"
     JOB_COMPLETED = "job_completed"
     JOB_UPDATED = "job_updated"
+    JOB_PLANNED = "job_planned"
     JOB_ACCEPTED = "job_accepted"
     JOB_REJECTED = "job_rejected"
     COMMENT_ADDED = "comment_added"
@@ -24,6 +25,8 @@ class NotificationKind(StrEnum):
     BILLING_MODIFIED = "billing_modified"
     BILLING_REJECTED = "billing_rejected"
     INVOICE_LINKED = "invoice_linked"
+    INVOICE_CORRECTED = "invoice_corrected"
+    INVOICE_UNLINKED = "invoice_unlinked"
 
 
 class DevicePlatform(StrEnum):
@@ -41,7 +44,7 @@ def _build_reference_index(column_name: str) -> Index:
 
 
 class Notification(SQLModel, table=True):
-    """One event for one recipient. It holds no text: that is rendered from the references."""
+    """One event for one recipient. Its text is rendered from the references."""
 
     __tablename__ = "notification"
     __table_args__ = (
@@ -87,7 +90,11 @@ class Notification(SQLModel, table=True):
         default=None, foreign_key="billing_request.id", ondelete="CASCADE"
     )
     invoice_id: UUID | None = Field(default=None, foreign_key="invoice.id", ondelete="CASCADE")
-    created_at: datetime = Field(default_factory=get_current_time)
+    # For invoice_unlinked, whose invoice row no longer exists.
+    invoice_number: str | None = None
+    # For job_planned: the day that was set, or NULL when it was cleared.
+    planned_date: date | None = None
+    created_at: datetime = Field(default_factory=get_current_time, index=True)
     read_at: datetime | None = None
     # True until the email is sent, or found to be unnecessary when it is due.
     is_email_pending: bool = False

@@ -1,13 +1,15 @@
 """Loads notifications together with the rows that they reference."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func
+from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from app.models.attachment import Attachment
 from app.models.billing_request import BillingRequest, BillingRequestLine
@@ -20,12 +22,16 @@ from app.models.user import User
 
 RowT = TypeVar("RowT", User, Job, JobEvent, Comment, Attachment)
 
+_Provider = aliased(User, name="provider")
+
 
 @dataclass(frozen=True)
 class RequestSummary:
     request: BillingRequest
     line_count: int
     approved_line_count: int
+    requested_amount: Decimal
+    approved_amount: Decimal
 
 
 @dataclass(frozen=True)
@@ -41,6 +47,7 @@ class NotificationDetails:
     notification: Notification
     recipient: User
     project: Project
+    provider: User
     actor: User | None
     job: Job | None
     job_event: JobEvent | None
@@ -58,14 +65,15 @@ async def list_details(
     A condition may use `Notification`, `Project` and `User`, which is the recipient.
     """
     statement = (
-        select(Notification, User, Project)
+        select(Notification, User, Project, _Provider)
         .join(User, col(User.id) == Notification.recipient_id)
         .join(Project, col(Project.id) == Notification.project_id)
+        .join(_Provider, col(_Provider.id) == Project.owner_id)
         .where(*conditions)
         .order_by(col(Notification.created_at))
     )
     rows = (await session.exec(statement)).all()
-    items = [notification for notification, _, _ in rows]
+    items = [notification for notification, _, _, _ in rows]
 
     # One statement per referenced table: as outer joins, they take PostgreSQL over 20 ms to plan.
     users = await _load_rows(session, User, {item.actor_id for item in items})
@@ -82,6 +90,7 @@ async def list_details(
             notification=notification,
             recipient=recipient,
             project=project,
+            provider=provider,
             actor=users.get(notification.actor_id),
             job=jobs.get(notification.job_id),
             job_event=job_events.get(notification.job_event_id),
@@ -90,7 +99,7 @@ async def list_details(
             request_summary=requests.get(notification.billing_request_id),
             invoice_summary=invoices.get(notification.invoice_id),
         )
-        for notification, recipient, project in rows
+        for notification, recipient, project, provider in rows
         if notification.id in stored_ids
     ]
 
@@ -115,16 +124,21 @@ async def _load_request_summaries(
     if not any(ids):
         return {}
     is_approved = col(BillingRequestLine.is_approved)
+    amount_sum = func.sum(BillingRequestLine.amount)
     statement = (
-        select(BillingRequest, func.count(), func.count().filter(is_approved))
+        Select[BillingRequest, int, int, Decimal, Decimal](
+            BillingRequest,
+            func.count(),
+            func.count().filter(is_approved),
+            func.coalesce(amount_sum, 0),
+            func.coalesce(amount_sum.filter(is_approved), 0),
+        )
         .join(BillingRequestLine)
         .where(col(BillingRequest.id).in_(ids))
         .group_by(col(BillingRequest.id))
     )
-    return {
-        request.id: RequestSummary(request, line_count, approved_line_count)
-        for request, line_count, approved_line_count in await session.exec(statement)
-    }
+    summaries = [RequestSummary(*row) for row in await session.exec(statement)]
+    return {summary.request.id: summary for summary in summaries}
 
 
 async def _load_invoice_summaries(

@@ -5,9 +5,11 @@ from typing import Literal, get_args
 from uuid import UUID
 
 from fastapi.openapi.constants import REF_TEMPLATE
+from pydantic import TypeAdapter
 from pydantic.json_schema import JsonSchemaValue
 
 from app.core.schemas import ApiModel
+from app.events.channels import ChangeSubject
 from app.notifications.schemas import NotificationRead
 
 
@@ -32,6 +34,8 @@ class ChangeFrame(ApiModel):
     type: Literal["change"] = "change"
     project_id: UUID
     job_id: UUID | None
+    subject: ChangeSubject
+    comment_id: UUID | None
 
 
 class PushFrame(ApiModel):
@@ -39,15 +43,22 @@ class PushFrame(ApiModel):
     notification: NotificationRead
 
 
-ServerFrame = ReadyFrame | ChangeFrame | PushFrame
+class ReadFrame(ApiModel):
+    """The user marked notifications as read, on this device or another."""
+
+    type: Literal["read"] = "read"
+    unread_count: int
+
+
+ServerFrame = ReadyFrame | ChangeFrame | PushFrame | ReadFrame
 
 
 def build_frame_schemas() -> dict[str, JsonSchemaValue]:
     """Return the frames as OpenAPI components. FastAPI documents no WebSocket route."""
-    schemas = {}
+    schemas = {ChangeSubject.__name__: TypeAdapter(ChangeSubject).json_schema()}
     for frame_class in (AuthenticationFrame, *get_args(ServerFrame)):
         schema = frame_class.model_json_schema(ref_template=REF_TEMPLATE, mode="serialization")
-        # The nested models are components already, because HTTP routes return them.
+        # The other nested types are components already, because HTTP routes return them.
         schema.pop("$defs", None)
         schemas[frame_class.__name__] = schema
     return schemas

@@ -9,9 +9,9 @@ from psycopg import AsyncConnection, Notify
 from psycopg.sql import SQL, Identifier
 
 from app.core.database import CONNECT_TIMEOUT_SECONDS, TCP_USER_TIMEOUT_MS, SessionFactory
-from app.events.channels import CHANNELS, ChangePayload, PushPayload, SessionEndPayload
+from app.events.channels import CHANNELS, ChangePayload, PushPayload, ReadPayload, SessionEndPayload
 from app.notifications.dispatcher import PushDispatcher
-from app.notifications.frames import ChangeFrame, CloseCode, ReadyFrame
+from app.notifications.frames import ChangeFrame, CloseCode, ReadFrame, ReadyFrame
 from app.notifications.push import PushSender
 from app.notifications.registry import SocketRegistry
 from app.notifications.sessions import close_unauthenticated_clients
@@ -83,14 +83,20 @@ class ChannelListener:
         elif notify.channel == PushPayload.channel:
             payload = PushPayload.model_validate_json(notify.payload)
             self._push_dispatcher.enqueue_push(payload)
+        elif notify.channel == ReadPayload.channel:
+            self._send_read(ReadPayload.model_validate_json(notify.payload))
         else:
             self._end_session(SessionEndPayload.model_validate_json(notify.payload))
 
     def _send_change(self, payload: ChangePayload) -> None:
-        frame = ChangeFrame(project_id=payload.project_id, job_id=payload.job_id)
+        frame = ChangeFrame.model_validate(payload)
         for user_id in payload.user_ids:
             for client in self._socket_registry.list_user_clients(user_id):
                 client.enqueue_frame(frame)
+
+    def _send_read(self, payload: ReadPayload) -> None:
+        for client in self._socket_registry.list_user_clients(payload.user_id):
+            client.enqueue_frame(ReadFrame(unread_count=payload.unread_count))
 
     def _end_session(self, payload: SessionEndPayload) -> None:
         clients = self._socket_registry.list_user_clients(payload.user_id, payload.session_token_id)

@@ -8,6 +8,12 @@ from uuid import UUID
 from app.notifications.frames import CloseCode, ServerFrame
 
 MAX_QUEUED_FRAMES = 1000
+# An app has one socket, plus those that it lost and the server has not yet timed out.
+MAX_SOCKETS_PER_TOKEN = 5
+
+
+class SocketLimitError(Exception):
+    """A session token already has MAX_SOCKETS_PER_TOKEN sockets on this worker."""
 
 
 class SocketClient:
@@ -43,6 +49,12 @@ class SocketRegistry:
 
     @contextmanager
     def register_client(self, client: SocketClient) -> Iterator[None]:
+        """Raises SocketLimitError."""
+        token_clients = self.list_user_clients(client.user_id, client.session_token_id)
+        if len(token_clients) >= MAX_SOCKETS_PER_TOKEN:
+            raise SocketLimitError(
+                f"a token of user_id={client.user_id} has {MAX_SOCKETS_PER_TOKEN=}"
+            )
         user_clients = self._clients_by_user_id.setdefault(client.user_id, set())
         user_clients.add(client)
         try:

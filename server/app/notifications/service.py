@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
 from app.core.pagination import PageQuery
+from app.events.publishing import publish_read
 from app.models.notification import Notification
 from app.models.project import Project
 from app.models.user import User
@@ -39,8 +40,14 @@ async def mark_notifications_read(
     session: AsyncSession, user: User, notification_filter: NotificationFilter
 ) -> None:
     """Mark the user's matching notifications as read. Other users' ids match nothing."""
-    statement = build_unread_update(user.id, _build_filter_condition(notification_filter))
-    await session.exec(statement.values(read_at=get_current_time(), is_email_pending=False))
+    condition = _build_filter_condition(notification_filter)
+    if notification_filter.created_before is not None:
+        condition &= col(Notification.created_at) <= notification_filter.created_before
+    statement = build_unread_update(user.id, condition).values(
+        read_at=get_current_time(), is_email_pending=False
+    )
+    if (await session.exec(statement)).rowcount > 0:
+        await publish_read(session, user.id, await _count_unread(session, user))
 
 
 async def _count_unread(session: AsyncSession, user: User) -> int:
@@ -61,4 +68,6 @@ def _build_filter_condition(notification_filter: NotificationFilter) -> ColumnEl
         return col(Notification.job_id) == notification_filter.job_id
     if notification_filter.billing_request_id is not None:
         return col(Notification.billing_request_id) == notification_filter.billing_request_id
+    if notification_filter.invoice_id is not None:
+        return col(Notification.invoice_id) == notification_filter.invoice_id
     return true()

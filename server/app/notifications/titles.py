@@ -11,6 +11,9 @@ class TitleCatalog:
     """`templates` are filled with str.format, from the other fields and the notification."""
 
     templates: dict[NotificationKind, str]
+    # In place of the template of job_created and job_planned.
+    job_created_as_done: str
+    job_unplanned: str
     deleted_user: str
     photo: str
     video: str
@@ -27,6 +30,7 @@ TITLE_CATALOGS: dict[Language, TitleCatalog] = {
             NotificationKind.JOB_CREATED: "New job: {title}",
             NotificationKind.JOB_COMPLETED: "Job completed: {title}",
             NotificationKind.JOB_UPDATED: "Job updated: {title}",
+            NotificationKind.JOB_PLANNED: "Planned for {day}: {title}",
             NotificationKind.JOB_ACCEPTED: "{name} accepted {title}",
             NotificationKind.JOB_REJECTED: "{name} rejected {title}",
             NotificationKind.COMMENT_ADDED: "{name} commented on {title}",
@@ -39,7 +43,11 @@ TITLE_CATALOGS: dict[Language, TitleCatalog] = {
             NotificationKind.BILLING_MODIFIED: "{name} approved {approved_count} of {jobs}",
             NotificationKind.BILLING_REJECTED: "{name} rejected the invoicing request",
             NotificationKind.INVOICE_LINKED: "Invoice {number}: {jobs}",
+            NotificationKind.INVOICE_CORRECTED: "Invoice {number} was corrected",
+            NotificationKind.INVOICE_UNLINKED: "Invoice {number} was unlinked",
         },
+        job_created_as_done="New job: {title} (completed)",
+        job_unplanned="Planned day removed: {title}",
         deleted_user="Deleted user",
         photo="a photo",
         video="a video",
@@ -51,6 +59,7 @@ TITLE_CATALOGS: dict[Language, TitleCatalog] = {
             NotificationKind.JOB_CREATED: "Nuovo lavoro: {title}",
             NotificationKind.JOB_COMPLETED: "Lavoro completato: {title}",
             NotificationKind.JOB_UPDATED: "Lavoro aggiornato: {title}",
+            NotificationKind.JOB_PLANNED: "In programma ({day}): {title}",
             NotificationKind.JOB_ACCEPTED: "{name} ha accettato {title}",
             NotificationKind.JOB_REJECTED: "{name} ha rifiutato {title}",
             NotificationKind.COMMENT_ADDED: "{name} ha commentato {title}",
@@ -63,7 +72,11 @@ TITLE_CATALOGS: dict[Language, TitleCatalog] = {
             NotificationKind.BILLING_MODIFIED: "{name} ha approvato {approved_jobs} su {job_count}",
             NotificationKind.BILLING_REJECTED: "{name} ha rifiutato la richiesta di fatturazione",
             NotificationKind.INVOICE_LINKED: "Fattura {number}: {jobs}",
+            NotificationKind.INVOICE_CORRECTED: "La fattura {number} è stata corretta",
+            NotificationKind.INVOICE_UNLINKED: "La fattura {number} è stata scollegata",
         },
+        job_created_as_done="Nuovo lavoro: {title} (completato)",
+        job_unplanned="Giorno previsto rimosso: {title}",
         deleted_user="Utente eliminato",
         photo="una foto",
         video="un video",

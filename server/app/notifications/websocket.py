@@ -1,6 +1,7 @@
 """The lifecycle of one `/ws` connection."""
 
 import asyncio
+import logging
 from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect
@@ -12,10 +13,12 @@ from app.core.config import Settings
 from app.core.database import SessionFactory
 from app.core.errors import ApiError
 from app.notifications.frames import AuthenticationFrame, CloseCode, ReadyFrame
-from app.notifications.registry import SocketClient, SocketRegistry
+from app.notifications.registry import SocketClient, SocketLimitError, SocketRegistry
 from app.notifications.sessions import close_unauthenticated_clients
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5
+
+logger = logging.getLogger(__name__)
 
 
 async def serve_websocket(
@@ -36,6 +39,9 @@ async def serve_websocket(
                 await _run_until_closed(websocket, client)
         except (ApiError, TimeoutError, ValidationError):
             await websocket.close(CloseCode.UNAUTHENTICATED)
+        except SocketLimitError as error:
+            logger.warning("Socket refused: %s", error)
+            await websocket.close(CloseCode.TRY_AGAIN_LATER)
         except SQLAlchemyError:
             await websocket.close(CloseCode.TRY_AGAIN_LATER)
 
