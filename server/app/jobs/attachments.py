@@ -4,11 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.schemas import ApiModel, UserSummary
 from app.models.attachment import Attachment, AttachmentState
+from app.models.job import Job
 from app.models.user import User
 
 
@@ -23,6 +25,28 @@ class AttachmentRead(ApiModel):
     created_at: datetime
 
 
+_READY_ATTACHMENTS = (
+    select(
+        Attachment,
+        func.json_build_object("id", User.id, "display_name", User.display_name).label("uploader"),
+    )
+    .join(User)
+    .where(Attachment.state == AttachmentState.READY, col(User.deleted_at).is_(None))
+    .subquery()
+)
+# A column for a select from `Job`: a JSON array with the values of an AttachmentRead for each
+# ready attachment, oldest first, or null if there is none.
+READY_ATTACHMENTS_OF_JOB = (
+    select(
+        func.json_agg(_READY_ATTACHMENTS.table_valued()).aggregate_order_by(
+            _READY_ATTACHMENTS.c.created_at, _READY_ATTACHMENTS.c.id
+        )
+    )
+    .where(_READY_ATTACHMENTS.c.job_id == Job.id)
+    .scalar_subquery()
+)
+
+
 def build_attachment_read(attachment: Attachment, uploader: User) -> AttachmentRead:
     return AttachmentRead(
         id=attachment.id,
@@ -34,26 +58,6 @@ def build_attachment_read(attachment: Attachment, uploader: User) -> AttachmentR
         state=attachment.state,
         created_at=attachment.created_at,
     )
-
-
-async def read_ready_attachments(
-    session: AsyncSession, job_ids: Sequence[UUID]
-) -> dict[UUID, list[AttachmentRead]]:
-    """Return the attachments of each of `job_ids`, oldest first."""
-    statement = (
-        select(Attachment, User)
-        .join(User)
-        .where(
-            col(Attachment.job_id).in_(job_ids),
-            Attachment.state == AttachmentState.READY,
-            col(User.deleted_at).is_(None),
-        )
-        .order_by(col(Attachment.created_at), col(Attachment.id))
-    )
-    attachments_by_job_id: dict[UUID, list[AttachmentRead]] = {job_id: [] for job_id in job_ids}
-    for attachment, uploader in await session.exec(statement):
-        attachments_by_job_id[attachment.job_id].append(build_attachment_read(attachment, uploader))
-    return attachments_by_job_id
 
 
 async def list_job_attachment_ids(session: AsyncSession, job_id: UUID) -> Sequence[UUID]:

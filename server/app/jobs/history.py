@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from sqlalchemy import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -53,37 +54,43 @@ async def record_job_events(
 
     A creation, edit or answer keeps a snapshot of the job, with `vat_rate`.
     """
-    now = get_current_time()
-    events = []
-    for job in jobs:
-        event = JobEvent(
-            job_id=job.id,
-            actor_id=actor.id,
-            kind=kind,
-            at=now,
-            reason=reason,
-            answer_channel=answer_channel,
-            done_at=job.done_at if kind is JobEventKind.DONE else None,
-            billing_request_id=billing_request_id,
-            invoice_number=invoice_number,
-        )
-        if kind in _KINDS_WITH_SNAPSHOT:
-            _set_snapshot(event, job, vat_rate)
-        events.append(event)
-    session.add_all(events)
-    await session.flush()
-    return [event.id for event in events]
+    if not jobs:
+        return []
+    shared_values = {
+        "actor_id": actor.id,
+        "kind": kind,
+        "at": get_current_time(),
+        "reason": reason,
+        "answer_channel": answer_channel,
+        "billing_request_id": billing_request_id,
+        "invoice_number": invoice_number,
+    }
+    event_ids = [uuid4() for _job in jobs]
+    rows = [
+        {"id": event_id, "job_id": job.id, **shared_values, **_build_snapshot(job, kind, vat_rate)}
+        for event_id, job in zip(event_ids, jobs, strict=True)
+    ]
+    connection = await session.connection()
+    await connection.execute(insert(JobEvent), rows)
+    return event_ids
 
 
-def _set_snapshot(event: JobEvent, job: Job, vat_rate: Decimal | None) -> None:
-    event.title = job.title
-    event.description = job.description
-    event.priority = job.priority
-    event.planned_date = job.planned_date
-    event.amount = job.charged_amount
-    event.price_items = job.price_items
-    event.is_billable = job.is_billable
-    event.vat_rate = vat_rate
+def _build_snapshot(job: Job, kind: JobEventKind, vat_rate: Decimal | None) -> dict[str, object]:
+    """Return the values of `job` that an event of `kind` keeps."""
+    if kind is JobEventKind.DONE:
+        return {"done_at": job.done_at}
+    if kind not in _KINDS_WITH_SNAPSHOT:
+        return {}
+    return {
+        "title": job.title,
+        "description": job.description,
+        "priority": job.priority,
+        "planned_date": job.planned_date,
+        "amount": job.charged_amount,
+        "price_items": job.price_items,
+        "is_billable": job.is_billable,
+        "vat_rate": vat_rate,
+    }
 
 
 def _build_event_read(event: JobEvent, actor: User | None) -> JobEventRead:

@@ -2,19 +2,22 @@
 
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, any_, func, literal
+from sqlalchemy import ColumnElement, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.pagination import Page
-from app.jobs.queries import read_jobs
+from app.jobs.queries import read_visible_jobs
 from app.jobs.schemas import JobFilter, JobQuery, JobRead, JobSummaryRead
 from app.jobs.search import build_search_conditions, disable_generic_plans
 from app.models.job import Job, JobStatus
 from app.models.project import Project
 from app.models.user import User
 from app.projects.access import authorize_project, build_visibility_condition
-from app.projects.approval import APPROVER_IDS_OF_PROJECT, IS_AWAITING_ANSWER
+from app.projects.approval import (
+    IS_AWAITING_ANSWER,
+    build_approver_condition,
+)
 from app.projects.paging import fetch_visible_id_page
 
 
@@ -30,7 +33,7 @@ async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> P
         Job.project_id == Project.id, *_build_filter_conditions(user, job_query)
     )
     id_page = await fetch_visible_id_page(session, user, sort_keys, job_query)
-    return id_page.to_page(await read_jobs(session, user, id_page.ids))
+    return id_page.to_page(await read_visible_jobs(session, user, id_page.ids))
 
 
 async def summarize_jobs(session: AsyncSession, user: User, filters: JobFilter) -> JobSummaryRead:
@@ -75,7 +78,7 @@ def _build_filter_conditions(user: User, filters: JobFilter) -> list[ColumnEleme
     if filters.acceptance is not None:
         conditions.append(col(Job.acceptance) == filters.acceptance)
     if filters.awaiting_answer:
-        is_approver = literal(user.id) == any_(APPROVER_IDS_OF_PROJECT)
+        is_approver = build_approver_condition(user.id)
         conditions += [IS_AWAITING_ANSWER, (col(Project.owner_id) == user.id) | is_approver]
     if filters.done_since is not None:
         conditions.append(col(Job.done_at) >= filters.done_since)

@@ -1,17 +1,17 @@
 """Reads jobs as the API returns them, with their counts, attachments and billing status."""
 
-from collections.abc import Sequence
+from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from app.core.schemas import UserSummary
 from app.jobs.access import authorize_job
-from app.jobs.attachments import AttachmentRead, read_ready_attachments
+from app.jobs.attachments import READY_ATTACHMENTS_OF_JOB, AttachmentRead
 from app.jobs.billing_status import get_billing_status
 from app.jobs.schemas import JobRead
 from app.models.billing_request import BillingRequest, BillingRequestState
@@ -21,101 +21,132 @@ from app.models.job import Job
 from app.models.job_like import JobLike
 from app.models.project import Project
 from app.models.user import User
-from app.projects.access import build_not_found_error, get_role
-from app.projects.approval import APPROVER_IDS_OF_PROJECT, IS_AWAITING_ANSWER
+from app.projects.access import build_not_found_error, build_visibility_condition, get_role
+from app.projects.approval import (
+    APPROVER_IDS_OF_PROJECT,
+    IS_AWAITING_ANSWER,
+    build_approver_condition,
+)
 
-_LIKER_IDS = func.array(select(JobLike.user_id).where(JobLike.job_id == Job.id).scalar_subquery())
+_USER_ID = bindparam("user_id", type_=Uuid())
+
+_LIKE_COUNT = select(func.count()).where(JobLike.job_id == Job.id).scalar_subquery()
+# A count uses the primary key, where EXISTS is planned as a scan of all the user's likes.
+_IS_LIKED_BY_USER = _LIKE_COUNT.where(col(JobLike.user_id) == _USER_ID) > 0
 _COMMENT_COUNT = (
     select(func.count())
     .where(Comment.job_id == Job.id, col(Comment.deleted_at).is_(None))
     .scalar_subquery()
 )
+_IS_REQUEST_UNANSWERABLE = and_(
+    col(BillingRequest.state).is_not_distinct_from(BillingRequestState.PENDING),
+    func.cardinality(APPROVER_IDS_OF_PROJECT) == 0,
+)
 
 
 class _JobRow(NamedTuple):
-    """A row of _SELECT_JOBS."""
+    """A row of _SELECT_VISIBLE_JOBS. The defaults describe a new job, as its provider sees it."""
 
     job: Job
-    project: Project
-    provider: User
-    approver_ids: Sequence[UUID | None]
+    project_name: str
+    is_project_archived: bool
+    vat_rate: Decimal | None
+    provider_id: UUID
+    provider_name: str
+    provider_phone_number: str | None
     is_awaiting_answer: bool
-    request_state: BillingRequestState | None
-    invoice_number: str | None
-    liker_ids: Sequence[UUID]
-    comment_count: int
+    can_approve: bool = False
+    request_state: BillingRequestState | None = None
+    is_request_unanswerable: bool = False
+    invoice_number: str | None = None
+    like_count: int = 0
+    is_liked_by_user: bool = False
+    comment_count: int = 0
+    attachments_json: list[object] | None = None
 
 
-_SELECT_JOBS = (
-    Select[
+# A constant with parameters, because SQLAlchemy needs longer to build it than to run it.
+_SELECT_VISIBLE_JOBS = (
+    Select[*tuple[object, ...]](
         Job,
-        Project,
-        User,
-        list[UUID | None],
-        bool,
-        BillingRequestState | None,
-        str | None,
-        list[UUID],
-        int,
-    ](
-        Job,
-        Project,
-        User,
-        APPROVER_IDS_OF_PROJECT,
+        col(Project.name),
+        col(Project.archived),
+        col(Project.vat_rate),
+        col(User.id),
+        col(User.display_name),
+        col(User.phone_number),
         IS_AWAITING_ANSWER,
+        build_approver_condition(_USER_ID),
         col(BillingRequest.state),
+        _IS_REQUEST_UNANSWERABLE,
         col(Invoice.external_number),
-        _LIKER_IDS,
+        _LIKE_COUNT,
+        _IS_LIKED_BY_USER,
         _COMMENT_COUNT,
+        READY_ATTACHMENTS_OF_JOB,
     )
     .join_from(Job, Project)
     .join(User, col(User.id) == Project.owner_id)
     .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
     .outerjoin(Invoice, col(Invoice.id) == Job.invoice_id)
+    .where(col(Job.id) == any_(bindparam("job_ids", type_=ARRAY(Uuid()))))
+    .where(build_visibility_condition(_USER_ID))
 )
 
 
 async def get_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
     """Raises like `authorize_job`."""
+    jobs = await read_visible_jobs(session, user, [job_id])
+    if jobs:
+        return jobs[0]
+    # This tells a removed customer why the job is not visible.
     await authorize_job(session, user, job_id)
-    return await read_job(session, user, job_id)
+    raise build_not_found_error()
 
 
-async def read_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
-    """Read a job that `user` is authorized for. Raises `not_found` if it was deleted since."""
-    jobs = await read_jobs(session, user, [job_id])
-    if not jobs:
-        raise build_not_found_error()
-    return jobs[0]
+async def read_visible_jobs(
+    session: AsyncSession, user: User, job_ids: list[UUID]
+) -> list[JobRead]:
+    """Read those of `job_ids` that `user` may see, in no particular order."""
+    if not job_ids:
+        return []
+    rows = await session.exec(_SELECT_VISIBLE_JOBS, params={"job_ids": job_ids, "user_id": user.id})
+    return [_build_job_read(_JobRow._make(row), user) for row in rows]
 
 
-async def read_jobs(session: AsyncSession, user: User, job_ids: Sequence[UUID]) -> list[JobRead]:
-    """Read jobs that `user` is authorized for, in no particular order."""
-    rows = await session.exec(_SELECT_JOBS.where(col(Job.id).in_(job_ids)))
-    job_rows = [_JobRow(*row) for row in rows]
-    attachments_by_job_id = await read_ready_attachments(session, job_ids)
-    return [_build_job_read(row, attachments_by_job_id[row.job.id], user) for row in job_rows]
+def build_new_job_read(job: Job, project: Project, provider: User) -> JobRead:
+    """Build the resource of a job that was just inserted, without a query."""
+    row = _JobRow(
+        job=job,
+        project_name=project.name,
+        is_project_archived=project.archived,
+        vat_rate=project.vat_rate,
+        provider_id=provider.id,
+        provider_name=provider.display_name,
+        provider_phone_number=provider.phone_number,
+        is_awaiting_answer=job.is_billable or job.done_at is None,
+    )
+    return _build_job_read(row, provider)
 
 
-def _build_job_read(row: _JobRow, attachments: list[AttachmentRead], user: User) -> JobRead:
-    job, project = row.job, row.project
+def _build_job_read(row: _JobRow, user: User) -> JobRead:
+    job = row.job
     return JobRead(
         id=job.id,
-        project_id=project.id,
-        project_name=project.name,
-        project_archived=project.archived,
-        owner=UserSummary.model_validate(row.provider),
-        owner_phone_number=row.provider.phone_number,
-        role=get_role(project.owner_id, user.id),
-        can_approve=user.id in row.approver_ids,
-        has_approver=bool(row.approver_ids),
+        project_id=job.project_id,
+        project_name=row.project_name,
+        project_archived=row.is_project_archived,
+        owner=UserSummary(id=row.provider_id, display_name=row.provider_name),
+        owner_phone_number=row.provider_phone_number,
+        role=get_role(row.provider_id, user.id),
+        can_approve=row.can_approve,
         title=job.title,
         description=job.description,
         priority=job.priority,
         amount=job.amount,
         price_items=job.price_items,
         is_billable=job.is_billable,
-        vat_rate=project.vat_rate,
+        vat_rate=row.vat_rate,
         planned_date=job.planned_date,
         status=job.status,
         acceptance=job.acceptance,
@@ -125,13 +156,14 @@ def _build_job_read(row: _JobRow, attachments: list[AttachmentRead], user: User)
         done_at=job.done_at,
         billing_status=get_billing_status(job, row.request_state),
         billing_request_id=job.billing_request_id,
+        is_request_unanswerable=row.is_request_unanswerable,
         invoice_id=job.invoice_id,
         invoice_number=row.invoice_number,
         version=job.version,
-        like_count=len(row.liker_ids),
-        liked_by_me=user.id in row.liker_ids,
+        like_count=row.like_count,
+        liked_by_me=row.is_liked_by_user,
         comment_count=row.comment_count,
-        attachments=attachments,
+        attachments=[AttachmentRead.model_validate(item) for item in row.attachments_json or []],
         created_at=job.created_at,
         updated_at=job.updated_at,
     )

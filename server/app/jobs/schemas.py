@@ -120,7 +120,6 @@ class JobRead(ApiModel):
     owner_phone_number: str | None
     role: Role
     can_approve: bool = Field(description="The caller is a customer who can approve.")
-    has_approver: bool = Field(description="An active or invited member can approve.")
     title: str
     description: str
     priority: JobPriority
@@ -140,6 +139,9 @@ class JobRead(ApiModel):
     done_at: datetime | None
     billing_status: BillingStatus
     billing_request_id: UUID | None
+    is_request_unanswerable: bool = Field(
+        description="The job is in a pending request, and no active or invited member can approve."
+    )
     invoice_id: UUID | None
     invoice_number: str | None
     version: int

@@ -17,7 +17,7 @@ from app.jobs.attachments import list_job_attachment_ids
 from app.jobs.edits import apply_edit, is_new_answer_needed
 from app.jobs.history import record_job_events
 from app.jobs.pricing import build_price_items, resolve_amount
-from app.jobs.queries import read_job
+from app.jobs.queries import build_new_job_read, get_job
 from app.jobs.schemas import JobAnswer, JobChange, JobCompletion, JobCreate, JobRead, JobUpdate
 from app.models.job import Answer, AnswerChannel, Job, JobAcceptance, JobEventKind, JobStatus
 from app.models.notification import NotificationKind
@@ -63,7 +63,7 @@ async def create_job(
         updated_at=now,
     )
     if not await insert_once(session, job, is_retry=lambda row: row.project_id == project_id):
-        return await read_job(session, user, body.id)
+        return await get_job(session, user, body.id)
     # A retry succeeds after archiving too, so this check comes second and rolls the insert back.
     if project.archived:
         raise ApiError(ErrorCode.PROJECT_ARCHIVED, f"project_id={project_id} is archived")
@@ -75,7 +75,7 @@ async def create_job(
         # With this event, the "New job" notification says that the job is completed.
         [event_id] = await record_job_events(session, [job], user, JobEventKind.DONE)
     await _publish_job_event(session, job, user, NotificationKind.JOB_CREATED, event_id)
-    return await read_job(session, user, job.id)
+    return build_new_job_read(job, project, user)
 
 
 async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobUpdate) -> JobRead:
@@ -87,13 +87,13 @@ async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobU
     job = access.job
     write_hash = compute_write_hash(JobEventKind.EDITED, user.id, body)
     if job.last_write_hash == write_hash:
-        return await read_job(session, user, job_id)
+        return await get_job(session, user, job_id)
     rules.check_version(job, body.version)
     rules.check_unlocked(job)
 
     changed_fields = apply_edit(job, body)
     if not changed_fields:
-        return await read_job(session, user, job_id)
+        return await get_job(session, user, job_id)
     needs_new_answer = is_new_answer_needed(job, changed_fields)
     if needs_new_answer:
         job.acceptance = JobAcceptance.PENDING
@@ -116,7 +116,7 @@ async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobU
         )
     else:
         await publish_change(session, job.project_id, job_id=job_id)
-    return await read_job(session, user, job_id)
+    return await get_job(session, user, job_id)
 
 
 async def delete_job(session: AsyncSession, storage: FileStorage, user: User, job_id: UUID) -> None:
@@ -138,7 +138,7 @@ async def complete_job(
     write_hash = compute_write_hash(JobEventKind.DONE, user.id, body)
     is_already_done = body.version is None and job.status is JobStatus.DONE
     if job.last_write_hash == write_hash or is_already_done:
-        return await read_job(session, user, job_id)
+        return await get_job(session, user, job_id)
     if body.version is not None:
         rules.check_version(job, body.version)
         rules.check_done_at(body.done_at)
@@ -151,7 +151,7 @@ async def complete_job(
 
     [event_id] = await record_job_events(session, [job], user, JobEventKind.DONE)
     await _publish_job_event(session, job, user, NotificationKind.JOB_COMPLETED, event_id)
-    return await read_job(session, user, job_id)
+    return await get_job(session, user, job_id)
 
 
 async def reopen_job(session: AsyncSession, user: User, job_id: UUID, body: JobChange) -> JobRead:
@@ -159,7 +159,7 @@ async def reopen_job(session: AsyncSession, user: User, job_id: UUID, body: JobC
     job = (await lock_job(session, user, job_id, Role.PROVIDER)).job
     write_hash = compute_write_hash(JobEventKind.REOPENED, user.id, body)
     if job.last_write_hash == write_hash:
-        return await read_job(session, user, job_id)
+        return await get_job(session, user, job_id)
     rules.check_version(job, body.version)
     rules.check_status(job, JobStatus.DONE)
     rules.check_unlocked(job)
@@ -170,7 +170,7 @@ async def reopen_job(session: AsyncSession, user: User, job_id: UUID, body: JobC
 
     await record_job_events(session, [job], user, JobEventKind.REOPENED)
     await publish_change(session, job.project_id, job_id=job_id)
-    return await read_job(session, user, job_id)
+    return await get_job(session, user, job_id)
 
 
 async def accept_job(
@@ -207,7 +207,7 @@ async def _answer_job(
     job = access.job
     write_hash = compute_write_hash(answer, user.id, body)
     if job.last_write_hash == write_hash:
-        return await read_job(session, user, job_id)
+        return await get_job(session, user, job_id)
     access.check_can_approve()
     rules.check_version(job, body.version)
     rules.check_unanswered(job)
@@ -225,7 +225,7 @@ async def _answer_job(
         vat_rate=access.project.vat_rate,
     )
     await _publish_job_event(session, job, user, _NOTIFICATION_KIND_BY_ANSWER[answer], event_id)
-    return await read_job(session, user, job_id)
+    return await get_job(session, user, job_id)
 
 
 async def _publish_job_event(

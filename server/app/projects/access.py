@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, union_all
+from sqlalchemy import BindParameter, ColumnElement, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -16,7 +16,6 @@ from app.models.user import User
 
 # A project's id, or the query that finds it from the id of one of the project's resources.
 ProjectId = UUID | SelectOfScalar[UUID]
-
 
 _OwnedProject = aliased(Project, name="owned_project")
 
@@ -81,7 +80,9 @@ async def lock_project(
     return _check_access(project, user, membership, required_role)
 
 
-def build_visibility_condition(user_id: UUID, role: Role | None = None) -> ColumnElement[bool]:
+def build_visibility_condition(
+    user_id: UUID | BindParameter[UUID], role: Role | None = None
+) -> ColumnElement[bool]:
     """Return the condition on `Project` for the projects that a user sees in `role`, or in any."""
     if role is Role.PROVIDER:
         return col(Project.owner_id) == user_id

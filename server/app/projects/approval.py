@@ -1,6 +1,8 @@
 """Which jobs wait for an answer, and who can give it."""
 
-from sqlalchemy import func
+from uuid import UUID
+
+from sqlalchemy import BindParameter, ColumnElement, func
 from sqlmodel import and_, col, or_, select
 
 from app.models.job import Job, JobAcceptance
@@ -28,3 +30,13 @@ APPROVER_IDS_OF_PROJECT = func.array(
     .correlate(Project)
     .scalar_subquery()
 )
+
+
+def build_approver_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    """Return the condition on `Project` for the projects in which a user can approve."""
+    project_ids = select(Membership.project_id).where(
+        col(Membership.user_id) == user_id,
+        Membership.status == MembershipStatus.ACTIVE,
+        col(Membership.can_approve),
+    )
+    return col(Project.id).in_(project_ids)

@@ -47,11 +47,15 @@ async def test_create_job_applies_defaults(provider_client: AsyncClient, project
     assert response.json().items() >= expected.items()
 
 
+@pytest.mark.usefixtures("customer")
+@pytest.mark.parametrize("is_billable", [True, False])
 @pytest.mark.parametrize("status", ["todo", "done"])
 async def test_create_job_returns_same_resource_as_get(
-    provider_client: AsyncClient, project: Project, status: str
+    provider_client: AsyncClient, project: Project, status: str, is_billable: bool
 ) -> None:
-    job = (await post_job(provider_client, project, status=status, amount="12.5")).json()
+    fields = {"status": status, "amount": "12.5", "isBillable": is_billable}
+
+    job = (await post_job(provider_client, project, **fields)).json()
 
     assert (await provider_client.get(f"/jobs/{job['id']}")).json() == job
 
