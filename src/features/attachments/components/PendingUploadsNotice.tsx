@@ -14,7 +14,9 @@ interface PendingUploadsNoticeProps {
 export function PendingUploadsNotice({ uploads }: PendingUploadsNoticeProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const hasAttemptFailed = useUploadAttemptStore(({ hasFailed }) => hasFailed);
+  const hasAttemptFailed = useUploadAttemptStore(
+    ({ hasFailed, itemId }) => hasFailed && uploads.some(({ id }) => id === itemId),
+  );
   const count = uploads.length;
 
   if (!isOnline) {
