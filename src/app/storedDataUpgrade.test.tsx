@@ -4,6 +4,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { serveJobWithComments } from "@test/comments";
 import { buildJob, buildProject, PROVIDER } from "@test/factories";
 import { createFakeServices } from "@test/fakes/createFakeServices";
+import { pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp, SESSION_TOKEN } from "@test/renderApp";
 import { writeStoredState } from "@test/storedState";
@@ -61,6 +62,7 @@ it("opens the draft of a new job with its photo", async () => {
   await renderUpgradedApp(`/projects/${project.id}/job-editor`, "jobDrafts", {
     [project.id]: draft,
   });
+  await pressButton(/Doorbell/);
 
   expect(await screen.findByDisplayValue("Doorbell")).toBeOnTheScreen();
   expect(screen.getByDisplayValue("60")).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import type { AttachmentRead, JobRead } from "@/shared/api/schema.generated";
 import { AttachmentMosaic } from "./AttachmentMosaic";
 import { MediaViewer } from "./viewer/MediaViewer";
 
-const MAX_TILE_COUNT_BY_VARIANT = { feed: 3, detail: 5, timeline: 5 };
+const MAX_TILE_COUNT_BY_VARIANT = { feed: 3, timeline: 5 };
 
 interface AttachmentGridProps {
   job: JobRead;

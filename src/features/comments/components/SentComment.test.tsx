@@ -114,3 +114,16 @@ it("says offline that comments are missing when the job counts more than are sav
 
   expect(screen.getByText(/^Some comments aren’t on this phone yet/)).toBeOnTheScreen();
 });
+
+it("reports another user's comment by email", async () => {
+  const comment = buildComment({ author: CUSTOMER });
+  serveJobWithComments(job, [comment]);
+  const services = await renderApp({ path });
+  await pressButton("Report comment");
+
+  await pressButton("Write email");
+
+  const email = new URL(services.urlOpener.openUrl.mock.lastCall[0]);
+  expect(email.pathname).toBe(services.supportEmail);
+  expect(email.searchParams.get("body")).toContain(comment.id);
+});

@@ -5,8 +5,6 @@ export const comments = {
   unlike_other: "Unlike, {{count}} likes",
   commentCount_one: "{{count}} comment",
   commentCount_other: "{{count}} comments",
-  title: "Comments",
-  empty: "No comments yet. Ask a question or add a note below.",
   showEarlier: "Show earlier comments",
   offline: "Some comments aren’t on this phone yet. They load when you’re back online.",
   loadFailed: "We couldn’t load the comments.",

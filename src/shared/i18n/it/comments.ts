@@ -7,8 +7,6 @@ export const comments: typeof english = {
   unlike_other: "Togli mi piace, piace a {{count}} persone",
   commentCount_one: "{{count}} commento",
   commentCount_other: "{{count}} commenti",
-  title: "Commenti",
-  empty: "Ancora nessun commento. Fai una domanda o lascia una nota qui sotto.",
   showEarlier: "Mostra i commenti precedenti",
   offline: "Alcuni commenti non sono ancora sul telefono. Li vedrai quando torni online.",
   loadFailed: "Non riusciamo a caricare i commenti.",

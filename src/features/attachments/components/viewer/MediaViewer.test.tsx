@@ -8,13 +8,17 @@ import { renderApp } from "@test/renderApp";
 
 const job = buildJob();
 const photo = buildAttachment({ jobId: job.id });
-const customerPhoto = buildAttachment({ jobId: job.id, uploaderId: CUSTOMER.id });
+const customerPhoto = buildAttachment({
+  jobId: job.id,
+  uploaderId: CUSTOMER.id,
+  uploader: CUSTOMER,
+});
 
 async function openJob(attachments: AttachmentRead[], role: JobRead["role"] = "provider") {
   const calls = serveJobAttachments({ ...job, role, attachments });
   const user = buildUser(role === "provider" ? PROVIDER : CUSTOMER);
-  await renderApp({ path: `/jobs/${job.id}`, user });
-  return calls;
+  const services = await renderApp({ path: `/jobs/${job.id}`, user });
+  return { calls, services };
 }
 
 it("opens at the pressed attachment", async () => {
@@ -53,7 +57,7 @@ it.each([
 );
 
 it("shows the remaining attachment after a deletion", async () => {
-  const calls = await openJob([photo, customerPhoto]);
+  const { calls } = await openJob([photo, customerPhoto]);
   await pressButton("Photo 2 of 2");
   await pressButton("Delete photo");
 
@@ -85,4 +89,25 @@ it("offers a retry for a photo that fails to load", async () => {
 
   expect(screen.getByText("We couldn’t load this photo")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Retry" })).toBeEnabled();
+});
+
+it("names the author of the current attachment", async () => {
+  await openJob([customerPhoto]);
+
+  await pressButton("Photo 1 of 1");
+
+  const viewer = within(await screen.findByLabelText("Photos and videos"));
+  expect(viewer.getByText(CUSTOMER.displayName)).toBeOnTheScreen();
+});
+
+it("reports another user's photo by email", async () => {
+  const { services } = await openJob([customerPhoto]);
+  await pressButton("Photo 1 of 1");
+  await pressButton("Report photo");
+
+  await pressButton("Write email");
+
+  const email = new URL(services.urlOpener.openUrl.mock.lastCall[0]);
+  expect(email.pathname).toBe(services.supportEmail);
+  expect(email.searchParams.get("body")).toContain(customerPhoto.id);
 });
