@@ -4,20 +4,21 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.accounts import find_user_by_email
 from app.core.clock import get_current_time
 from app.core.config import Settings
-from app.core.errors import ApiError, ErrorCode
+from app.core.errors import ApiError, ErrorCode, RateLimitError
 from app.events.publishing import publish_change
 from app.mail.builders import build_invite_email
 from app.mail.mailer import MailDeliveryError, Mailer
+from app.mail.queue import queue_link_email
 from app.members.access import MembershipAccess, lock_membership
 from app.members.queries import count_current_members, find_membership, read_member
 from app.members.schemas import MemberCreate, MemberRead
-from app.models.membership import Membership, MembershipStatus
+from app.models.membership import InviteFailure, Membership, MembershipStatus
 from app.models.project import Role
 from app.models.user import User
 from app.projects.access import lock_project
@@ -27,6 +28,9 @@ logger = logging.getLogger(__name__)
 
 MAX_MEMBERS_PER_PROJECT = 100
 INVITES_PER_PROVIDER = RateLimit("invites_per_owner", max_count=100, window=timedelta(days=1))
+REMINDER_INVITES_PER_ADDRESS = RateLimit(
+    "reminder_invites_per_address", max_count=1, window=timedelta(days=1)
+)
 
 
 async def invite_member(
@@ -57,6 +61,7 @@ async def invite_member(
     else:
         membership.status = MembershipStatus.INVITED
         membership.notifications_enabled = True
+        membership.can_approve = True
         membership.invited_at = get_current_time()
     access = MembershipAccess(membership, project)
     return await _send_invite(session, settings, mailer, user, access)
@@ -86,6 +91,37 @@ async def activate_invites(session: AsyncSession, user: User) -> None:
     )
     for project_id in result.scalars().all():
         await publish_change(session, project_id)
+
+
+async def queue_reminder_invites(
+    session: AsyncSession, settings: Settings, provider: User, project_id: UUID
+) -> int:
+    """Queue the invite again for each enabled invitee who can approve, and return their number.
+
+    An address that was refused permanently, or is over a rate limit, is skipped.
+    """
+    statement = select(Membership).where(
+        Membership.project_id == project_id,
+        Membership.status == MembershipStatus.INVITED,
+        Membership.notifications_enabled,
+        Membership.can_approve,
+        col(Membership.invite_failure).is_distinct_from(InviteFailure.RECIPIENT_REFUSED),
+    )
+    queued_count = 0
+    # The order keeps two providers from locking the same addresses' limits in a cycle.
+    for membership in await session.exec(statement.order_by(Membership.email)):
+        try:
+            # The savepoint undoes the first hit when the second limit refuses.
+            async with session.begin_nested():
+                await consume_rate_limit(session, settings, INVITES_PER_PROVIDER, str(provider.id))
+                await consume_rate_limit(
+                    session, settings, REMINDER_INVITES_PER_ADDRESS, membership.email
+                )
+        except RateLimitError:
+            continue
+        queue_link_email(session, membership.id)
+        queued_count += 1
+    return queued_count
 
 
 async def _send_invite(
