@@ -13,10 +13,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.core.clock import get_current_time
 from app.core.config import Settings
 from app.models.attachment import Attachment, AttachmentState
-from app.models.billing_request import BillingRequest, BillingRequestLine
+from app.models.billing_request import (
+    AnswerSnapshot,
+    BillingRequest,
+    BillingRequestLine,
+    BillingRequestState,
+)
 from app.models.comment import Comment
 from app.models.invoice import Invoice
-from app.models.job import Job, JobEvent, JobEventKind, JobStatus
+from app.models.job import AnswerChannel, Job, JobEvent, JobEventKind, JobStatus
 from app.models.membership import Membership, MembershipStatus
 from app.models.notification import Notification, NotificationKind
 from app.models.project import Project
@@ -45,6 +50,7 @@ CUSTOMER_MEMBERSHIP_ID = UUID(int=13)
 REMOVED_MEMBERSHIP_ID = UUID(int=14)
 OTHER_PROJECT_ID = UUID(int=15)
 OTHER_PROJECT_MEMBERSHIP_ID = UUID(int=16)
+ANSWERED_REQUEST_ID = UUID(int=17)
 PROVIDER_ID = UUID(int=21)
 CUSTOMER_ID = UUID(int=22)
 REMOVED_CUSTOMER_ID = UUID(int=23)
@@ -112,6 +118,14 @@ def build_project_rows() -> list[SQLModel]:
         ),
         Membership(id=INVITE_ID, project_id=PROJECT_ID, email="invited@example.com"),
         BillingRequest(id=REQUEST_ID, project_id=PROJECT_ID),
+        BillingRequest(
+            id=ANSWERED_REQUEST_ID,
+            project_id=PROJECT_ID,
+            state=BillingRequestState.REJECTED,
+            answered_at=get_current_time(),
+            answered_by_id=CUSTOMER_ID,
+            answer_channel=AnswerChannel.APP,
+        ),
         Invoice(
             id=INVOICE_ID,
             project_id=PROJECT_ID,
@@ -133,12 +147,15 @@ def build_jobs() -> list[Job]:
 
 def build_job_rows() -> list[SQLModel]:
     return [
-        BillingRequestLine(
-            billing_request_id=REQUEST_ID,
-            job_id=REQUESTED_JOB_ID,
-            title="Sockets",
-            amount=Decimal(100),
-            done_at=get_current_time(),
+        build_line(REQUEST_ID, REQUESTED_JOB_ID),
+        build_line(ANSWERED_REQUEST_ID, DONE_JOB_ID),
+        AnswerSnapshot(
+            billing_request_id=ANSWERED_REQUEST_ID,
+            provider_name="Provider",
+            project_name=PROJECT_NAME,
+            customer_company=None,
+            answered_by_name="Customer",
+            answered_by_email=build_email_address(Caller.CUSTOMER),
         ),
         JobEvent(job_id=TODO_JOB_ID, actor_id=PROVIDER_ID, kind=JobEventKind.CREATED),
         Comment(id=CUSTOMER_COMMENT_ID, job_id=TODO_JOB_ID, author_id=CUSTOMER_ID, body="Thanks"),
@@ -196,6 +213,16 @@ def build_done_job(**fields: object) -> Job:
         status=JobStatus.DONE,
         done_at=get_current_time(),
         **fields,
+    )
+
+
+def build_line(request_id: UUID, job_id: UUID) -> BillingRequestLine:
+    return BillingRequestLine(
+        billing_request_id=request_id,
+        job_id=job_id,
+        title="Sockets",
+        amount=Decimal(100),
+        done_at=get_current_time(),
     )
 
 
