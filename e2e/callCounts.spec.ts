@@ -3,7 +3,7 @@ import { expect, test } from "./support/fixtures";
 
 const MAX_CALLS_AFTER_LIKE_OR_COMMENT = 3;
 const MAX_CALLS_AFTER_OTHER_CHANGE = 6;
-const LOADED_ITEM_COUNT = 70;
+const LOADED_ITEM_COUNT = 110;
 
 for (const [screenName, countCalls] of Object.entries({
   feed: countFeedCalls,

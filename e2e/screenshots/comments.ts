@@ -1,17 +1,18 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
+import { MAX_PAGE_SIZE } from "@/shared/api/limits.generated";
+
 import { createAccount, createComment, createJob, inviteMember } from "../support/api";
 import { captureScreen } from "../support/captureScreen";
 import { sendComment } from "../support/comments";
 import { expect, getVisibleText, test } from "../support/fixtures";
 
 const JOB_FIELDS = { title: "Bathroom extractor fan", amount: "140.00" };
-const PAGE_SIZE = 60;
 
 async function captureComments(page: Page, t: TFunction, name: string) {
   await page
-    .getByRole("heading", { name: t("comments.title") })
+    .getByRole("heading", { name: t("jobs.history.title") })
     .evaluate((heading) => heading.parentElement?.scrollIntoView());
   await captureScreen(page, name);
 }
@@ -66,7 +67,7 @@ test("comments that are not loaded", async ({ openApp, provider, project, t }) =
     "Maria Antonietta Francesca Bevilacqua Castelbarco Visconti D",
   );
   await inviteMember(provider, project, author.user.email);
-  for (let index = 0; index <= PAGE_SIZE; index += 1) {
+  for (let index = 0; index <= MAX_PAGE_SIZE; index += 1) {
     await createComment(author, job, `See https://example.com/${"catalogue".repeat(6)}`);
   }
   const page = await openApp(provider, `/projects/${project.id}`);

@@ -26,7 +26,7 @@ it.each([
   expect(getPageSize(buildList(buildRange(0, loadedCount)), cursor, 0)).toBe(expected);
 });
 
-it("getPageSize loads minItemCount in the fewest calls", () => {
+it("getPageSize limits minPageSize to what the server allows", () => {
   expect(getPageSize(undefined, undefined, 200)).toBe(100);
 });
 

@@ -58,11 +58,11 @@ export function mergePages<Item>(list: InfiniteData<Page<Item>>): InfiniteData<P
 export function getPageSize(
   cachedList: InfiniteData<Page<unknown>> | undefined,
   cursor: string | undefined,
-  minItemCount: number,
+  minPageSize: number,
 ): number | undefined {
   const isNextPage = Boolean(cursor) && cursor === cachedList?.pages.at(-1)?.nextCursor;
   const refetchedCount = cachedList && !isNextPage ? flattenPages(cachedList).length : 0;
-  const pageCount = Math.ceil(Math.max(refetchedCount, minItemCount) / DEFAULT_PAGE_SIZE);
+  const pageCount = Math.ceil(Math.max(refetchedCount, minPageSize) / DEFAULT_PAGE_SIZE);
   return pageCount > 1 ? Math.min(pageCount * DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE) : undefined;
 }
 

@@ -21,6 +21,7 @@ interface PagedQueryOptions<ResponsePage, Data> extends Pick<
   select: (data: InfiniteData<ResponsePage>) => Data;
   /** Loads this many items without scrolling. `select` must return the array of items. */
   minItemCount?: number;
+  pageSize?: number;
 }
 
 function mergeAndShareData(oldData: unknown, newData: unknown): unknown {
@@ -31,6 +32,7 @@ function mergeAndShareData(oldData: unknown, newData: unknown): unknown {
 export function usePagedQuery<ResponsePage extends Page<unknown>, Data>({
   fetchPage,
   minItemCount = 0,
+  pageSize = minItemCount,
   ...options
 }: PagedQueryOptions<ResponsePage, Data>): UseInfiniteQueryResult<Data> {
   const query = useInfiniteQuery<ResponsePage, Error, Data, AppQueryKey, Cursor>({
@@ -41,7 +43,7 @@ export function usePagedQuery<ResponsePage extends Page<unknown>, Data>({
     queryFn: ({ client, queryKey, pageParam: cursor }) =>
       fetchPage({
         cursor,
-        limit: getPageSize(client.getQueryData(queryKey), cursor, minItemCount),
+        limit: getPageSize(client.getQueryData(queryKey), cursor, pageSize),
       }),
     structuralSharing: mergeAndShareData,
   });

@@ -5,6 +5,7 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/shared/api/client";
+import { MAX_PAGE_SIZE } from "@/shared/api/limits.generated";
 import { flattenPages } from "@/shared/api/pagination";
 import { queryKeys } from "@/shared/api/queryKeys";
 import type { CommentRead } from "@/shared/api/schema.generated";
@@ -12,8 +13,6 @@ import { useApiClient } from "@/shared/api/useApiClient";
 import { usePagedQuery } from "@/shared/api/usePagedQuery";
 import { useSessionClients } from "@/shared/api/useSessionClients";
 import { deleteComment } from "@/shared/offline/deletions";
-
-const COMMENT_PAGE_SIZE = 60;
 
 /** The data is newest first. Each next page holds earlier comments. */
 export function useCommentsQuery(jobId: string): UseInfiniteQueryResult<CommentRead[]> {
@@ -23,7 +22,7 @@ export function useCommentsQuery(jobId: string): UseInfiniteQueryResult<CommentR
     queryKey: queryKeys.comments(jobId),
     fetchPage: (query) =>
       unwrapResponse(api.GET("/jobs/{job_id}/comments", { params: { path, query } })),
-    minItemCount: COMMENT_PAGE_SIZE,
+    pageSize: MAX_PAGE_SIZE,
     select: flattenPages<CommentRead>,
   });
 }

@@ -56,7 +56,7 @@ export function ViewerHeader({
           numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
-          {attachment.uploader?.displayName ?? t("common.deletedUser")}
+          {attachment.uploader.displayName}
         </AppText>
         <AppText
           numberOfLines={1}
