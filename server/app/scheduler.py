@@ -13,6 +13,7 @@ from app.billing.reminders import send_automatic_reminders
 from app.core.config import Settings
 from app.core.database import SessionFactory
 from app.mail.mailer import Mailer
+from app.notifications.cleanup import delete_old_notifications
 from app.notifications.emails import send_due_emails
 from app.notifications.registry import SocketRegistry
 from app.notifications.sessions import close_expired_sockets
@@ -41,6 +42,7 @@ async def run_scheduler(
     purge_task = partial(purge_deleted_accounts, session_factory, file_storage)
     cleanup_tasks = (
         partial(delete_expired_rows, session_factory),
+        partial(delete_old_notifications, session_factory),
         partial(fail_expired_uploads, session_factory, file_storage),
         partial(delete_failed_attachments, session_factory),
         partial(initialize_storage, session_factory, file_storage),

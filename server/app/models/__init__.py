@@ -12,6 +12,7 @@ from app.models import (  # noqa: F401 (these imports exist for their side effec
     membership,
     notification,
     project,
+    queued_email,
     rate_limit_hit,
     sign_in,
     user,

@@ -12,11 +12,11 @@ from app.auth.accounts import find_user_by_email
 from app.auth.tokens import Authentication, issue_token
 from app.core.clock import get_current_time
 from app.core.config import Settings
-from app.core.errors import ApiError, ErrorCode, InvalidCodeError
+from app.core.errors import ApiError, ErrorCode, InvalidCodeError, InvalidFieldError
 from app.core.hashing import compute_keyed_hash
 from app.events.publishing import publish_session_end
 from app.mail.builders import build_sign_in_code_email
-from app.mail.mailer import MailDeliveryError, Mailer
+from app.mail.mailer import MailDeliveryError, Mailer, RecipientRefusedError
 from app.members.invites import activate_invites
 from app.models.sign_in import SessionToken, SignInCode
 from app.rate_limits.service import delete_rate_limit_hits
@@ -39,9 +39,9 @@ async def send_sign_in_code(
     client_ip: str,
     body: SignInCodeCreate,
 ) -> None:
-    """Email a code that replaces the last one. Raises `rate_limited` and `mail_unavailable`.
+    """Email a code that replaces the last one, without revealing whether the account exists.
 
-    The response does not reveal whether the account exists.
+    Raises `rate_limited`, `mail_unavailable`, and `validation_failed` for a refused address.
     """
     address_hit_ids = await consume_sign_in_limits(session, settings, client_ip, body.email)
     user = await find_user_by_email(session, body.email)
@@ -55,6 +55,8 @@ async def send_sign_in_code(
     )
     try:
         await mailer.send_email(email)
+    except RecipientRefusedError as error:
+        raise InvalidFieldError("email", "The SMTP server refuses this address") from error
     except MailDeliveryError as error:
         logger.warning("Sign-in email failed: %s", error)
         # Retries during an outage must not lock the address out. The IP's hit still bounds them.

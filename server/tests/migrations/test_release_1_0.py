@@ -19,8 +19,8 @@ from tests.support.app_fixtures import build_client
 TABLE_NAMES_QUERY = """
     SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'
 """
-# The columns of 0001 whose values a migration changes. That migration has its own test.
-MIGRATED_COLUMNS = {"job": {"acceptance", "version"}}
+# The columns of 0001 that a migration changes or drops. That migration has its own test.
+MIGRATED_COLUMNS = {"job": {"acceptance", "version"}, "notification": {"email_claimed_at"}}
 BILLING_STATUSES = {"not_done", "eligible", "requested", "approved", "invoiced"}
 ATTACHMENT_ID = str(get_id("ready_attachment"))
 FILE_NAME_PREFIX = f"{ATTACHMENT_ID}.0123456789abcdef0123456789abcdef"

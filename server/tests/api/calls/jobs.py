@@ -9,12 +9,22 @@ from tests.api.scenario import (
 
 TIMESTAMP = "2025-01-01T00:00:00+01:00"
 PERIOD_STARTS = dict.fromkeys(["dayStart", "weekStart", "monthStart", "yearStart"], TIMESTAMP)
-JOB_FIELDS = {"title": "Intercom", "description": "Two doors", "priority": "high", "amount": "5.00"}
+JOB_FIELDS = {
+    "title": "Intercom",
+    "description": "Two doors",
+    "priority": "high",
+    "amount": "5.00",
+    "priceItems": [{"description": "Cable", "quantity": "2", "unitPrice": "2.50"}],
+    "isBillable": True,
+    "plannedDate": "2025-07-01",
+}
 
 CALLS = [
     Call("get_totals", ANY_USER, query=PERIOD_STARTS),
     Call("list_jobs", ANY_USER, query={"query": "sockets", "doneSince": TIMESTAMP, "limit": 20}),
     Call("list_jobs", PARTICIPANT, query={"projectId": PROJECT_ID}),
+    Call("summarize_jobs", ANY_USER, query={"query": "sockets", "awaitingAnswer": True}),
+    Call("summarize_jobs", PARTICIPANT, query={"projectId": PROJECT_ID}),
     Call("create_job", PROVIDER, PROJECT_ID, body={"id": UNUSED_ID, **JOB_FIELDS}),
     Call("get_job", PARTICIPANT, TODO_JOB_ID),
     Call("update_job", PROVIDER, TODO_JOB_ID, body={"version": 1, **JOB_FIELDS}),

@@ -6,7 +6,7 @@ from tests.api.scenario import (
     UNUSED_ID,
 )
 
-PROJECT_FIELDS = {"name": "Warehouse", "customerCompany": "Studio Rossi"}
+PROJECT_FIELDS = {"name": "Warehouse", "customerCompany": "Studio Rossi", "vatRate": "22"}
 
 CALLS = [
     Call("list_projects", ANY_USER),
@@ -16,7 +16,12 @@ CALLS = [
     Call("leave_project", CUSTOMER, PROJECT_ID),
     Call("list_members", PROVIDER, PROJECT_ID),
     Call("invite_member", PROVIDER, PROJECT_ID, body={"email": "new@example.com"}),
-    Call("update_member", PROVIDER, INVITE_ID, body={"notificationsEnabled": False}),
+    Call(
+        "update_member",
+        PROVIDER,
+        INVITE_ID,
+        body={"notificationsEnabled": False, "canApprove": False},
+    ),
     Call("remove_member", PROVIDER, INVITE_ID),
     Call("resend_invite", PROVIDER, INVITE_ID),
 ]
