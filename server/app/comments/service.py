@@ -15,6 +15,7 @@ from app.core.pagination import (
     fetch_id_page,
 )
 from app.core.schemas import UserSummary
+from app.events.channels import ChangeSubject
 from app.events.publishing import (
     delete_comment_notifications,
     publish_change,
@@ -81,7 +82,13 @@ async def delete_comment(session: AsyncSession, user: User, comment_id: UUID) ->
     comment.deleted_at = get_current_time()
 
     await delete_comment_notifications(session, comment_id)
-    await publish_change(session, project.id, job_id=comment.job_id)
+    await publish_change(
+        session,
+        project.id,
+        job_id=comment.job_id,
+        subject=ChangeSubject.COMMENT_DELETION,
+        comment_id=comment_id,
+    )
 
 
 async def _read_comments(session: AsyncSession, comment_ids: list[UUID]) -> list[CommentRead]:

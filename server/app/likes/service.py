@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.events.channels import ChangeSubject
 from app.events.publishing import publish_change, publish_event
 from app.jobs.access import lock_job
 from app.models.job_like import JobLike
@@ -35,4 +36,4 @@ async def unlike_job(session: AsyncSession, user: User, job_id: UUID) -> None:
     if result.rowcount == 0:
         return
 
-    await publish_change(session, project.id, job_id=job_id)
+    await publish_change(session, project.id, job_id=job_id, subject=ChangeSubject.LIKE)
