@@ -1,53 +1,39 @@
-"""Which jobs of a project can go into a billing request or an invoice."""
+"""Which jobs can go into a billing request, an approval or an invoice."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Mapping
 from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
-from app.billing.schemas import UninvoicedJobRead
 from app.core.errors import ApiError, ErrorCode
-from app.jobs.billing_status import BillingStatus, derive_billing_status
-from app.models.billing_request import BillingRequest, BillingRequestState
+from app.jobs.billing_status import BillingStatus, get_billing_status
+from app.jobs.rules import check_version
+from app.models.billing_request import BillingRequest
 from app.models.job import Job
-from app.models.project import Role
-from app.models.user import User
-from app.projects.access import authorize_project
-
-
-async def list_uninvoiced_jobs(
-    session: AsyncSession, user: User, project_id: UUID
-) -> list[UninvoicedJobRead]:
-    """List a project's done, uninvoiced jobs, latest first. Raises `forbidden` for a customer."""
-    await authorize_project(session, user, project_id, Role.PROVIDER)
-    rows = await session.exec(_select_uninvoiced_jobs(project_id))
-    return [
-        UninvoicedJobRead(
-            **job.model_dump(),
-            billing_status=derive_billing_status(job.status, job.invoice_id, request_state),
-        )
-        for job, request_state in rows
-    ]
 
 
 async def load_billable_jobs(
     session: AsyncSession,
     project_id: UUID,
     job_ids: set[UUID],
+    job_versions: Mapping[UUID, int] | None,
     allowed_statuses: Collection[BillingStatus],
 ) -> list[Job]:
     """Load the jobs of `job_ids`. The caller must hold the project lock.
 
-    Raises `job_not_eligible` unless each is a job of the project in one of `allowed_statuses`.
+    Raises like `check_job_versions`, and `job_not_eligible` unless each is a job of the project
+    in one of `allowed_statuses`.
     """
-    rows = await session.exec(_select_uninvoiced_jobs(project_id).where(col(Job.id).in_(job_ids)))
-    jobs = [
-        job
-        for job, request_state in rows
-        if derive_billing_status(job.status, job.invoice_id, request_state) in allowed_statuses
-    ]
+    statement = (
+        select(Job, col(BillingRequest.state))
+        .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
+        .where(Job.project_id == project_id, col(Job.id).in_(job_ids))
+    )
+    rows = (await session.exec(statement)).all()
+    check_job_versions((job for job, _ in rows), job_versions)
+
+    jobs = [job for job, state in rows if get_billing_status(job, state) in allowed_statuses]
     ineligible_job_ids = job_ids - {job.id for job in jobs}
     if ineligible_job_ids:
         message = (
@@ -58,11 +44,8 @@ async def load_billable_jobs(
     return jobs
 
 
-def _select_uninvoiced_jobs(project_id: UUID) -> Select[Job, BillingRequestState]:
-    return (
-        select(Job, col(BillingRequest.state))
-        .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
-        .where(Job.project_id == project_id)
-        .where(col(Job.done_at).is_not(None), col(Job.invoice_id).is_(None))
-        .order_by(col(Job.done_at).desc(), col(Job.id).desc())
-    )
+def check_job_versions(jobs: Iterable[Job], job_versions: Mapping[UUID, int] | None) -> None:
+    """Raise `version_conflict` if `job_versions` has another version for one of `jobs`."""
+    for job in jobs:
+        if job_versions is not None and job.id in job_versions:
+            check_version(job, job_versions[job.id])

@@ -12,9 +12,12 @@ from app.billing.access import check_state, lock_billing_request
 from app.billing.queries import read_authorized_request
 from app.billing.schemas import BillingRequestRead
 from app.core.clock import get_current_time
+from app.core.config import Settings
 from app.core.database import SessionFactory
-from app.core.errors import RateLimitError
+from app.core.errors import ApiError, ErrorCode, RateLimitError
 from app.events.publishing import publish_event
+from app.events.recipients import has_reachable_approver, select_reachable_approvers
+from app.members.invites import queue_reminder_invites
 from app.models.billing_request import BillingRequest, BillingRequestState
 from app.models.notification import NotificationKind
 from app.models.project import Project, Role
@@ -25,22 +28,30 @@ AUTOMATIC_REMINDER_DELAY_DAYS = 3
 
 
 async def remind_billing_request(
-    session: AsyncSession, user: User, request_id: UUID
+    session: AsyncSession, settings: Settings, user: User, request_id: UUID
 ) -> BillingRequestRead:
-    """Notify the customers of a request again.
+    """Notify the customers who can approve a request, and invite such invitees again.
 
-    Raises `invalid_state` unless the request is pending, and `rate_limited` within
-    REMINDER_INTERVAL_HOURS of the previous reminder, manual or automatic.
+    Raises `invalid_state` unless the request is pending, `rate_limited` within
+    REMINDER_INTERVAL_HOURS of the previous reminder, and `no_recipient` if nobody is told.
     """
-    request = await lock_billing_request(session, user, request_id, Role.PROVIDER)
+    request, _ = await lock_billing_request(session, user, request_id, Role.PROVIDER)
     check_state(request, [BillingRequestState.PENDING])
     _check_reminder_interval(request)
+    invite_count = await queue_reminder_invites(session, settings, user, request.project_id)
+    if invite_count == 0 and not await has_reachable_approver(session, request.project_id):
+        message = f"No approver of project_id={request.project_id} would receive a reminder"
+        raise ApiError(ErrorCode.NO_RECIPIENT, message)
+
     await _send_reminder(session, request, actor_id=user.id)
     return await read_authorized_request(session, user, request.id)
 
 
 async def send_automatic_reminders(session_factory: SessionFactory) -> None:
-    """Remind once of each request pending for AUTOMATIC_REMINDER_DELAY_DAYS with no reminder."""
+    """Remind once of each request pending for AUTOMATIC_REMINDER_DELAY_DAYS with no reminder.
+
+    A request stays unreminded for as long as no approver would be told.
+    """
     is_due = _build_due_condition()
     while True:
         async with session_factory.begin() as session:
@@ -61,6 +72,7 @@ def _build_due_condition() -> ColumnElement[bool]:
         col(BillingRequest.state) == BillingRequestState.PENDING,
         col(BillingRequest.reminded_at).is_(None),
         col(BillingRequest.created_at) <= latest_created_at,
+        select_reachable_approvers(col(BillingRequest.project_id)).exists(),
     )
 
 

@@ -1,10 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body, Query
+from fastapi import APIRouter, Body, Query, Response
 
 from app.auth.dependencies import CurrentUser
-from app.billing import eligibility, queries, reminders, service
+from app.billing import answers, checklist, csv_export, queries, reminders, service, waiting
+from app.billing.csv_files import CSV_MEDIA_TYPE, CSV_RESPONSE
+from app.billing.downloads import build_download_response
 from app.billing.schemas import (
     BillingRequestApproval,
     BillingRequestCancellation,
@@ -12,10 +14,16 @@ from app.billing.schemas import (
     BillingRequestQuery,
     BillingRequestRead,
     BillingRequestRejection,
+    EligibleProjectRead,
+    ExportQuery,
+    ShareLinkRead,
     UninvoicedJobRead,
+    WaitingRequestsRead,
 )
 from app.core.database import SessionDep
+from app.core.dependencies import SettingsDep
 from app.core.pagination import Page
+from app.models.project import Role
 
 router = APIRouter(tags=["billing"])
 
@@ -24,7 +32,14 @@ router = APIRouter(tags=["billing"])
 async def list_uninvoiced_jobs(
     session: SessionDep, user: CurrentUser, project_id: UUID
 ) -> list[UninvoicedJobRead]:
-    return await eligibility.list_uninvoiced_jobs(session, user, project_id)
+    return await checklist.list_uninvoiced_jobs(session, user, project_id)
+
+
+@router.get("/eligible-projects")
+async def list_eligible_projects(
+    session: SessionDep, user: CurrentUser
+) -> list[EligibleProjectRead]:
+    return await checklist.list_eligible_projects(session, user)
 
 
 @router.get("/billing-requests")
@@ -34,11 +49,34 @@ async def list_billing_requests(
     return await queries.list_billing_requests(session, user, query)
 
 
+# These two are declared before get_billing_request, which would take their paths for a request_id.
+@router.get("/billing-requests/waiting")
+async def get_waiting_requests(
+    session: SessionDep, user: CurrentUser, role: Role
+) -> WaitingRequestsRead:
+    return await waiting.get_waiting_requests(session, user, role)
+
+
+@router.get("/billing-requests/export", response_class=Response, responses={200: CSV_RESPONSE})
+async def export_approved_jobs(
+    session: SessionDep, user: CurrentUser, query: Annotated[ExportQuery, Query()]
+) -> Response:
+    content = await csv_export.export_approved_jobs(session, user, query)
+    return build_download_response(content, CSV_MEDIA_TYPE, "ready-to-invoice.csv")
+
+
 @router.get("/billing-requests/{request_id}")
 async def get_billing_request(
     session: SessionDep, user: CurrentUser, request_id: UUID
 ) -> BillingRequestRead:
     return await queries.get_billing_request(session, user, request_id)
+
+
+@router.get("/billing-requests/{request_id}/share-link")
+async def get_share_link(
+    session: SessionDep, settings: SettingsDep, user: CurrentUser, request_id: UUID
+) -> ShareLinkRead:
+    return await queries.get_share_link(session, settings, user, request_id)
 
 
 @router.post("/projects/{project_id}/billing-requests", status_code=201)
@@ -52,7 +90,7 @@ async def create_billing_request(
 async def approve_billing_request(
     session: SessionDep, user: CurrentUser, request_id: UUID, body: BillingRequestApproval
 ) -> BillingRequestRead:
-    return await service.approve_billing_request(session, user, request_id, body)
+    return await answers.approve_billing_request(session, user, request_id, body)
 
 
 @router.post("/billing-requests/{request_id}/reject")
@@ -62,7 +100,7 @@ async def reject_billing_request(
     request_id: UUID,
     body: Annotated[BillingRequestRejection, Body(default_factory=BillingRequestRejection)],
 ) -> BillingRequestRead:
-    return await service.reject_billing_request(session, user, request_id, body)
+    return await answers.reject_billing_request(session, user, request_id, body)
 
 
 @router.post("/billing-requests/{request_id}/cancel")
@@ -77,6 +115,6 @@ async def cancel_billing_request(
 
 @router.post("/billing-requests/{request_id}/remind")
 async def remind_billing_request(
-    session: SessionDep, user: CurrentUser, request_id: UUID
+    session: SessionDep, settings: SettingsDep, user: CurrentUser, request_id: UUID
 ) -> BillingRequestRead:
-    return await reminders.remind_billing_request(session, user, request_id)
+    return await reminders.remind_billing_request(session, settings, user, request_id)

@@ -4,41 +4,51 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from app.auth.dependencies import CurrentUser
+from app.billing.csv_files import CSV_MEDIA_TYPE, CSV_RESPONSE
+from app.billing.downloads import build_download_response
 from app.core.database import SessionDep
 from app.core.pagination import Page
 from app.invoices import csv_export, queries, service
 from app.invoices.schemas import (
     InvoiceCreate,
     InvoiceExportQuery,
+    InvoiceMonthQuery,
+    InvoiceMonthRead,
+    InvoiceQuery,
     InvoiceRead,
     InvoiceUpdate,
+    LastLinkedInvoiceRead,
 )
-from app.projects.paging import ProjectPageQuery
 
 router = APIRouter(tags=["invoices"])
 
 
 @router.get("/invoices")
 async def list_invoices(
-    session: SessionDep, user: CurrentUser, query: Annotated[ProjectPageQuery, Query()]
+    session: SessionDep, user: CurrentUser, query: Annotated[InvoiceQuery, Query()]
 ) -> Page[InvoiceRead]:
     return await queries.list_invoices(session, user, query)
 
 
-# Declared before get_invoice, which would take "export" for an invoice_id.
-@router.get(
-    "/invoices/export",
-    response_class=Response,
-    responses={200: {"content": {"text/csv": {"schema": {"type": "string"}}}}},
-)
+# These three are declared before get_invoice, which would take their paths for an invoice_id.
+@router.get("/invoices/monthly-totals")
+async def list_monthly_totals(
+    session: SessionDep, user: CurrentUser, query: Annotated[InvoiceMonthQuery, Query()]
+) -> list[InvoiceMonthRead]:
+    return await queries.list_monthly_totals(session, user, query)
+
+
+@router.get("/invoices/last-linked")
+async def get_last_linked_invoice(session: SessionDep, user: CurrentUser) -> LastLinkedInvoiceRead:
+    return await queries.get_last_linked_invoice(session, user)
+
+
+@router.get("/invoices/export", response_class=Response, responses={200: CSV_RESPONSE})
 async def export_invoices(
     session: SessionDep, user: CurrentUser, query: Annotated[InvoiceExportQuery, Query()]
 ) -> Response:
-    return Response(
-        await csv_export.export_invoices(session, user, query),
-        media_type="text/csv",
-        headers={"Content-Disposition": 'attachment; filename="invoices.csv"'},
-    )
+    content = await csv_export.export_invoices(session, user, query)
+    return build_download_response(content, CSV_MEDIA_TYPE, "invoices.csv")
 
 
 @router.get("/invoices/{invoice_id}")

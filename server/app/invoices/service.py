@@ -1,9 +1,9 @@
 """Linking, correcting and unlinking invoices."""
 
+from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import extract, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,7 +13,11 @@ from app.core.errors import ApiError, ErrorCode
 from app.core.idempotency import insert_once
 from app.events.publishing import publish_change, publish_event
 from app.invoices.access import lock_invoice
-from app.invoices.queries import read_authorized_invoice
+from app.invoices.queries import (
+    build_number_condition,
+    build_year_condition,
+    read_authorized_invoice,
+)
 from app.invoices.schemas import InvoiceCreate, InvoiceRead, InvoiceUpdate
 from app.jobs.billing_status import BillingStatus
 from app.jobs.history import record_job_events
@@ -33,7 +37,7 @@ async def link_invoice(
     """Mark jobs as invoiced, and close the requests that approved any of them.
 
     A retry with a stored `body.id` returns the stored invoice.
-    Raises `id_conflict`, `job_not_eligible` or `duplicate_invoice_number`.
+    Raises `id_conflict`, `version_conflict`, `job_not_eligible` or `duplicate_invoice_number`.
     """
     await lock_project(session, user, project_id, Role.PROVIDER)
     request_ids = await _list_holding_request_ids(session, project_id, body.job_ids)
@@ -49,7 +53,9 @@ async def link_invoice(
     if not await insert_once(session, invoice, is_retry=lambda row: row.project_id == project_id):
         return await read_authorized_invoice(session, user, invoice.id)
 
-    jobs = await load_billable_jobs(session, project_id, body.job_ids, LINKABLE_STATUSES)
+    jobs = await load_billable_jobs(
+        session, project_id, body.job_ids, body.job_versions, LINKABLE_STATUSES
+    )
     for job in jobs:
         job.invoice_id = invoice.id
         job.increment_version()
@@ -76,8 +82,16 @@ async def update_invoice(
     external_number = body.external_number or invoice.external_number
     invoice_date = body.invoice_date or invoice.invoice_date
     await _check_unused_number(session, invoice, external_number, invoice_date)
+    # Customers never see the note, so a change of the note alone is no correction.
+    is_correction = (
+        external_number != invoice.external_number or invoice_date != invoice.invoice_date
+    )
+
     invoice.sqlmodel_update(body.model_dump(exclude_unset=True))
-    await publish_change(session, invoice.project_id)
+    if is_correction:
+        await _publish_correction(session, user, invoice)
+    else:
+        await publish_change(session, invoice.project_id)
     return await read_authorized_invoice(session, user, invoice.id)
 
 
@@ -87,7 +101,7 @@ async def unlink_invoice(session: AsyncSession, user: User, invoice_id: UUID) ->
     Raises like `lock_invoice`.
     """
     invoice = await lock_invoice(session, user, invoice_id)
-    jobs = (await session.exec(select(Job).where(col(Job.invoice_id) == invoice.id))).all()
+    jobs = await _load_invoiced_jobs(session, invoice)
     for job in jobs:
         job.invoice_id = None
         job.increment_version()
@@ -97,7 +111,35 @@ async def unlink_invoice(session: AsyncSession, user: User, invoice_id: UUID) ->
     for request_id in {job.billing_request_id for job in jobs if job.billing_request_id}:
         await restore_request_approval(session, request_id)
     await session.delete(invoice)
-    await publish_change(session, invoice.project_id)
+    await publish_event(
+        session,
+        NotificationKind.INVOICE_UNLINKED,
+        project_id=invoice.project_id,
+        actor_id=user.id,
+        invoice_number=invoice.external_number,
+    )
+
+
+async def _publish_correction(session: AsyncSession, provider: User, invoice: Invoice) -> None:
+    """Record a correction in the history of the invoice's jobs, and notify the customers."""
+    await record_job_events(
+        session,
+        await _load_invoiced_jobs(session, invoice),
+        provider,
+        JobEventKind.INVOICE_CORRECTED,
+        invoice_number=invoice.external_number,
+    )
+    await publish_event(
+        session,
+        NotificationKind.INVOICE_CORRECTED,
+        project_id=invoice.project_id,
+        actor_id=provider.id,
+        invoice_id=invoice.id,
+    )
+
+
+async def _load_invoiced_jobs(session: AsyncSession, invoice: Invoice) -> Sequence[Job]:
+    return (await session.exec(select(Job).where(Job.invoice_id == invoice.id))).all()
 
 
 async def _check_unused_number(
@@ -106,8 +148,8 @@ async def _check_unused_number(
     statement = select(col(Invoice.id)).where(
         col(Invoice.project_id) == invoice.project_id,
         col(Invoice.id) != invoice.id,
-        func.lower(Invoice.external_number) == func.lower(external_number),
-        extract("year", col(Invoice.invoice_date)) == invoice_date.year,
+        build_number_condition(external_number),
+        build_year_condition(invoice_date.year),
     )
     conflicting_id = (await session.exec(statement)).first()
     if conflicting_id is not None:

@@ -5,18 +5,14 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID, uuid4
 
+from app.billing.answers import approve_billing_request, reject_billing_request
 from app.billing.schemas import (
     BillingRequestApproval,
     BillingRequestCancellation,
     BillingRequestCreate,
     BillingRequestRejection,
 )
-from app.billing.service import (
-    approve_billing_request,
-    cancel_billing_request,
-    create_billing_request,
-    reject_billing_request,
-)
+from app.billing.service import cancel_billing_request, create_billing_request
 from app.invoices.schemas import InvoiceCreate
 from app.invoices.service import link_invoice
 from app.models.user import User

@@ -1,15 +1,25 @@
 """HTTP calls of the billing flow. `post_*` returns the response; `fetch_*` returns its JSON."""
 
+import csv
 from collections.abc import Iterable
+from io import StringIO
 from typing import Any
 from uuid import uuid4
 
 from httpx import AsyncClient, Response
 
 from app.models.job import Job
+from app.models.membership import Membership
 from app.models.project import Project
 
 Json = dict[str, Any]
+
+# They sum to 680.00.
+PRICE_ITEMS = [
+    {"description": "Labour", "quantity": "6.50", "unitPrice": "45.00"},
+    {"description": "Panel", "quantity": "1.00", "unitPrice": "410.00"},
+    {"description": "Discount", "quantity": "1.00", "unitPrice": "-22.50"},
+]
 
 
 def list_job_ids(jobs: Iterable[Job]) -> list[str]:
@@ -52,6 +62,34 @@ async def post_invoice(
         "invoiceDate": "2025-06-30",
     }
     return await client.post(f"/projects/{project.id}/invoices", json=defaults | fields)
+
+
+async def answer_job(client: AsyncClient, job: Job, action: str, **fields: object) -> None:
+    """Accept or reject the job's current version."""
+    body = {"version": (await fetch_job(client, job))["version"]} | fields
+    (await client.post(f"/jobs/{job.id}/{action}", json=body)).raise_for_status()
+
+
+async def edit_job(client: AsyncClient, job: Job, **fields: object) -> None:
+    body = {"version": (await fetch_job(client, job))["version"]} | fields
+    (await client.patch(f"/jobs/{job.id}", json=body)).raise_for_status()
+
+
+async def edit_project(client: AsyncClient, project: Project, **fields: object) -> None:
+    (await client.patch(f"/projects/{project.id}", json=fields)).raise_for_status()
+
+
+async def edit_membership(client: AsyncClient, membership: Membership, **fields: object) -> None:
+    (await client.patch(f"/members/{membership.id}", json=fields)).raise_for_status()
+
+
+async def fetch_csv_text(client: AsyncClient, path: str, **params: object) -> str:
+    return (await client.get(path, params=params)).raise_for_status().content.decode("utf-8-sig")
+
+
+async def fetch_csv_rows(client: AsyncClient, path: str, **params: object) -> list[dict[str, str]]:
+    """Parse a CSV file of the English dialect."""
+    return list(csv.DictReader(StringIO(await fetch_csv_text(client, path, **params))))
 
 
 async def fetch_request(client: AsyncClient, request: Json) -> Json:

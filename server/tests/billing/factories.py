@@ -93,7 +93,8 @@ class BillingFactory:
     async def create_job(self, billing_status: str) -> Job:
         if billing_status == "not_done":
             return await create_job(self.session, self.project)
-        job = await create_done_job(self.session, self.project)
+        is_billable = billing_status != "no_charge"
+        job = await create_done_job(self.session, self.project, is_billable=is_billable)
         match billing_status:
             case "requested":
                 await self.create_request([job])

@@ -5,9 +5,11 @@ from httpx import AsyncClient
 
 from app.core.clock import get_current_time
 from app.models.job import Job
+from app.models.membership import Membership
 from app.models.user import User
 from tests.billing.calls import (
     Json,
+    edit_membership,
     fetch_billing_statuses,
     fetch_notification_kinds,
     fetch_request,
@@ -187,4 +189,51 @@ async def test_answer_outlives_deleted_account(
 
     await customer_client.delete("/me")
 
-    assert await fetch_request(provider_client, request) == request | {"answeredBy": None}
+    assert await fetch_request(provider_client, request) == request | {
+        "answeredBy": None,
+        "approverStatus": "none",
+    }
+
+
+async def test_answer_from_api_has_app_channel(
+    customer_client: AsyncClient, pending_request: Json
+) -> None:
+    request = (await post_rejection(customer_client, pending_request)).json()
+
+    assert (pending_request["answerChannel"], request["answerChannel"]) == (None, "app")
+
+
+async def test_answer_notifies_other_customers(
+    billing_factory: BillingFactory, second_customer_client: AsyncClient, done_jobs: list[Job]
+) -> None:
+    await billing_factory.create_request(done_jobs, "modified")
+
+    kinds = await fetch_notification_kinds(second_customer_client)
+    assert kinds == ["billing_requested", "billing_modified"]
+
+
+async def test_approve_returns_403_without_can_approve(
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    membership: Membership,
+    done_jobs: list[Job],
+    pending_request: Json,
+) -> None:
+    await edit_membership(provider_client, membership, canApprove=False)
+
+    response = await post_approval(customer_client, pending_request, done_jobs)
+
+    assert_error(response, 403, "approval_not_allowed")
+
+
+async def test_reject_returns_403_without_can_approve(
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    membership: Membership,
+    pending_request: Json,
+) -> None:
+    await edit_membership(provider_client, membership, canApprove=False)
+
+    response = await post_rejection(customer_client, pending_request)
+
+    assert_error(response, 403, "approval_not_allowed")

@@ -32,6 +32,7 @@ async def test_job_reports_billing_status(
         ("requested", NOT_ELIGIBLE),
         ("approved", NOT_ELIGIBLE),
         ("invoiced", NOT_ELIGIBLE),
+        ("no_charge", NOT_ELIGIBLE),
     ],
 )
 async def test_create_request_by_billing_status(
@@ -56,6 +57,7 @@ async def test_create_request_by_billing_status(
         ("requested", NOT_ELIGIBLE),
         ("approved", (201, None)),
         ("invoiced", NOT_ELIGIBLE),
+        ("no_charge", NOT_ELIGIBLE),
     ],
 )
 async def test_link_invoice_by_billing_status(
@@ -134,7 +136,7 @@ async def test_delete_job_by_billing_status(
     assert get_outcome(response) == expected
 
 
-@pytest.mark.parametrize("status", ["eligible", "requested", "approved"])
+@pytest.mark.parametrize("status", ["eligible", "requested"])
 async def test_reject_job_keeps_billing_status(
     billing_factory: BillingFactory, customer_client: AsyncClient, status: str
 ) -> None:
@@ -145,8 +147,8 @@ async def test_reject_job_keeps_billing_status(
     assert response.json()["billingStatus"] == status
 
 
-@pytest.mark.parametrize("state", ["pending", "accepted", "modified", "rejected", "cancelled"])
-async def test_request_keeps_job_versions(
+@pytest.mark.parametrize("state", ["pending", "rejected", "cancelled"])
+async def test_unapproved_request_keeps_job_versions(
     billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job], state: str
 ) -> None:
     await billing_factory.create_request(done_jobs, state)

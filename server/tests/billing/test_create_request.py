@@ -19,7 +19,7 @@ from tests.billing.factories import create_many_done_jobs
 from tests.jobs.factories import create_done_job, create_job
 from tests.support.assertions import assert_error, assert_invalid_field
 from tests.support.database import dump_all_rows
-from tests.support.factories import create_invite, create_membership, create_project, create_user
+from tests.support.factories import create_membership, create_project, create_user
 
 
 @pytest.mark.usefixtures("customer")
@@ -71,6 +71,7 @@ async def test_create_request_skips_missing_amounts_in_sum(
 
     assert request["requestedAmount"] == "320.00"
     assert [line["amount"] for line in request["lines"]] == [None, "320.00"]
+    assert request["total"]["missingAmountCount"] == 1
 
 
 @pytest.mark.usefixtures("customer")
@@ -115,17 +116,6 @@ async def test_create_request_returns_409_for_job_of_other_project(
     response = await post_request(provider_client, project, [other_job])
 
     assert_error(response, 409, "job_not_eligible")
-
-
-@pytest.mark.usefixtures("removed_customer")
-async def test_create_request_returns_409_without_customer(
-    session: AsyncSession, provider_client: AsyncClient, project: Project, done_jobs: list[Job]
-) -> None:
-    await create_invite(session, project, "invited@example.com")
-
-    response = await post_request(provider_client, project, done_jobs)
-
-    assert_error(response, 409, "no_active_member")
 
 
 async def test_create_request_accepts_customer_with_notifications_disabled(

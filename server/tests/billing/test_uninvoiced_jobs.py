@@ -22,7 +22,7 @@ async def fetch_uninvoiced_jobs(client: AsyncClient, project: Project) -> list[J
 async def test_uninvoiced_jobs_lists_done_uninvoiced_jobs_latest_first(
     billing_factory: BillingFactory, provider_client: AsyncClient, project: Project
 ) -> None:
-    for status in ["not_done", "eligible", "requested", "approved", "invoiced"]:
+    for status in ["not_done", "eligible", "requested", "approved", "invoiced", "no_charge"]:
         await billing_factory.create_job(status)
 
     jobs = await fetch_uninvoiced_jobs(provider_client, project)
@@ -40,7 +40,10 @@ async def test_uninvoiced_job_has_checklist_fields(
         "title": "Kitchen pendant lights",
         "amount": "320.00",
         "doneAt": "2025-06-20T12:00:00Z",
+        "version": 1,
+        "priceItems": [],
         "acceptance": "pending",
+        "lastBillingAnswer": None,
         "billingStatus": "requested",
         "billingRequestId": pending_request["id"],
     }
@@ -83,3 +86,30 @@ async def test_uninvoiced_jobs_is_not_paged(
     await create_many_done_jobs(session, project, MAX_PAGE_SIZE + 1)
 
     assert len(await fetch_uninvoiced_jobs(provider_client, project)) == MAX_PAGE_SIZE + 1
+
+
+@pytest.mark.parametrize(
+    ("request_states", "expected"),
+    [
+        (["modified"], "deferred"),
+        (["rejected"], "rejected"),
+        (["cancelled"], None),
+        (["rejected", "modified"], "deferred"),
+        (["rejected", "cancelled"], "rejected"),
+        (["rejected", "accepted"], None),
+    ],
+)
+async def test_uninvoiced_job_has_outcome_of_latest_answered_request(
+    billing_factory: BillingFactory,
+    provider_client: AsyncClient,
+    project: Project,
+    done_jobs: list[Job],
+    request_states: list[str],
+    expected: str | None,
+) -> None:
+    for state in request_states:
+        await billing_factory.create_request(done_jobs, state)
+
+    jobs = await fetch_uninvoiced_jobs(provider_client, project)
+
+    assert jobs[-1]["lastBillingAnswer"] == expected

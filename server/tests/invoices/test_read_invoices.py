@@ -120,3 +120,50 @@ async def test_provider_account_deletion_removes_requests_and_invoices(
 
     assert await count_rows(session, BillingRequest) == 0
     assert await count_rows(session, Invoice) == 0
+
+
+async def test_invoice_names_its_provider(provider: User, invoice: Json) -> None:
+    assert invoice["owner"] == {"id": str(provider.id), "displayName": provider.display_name}
+
+
+@pytest.mark.parametrize(
+    ("params", "expected_count"),
+    [
+        ({"year": 2025}, 1),
+        ({"year": 2024}, 0),
+        ({"year": 2025, "externalNumber": " ft-1 "}, 1),
+        ({"year": 2025, "externalNumber": "FT-10"}, 0),
+    ],
+)
+async def test_list_invoices_filters_by_year_and_number(
+    billing_factory: BillingFactory,
+    provider_client: AsyncClient,
+    done_jobs: list[Job],
+    params: Json,
+    expected_count: int,
+) -> None:
+    await billing_factory.create_invoice(done_jobs, externalNumber="FT-1", invoiceDate="2025-01-01")
+
+    assert len(await list_invoices(provider_client, **params)) == expected_count
+
+
+async def test_last_linked_invoice_ignores_invoice_dates(
+    billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job]
+) -> None:
+    await billing_factory.create_invoice(
+        done_jobs[:1], externalNumber="41", invoiceDate="2025-12-01"
+    )
+    await billing_factory.create_invoice(
+        done_jobs[1:], externalNumber="42", invoiceDate="2025-06-01"
+    )
+
+    response = await provider_client.get("/invoices/last-linked")
+
+    assert response.json() == {"externalNumber": "42", "invoiceDate": "2025-06-01"}
+
+
+@pytest.mark.usefixtures("invoice")
+async def test_last_linked_invoice_ignores_received_invoices(customer_client: AsyncClient) -> None:
+    response = await customer_client.get("/invoices/last-linked")
+
+    assert response.json() == {"externalNumber": None, "invoiceDate": None}

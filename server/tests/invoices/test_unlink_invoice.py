@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 from httpx import AsyncClient
 
@@ -6,6 +8,7 @@ from app.models.project import Project
 from tests.billing.calls import (
     fetch_billing_statuses,
     fetch_job,
+    fetch_notification_kinds,
     fetch_request,
     list_job_ids,
     post_invoice,
@@ -46,7 +49,7 @@ async def test_unlink_restores_request(
 
     await provider_client.delete(f"/invoices/{invoice['id']}")
 
-    assert await fetch_request(provider_client, request) == request
+    assert await fetch_request(provider_client, request) == request | {"lines": ANY}
 
 
 async def test_unlink_does_not_hold_omitted_jobs_again(
@@ -58,8 +61,9 @@ async def test_unlink_does_not_hold_omitted_jobs_again(
 
     await provider_client.delete(f"/invoices/{invoice['id']}")
 
-    expected_request = request | {"heldJobIds": list_job_ids(done_jobs[:1])}
-    assert await fetch_request(provider_client, request) == expected_request
+    request = await fetch_request(provider_client, request)
+    assert request["heldJobIds"] == list_job_ids(done_jobs[:1])
+    assert request["total"] == {"jobCount": 1, "amount": "320.00", "missingAmountCount": 0}
     statuses = await fetch_billing_statuses(provider_client, done_jobs)
     assert statuses == ["approved", "eligible", "requested"]
 
@@ -110,3 +114,16 @@ async def test_unlink_returns_403_for_customer(
     response = await customer_client.delete(f"/invoices/{invoice['id']}")
 
     assert_error(response, 403, "forbidden")
+
+
+async def test_unlink_notifies_customers(
+    billing_factory: BillingFactory,
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    done_jobs: list[Job],
+) -> None:
+    invoice = await billing_factory.create_invoice(done_jobs)
+
+    await provider_client.delete(f"/invoices/{invoice['id']}")
+
+    assert await fetch_notification_kinds(customer_client) == ["invoice_unlinked"]
