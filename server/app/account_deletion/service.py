@@ -25,8 +25,9 @@ async def delete_account(session: AsyncSession, user: User) -> None:
         await publish_change(session, project_id)
     await publish_session_end(session, user.id)
 
-    await session.exec(delete(SessionToken).where(col(SessionToken.user_id) == user.id))
+    # The code goes first: this waits for a sign-in that uses it, whose token is then deleted too.
     await session.exec(delete(SignInCode).where(col(SignInCode.email) == user.email))
+    await session.exec(delete(SessionToken).where(col(SessionToken.user_id) == user.id))
     # Unique, and refused as input because .invalid is a reserved domain.
     erased_email = f"{user.id}@deleted.invalid"
     await _end_memberships(session, user, erased_email)

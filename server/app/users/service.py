@@ -3,6 +3,7 @@
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.accounts import find_user_by_email, lock_user
+from app.core.database import acquire_advisory_lock
 from app.core.language import Language
 from app.events.publishing import publish_change
 from app.models.user import User
@@ -15,6 +16,8 @@ SHARED_PROFILE_FIELDS = {"display_name", "phone_number"}
 
 async def get_or_create_user(session: AsyncSession, email: str, language: Language) -> User:
     """Return the account of `email`. `language` applies only to a new account."""
+    # A sign-in and an invite's page can create the same account concurrently.
+    await acquire_advisory_lock(session, f"account {email}")
     user = await find_user_by_email(session, email)
     if user is not None:
         return user
