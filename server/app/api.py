@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from starlette.types import Lifespan
 
 from app.account_deletion.router import router as account_deletion_router
+from app.approval_records.router import router as approval_records_router
 from app.attachments.router import router as attachments_router
 from app.billing.router import router as billing_router
 from app.comments.router import router as comments_router
@@ -33,6 +34,7 @@ ROUTERS = (
     attachments_router,
     notifications_router,
     billing_router,
+    approval_records_router,
     invoices_router,
     members_router,
     users_router,
