@@ -1,20 +1,10 @@
-const path = require("node:path");
+const { expo: sharedConfig } = require("../app.json");
+const { version } = require("../package.json");
 
-const { getConfig } = require("expo/config");
-
-const { exp: releaseConfig } = getConfig(path.dirname(__dirname), { skipPlugins: true });
-const { name, slug, scheme, version, orientation, userInterfaceStyle, backgroundColor } =
-  releaseConfig;
-
-// Icons, permissions and plugins apply only to a native build, so they are left out.
+// Icons, permissions, plugins and the build's settings apply only to a native build.
 module.exports = {
-  name,
-  slug,
-  scheme,
+  ...sharedConfig,
   version,
-  orientation,
-  userInterfaceStyle,
-  backgroundColor,
-  platforms: [...releaseConfig.platforms, "web"],
+  platforms: ["ios", "android", "web"],
   web: { bundler: "metro", output: "single" },
 };

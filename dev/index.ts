@@ -12,8 +12,10 @@ import { emulatePhoneInputs } from "./preview/emulatePhoneInputs";
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? "8000";
 
 function buildDevConfig(hostname: string): AppConfig {
+  const apiUrl = `http://${hostname}:${API_PORT}`;
   return {
-    apiUrl: `http://${hostname}:${API_PORT}`,
+    apiUrl,
+    publicUrl: apiUrl,
     privacyPolicyUrl: "https://example.com/privacy",
     supportEmail: "support@example.com",
   };

@@ -25,6 +25,10 @@ const downloadFileSharer: FileSharer = {
   },
 };
 
+async function openTab(url: string): Promise<void> {
+  window.open(url, "_blank", "noopener");
+}
+
 /** Stand-ins for the services that a browser lacks. */
 export function createPreviewServices(config: AppConfig): AppServices {
   return {
@@ -34,7 +38,7 @@ export function createPreviewServices(config: AppConfig): AppServices {
     crashReporter: { reportError: console.error },
     fileSharer: downloadFileSharer,
     textSharer: { shareText: async (text) => console.info(`shareText: ${text}`) },
-    urlOpener: { openUrl: async (url) => window.open(url, "_blank", "noopener") },
+    urlOpener: { openUrl: openTab, openInBrowser: openTab },
     systemSettings: { openAppSettings: async () => console.info("openAppSettings was called") },
     ...createPreviewMediaServices(),
     ...createPreviewNotificationServices(config.apiUrl),

@@ -39,6 +39,7 @@ class FakeConnectivityMonitor implements ConnectivityMonitor {
 export function createFakeServices() {
   return {
     apiUrl: API_URL,
+    publicUrl: "https://benestare.example.com",
     privacyPolicyUrl: "https://example.com/privacy",
     supportEmail: "support@example.com",
     tokenStore: new InMemoryTokenStore(),
@@ -46,7 +47,10 @@ export function createFakeServices() {
     crashReporter: { reportError: jest.fn() },
     fileSharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
     textSharer: { shareText: jest.fn().mockResolvedValue(undefined) },
-    urlOpener: { openUrl: jest.fn().mockResolvedValue(undefined) },
+    urlOpener: {
+      openUrl: jest.fn().mockResolvedValue(undefined),
+      openInBrowser: jest.fn().mockResolvedValue(undefined),
+    },
     systemSettings: { openAppSettings: jest.fn().mockResolvedValue(undefined) },
     ...createFakeMediaServices(),
     ...createFakeNotificationServices(),

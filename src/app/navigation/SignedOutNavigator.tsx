@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { useDeletedAccountCleanup } from "@/features/auth/accountDeletion";
+import { hasUnexpiredCode } from "@/features/auth/pendingCodeStore";
 import { SignInScreen } from "@/features/auth/screens/SignInScreen";
 import { VerifyCodeScreen } from "@/features/auth/screens/VerifyCodeScreen";
 import type { AuthStackParamList } from "@/shared/navigation/routes";
@@ -10,11 +11,17 @@ import { navigationTheme } from "@/shared/theme";
 
 const Stack = createNativeStackNavigator<AuthStackParamList>();
 
-export function SignedOutNavigator(): ReactElement {
-  useDeletedAccountCleanup();
+const CODE_SCREEN_STATE = { routes: [{ name: "SignIn" }, { name: "VerifyCode" }] };
+
+export function SignedOutNavigator(): ReactElement | null {
+  const isRemovingAccountData = useDeletedAccountCleanup();
+  if (isRemovingAccountData) return null;
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={hasUnexpiredCode() ? CODE_SCREEN_STATE : undefined}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />

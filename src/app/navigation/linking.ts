@@ -22,7 +22,8 @@ function subscribeToUrls(listener: (url: string) => void): () => void {
 }
 
 export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ["benestare://"],
+  // The system delivers only the https links that app.config.ts declares.
+  prefixes: ["benestare://", "https://*"],
   getInitialURL: consumeLatestUrl,
   subscribe: subscribeToUrls,
   config: {
@@ -36,9 +37,12 @@ export const linking: LinkingOptions<RootStackParamList> = {
       JobEditor: "projects/:projectId/job-editor/:jobId?",
       InvoicingChecklist: "projects/:projectId/checklist",
       ProjectInvoices: "projects/:projectId/invoices",
-      JobDetail: "jobs/:jobId",
+      JobDetail: { path: "jobs/:jobId", alias: ["portal/jobs/:jobId"] },
       JobList: `job-list/:kind(${JOB_LIST_KINDS.join("|")})`,
-      BillingRequest: "billing-requests/:billingRequestId",
+      BillingRequest: {
+        path: "billing-requests/:billingRequestId",
+        alias: ["portal/billing-requests/:billingRequestId"],
+      },
       InvoiceDetail: "invoices/:invoiceId",
     },
   },

@@ -1,5 +1,3 @@
-// The response to DELETE /me can be lost, or aborted because the server closes the WebSocket first.
-// So the request is recorded, and the end of the session confirms the deletion.
 import { useEffect } from "react";
 import { z } from "zod";
 
@@ -9,21 +7,50 @@ import { endSession } from "@/shared/session/sessionStore";
 import { createPersistedUserStore } from "@/shared/session/userStores";
 import { showToast } from "@/shared/ui";
 
-export const useAccountDeletionStore = createPersistedUserStore({
+/**
+ * "sent": DELETE /me is running or has succeeded. The server closes the WebSocket before it
+ * responds, so the end of the session confirms the deletion.
+ * "unknown": the call got no response, and the session can since have ended for another reason.
+ */
+type DeletionStatus = "none" | "sent" | "unknown";
+
+const versionOneSchema = z.object({ isRequested: z.boolean() });
+
+const useDeletionStore = createPersistedUserStore<{ status: DeletionStatus }>({
   name: "accountDeletion",
-  version: 1,
-  schema: z.object({ isRequested: z.boolean() }),
-  initialState: { isRequested: false },
+  version: 2,
+  // A stored "sent" means that the app ended during the call.
+  schema: z.object({ status: z.enum(["none", "unknown"]).catch("unknown") }),
+  initialState: { status: "none" },
+  migrate: (storedState) => ({
+    status: versionOneSchema.safeParse(storedState).data?.isRequested ? "unknown" : "none",
+  }),
 });
 
-/** For the signed-out screens. Removes the data of a deleted account from this phone. */
-export function useDeletedAccountCleanup(): void {
+export function getDeletionStatus(): DeletionStatus {
+  return useDeletionStore.getState().status;
+}
+
+export function setDeletionStatus(status: DeletionStatus): void {
+  useDeletionStore.setState({ status });
+}
+
+/** For the signed-out screens. Returns true while it removes a deleted account from this phone. */
+export function useDeletedAccountCleanup(): boolean {
   const services = useServices();
+  const status = useDeletionStore((state) => state.status);
 
   useEffect(() => {
-    if (!useAccountDeletionStore.getState().isRequested) return;
-    endSession(services)
-      .then(() => showToast({ message: i18n.t("settings.deletion.done") }))
-      .catch(services.crashReporter.reportError);
-  }, [services]);
+    if (status === "sent") {
+      endSession(services)
+        .then(() => showToast({ message: i18n.t("settings.deletion.done") }))
+        .catch(services.crashReporter.reportError);
+    }
+    if (status === "unknown") {
+      setDeletionStatus("none");
+      showToast({ message: i18n.t("settings.deletion.unconfirmed") });
+    }
+  }, [services, status]);
+
+  return status === "sent";
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 
 const extraSchema = z.object({
   apiUrl: z.url(),
+  publicUrl: z.url(),
   privacyPolicyUrl: z.url(),
   supportEmail: z.email(),
   sentryDsn: z.url().optional(),

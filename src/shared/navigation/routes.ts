@@ -21,7 +21,7 @@ export type JobListKind = (typeof JOB_LIST_KINDS)[number];
 
 export type AuthStackParamList = {
   SignIn: undefined;
-  VerifyCode: { email: string };
+  VerifyCode: undefined;
 };
 
 export type TabParamList = {

@@ -35,6 +35,8 @@ export interface TextSharer {
 export interface UrlOpener {
   /** Opens an https:, mailto: or tel: URL outside the app. Rejects if no app handles it. */
   openUrl: (url: string) => Promise<unknown>;
+  /** For an https: URL that `openUrl` would hand back to this app. */
+  openInBrowser: (url: string) => Promise<unknown>;
 }
 
 export interface SystemSettings {
@@ -45,6 +47,8 @@ export interface SystemSettings {
 /** Everything that an entry point hands to the app. */
 export interface AppServices extends MediaServices, NotificationServices {
   apiUrl: string;
+  /** The address of the pages that emails link to. */
+  publicUrl: string;
   privacyPolicyUrl: string;
   supportEmail: string;
   tokenStore: TokenStore;

@@ -12,17 +12,16 @@ import type { UserRead, UserUpdate } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import { setCurrentUser } from "@/shared/session/sessionStore";
 
-import { useAccountDeletionStore } from "../accountDeletion";
+import { getDeletionStatus, setDeletionStatus } from "../accountDeletion";
 
 /** Copies each fetched or saved profile into the session, which stores it for the next start. */
 export function useCurrentUserSync(): void {
   const api = useApiClient();
-  const queryClient = useQueryClient();
 
   async function fetchCurrentUser(): Promise<UserRead> {
     const fetchedUser = await unwrapResponse(api.GET("/me"));
-    // The account exists, so a deletion request that is no longer running has failed.
-    if (queryClient.isMutating() === 0) useAccountDeletionStore.setState({ isRequested: false });
+    // The account exists, so a deletion whose outcome was unknown has failed.
+    if (getDeletionStatus() === "unknown") setDeletionStatus("none");
     return fetchedUser;
   }
 

@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
+import { hasErrorCode } from "@/shared/api/ApiError";
 import { unwrapResponse } from "@/shared/api/client";
 import type { SessionCreate, SessionRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
@@ -7,12 +8,15 @@ import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useServices } from "@/shared/services/useServices";
 import { startSession } from "@/shared/session/sessionStore";
 
+import { clearPendingCode, recordFailedAttempt, recordSentCode } from "../pendingCodeStore";
+
 /** Emails a sign-in code. The form shows `validation_failed` under its email field. */
 export function useSendCodeMutation(): UseMutationResult<void, Error, string> {
   const api = useApiClient();
   const language = useLanguage();
   return useMutation({
     mutationFn: (email) => unwrapResponse(api.POST("/auth/code", { body: { email, language } })),
+    onSuccess: (_response, email) => recordSentCode(email),
     meta: { handledErrorCodes: ["validation_failed"] },
   });
 }
@@ -23,7 +27,10 @@ export function useVerifyCodeMutation(): UseMutationResult<SessionRead, Error, S
   const services = useServices();
   return useMutation({
     mutationFn: (body) => unwrapResponse(api.POST("/auth/verify", { body })),
-    onSuccess: ({ token, user }) => startSession(services, token, user),
+    onSuccess: ({ token, user }) => startSession(services, token, user).then(clearPendingCode),
+    onError: (error) => {
+      if (hasErrorCode(error, "invalid_code")) recordFailedAttempt();
+    },
     meta: { handledErrorCodes: ["invalid_code"] },
   });
 }

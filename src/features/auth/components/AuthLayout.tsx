@@ -8,11 +8,21 @@ interface AuthLayoutProps {
   title: string;
   subtitle: string;
   email?: string;
+  /** A second card, above the main one. */
+  notice?: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The logo and heading above one card, shared by the screens before Home. */
-export function AuthLayout({ title, subtitle, email, children }: AuthLayoutProps): ReactElement {
+export function AuthLayout({
+  title,
+  subtitle,
+  email,
+  notice,
+  footer,
+  children,
+}: AuthLayoutProps): ReactElement {
   return (
     <Screen>
       <View style={styles.topSpacer} />
@@ -30,8 +40,10 @@ export function AuthLayout({ title, subtitle, email, children }: AuthLayoutProps
           </AppText>
         )}
       </View>
+      {notice}
       <ContentCard style={styles.card}>{children}</ContentCard>
       <View style={styles.bottomSpacer} />
+      {footer}
     </Screen>
   );
 }

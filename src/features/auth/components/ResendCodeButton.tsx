@@ -1,11 +1,14 @@
+import { differenceInSeconds } from "date-fns";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { hasErrorCode } from "@/shared/api/ApiError";
 import { AppText, showToast, TextButton } from "@/shared/ui";
 
 import { useSendCodeMutation } from "../api/signIn";
+import { useIsCodeVoid, usePendingCodeStore } from "../pendingCodeStore";
 
-const RESEND_DELAY_MS = 30_000;
+const RESEND_DELAY_SECONDS = 30;
 
 interface ResendCodeButtonProps {
   email: string;
@@ -16,24 +19,27 @@ interface ResendCodeButtonProps {
 export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation();
   const sendCodeMutation = useSendCodeMutation();
-  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_MS / 1000);
-  const isCountingDown = remainingSeconds > 0;
+  const sentAt = usePendingCodeStore((state) => state.sentAt);
+  const isCodeVoid = useIsCodeVoid();
+  const [currentTime, setCurrentTime] = useState(Date.now);
+  const elapsedSeconds = Math.max(0, differenceInSeconds(currentTime, sentAt));
+  const remainingSeconds = RESEND_DELAY_SECONDS - elapsedSeconds;
+  const isCountingDown = remainingSeconds > 0 && !isCodeVoid;
 
   useEffect(() => {
     if (!isCountingDown) return undefined;
     // Timers pause while the user is in the mail app, so each tick reads the clock.
-    const deadline = Date.now() + RESEND_DELAY_MS;
-    const timer = setInterval(
-      () => setRemainingSeconds(Math.round((deadline - Date.now()) / 1000)),
-      1000,
-    );
+    const timer = setInterval(() => setCurrentTime(Date.now()), 1000);
     return () => clearInterval(timer);
   }, [isCountingDown]);
 
   function handleSent(): void {
-    setRemainingSeconds(RESEND_DELAY_MS / 1000);
     showToast({ message: t("auth.codeSentAgain") });
     onSent();
+  }
+
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, "validation_failed")) showToast({ message: t("auth.addressRefused") });
   }
 
   if (isCountingDown) {
@@ -47,7 +53,9 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
       requiresConnection
       label={t("auth.sendAgain")}
       loading={sendCodeMutation.isPending}
-      onPress={() => sendCodeMutation.mutate(email, { onSuccess: handleSent })}
+      onPress={() =>
+        sendCodeMutation.mutate(email, { onSuccess: handleSent, onError: handleError })
+      }
     />
   );
 }

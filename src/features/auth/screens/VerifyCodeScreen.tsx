@@ -13,16 +13,17 @@ import { useVerifyCodeMutation } from "../api/signIn";
 import { AuthLayout } from "../components/AuthLayout";
 import { CodeInput } from "../components/CodeInput";
 import { ResendCodeButton } from "../components/ResendCodeButton";
+import { useIsCodeVoid, usePendingCodeStore } from "../pendingCodeStore";
 
-export function VerifyCodeScreen({
-  navigation,
-  route,
-}: AuthScreenProps<"VerifyCode">): ReactElement {
-  const { email } = route.params;
+export function VerifyCodeScreen({ navigation }: AuthScreenProps<"VerifyCode">): ReactElement {
   const { t } = useTranslation();
   const verifyCodeMutation = useVerifyCodeMutation();
+  // A sign-in as another user clears the store before this screen unmounts.
+  const [email] = useState(usePendingCodeStore.getState().email);
+  const isCodeVoid = useIsCodeVoid();
   const [code, setCode] = useState("");
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const visibleError = isCodeVoid ? t("auth.codeVoid") : errorMessage;
 
   function submitCode(submittedCode: string): void {
     if (verifyCodeMutation.isPending) return;
@@ -49,9 +50,9 @@ export function VerifyCodeScreen({
 
   return (
     <AuthLayout title={t("auth.checkEmail")} subtitle={t("auth.codeSentTo")} email={email}>
-      <CodeInput value={code} invalid={errorMessage !== null} onChange={handleCodeChange} />
-      {errorMessage !== null && (
-        <InlineNotice tone="error" icon="error-outline" message={errorMessage} />
+      <CodeInput value={code} invalid={visibleError !== null} onChange={handleCodeChange} />
+      {visibleError !== null && (
+        <InlineNotice tone="error" icon="error-outline" message={visibleError} />
       )}
       <AppButton
         requiresConnection

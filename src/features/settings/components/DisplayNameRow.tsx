@@ -1,18 +1,25 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useUpdateUserMutation } from "@/features/auth/api/currentUser";
 import { DisplayNameField } from "@/features/auth/components/DisplayNameField";
-import { useDisplayNameForm } from "@/features/auth/useDisplayNameForm";
+import { buildDisplayNameSchema } from "@/features/auth/displayNameSchema";
 import { useCurrentUser } from "@/shared/session/useSession";
-import { AppButton, BottomSheet, ConnectionHint, ListRow, showToast, TonalIcon } from "@/shared/ui";
+import { FormSheet, ListRow, showToast, TonalIcon, useSheetForm } from "@/shared/ui";
 
 export function DisplayNameRow(): ReactElement {
   const { t } = useTranslation();
   const { displayName } = useCurrentUser();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { formik, isSaving } = useDisplayNameForm(displayName, () => {
-    setIsSheetOpen(false);
-    showToast({ message: t("settings.displayNameSaved") });
+  const updateUserMutation = useUpdateUserMutation();
+  const form = useSheetForm(isSheetOpen, {
+    initialValues: { displayName },
+    schema: buildDisplayNameSchema(t),
+    onSubmit: async (fields) => {
+      await updateUserMutation.mutateAsync(fields);
+      setIsSheetOpen(false);
+      showToast({ message: t("settings.displayNameSaved") });
+    },
   });
 
   return (
@@ -25,25 +32,16 @@ export function DisplayNameRow(): ReactElement {
         leading={<TonalIcon icon="edit" tone="neutral" />}
         onPress={() => setIsSheetOpen(true)}
       />
-      <BottomSheet
+      <FormSheet
         visible={isSheetOpen}
         title={t("settings.changeName")}
         subtitle={t("settings.displayNameExplanation")}
         onClose={() => setIsSheetOpen(false)}
-        footer={
-          <>
-            <AppButton
-              requiresConnection
-              label={t("common.save")}
-              loading={isSaving}
-              onPress={formik.submitForm}
-            />
-            <ConnectionHint />
-          </>
-        }
+        form={form}
+        submitLabel={t("common.save")}
       >
-        <DisplayNameField formik={formik} />
-      </BottomSheet>
+        <DisplayNameField onSubmit={form.submitForm} />
+      </FormSheet>
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useProfileStore } from "@/shared/session/sessionStore";
 import { createDeferred } from "@test/createDeferred";
 import { buildUser } from "@test/factories";
 import { createFakeServices } from "@test/fakes/createFakeServices";
+import { fillField, pressButton } from "@test/interactions";
 import { renderApp, restartApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -49,6 +50,14 @@ it("shows the app's version", async () => {
   expect(await screen.findByText("Benestare 1.2.3")).toBeOnTheScreen();
 });
 
+it("writes to the support address", async () => {
+  const { urlOpener } = await renderApp({ path: "/settings" });
+
+  await pressButton("Contact support");
+
+  expect(urlOpener.openUrl).toHaveBeenCalledWith("mailto:support@example.com");
+});
+
 describe("display name", () => {
   async function submitDisplayName(displayName: string) {
     await userEvent.press(await screen.findByRole("button", { name: /^Display name/ }));
@@ -72,6 +81,17 @@ describe("display name", () => {
     await submitDisplayName("a".repeat(61));
 
     expect(await screen.findByText("Use at most 60 characters.")).toBeOnTheScreen();
+  });
+
+  it("is the stored one again after an abandoned edit", async () => {
+    await renderApp({ path: "/settings" });
+    await pressButton(/^Display name/);
+    await fillField("Display name", "Ferri Imp");
+    await pressButton("Close");
+
+    await pressButton(/^Display name/);
+
+    expect(screen.getByLabelText("Display name")).toHaveDisplayValue("Marco Ferri");
   });
 
   it("stays in the form after a server error", async () => {

@@ -12,6 +12,7 @@ import { LanguageRow } from "../components/LanguageRow";
 import { NotificationsRow } from "../components/NotificationsRow";
 import { ProfileCard } from "../components/ProfileCard";
 import { SignOutRow } from "../components/SignOutRow";
+import { SupportCard } from "../components/SupportCard";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactElement {
         </AppText>
       )}
       <NotificationPermissionNotice />
+      <SupportCard />
       <CardList>
         <SignOutRow />
         <DeleteAccountRow />

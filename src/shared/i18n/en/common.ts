@@ -10,6 +10,8 @@ export const common = {
   noAmount: "No amount",
   beforeVat: "Before VAT",
   openSettings: "Open Settings",
+  privacyPolicy: "Privacy policy",
+  support: "Contact support",
   backToHome: "Back to Home",
   jobCount_one: "{{count}} job",
   jobCount_other: "{{count}} jobs",

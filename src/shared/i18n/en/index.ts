@@ -9,6 +9,7 @@ import { invoices } from "./invoices";
 import { jobs } from "./jobs";
 import { members } from "./members";
 import { notifications } from "./notifications";
+import { portal } from "./portal";
 import { projects } from "./projects";
 import { settings } from "./settings";
 import { ui } from "./ui";
@@ -26,6 +27,7 @@ export const en = {
   jobs,
   members,
   notifications,
+  portal,
   projects,
   settings,
   tabs,

@@ -37,6 +37,7 @@ export const settings = {
     profileDetail: "With every comment, like, photo and video that you added",
     countsFailed: "We couldn’t check what will be deleted.",
     confirm: "Delete my account",
+    unconfirmed: "You’re signed out, but we couldn’t confirm the deletion. Sign in to check.",
     done: "Your account was deleted.",
   },
 };

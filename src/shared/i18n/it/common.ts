@@ -12,6 +12,8 @@ export const common: typeof english.common = {
   noAmount: "Senza importo",
   beforeVat: "IVA esclusa",
   openSettings: "Apri Impostazioni",
+  privacyPolicy: "Informativa privacy",
+  support: "Assistenza",
   backToHome: "Torna alla Home",
   jobCount_one: "{{count}} lavoro",
   jobCount_other: "{{count}} lavori",

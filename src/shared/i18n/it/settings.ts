@@ -40,6 +40,8 @@ export const settings: typeof english = {
     profileDetail: "Con commenti, “Mi piace”, foto e video",
     countsFailed: "Non riusciamo a verificare cosa verrà eliminato.",
     confirm: "Elimina il mio account",
+    unconfirmed:
+      "La sessione è chiusa, ma l’eliminazione non è confermata. Accedi per controllare.",
     done: "Il tuo account è stato eliminato.",
   },
 };

@@ -1,13 +1,16 @@
+import { NavigationRouteContext } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "@/shared/api/ApiError";
 import { getErrorMessage } from "@/shared/api/getErrorMessage";
+import { findPortalPath } from "@/shared/navigation/portalLinks";
 import { useRootNavigation } from "@/shared/navigation/routes";
 
 import { EmptyState } from "./EmptyState";
 import { ErrorState } from "./ErrorState";
+import { PortalLinkFallback } from "./PortalLinkFallback";
 
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, "error" | "isPaused"> & { refetch: () => Promise<unknown> };
@@ -24,6 +27,7 @@ export function QueryFallback({
 }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const portalPath = findPortalPath(use(NavigationRouteContext)?.path);
   const homeAction = {
     label: t("common.backToHome"),
     variant: "tonal",
@@ -41,6 +45,9 @@ export function QueryFallback({
         action={homeAction}
       />
     );
+  }
+  if (hasErrorCode(query.error, "not_found") && portalPath) {
+    return <PortalLinkFallback portalPath={portalPath} homeAction={homeAction} />;
   }
   if (hasErrorCode(query.error, "not_found")) {
     return (

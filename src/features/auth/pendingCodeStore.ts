@@ -1,0 +1,45 @@
+import { minutesToMilliseconds } from "date-fns";
+import { z } from "zod";
+
+import { CODE_TTL_MINUTES, MAX_FAILED_CODE_ATTEMPTS } from "@/shared/api/limits.generated";
+import { createPersistedUserStore } from "@/shared/session/userStores";
+
+const NO_PENDING_CODE = { email: "", sentAt: 0, failedAttemptCount: 0 };
+
+/** The latest sign-in code's metadata. The system may end the app while the user reads the email. */
+export const usePendingCodeStore = createPersistedUserStore({
+  name: "pendingCode",
+  version: 1,
+  schema: z.object({ email: z.string(), sentAt: z.number(), failedAttemptCount: z.number() }),
+  initialState: NO_PENDING_CODE,
+});
+
+export function recordSentCode(email: string): void {
+  usePendingCodeStore.setState({ email, sentAt: Date.now(), failedAttemptCount: 0 });
+}
+
+/** For a code that the user already holds. What is known about a code for `email` is kept. */
+export function selectCodeEmail(email: string): void {
+  usePendingCodeStore.setState((state) =>
+    state.email === email ? state : { ...NO_PENDING_CODE, email },
+  );
+}
+
+export function recordFailedAttempt(): void {
+  usePendingCodeStore.setState((state) => ({ failedAttemptCount: state.failedAttemptCount + 1 }));
+}
+
+export function clearPendingCode(): void {
+  usePendingCodeStore.setState(NO_PENDING_CODE);
+}
+
+export function hasUnexpiredCode(): boolean {
+  return (
+    Date.now() - usePendingCodeStore.getState().sentAt < minutesToMilliseconds(CODE_TTL_MINUTES)
+  );
+}
+
+/** Whether the server has voided the code, after which it refuses the correct digits too. */
+export function useIsCodeVoid(): boolean {
+  return usePendingCodeStore((state) => state.failedAttemptCount >= MAX_FAILED_CODE_ATTEMPTS);
+}

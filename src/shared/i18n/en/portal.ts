@@ -1,0 +1,9 @@
+export const portal = {
+  openInBrowser: "Open in browser",
+  signedOutTitle: "Here from an email?",
+  signedOutMessage: "Open that page without signing in, or sign in below to see it in the app.",
+  notFoundTitle: "Not in this account",
+  notFoundMessage:
+    "You’re signed in as {{email}}. If the link was sent to another address, it opens in your browser.",
+  noBrowser: "We couldn’t open a browser on this phone.",
+};
