@@ -46,6 +46,20 @@ export async function firePushMessage(services: FakeServices, message: PushMessa
   await act(async () => services.pushGateway.fireMessage(message));
 }
 
+export function fireProjectChange(
+  services: FakeServices,
+  projectId: string,
+  jobId: string | null = null,
+) {
+  return firePushMessage(services, {
+    type: "change",
+    projectId,
+    jobId,
+    subject: "other",
+    commentId: null,
+  });
+}
+
 export async function setAppState(status: AppStateStatus) {
   AppState.currentState = status;
   const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;

@@ -6,6 +6,7 @@ import { timeoutManager } from "@tanstack/react-query";
 import { cleanup, configure } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
+import { setServerReachable } from "@/shared/api/useIsServerReachable";
 import { i18n } from "@/shared/i18n/i18n";
 import { closeSession } from "@/shared/session/sessionStore";
 import { clearUserStores } from "@/shared/session/userStores";
@@ -51,6 +52,7 @@ afterEach(async () => {
   cleanup();
   closeSession();
   dismissToast();
+  setServerReachable(true);
   await clearUserStores();
   await AsyncStorage.clear();
   await i18n.changeLanguage("en");

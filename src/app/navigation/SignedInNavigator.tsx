@@ -6,7 +6,6 @@ import { Portal } from "react-native-paper";
 import { useCurrentUserSync } from "@/features/auth/api/currentUser";
 import { BillingRequestScreen } from "@/features/billing/screens/BillingRequestScreen";
 import { InvoicingChecklistScreen } from "@/features/billing/screens/InvoicingChecklistScreen";
-import { OfflineQueueProcessor } from "@/features/comments/components/OfflineQueueProcessor";
 import { InvoiceDetailScreen } from "@/features/invoices/screens/InvoiceDetailScreen";
 import { ProjectInvoicesScreen } from "@/features/invoices/screens/ProjectInvoicesScreen";
 import { JobDetailScreen } from "@/features/jobs/screens/JobDetailScreen";
@@ -15,6 +14,7 @@ import { JobListScreen } from "@/features/jobs/screens/JobListScreen";
 import { ProjectFeedScreen } from "@/features/jobs/screens/ProjectFeedScreen";
 import { MembersScreen } from "@/features/members/screens/MembersScreen";
 import { NotificationHost } from "@/features/notifications/components/NotificationHost";
+import { OutboxScreen } from "@/features/outbox/screens/OutboxScreen";
 import type { RootStackParamList } from "@/shared/navigation/routes";
 import { navigationTheme } from "@/shared/theme";
 
@@ -50,9 +50,9 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="BillingRequest" component={BillingRequestScreen} />
           <Stack.Screen name="ProjectInvoices" component={ProjectInvoicesScreen} />
           <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+          <Stack.Screen name="Outbox" component={OutboxScreen} />
         </Stack.Navigator>
       </Portal.Host>
-      <OfflineQueueProcessor />
       {isNavigationReady && <NotificationHost />}
     </NavigationContainer>
   );

@@ -44,6 +44,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
         alias: ["portal/billing-requests/:billingRequestId"],
       },
       InvoiceDetail: "invoices/:invoiceId",
+      Outbox: "not-sent",
     },
   },
 };

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { FailedCommentCards } from "@/features/comments/components/FailedCommentCards";
 import { RoleSwitch } from "@/features/projects/components/RoleSwitch";
 import { countWaitingItems } from "@/features/projects/projectCounts";
 import type { ProjectRead } from "@/shared/api/schema.generated";
@@ -49,7 +48,6 @@ export function CustomerHome({
       ListHeaderComponent={
         <View style={styles.header}>
           <RoleSwitch getBadgeCount={countWaitingItems} />
-          <FailedCommentCards />
           <WaitingItems projects={projects} />
           <SectionHeader title={t("projects.title")} />
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { FailedCommentCards } from "@/features/comments/components/FailedCommentCards";
+import { usePrefetchTodoJobs } from "@/features/jobs/api/jobQueries";
 import { RoleSwitch } from "@/features/projects/components/RoleSwitch";
 import { countWaitingItems } from "@/features/projects/projectCounts";
 import type { ProjectRead } from "@/shared/api/schema.generated";
@@ -27,6 +27,7 @@ export function ProviderHome({
 }: ProviderHomeProps): ReactElement {
   const { t } = useTranslation();
   const { email } = useCurrentUser();
+  usePrefetchTodoJobs();
 
   return (
     <ProjectList
@@ -35,7 +36,6 @@ export function ProviderHome({
       ListHeaderComponent={
         <View style={styles.header}>
           <RoleSwitch getBadgeCount={countWaitingItems} />
-          <FailedCommentCards />
           <TotalsTiles />
           {projects.length > 0 && (
             <>

@@ -5,9 +5,9 @@ import { useBillingRequestsQuery } from "@/features/billing/api/billingQueries";
 import { PendingRequestCard } from "@/features/billing/components/PendingRequestCard";
 import { useJobsQuery } from "@/features/jobs/api/jobQueries";
 import { JobRow } from "@/features/jobs/components/JobRow";
+import { AWAITING_ANSWER_FILTERS } from "@/features/jobs/jobFilters";
 import { countJobsToAccept, countWaitingItems } from "@/features/projects/projectCounts";
-import type { JobRead, ProjectRead } from "@/shared/api/schema.generated";
-import { useFormatters } from "@/shared/i18n/useFormatters";
+import type { ProjectRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { CardList, ErrorState, ListRow, ListSkeleton, SectionHeader, TonalIcon } from "@/shared/ui";
 
@@ -20,10 +20,9 @@ const MAX_JOB_ROW_COUNT = 3;
 
 export function WaitingItems({ projects }: WaitingItemsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
   const navigation = useRootNavigation();
   const requestsQuery = useBillingRequestsQuery({ role: "customer", state: ["pending"] });
-  const jobsQuery = useJobsQuery({ role: "customer", acceptance: "pending", invoiced: false });
+  const jobsQuery = useJobsQuery(AWAITING_ANSWER_FILTERS);
 
   const jobCount = countJobsToAccept(projects);
   const waitingCount = countWaitingItems(projects);
@@ -31,11 +30,6 @@ export function WaitingItems({ projects }: WaitingItemsProps): ReactElement {
   function refetchItems(): void {
     void requestsQuery.refetch();
     void jobsQuery.refetch();
-  }
-
-  function formatJobSubtitle({ amount }: JobRead): string {
-    const label = t("home.waiting.jobToAccept");
-    return amount === null ? label : `${label} · ${formatAmount(amount)}`;
   }
 
   if (waitingCount === 0) {
@@ -62,7 +56,7 @@ export function WaitingItems({ projects }: WaitingItemsProps): ReactElement {
       {jobsQuery.data.length > 0 && (
         <CardList>
           {jobsQuery.data.slice(0, MAX_JOB_ROW_COUNT).map((job) => (
-            <JobRow key={job.id} job={job} subtitle={formatJobSubtitle(job)} />
+            <JobRow key={job.id} job={job} variant="waiting" />
           ))}
           {jobCount > MAX_JOB_ROW_COUNT && (
             <ListRow

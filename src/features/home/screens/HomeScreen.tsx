@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useTotalsQuery } from "@/features/jobs/api/useTotalsQuery";
 import { useStartOfToday } from "@/features/jobs/useStartOfToday";
+import { UnsentItemsBanner } from "@/features/outbox/components/UnsentItemsBanner";
 import { useProjectsQuery } from "@/features/projects/api/projectQueries";
 import { CreateProjectSheet } from "@/features/projects/components/CreateProjectSheet";
 import { hasRole, useActiveRole } from "@/features/projects/useActiveRole";
@@ -48,7 +49,7 @@ export function HomeScreen(): ReactElement {
 
   if (!projectsQuery.data) {
     return (
-      <Screen header={header}>
+      <Screen header={header} banner={<UnsentItemsBanner />}>
         <QueryFallback query={projectsQuery} skeleton={<TotalsSkeleton />} />
       </Screen>
     );
@@ -62,7 +63,11 @@ export function HomeScreen(): ReactElement {
   const { dataUpdatedAt } = role === "provider" ? totalsQuery : projectsQuery;
 
   return (
-    <Screen body="plain" header={header} lastUpdatedAt={dataUpdatedAt}>
+    <Screen
+      body="plain"
+      header={header}
+      banner={<UnsentItemsBanner lastUpdatedAt={dataUpdatedAt} />}
+    >
       {role === "provider" ? (
         <ProviderHome {...homeProps} />
       ) : (

@@ -9,6 +9,7 @@ import { invoices } from "./invoices";
 import { jobs } from "./jobs";
 import { members } from "./members";
 import { notifications } from "./notifications";
+import { outbox } from "./outbox";
 import { portal } from "./portal";
 import { projects } from "./projects";
 import { settings } from "./settings";
@@ -27,6 +28,7 @@ export const it = {
   jobs,
   members,
   notifications,
+  outbox,
   portal,
   projects,
   settings,
