@@ -1,39 +1,70 @@
 import { format } from "date-fns";
 
-import type { InvoiceJobRead } from "@/shared/api/schema.generated";
+import type { InvoiceJobRead, PriceItem } from "@/shared/api/schema.generated";
 import { i18n } from "@/shared/i18n/i18n";
 import type { Language } from "@/shared/i18n/language";
-import { sumAmounts, toCents } from "@/shared/utils/amounts";
+import { sumJobs, toAmount } from "@/shared/utils/amounts";
 import { parseDate } from "@/shared/utils/dates";
+import { getPriceItemCents } from "@/shared/utils/priceItems";
+import { isVatExempt } from "@/shared/utils/vat";
 
+import { describeMissingAmounts } from "./captions";
 import { convertToLatin1 } from "./latin1";
 
 /** A job of an invoice or of the checklist, or a line of a billing request. */
-export type InvoiceLine = Pick<InvoiceJobRead, "title" | "amount" | "doneAt">;
+export type InvoiceLine = Pick<InvoiceJobRead, "title" | "amount" | "doneAt" | "priceItems">;
 
 const DECIMAL_SEPARATORS: Record<Language, string> = { en: ".", it: "," };
 const FIELD_SEPARATOR = " - ";
+const PRICE_ITEM_INDENT = "  ";
 
 /** Has no thousands separator, which invoicing software could read as a decimal separator. */
-function formatPlainAmount(cents: number, language: Language): string {
-  const fraction = String(cents % 100).padStart(2, "0");
-  return `${Math.trunc(cents / 100)}${DECIMAL_SEPARATORS[language]}${fraction} EUR`;
+function formatPlainDecimal(decimal: string, language: Language): string {
+  return decimal.replace(".", DECIMAL_SEPARATORS[language]);
 }
 
-/** Returns one Latin-1 text line per job (title, completion date, amount), then the total. */
-export function formatInvoiceLines(lines: readonly InvoiceLine[], language: Language): string {
+function formatPlainAmount(amount: string, language: Language): string {
+  return `${formatPlainDecimal(amount, language)} EUR`;
+}
+
+function formatRow(...fields: (string | null)[]): string {
+  return convertToLatin1(fields.filter((field) => field !== null).join(FIELD_SEPARATOR));
+}
+
+/** "  Labour: 6.5 x 45.00 EUR = 292.50 EUR" */
+function formatPriceItemRow(item: PriceItem, language: Language): string {
+  const quantity = formatPlainDecimal(String(Number(item.quantity)), language);
+  const unitPrice = formatPlainAmount(item.unitPrice, language);
+  const amount = formatPlainAmount(toAmount(getPriceItemCents(item)), language);
+  return (
+    PRICE_ITEM_INDENT + formatRow(`${item.description}: ${quantity} x ${unitPrice} = ${amount}`)
+  );
+}
+
+/**
+ * Returns Latin-1 text: a row per job (title, completion date, amount) with its price items below
+ * it, then the total.
+ */
+export function formatInvoiceLines(
+  lines: readonly InvoiceLine[],
+  vatRate: string | null,
+  language: Language,
+): string {
   const t = i18n.getFixedT(language);
-  const { totalCents, missingAmountCount } = sumAmounts(lines);
+  const total = sumJobs(lines);
 
-  const jobRows = lines.map(({ title, doneAt, amount }) => [
-    title,
-    format(parseDate(doneAt), "dd/MM/yyyy"),
-    amount === null ? t("common.noAmount") : formatPlainAmount(toCents(amount), language),
+  const jobRows = lines.flatMap(({ title, doneAt, amount, priceItems }) => [
+    formatRow(
+      title,
+      format(parseDate(doneAt), "dd/MM/yyyy"),
+      amount === null ? t("common.noAmount") : formatPlainAmount(amount, language),
+    ),
+    ...priceItems.map((item) => formatPriceItemRow(item, language)),
   ]);
-  const totalRow = [t("invoices.copy.total"), formatPlainAmount(totalCents, language)];
-  if (missingAmountCount > 0) {
-    totalRow.push(t("invoices.withoutAmount", { count: missingAmountCount }));
-  }
-
-  return [...jobRows, totalRow].map((row) => convertToLatin1(row.join(FIELD_SEPARATOR))).join("\n");
+  const totalRow = formatRow(
+    t(isVatExempt(vatRate) ? "invoices.detail.total" : "invoices.copy.total"),
+    formatPlainAmount(total.amount, language),
+    describeMissingAmounts(t, total),
+  );
+  return [...jobRows, totalRow].join("\n");
 }

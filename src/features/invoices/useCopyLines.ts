@@ -7,12 +7,14 @@ import { showToast } from "@/shared/ui";
 import { formatInvoiceLines, type InvoiceLine } from "./invoiceLines";
 
 /** Returns a function that puts jobs on the clipboard for the invoicing software. */
-export function useCopyLines(): (lines: readonly InvoiceLine[]) => Promise<void> {
+export function useCopyLines(
+  vatRate: string | null,
+): (lines: readonly InvoiceLine[]) => Promise<void> {
   const { t } = useTranslation();
   const language = useLanguage();
 
   return async (lines) => {
-    await setStringAsync(formatInvoiceLines(lines, language));
+    await setStringAsync(formatInvoiceLines(lines, vatRate, language));
     showToast({ message: t("invoices.copy.done", { count: lines.length }) });
   };
 }

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/r
 import { type ApiClient, unwrapResponse } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
 import type { InvoiceCreate, InvoiceRead, InvoiceUpdate } from "@/shared/api/schema.generated";
+import { sendDeletion } from "@/shared/api/sendDeletion";
 import { useApiClient } from "@/shared/api/useApiClient";
 
 function updateInvoice(
@@ -43,7 +44,12 @@ export function useLinkInvoiceMutation(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => linkInvoice(api, projectId, body),
-    onSuccess: (invoice) => queryClient.setQueryData(queryKeys.invoice(invoice.id), invoice),
+    onSuccess: (invoice) => {
+      const { externalNumber, invoiceDate } = invoice;
+      queryClient.setQueryData(queryKeys.invoice(invoice.id), invoice);
+      // The next form must not offer this number again while the query refetches.
+      queryClient.setQueryData(queryKeys.lastLinkedInvoice(), { externalNumber, invoiceDate });
+    },
     meta: { handledErrorCodes: ["duplicate_invoice_number"] },
   });
 }
@@ -64,7 +70,7 @@ export function useUnlinkInvoiceMutation(): UseMutationResult<void, Error, strin
   const api = useApiClient();
   return useMutation({
     mutationFn: (invoiceId) =>
-      unwrapResponse(
+      sendDeletion(() =>
         api.DELETE("/invoices/{invoice_id}", { params: { path: { invoice_id: invoiceId } } }),
       ),
   });

@@ -1,41 +1,67 @@
 import {
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/shared/api/client";
 import { findListedItem } from "@/shared/api/findListedItem";
-import { cursorPagination, flattenPages } from "@/shared/api/pagination";
+import { flattenPages } from "@/shared/api/pagination";
 import { type InvoiceFilters, queryKeys } from "@/shared/api/queryKeys";
-import type { InvoiceRead } from "@/shared/api/schema.generated";
+import type {
+  InvoiceMonthRead,
+  InvoiceRead,
+  LastLinkedInvoiceRead,
+  Role,
+} from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
+import { usePagedQuery } from "@/shared/api/usePagedQuery";
+import { useScreenQuery } from "@/shared/api/useScreenQuery";
 
-export function useInvoicesQuery(filters: InvoiceFilters): UseInfiniteQueryResult<InvoiceRead[]> {
+/** Selects the user's projects in one role, or one of them. */
+export interface ProjectScope {
+  role: Role;
+  projectId?: string;
+}
+
+export function useInvoicesQuery(
+  filters: InvoiceFilters,
+  { enabled = true } = {},
+): UseInfiniteQueryResult<InvoiceRead[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
-    ...cursorPagination,
+  return usePagedQuery({
     queryKey: queryKeys.invoices(filters),
-    queryFn: ({ pageParam }) =>
-      unwrapResponse(
-        api.GET("/invoices", { params: { query: { ...filters, cursor: pageParam } } }),
-      ),
-    select: flattenPages,
+    fetchPage: (paging) =>
+      unwrapResponse(api.GET("/invoices", { params: { query: { ...filters, ...paging } } })),
+    select: flattenPages<InvoiceRead>,
+    enabled,
   });
 }
 
-/** Returns the number of the user's latest invoice in any project, since they share one sequence. */
-export function useLastInvoiceNumber(): string | undefined {
-  return useInvoicesQuery({ role: "provider" }).data?.[0]?.externalNumber;
+/** The months that have an invoice, newest first. */
+export function useInvoiceMonthsQuery(scope: ProjectScope): UseQueryResult<InvoiceMonthRead[]> {
+  const api = useApiClient();
+  return useScreenQuery({
+    queryKey: queryKeys.invoiceMonths(scope),
+    queryFn: () =>
+      unwrapResponse(api.GET("/invoices/monthly-totals", { params: { query: scope } })),
+  });
+}
+
+/** The invoice that the user linked last in any project, since they share one sequence. */
+export function useLastLinkedInvoiceQuery(): UseQueryResult<LastLinkedInvoiceRead> {
+  const api = useApiClient();
+  return useScreenQuery({
+    queryKey: queryKeys.lastLinkedInvoice(),
+    queryFn: () => unwrapResponse(api.GET("/invoices/last-linked")),
+  });
 }
 
 /** Shows the invoice from a cached list until its own response arrives. */
 export function useInvoiceQuery(invoiceId: string): UseQueryResult<InvoiceRead> {
   const api = useApiClient();
   const queryClient = useQueryClient();
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.invoice(invoiceId),
     queryFn: () =>
       unwrapResponse(

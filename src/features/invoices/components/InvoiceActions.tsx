@@ -11,7 +11,7 @@ import {
   showToast,
 } from "@/shared/ui";
 
-import { CorrectInvoiceSheet } from "./CorrectInvoiceSheet";
+import { CorrectInvoiceSheet } from "./form/CorrectInvoiceSheet";
 import { useUnlinkInvoiceMutation } from "../api/invoiceMutations";
 
 interface InvoiceActionsProps {

@@ -5,6 +5,7 @@ import { Divider } from "react-native-paper";
 
 import type { InvoiceRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { spacing } from "@/shared/theme";
 import {
@@ -17,8 +18,10 @@ import {
   TextButton,
   TonalIcon,
 } from "@/shared/ui";
-import { sumAmounts } from "@/shared/utils/amounts";
+import { sumJobs } from "@/shared/utils/amounts";
 
+import { describeMissingAmounts, joinCaptionParts } from "../captions";
+import { formatTotal } from "../totalText";
 import { useCopyLines } from "../useCopyLines";
 
 interface InvoiceSummaryProps {
@@ -29,7 +32,7 @@ interface InvoiceSummaryProps {
 export function InvoiceSummary({ invoice }: InvoiceSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const copyLines = useCopyLines();
+  const copyLines = useCopyLines(invoice.vatRate);
   const { billingRequestId, jobs, note } = invoice;
 
   return (
@@ -71,8 +74,9 @@ export function InvoiceSummary({ invoice }: InvoiceSummaryProps): ReactElement {
 
 function InvoiceTotalCard({ invoice }: InvoiceSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount, formatDate } = useFormatters();
-  const { missingAmountCount } = sumAmounts(invoice.jobs);
+  const { formatDate } = useFormatters();
+  const { figureText, vatCaption } = formatTotal(invoice.totalAmount, invoice, useLanguage());
+  const providerName = invoice.role === "customer" ? invoice.owner.displayName : null;
 
   return (
     <ContentCard>
@@ -82,18 +86,17 @@ function InvoiceTotalCard({ invoice }: InvoiceSummaryProps): ReactElement {
           <AppText selectable variant="title">
             {invoice.externalNumber}
           </AppText>
-          <AppText variant="caption">{formatDate(invoice.invoiceDate)}</AppText>
+          <AppText variant="caption">
+            {joinCaptionParts(providerName, formatDate(invoice.invoiceDate))}
+          </AppText>
         </View>
       </View>
       <Divider bold />
-      <SplitRow end={<AppText variant="figure">{formatAmount(invoice.totalAmount)}</AppText>}>
+      <SplitRow end={<AppText variant="figure">{figureText}</AppText>}>
         <AppText variant="bodyStrong">{t("invoices.detail.total")}</AppText>
-        <AppText variant="caption">{t("common.beforeVat")}</AppText>
-        {missingAmountCount > 0 && (
-          <AppText variant="caption">
-            {t("invoices.withoutAmount", { count: missingAmountCount })}
-          </AppText>
-        )}
+        <AppText variant="caption">
+          {joinCaptionParts(vatCaption, describeMissingAmounts(t, sumJobs(invoice.jobs)))}
+        </AppText>
       </SplitRow>
     </ContentCard>
   );

@@ -1,9 +1,19 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { addDays } from "date-fns";
 import { setStringAsync } from "expo-clipboard";
+import { HttpResponse } from "msw";
 
 import type { InvoiceRead, InvoiceUpdate } from "@/shared/api/schema.generated";
-import { buildInvoice } from "@test/factories";
+import { toCalendarDate } from "@/shared/utils/dates";
+import { buildInvoice, buildNotification, buildProject } from "@test/factories";
 import { fillField, pressButton } from "@test/interactions";
+import { mockProjects } from "@test/mockProjects";
+import {
+  firePushMessage,
+  mockNotifications,
+  recordReadCalls,
+  renderRegisteredApp,
+} from "@test/notifications";
 import { renderApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -20,7 +30,7 @@ async function renderInvoice(fields: Partial<InvoiceRead> = {}) {
       return response(200).json(Object.assign(invoice, update));
     }),
   );
-  const services = await renderApp({ path: `/invoices/${invoice.id}` });
+  const services = await renderRegisteredApp({ path: `/invoices/${invoice.id}` });
   await screen.findByText(invoice.externalNumber);
   return { invoice, updates, services };
 }
@@ -44,6 +54,7 @@ it("says how many jobs in the total have no amount", async () => {
     id: "job-1",
     title: "Earth wiring check",
     amount: null,
+    priceItems: [],
     doneAt: "2027-01-04T09:00:00Z",
   };
 
@@ -77,6 +88,83 @@ it("corrects the number and keeps the calendar date", async () => {
   await screen.findByText("Invoice corrected");
   expect(updates).toEqual([{ externalNumber: "2027/010", invoiceDate: "2027-01-01", note: null }]);
   expect(await screen.findByText("2027/010")).toBeOnTheScreen();
+});
+
+it("discards an abandoned correction", async () => {
+  const { updates } = await renderInvoice({ externalNumber: "2027/003" });
+  await pressButton("Correct");
+  await fillField("Invoice number", "2027/00");
+  await pressButton("Close");
+
+  await correctField("Note, only for you (optional)", "Paid");
+
+  await screen.findByText("Invoice corrected");
+  expect(updates).toMatchObject([{ externalNumber: "2027/003", note: "Paid" }]);
+});
+
+it("warns about a future date", async () => {
+  await renderInvoice({ invoiceDate: toCalendarDate(addDays(new Date(), 1)) });
+
+  await pressButton("Correct");
+
+  expect(await screen.findByText("This date is in the future.")).toBeOnTheScreen();
+});
+
+it("marks the invoice's notification read", async () => {
+  const invoiceId = buildInvoice().id;
+  mockNotifications([buildNotification({ invoiceId })]);
+  const readCalls = recordReadCalls();
+
+  await renderInvoice({ id: invoiceId, role: "customer" });
+
+  await waitFor(() => expect(readCalls).toMatchObject([{ invoiceId }]));
+});
+
+it("names the provider to a customer", async () => {
+  await renderInvoice({ role: "customer" });
+
+  expect(screen.getByText("Marco Ferri · 4 Jan 2027")).toBeOnTheScreen();
+});
+
+it("confirms an unlinking whose response was lost", async () => {
+  server.use(
+    http.delete(
+      "/invoices/{invoice_id}",
+      ({ response }) => response.untyped(HttpResponse.error()),
+      { once: true },
+    ),
+    http.delete("/invoices/{invoice_id}", () => buildErrorResponse(404, "not_found")),
+  );
+  await renderInvoice();
+  await pressButton("Unlink");
+
+  await pressButton("Unlink invoice");
+
+  expect(await screen.findByText("Invoice 2027/001 unlinked")).toBeOnTheScreen();
+});
+
+describe("when an open invoice disappears", () => {
+  const project = buildProject({ role: "customer" });
+
+  it.each([
+    ["This invoice was unlinked", [project]],
+    ["This invoice’s project was deleted", []],
+  ])("says %j", async (expectedTitle, remainingProjects) => {
+    mockProjects(project);
+    const { services } = await renderInvoice({ role: "customer", projectId: project.id });
+    mockProjects(...remainingProjects);
+    server.use(http.get("/invoices/{invoice_id}", () => buildErrorResponse(404, "not_found")));
+
+    await firePushMessage(services, {
+      type: "change",
+      projectId: project.id,
+      jobId: null,
+      subject: "other",
+      commentId: null,
+    });
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
 });
 
 it("clears an emptied note with null", async () => {
@@ -117,7 +205,7 @@ it("needs a connection to correct or unlink", async () => {
 });
 
 it.each([
-  [404, "not_found", "This invoice was unlinked"],
+  [404, "not_found", "This invoice is no longer available"],
   [403, "membership_removed", "No longer a member"],
 ] as const)("explains a %i %s", async (status, code, expectedTitle) => {
   server.use(http.get("/invoices/{invoice_id}", () => buildErrorResponse(status, code)));

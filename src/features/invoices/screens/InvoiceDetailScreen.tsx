@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useMarkNotificationsRead } from "@/features/notifications/api/useMarkNotificationsRead";
 import type { RootScreenProps } from "@/shared/navigation/routes";
 import {
   CardListItem,
@@ -11,31 +11,33 @@ import {
   QueryFallback,
   Screen,
   useListContentStyle,
+  VirtualList,
 } from "@/shared/ui";
 
 import { useInvoiceQuery } from "../api/invoiceQueries";
 import { InvoiceActions } from "../components/InvoiceActions";
 import { InvoiceJobRow } from "../components/InvoiceJobRow";
 import { InvoiceSummary } from "../components/InvoiceSummary";
+import { useInvoiceNotFoundTitle } from "../useInvoiceNotFoundTitle";
 
 export function InvoiceDetailScreen({
   route,
   navigation,
 }: RootScreenProps<"InvoiceDetail">): ReactElement {
+  const { invoiceId } = route.params;
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
-  const query = useInvoiceQuery(route.params.invoiceId);
+  const query = useInvoiceQuery(invoiceId);
   const invoice = query.data;
+  const notFoundTitle = useInvoiceNotFoundTitle(invoiceId, invoice);
+  useMarkNotificationsRead({ invoiceId });
+
   const header = <HeaderCard title={t("invoices.detail.title")} subtitle={invoice?.projectName} />;
 
   if (!invoice) {
     return (
       <Screen header={header}>
-        <QueryFallback
-          query={query}
-          skeleton={<CardSkeleton />}
-          notFoundTitle={t("invoices.detail.notFoundTitle")}
-        />
+        <QueryFallback query={query} skeleton={<CardSkeleton />} notFoundTitle={notFoundTitle} />
       </Screen>
     );
   }
@@ -51,7 +53,7 @@ export function InvoiceDetailScreen({
         )
       }
     >
-      <FlashList
+      <VirtualList
         data={invoice.jobs}
         keyExtractor={(job) => job.id}
         ListHeaderComponent={<InvoiceSummary invoice={invoice} />}

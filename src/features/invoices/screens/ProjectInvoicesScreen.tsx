@@ -5,8 +5,8 @@ import { useProjectQuery } from "@/features/projects/api/projectQueries";
 import type { RootScreenProps } from "@/shared/navigation/routes";
 import { CardSkeleton, HeaderCard, QueryFallback, Screen } from "@/shared/ui";
 
-import { ExportInvoicesButton } from "../components/ExportInvoicesButton";
-import { InvoiceList } from "../components/InvoiceList";
+import { ExportInvoicesButton } from "../components/list/ExportInvoicesButton";
+import { InvoiceList } from "../components/list/InvoiceList";
 
 export function ProjectInvoicesScreen({
   route,
@@ -25,7 +25,7 @@ export function ProjectInvoicesScreen({
     );
   }
 
-  const isProvider = project.role === "provider";
+  const scope = { projectId, role: project.role };
   const chooseJobsAction = {
     label: t("invoices.chooseJobs"),
     onPress: () => navigation.navigate("InvoicingChecklist", { projectId }),
@@ -37,14 +37,14 @@ export function ProjectInvoicesScreen({
         <HeaderCard
           title={t("invoices.title")}
           subtitle={project.name}
-          actions={isProvider && <ExportInvoicesButton projectId={projectId} />}
+          actions={<ExportInvoicesButton scope={scope} />}
         />
       }
       body="plain"
     >
       <InvoiceList
-        filters={{ projectId, role: project.role }}
-        emptyAction={isProvider ? chooseJobsAction : undefined}
+        scope={scope}
+        emptyAction={project.role === "provider" ? chooseJobsAction : undefined}
       />
     </Screen>
   );

@@ -4,8 +4,19 @@ export const invoices = {
   chooseJobs: "Choose jobs to invoice",
   withoutAmount: "{{count}} without an amount",
   outdatedJobs: { message: "A job has just changed. Check the total again.", action: "Review" },
+  vat: {
+    exempt: "No VAT due",
+    netCaption: "Before VAT · {{amount}} with VAT",
+    grossCaption: "{{amount}} + {{rate}} VAT",
+  },
+  year: {
+    label: "Year",
+    total: "Invoiced",
+    totalBeforeVat: "Invoiced, before VAT",
+    chartLabel: "Invoiced by month. {{amounts}}",
+  },
   list: {
-    cardLabel: "Invoice {{number}}, {{projectName}}, {{date}}, {{amount}}",
+    cardLabel: "Invoice {{title}}, {{projectName}}, {{date}}, {{amount}}",
     moreJobs_one: "and {{count}} more job",
     moreJobs_other: "and {{count}} more jobs",
     emptyTitle: "No invoices yet",
@@ -19,6 +30,10 @@ export const invoices = {
     number: "Invoice number",
     numberRequired: "Enter the invoice number.",
     lastNumber: "Last linked: {{number}}",
+    useNumber: "Use {{number}}",
+    numberInOtherProject: "You already used {{number}} in {{year}}, for {{projectName}}.",
+    futureDate: "This date is in the future.",
+    impossibleYear: "Choose a date from {{minYear}} to {{maxYear}}.",
     date: "Invoice date",
     note: "Note, only for you (optional)",
     notePlaceholder: "For example: due in 30 days",
@@ -32,7 +47,11 @@ export const invoices = {
   },
   detail: {
     title: "Invoice",
-    notFoundTitle: "This invoice was unlinked",
+    notFoundTitles: {
+      unlinked: "This invoice was unlinked",
+      projectDeleted: "This invoice’s project was deleted",
+      unknown: "This invoice is no longer available",
+    },
     total: "Total",
     note: "Note, only for you",
     request: "Invoicing request",
@@ -67,6 +86,8 @@ export const invoices = {
     thisYear: "This year",
     lastYear: "Last year",
     allYears: "All years",
+    empty: "There are no invoices to export.",
+    emptyYear: "There are no invoices from {{year}} to export.",
     fileName: "invoices",
   },
 };

@@ -9,8 +9,19 @@ export const invoices: typeof english = {
     message: "Un lavoro è appena cambiato. Ricontrolla il totale.",
     action: "Rivedi",
   },
+  vat: {
+    exempt: "IVA non dovuta",
+    netCaption: "IVA esclusa · {{amount}} con IVA",
+    grossCaption: "{{amount}} + IVA {{rate}}",
+  },
+  year: {
+    label: "Anno",
+    total: "Fatturato",
+    totalBeforeVat: "Fatturato, IVA esclusa",
+    chartLabel: "Fatturato per mese. {{amounts}}",
+  },
   list: {
-    cardLabel: "Fattura {{number}}, {{projectName}}, {{date}}, {{amount}}",
+    cardLabel: "Fattura {{title}}, {{projectName}}, {{date}}, {{amount}}",
     moreJobs_one: "e un altro lavoro",
     moreJobs_other: "e altri {{count}} lavori",
     emptyTitle: "Ancora nessuna fattura",
@@ -23,6 +34,10 @@ export const invoices: typeof english = {
     number: "Numero fattura",
     numberRequired: "Scrivi il numero della fattura.",
     lastNumber: "Ultima collegata: {{number}}",
+    useNumber: "Usa {{number}}",
+    numberInOtherProject: "Hai già usato il numero {{number}} nel {{year}}, per {{projectName}}.",
+    futureDate: "Questa data è nel futuro.",
+    impossibleYear: "Scegli una data dal {{minYear}} al {{maxYear}}.",
     date: "Data fattura",
     note: "Nota, solo per te (facoltativa)",
     notePlaceholder: "Ad esempio: scade a 30 giorni",
@@ -36,7 +51,11 @@ export const invoices: typeof english = {
   },
   detail: {
     title: "Fattura",
-    notFoundTitle: "La fattura è stata scollegata",
+    notFoundTitles: {
+      unlinked: "La fattura è stata scollegata",
+      projectDeleted: "Il progetto di questa fattura è stato eliminato",
+      unknown: "Questa fattura non è più disponibile",
+    },
     total: "Totale",
     note: "Nota, solo per te",
     request: "Richiesta di fatturazione",
@@ -72,6 +91,8 @@ export const invoices: typeof english = {
     thisYear: "Quest’anno",
     lastYear: "L’anno scorso",
     allYears: "Tutti gli anni",
+    empty: "Non ci sono fatture da esportare.",
+    emptyYear: "Non ci sono fatture del {{year}} da esportare.",
     fileName: "fatture",
   },
 };

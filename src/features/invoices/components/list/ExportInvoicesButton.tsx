@@ -1,20 +1,33 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useApiClient } from "@/shared/api/useApiClient";
 import { ActionSheet, IconButton, type IconName, type SheetAction } from "@/shared/ui";
 
-import { useExportInvoicesMutation } from "../api/useExportInvoicesMutation";
+import { getDeviceTimeZone } from "../../api/downloadFile";
+import type { ProjectScope } from "../../api/invoiceQueries";
+import { useShareCsvMutation } from "../../api/useShareCsvMutation";
 
 interface ExportInvoicesButtonProps {
-  /** By default the invoices of all the user's own projects are exported. */
-  projectId?: string;
+  scope: ProjectScope;
 }
 
-export function ExportInvoicesButton({ projectId }: ExportInvoicesButtonProps): ReactElement {
+export function ExportInvoicesButton({ scope }: ExportInvoicesButtonProps): ReactElement {
   const { t } = useTranslation();
-  const exportMutation = useExportInvoicesMutation();
+  const api = useApiClient();
+  const shareMutation = useShareCsvMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const currentYear = new Date().getFullYear();
+
+  function exportInvoices(year?: number): void {
+    const query = { ...scope, year, timeZone: getDeviceTimeZone() };
+    const baseName = t("invoices.export.fileName");
+    shareMutation.mutate({
+      fetchFile: () => api.GET("/invoices/export", { params: { query }, parseAs: "arrayBuffer" }),
+      fileName: year ? `${baseName}-${year}.csv` : `${baseName}.csv`,
+      emptyMessage: year ? t("invoices.export.emptyYear", { year }) : t("invoices.export.empty"),
+    });
+  }
 
   function buildAction(label: string, icon: IconName, year?: number): SheetAction {
     return {
@@ -22,7 +35,7 @@ export function ExportInvoicesButton({ projectId }: ExportInvoicesButtonProps): 
       icon,
       description: year?.toString(),
       requiresConnection: true,
-      onPress: () => exportMutation.mutate({ projectId, year }),
+      onPress: () => exportInvoices(year),
     };
   }
 
@@ -31,7 +44,7 @@ export function ExportInvoicesButton({ projectId }: ExportInvoicesButtonProps): 
       <IconButton
         icon="file-download"
         label={t("invoices.export.title")}
-        loading={exportMutation.isPending}
+        loading={shareMutation.isPending}
         onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet

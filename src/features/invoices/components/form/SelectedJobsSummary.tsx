@@ -3,24 +3,26 @@ import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { InlineNotice, TextButton } from "@/shared/ui";
-import { sumAmounts } from "@/shared/utils/amounts";
+import { sumJobs } from "@/shared/utils/amounts";
 
-import { describeMissingAmounts, joinCaptionParts } from "../captions";
-import type { InvoiceLine } from "../invoiceLines";
-import { useCopyLines } from "../useCopyLines";
+import { describeMissingAmounts, joinCaptionParts } from "../../captions";
+import type { InvoiceLine } from "../../invoiceLines";
+import { useCopyLines } from "../../useCopyLines";
 
 interface SelectedJobsSummaryProps {
   jobs: readonly InvoiceLine[];
+  vatRate: string | null;
 }
 
-export function SelectedJobsSummary({ jobs }: SelectedJobsSummaryProps): ReactElement {
+export function SelectedJobsSummary({ jobs, vatRate }: SelectedJobsSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCents } = useFormatters();
-  const copyLines = useCopyLines();
+  const { formatAmount } = useFormatters();
+  const copyLines = useCopyLines(vatRate);
+  const total = sumJobs(jobs);
   const summary = joinCaptionParts(
     t("common.jobCount", { count: jobs.length }),
-    formatCents(sumAmounts(jobs).totalCents),
-    describeMissingAmounts(t, jobs),
+    formatAmount(total.amount),
+    describeMissingAmounts(t, total),
   );
 
   return (

@@ -1,43 +1,43 @@
-import { FormikProvider } from "formik";
-import type { ReactElement } from "react";
+import { useField } from "formik";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAX_LENGTHS } from "@/shared/api/limits.generated";
-import { DateField, FieldRow, FormField, FormikField } from "@/shared/ui";
+import { DateField, FieldRow, FormikField } from "@/shared/ui";
 
-import type { InvoiceForm } from "../useInvoiceForm";
+import { getMaxInvoiceYear } from "../../invoiceSchema";
 
 interface InvoiceFormFieldsProps {
-  form: InvoiceForm;
-  numberHint?: string;
+  /** Notices about the number and date, shown below them. */
+  children: ReactNode;
 }
 
-export function InvoiceFormFields({ form, numberHint }: InvoiceFormFieldsProps): ReactElement {
+export function InvoiceFormFields({ children }: InvoiceFormFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { formik, numberError } = form;
+  const [dateField, dateMeta, dateHelpers] = useField<string>("invoiceDate");
 
   return (
-    <FormikProvider value={formik}>
+    <>
       <FieldRow>
-        <FormField
+        <FormikField
+          name="externalNumber"
           label={t("invoices.form.number")}
-          value={formik.values.externalNumber}
-          hint={numberHint}
-          error={numberError}
           maxLength={MAX_LENGTHS.InvoiceCreate.externalNumber}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
-          onChangeText={(text) => void formik.setFieldValue("externalNumber", text)}
         />
         <DateField
           label={t("invoices.form.date")}
-          value={formik.values.invoiceDate}
-          onChange={(calendarDate) => void formik.setFieldValue("invoiceDate", calendarDate)}
+          value={dateField.value}
+          error={dateMeta.error}
+          maxDate={`${getMaxInvoiceYear()}-12-31`}
+          onChange={(calendarDate) => void dateHelpers.setValue(calendarDate)}
         />
       </FieldRow>
+      {children}
       <FormikField
         name="note"
         label={t("invoices.form.note")}
@@ -45,6 +45,6 @@ export function InvoiceFormFields({ form, numberHint }: InvoiceFormFieldsProps):
         maxLength={MAX_LENGTHS.InvoiceCreate.note}
         returnKeyType="done"
       />
-    </FormikProvider>
+    </>
   );
 }

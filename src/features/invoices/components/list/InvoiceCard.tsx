@@ -7,8 +7,9 @@ import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, TonalIcon } from "@/shared/ui";
+import { sumJobs } from "@/shared/utils/amounts";
 
-import { describeMissingAmounts, joinCaptionParts } from "../captions";
+import { describeMissingAmounts, joinCaptionParts } from "../../captions";
 
 interface InvoiceCardProps {
   invoice: InvoiceRead;
@@ -21,12 +22,16 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
   const { formatAmount, formatDate, formatDay } = useFormatters();
   const navigation = useRootNavigation();
   const totalAmount = formatAmount(invoice.totalAmount);
+  const title = joinCaptionParts(
+    invoice.externalNumber,
+    invoice.role === "customer" ? invoice.owner.displayName : null,
+  );
   const hiddenJobs = invoice.jobs.slice(MAX_VISIBLE_JOB_COUNT);
 
   return (
     <ContentCard
       aria-label={t("invoices.list.cardLabel", {
-        number: invoice.externalNumber,
+        title,
         projectName: invoice.projectName,
         date: formatDate(invoice.invoiceDate),
         amount: totalAmount,
@@ -37,8 +42,8 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
         <TonalIcon icon="receipt-long" tone="primary" />
         <View style={styles.fill}>
           <View style={styles.titleRow}>
-            <AppText variant="bodyBold" numberOfLines={2} style={styles.number}>
-              {invoice.externalNumber}
+            <AppText variant="bodyBold" numberOfLines={2} style={styles.title}>
+              {title}
             </AppText>
             <AppText variant="bodyBold">{totalAmount}</AppText>
           </View>
@@ -68,7 +73,7 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
           <AppText variant="caption">
             {joinCaptionParts(
               t("invoices.list.moreJobs", { count: hiddenJobs.length }),
-              describeMissingAmounts(t, hiddenJobs),
+              describeMissingAmounts(t, sumJobs(hiddenJobs)),
             )}
           </AppText>
         )}
@@ -85,7 +90,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.gap,
   },
-  number: { maxWidth: "100%" },
+  title: { maxWidth: "100%" },
   captionRow: { flexDirection: "row" },
   projectName: { flexShrink: 1 },
   date: { flexShrink: 0 },
