@@ -79,8 +79,8 @@ test("a rejected request shows its reason to the provider and frees its jobs", a
   const providerPage = await openApp(provider, `/billing-requests/${request.id}`);
   const customerPage = await openApp(customer, `/billing-requests/${request.id}`);
 
-  await customerPage.getByLabel("Reason (optional)").fill("Wait for the inspection");
   await tapButton(customerPage, "Reject");
+  await customerPage.getByLabel("Reason (optional)").fill("Wait for the inspection");
   await tapButton(customerPage, "Reject request");
 
   await expect(getVisibleText(providerPage, "Giulia Conti rejected the request")).toBeVisible();

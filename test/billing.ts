@@ -1,80 +1,21 @@
-import { randomUUID } from "node:crypto";
-
 import { screen, userEvent } from "@testing-library/react-native";
 
 import type {
   BillingRequestRead,
-  BillingRequestState,
   MemberRead,
   UninvoicedJobRead,
 } from "@/shared/api/schema.generated";
+import { sumAmounts } from "@/shared/utils/amounts";
 
-import {
-  buildBillingRequest,
-  buildMember,
-  buildPage,
-  buildProject,
-  buildUser,
-  CUSTOMER,
-  PROVIDER,
-} from "./factories";
+import { buildMember, buildPage, buildProject, buildUser, CUSTOMER, PROVIDER } from "./factories";
 import { mockProjects } from "./mockProjects";
 import { firePushMessage, renderRegisteredApp } from "./notifications";
 import { renderApp } from "./renderApp";
 import { buildErrorResponse, http, server } from "./server";
 
-const TIMESTAMP = "2027-01-04T09:00:00Z";
-
-const LINES = [
-  { title: "Kitchen pendant lights", amount: "320.00" },
-  { title: "Three worktop sockets", amount: "180.00" },
-  { title: "Video intercom", amount: "540.00" },
-].map((line) => ({ ...line, jobId: randomUUID(), doneAt: TIMESTAMP, thumbnailAttachmentId: null }));
-
-export const JOB_IDS = LINES.map((line) => line.jobId);
-
-const ANSWER = { answeredAt: TIMESTAMP, answeredBy: CUSTOMER };
-const FULL_APPROVAL = { ...ANSWER, approvedJobIds: JOB_IDS, approvedAmount: "1040.00" };
-
-const FIELDS_BY_STATE: Record<BillingRequestState, Partial<BillingRequestRead>> = {
-  pending: {},
-  accepted: FULL_APPROVAL,
-  modified: {
-    ...ANSWER,
-    approvedJobIds: JOB_IDS.slice(0, 2),
-    heldJobIds: JOB_IDS.slice(0, 2),
-    approvedAmount: "500.00",
-  },
-  rejected: { ...ANSWER, heldJobIds: [] },
-  cancelled: { cancelledAt: TIMESTAMP, heldJobIds: [] },
-  invoiced: { ...FULL_APPROVAL, invoiceId: randomUUID(), invoiceNumber: "2025/041" },
-};
-
-/** Builds a request for 1,040.00. A modified one leaves "Video intercom" for later. */
-export function buildThreeJobRequest(
-  state: BillingRequestState,
-  overrides: Partial<BillingRequestRead> = {},
-) {
-  return buildBillingRequest({
-    state,
-    lines: LINES,
-    requestedAmount: "1040.00",
-    ...FIELDS_BY_STATE[state],
-    ...overrides,
-  });
-}
-
-export function buildUninvoicedJob(overrides: Partial<UninvoicedJobRead> = {}): UninvoicedJobRead {
-  return {
-    id: randomUUID(),
-    title: "Replace the fuse box",
-    amount: "680.00",
-    doneAt: TIMESTAMP,
-    acceptance: "pending",
-    billingStatus: "eligible",
-    billingRequestId: null,
-    ...overrides,
-  };
+function omitLines(request: BillingRequestRead): BillingRequestRead {
+  const approvedJobIds = request.approvedJobIds && [];
+  return { ...request, lines: [], requestedJobIds: [], approvedJobIds, heldJobIds: [] };
 }
 
 /** Serves each of `requests` by its id, and in the lists whose filters it matches. */
@@ -85,7 +26,21 @@ export function mockRequests(...requests: BillingRequestRead[]) {
         .filter(({ role }) => role === query.get("role"))
         .filter(({ state }) => query.getAll("state").includes(state))
         .filter(({ projectId }) => !query.has("projectId") || projectId === query.get("projectId"));
-      return response(200).json(buildPage(items));
+      return response(200).json(
+        buildPage(query.get("includeLines") === "false" ? items.map(omitLines) : items),
+      );
+    }),
+    http.get("/billing-requests/waiting", ({ query, response }) => {
+      const items = requests.filter(
+        ({ role, state }) => role === query.get("role") && state === "pending",
+      );
+      return response(200).json({
+        requestCount: items.length,
+        projectCount: new Set(items.map(({ projectId }) => projectId)).size,
+        amount: sumAmounts(items.map(({ requestedAmount }) => requestedAmount)),
+        grossAmount: null,
+        oldestRequests: items.slice(0, 3).map(omitLines),
+      });
     }),
     http.get("/billing-requests/{request_id}", ({ params, response }) => {
       const request = requests.find(({ id }) => id === params.request_id);
@@ -103,7 +58,7 @@ export async function renderRequest(request: BillingRequestRead) {
     path: `/billing-requests/${request.id}`,
     user: buildUser(request.role === "customer" ? CUSTOMER : PROVIDER),
   });
-  await screen.findByText("Video intercom");
+  await screen.findByText(request.projectName);
   return services;
 }
 
@@ -136,12 +91,18 @@ export async function renderChecklist(
   /** Replaces the jobs on the server, and sends the change frame. */
   async function fireLiveUpdate(updatedJobs: UninvoicedJobRead[]) {
     mockUninvoicedJobs(updatedJobs);
-    await firePushMessage(services, { type: "change", projectId: project.id, jobId: null });
+    await firePushMessage(services, {
+      type: "change",
+      projectId: project.id,
+      jobId: null,
+      subject: "other",
+      commentId: null,
+    });
   }
 
   return { services, fireLiveUpdate };
 }
 
-export async function toggleJob(title: string) {
+export async function toggleRow(title: string) {
   await userEvent.press(await screen.findByRole("checkbox", { name: new RegExp(title) }));
 }

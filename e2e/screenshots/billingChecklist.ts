@@ -5,6 +5,7 @@ import {
   createJob,
   createProject,
 } from "../support/api";
+import { createDoneJob, rejectBillingRequest } from "../support/billing";
 import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
 import { tapButton, test } from "../support/fixtures";
@@ -14,17 +15,23 @@ import { API_URL } from "../support/ports";
 const JOB_COUNT_OVER_LIMIT = 510;
 
 test("checklist with every kind of job", async ({ openApp, provider, customer, project, t }) => {
-  const createDoneJob = (title: string, amount: string | null) =>
-    createJob(provider, project, { title, amount, status: "done" });
   await createBillingRequest(provider, project, [
-    await createDoneJob("Garage car charger", "890.00"),
+    await createDoneJob(provider, project, "Garage car charger", "890.00"),
   ]);
-  await answerJob(customer, await createDoneJob("Hallway dimmer", "75.00"), "reject");
-  await createDoneJob("Earth wiring check", null);
-  const [approvedJob] = await createDoneJobs(provider, project);
+  await answerJob(
+    customer,
+    await createDoneJob(provider, project, "Hallway dimmer", "75.00"),
+    "reject",
+  );
+  await createDoneJob(provider, project, "Earth wiring check", null);
+  const [approvedJob, deferredJob, unapprovedJob] = await createDoneJobs(provider, project);
+  await rejectBillingRequest(
+    customer,
+    await createBillingRequest(provider, project, [unapprovedJob]),
+  );
   await approveBillingRequest(
     customer,
-    await createBillingRequest(provider, project, [approvedJob]),
+    await createBillingRequest(provider, project, [approvedJob, deferredJob]),
     [approvedJob],
   );
 
@@ -36,6 +43,9 @@ test("checklist with every kind of job", async ({ openApp, provider, customer, p
   await tapButton(page, t("billing.ask.action"));
   await captureScreen(page, "billing-checklist-confirmation");
   await tapButton(page, t("ui.cancel"));
+  await tapButton(page, t("invoices.link.title"));
+  await captureScreen(page, "invoices-link-objections");
+  await tapButton(page, t("ui.close"));
   await page.context().setOffline(true);
   await captureScreen(page, "billing-checklist-offline");
   await page.context().setOffline(false);

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import {
   approveBillingRequest,
+  buildUniqueEmail,
   createAccount,
   createBillingRequest,
   createDoneJobs,
@@ -11,34 +12,48 @@ import {
   inviteMember,
   uploadPhoto,
 } from "../support/api";
-import { cancelBillingRequest, rejectBillingRequest } from "../support/billing";
+import {
+  cancelBillingRequest,
+  createSharedProject,
+  rejectBillingRequest,
+} from "../support/billing";
 import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
 import { tapButton, test } from "../support/fixtures";
+import { answerJob, updateJob } from "../support/jobs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestTexts";
 
 const REASON = "Please bill the intercom in February.";
 
-test("request as its customer", async ({ openApp, provider, customer, project, t }) => {
+test("request as its customer", async ({ openApp, provider, customer, t }) => {
+  const project = await createSharedProject(provider, customer, { vatRate: "22" });
   const jobs = await createDoneJobs(provider, project);
-  await uploadPhoto(provider, jobs[0], "video-intercom.jpg");
-  await uploadPhoto(provider, jobs[1], "wall-sockets.jpg");
-  await uploadPhoto(provider, jobs[2], "kitchen-lights.jpg");
+  const [intercomJob, outletJob, lightingJob] = jobs;
+  await answerJob(customer, intercomJob, "reject");
+  await updateJob(provider, await answerJob(customer, outletJob, "accept"), { amount: "220.00" });
+  await answerJob(customer, lightingJob, "accept");
+  await uploadPhoto(provider, intercomJob, "video-intercom.jpg");
+  await uploadPhoto(provider, outletJob, "wall-sockets.jpg");
+  await uploadPhoto(provider, lightingJob, "kitchen-lights.jpg");
   const request = await createBillingRequest(provider, project, jobs);
 
   const page = await openApp(customer, `/billing-requests/${request.id}`);
   const reasonField = page.getByLabel(t("billing.answer.reason"));
-  await reasonField.waitFor();
+  await page.getByRole("checkbox").first().waitFor();
   await captureScreen(page, "billing-answer-all");
+  await tapButton(page, t("billing.answer.accepted.action"));
+  await captureScreen(page, "billing-answer-all-confirmation");
+  await tapButton(page, t("ui.cancel"));
 
   for (const job of jobs) await page.getByRole("checkbox", { name: job.title }).tap();
-  await reasonField.fill(`${REASON} `.repeat(14));
-  await tapButton(page, t("billing.answer.rejected.action"));
-  await captureScreen(page, "billing-answer-invalid");
-  await reasonField.fill(REASON);
+  await captureScreen(page, "billing-answer-none");
   await tapButton(page, t("billing.answer.rejected.action"));
   await captureScreen(page, "billing-answer-reject-confirmation");
-  await tapButton(page, t("ui.cancel"));
+  await reasonField.fill(`${REASON} `.repeat(14));
+  await tapButton(page, t("billing.answer.rejected.confirm"));
+  await captureScreen(page, "billing-answer-invalid");
+  await reasonField.fill(REASON);
+  await tapButton(page, t("ui.close"));
 
   for (const job of jobs.slice(1)) await page.getByRole("checkbox", { name: job.title }).tap();
   await captureScreen(page, "billing-answer-reduced");
@@ -47,6 +62,53 @@ test("request as its customer", async ({ openApp, provider, customer, project, t
   await tapButton(page, t("billing.answer.modified.confirm"));
   await page.getByRole("heading", { name: t("billing.request.titles.modified") }).waitFor();
   await captureScreen(page, "billing-request-answered");
+
+  await createInvoice(provider, project, [intercomJob]);
+  await page.getByText(t("billing.request.invoicedLater", { number: "2027/001" })).waitFor();
+  await captureScreen(page, "billing-request-invoiced-later");
+});
+
+test("request that nobody can answer yet", async ({ openApp, provider, customer, t }) => {
+  const project = await createProject(provider);
+  const membership = await inviteMember(provider, project, customer.user.email);
+  const request = await createBillingRequest(
+    provider,
+    project,
+    await createDoneJobs(provider, project),
+  );
+  await provider.api.PATCH("/members/{member_id}", {
+    params: { path: { member_id: membership.id } },
+    body: { canApprove: false },
+  });
+
+  const page = await openApp(provider, "/invoicing");
+  await page.getByText(t("billing.noApprover.title")).waitFor();
+  await captureScreen(page, "billing-tab-no-approver");
+  await page.getByRole("button", { name: project.name }).tap();
+  await page.getByRole("heading", { name: t("billing.noApprover.title") }).waitFor();
+  await captureScreen(page, "billing-request-no-approver");
+
+  await inviteMember(provider, project, buildUniqueEmail("Anna Neri"));
+  await page.getByText(t("billing.request.descriptions.onlyInvited")).waitFor();
+  await captureScreen(page, "billing-request-only-invited");
+
+  const customerPage = await openApp(customer, `/billing-requests/${request.id}`);
+  await customerPage.getByText(t("billing.request.descriptions.cannotApprove")).waitFor();
+  await captureScreen(customerPage, "billing-request-cannot-approve");
+});
+
+test("reminder that would reach nobody", async ({ openApp, provider, customer, project, t }) => {
+  const request = await createBillingRequest(
+    provider,
+    project,
+    await createDoneJobs(provider, project),
+  );
+  await customer.api.PATCH("/me", { body: { notificationsEnabled: false } });
+
+  const page = await openApp(provider, `/billing-requests/${request.id}`);
+  await tapButton(page, t("billing.remind.action"));
+  await page.getByText(t("billing.remind.noRecipient")).waitFor();
+  await captureScreen(page, "billing-request-no-recipient");
 });
 
 test("request as its provider, from pending to invoiced", async ({
@@ -120,8 +182,10 @@ test("request without data", async ({ openApp, customer, t }) => {
 test("request with the longest texts and amounts", async ({ openApp, language, t }) => {
   const provider = await createAccount(LONGEST_DISPLAY_NAME, language);
   const customer = await createAccount(LONGEST_DISPLAY_NAME, language);
-  const project = await createProject(provider, { name: LONGEST_PROJECT_NAME });
-  await inviteMember(provider, project, customer.user.email);
+  const project = await createSharedProject(provider, customer, {
+    name: LONGEST_PROJECT_NAME,
+    vatRate: "22",
+  });
   const title = `${LONGEST_PROJECT_NAME} `.repeat(2).slice(0, 120);
   const jobs = [
     await createJob(provider, project, { title, amount: null, status: "done" }),

@@ -71,8 +71,9 @@ test("Invoicing tab of both roles", async ({ openApp, provider, customer, projec
   await customerPage.getByRole("radio", { name: t("projects.roles.customer") }).tap();
   await customerPage.getByText(t("billing.list.groups.waitingForUser")).waitFor();
   await captureScreen(customerPage, "billing-tab-customer");
-  await customerPage.context().setOffline(true);
   await tapButton(customerPage, t("billing.request.review"));
+  await customerPage.getByRole("checkbox").waitFor();
+  await customerPage.context().setOffline(true);
   await captureScreen(customerPage, "billing-request-offline");
 });
 

@@ -1,4 +1,18 @@
+import { MAX_ITEM_COUNTS } from "@/shared/api/limits.generated";
 import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
+
+/** What the customer last said against billing a job. "deferred": unchecked in a request. */
+export type Objection = "jobRejected" | "requestRejected" | "deferred";
+
+export const MAX_BILLED_JOB_COUNT = MAX_ITEM_COUNTS.BillingRequestCreate.jobIds;
+
+export function listObjections(job: UninvoicedJobRead): Objection[] {
+  const objections: Objection[] = [];
+  if (job.acceptance === "rejected") objections.push("jobRejected");
+  if (job.lastBillingAnswer === "rejected") objections.push("requestRejected");
+  if (job.lastBillingAnswer === "deferred") objections.push("deferred");
+  return objections;
+}
 
 export function isSelectable(job: UninvoicedJobRead): boolean {
   return job.billingStatus !== "requested";
@@ -28,10 +42,7 @@ export function countOmittedApprovedJobs(
   ).length;
 }
 
-/**
- * Whether one of `shownJobs` can still be billed, but no longer as it was shown. The server would
- * accept such a job, whereas it refuses one that cannot be billed any more.
- */
+/** Whether one of `shownJobs` can still be billed, but no longer as it was shown. */
 export function hasOutdatedJob(
   jobs: readonly UninvoicedJobRead[],
   shownJobs: readonly UninvoicedJobRead[],
@@ -40,6 +51,6 @@ export function hasOutdatedJob(
   return jobs.filter(isSelectable).some((job) => {
     const shownJob = shownJobsById.get(job.id);
     if (!shownJob) return false;
-    return job.amount !== shownJob.amount || job.billingStatus !== shownJob.billingStatus;
+    return job.version !== shownJob.version || job.billingStatus !== shownJob.billingStatus;
   });
 }

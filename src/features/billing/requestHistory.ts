@@ -16,20 +16,31 @@ function getActorKey(
   return actor?.id === currentUserId ? "byCurrentUser" : "byOther";
 }
 
-/** Describes who answered an answered request, and how. */
-export function describeAnswer(
+function describeDecision(
   t: TFunction,
   request: BillingRequestRead,
   currentUserId: string,
 ): string {
   const actorKey = getActorKey(request.answeredBy, currentUserId);
   const name = request.answeredBy?.displayName ?? t("common.deletedUser");
-  if (request.approvedJobIds === null) return t(`billing.history.${actorKey}.rejected`, { name });
-  const count = request.approvedJobIds.length;
-  const requestedCount = request.lines.length;
+  const { approvedJobCount: count, requestedJobCount: requestedCount } = request;
+  if (count === null) return t(`billing.history.${actorKey}.rejected`, { name });
   return count === requestedCount
     ? t(`billing.history.${actorKey}.approvedAll`, { name, count })
     : t(`billing.history.${actorKey}.approvedSome`, { name, count, requestedCount });
+}
+
+/** Describes who answered an answered request, how, and whether from an email link. */
+export function describeAnswer(
+  t: TFunction,
+  request: BillingRequestRead,
+  currentUserId: string,
+): string {
+  const decision = describeDecision(t, request, currentUserId);
+  if (request.answerChannel !== "email_link") return decision;
+  return t(`billing.history.${getActorKey(request.answeredBy, currentUserId)}.fromEmail`, {
+    decision,
+  });
 }
 
 /** Lists what happened to a request, oldest first. */

@@ -10,3 +10,5 @@ export const STATE_APPEARANCE: Record<BillingRequestState, { icon: IconName; ton
   cancelled: { icon: "block", tone: "neutral" },
   invoiced: { icon: "check", tone: "success" },
 };
+
+export const UNANSWERABLE_APPEARANCE = { icon: "person-off", tone: "error" } as const;

@@ -11,7 +11,9 @@ import type { AppButton } from "@/shared/ui";
 import { toCents } from "@/shared/utils/amounts";
 
 interface ChooseJobsControls {
-  buttonProps: ComponentProps<typeof AppButton>;
+  chooseJobsAction: ComponentProps<typeof AppButton>;
+  /** Null unless several projects have work. */
+  bulkRequestAction: ComponentProps<typeof AppButton> | null;
   pickerProps: ComponentProps<typeof ProjectPickerSheet>;
 }
 
@@ -39,9 +41,15 @@ export function useChooseJobs(projectId?: string): ChooseJobsControls {
     }
   }
 
+  const bulkRequestAction = {
+    label: t("billing.bulk.action"),
+    onPress: () => navigation.navigate("BulkRequest"),
+  };
+  const hasSeveralProjects = projectId === undefined && projects.length > 1;
+
   return {
-    buttonProps: {
-      icon: "checklist",
+    bulkRequestAction: hasSeveralProjects ? bulkRequestAction : null,
+    chooseJobsAction: {
       label: t("invoices.chooseJobs"),
       disabled: projectId === undefined && projects.length === 0,
       onPress: chooseJobs,
@@ -54,6 +62,7 @@ export function useChooseJobs(projectId?: string): ChooseJobsControls {
         joinCaptionParts(
           t("common.jobCount", { count: project.uninvoicedCount }),
           toCents(project.uninvoicedAmount) > 0 ? formatAmount(project.uninvoicedAmount) : null,
+          project.pendingRequestCount > 0 ? t("billing.alreadyAsked") : null,
         ),
       onSelect: (project) => navigation.navigate("InvoicingChecklist", { projectId: project.id }),
       onClose: () => setIsPickerVisible(false),

@@ -1,52 +1,73 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 
-import { unwrapResponse } from "@/shared/api/client";
-import { findListedItem } from "@/shared/api/findListedItem";
-import { cursorPagination, flattenPages } from "@/shared/api/pagination";
+import { type ApiClient, unwrapResponse } from "@/shared/api/client";
+import { flattenPages } from "@/shared/api/pagination";
 import { type BillingRequestFilters, queryKeys } from "@/shared/api/queryKeys";
-import type { BillingRequestRead, UninvoicedJobRead } from "@/shared/api/schema.generated";
+import type {
+  BillingRequestRead,
+  EligibleProjectRead,
+  Role,
+  UninvoicedJobRead,
+  WaitingRequestsRead,
+} from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
+import { usePagedQuery } from "@/shared/api/usePagedQuery";
+import { useScreenQuery } from "@/shared/api/useScreenQuery";
 
+export function fetchRequest(api: ApiClient, requestId: string): Promise<BillingRequestRead> {
+  const params = { path: { request_id: requestId } };
+  return unwrapResponse(api.GET("/billing-requests/{request_id}", { params }));
+}
+
+/** The listed requests have their counts and `total`, but no lines or job ids. */
 export function useBillingRequestsQuery(
   filters: BillingRequestFilters,
+  { minItemCount = 0 } = {},
 ): UseInfiniteQueryResult<BillingRequestRead[]> {
   const api = useApiClient();
 
-  return useInfiniteQuery({
-    ...cursorPagination,
+  return usePagedQuery({
     queryKey: queryKeys.billingRequests(filters),
-    queryFn: ({ pageParam: cursor }) =>
-      unwrapResponse(api.GET("/billing-requests", { params: { query: { ...filters, cursor } } })),
+    fetchPage: (paging) => {
+      const query = { ...filters, ...paging, includeLines: false };
+      return unwrapResponse(api.GET("/billing-requests", { params: { query } }));
+    },
     select: flattenPages<BillingRequestRead>,
+    minItemCount,
   });
 }
 
-/** Shows the request from a cached list until its own response arrives. */
 export function useBillingRequestQuery(requestId: string): UseQueryResult<BillingRequestRead> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  const params = { path: { request_id: requestId } };
-
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.billingRequest(requestId),
-    queryFn: () => unwrapResponse(api.GET("/billing-requests/{request_id}", { params })),
-    placeholderData: () =>
-      findListedItem<BillingRequestRead>(queryClient, queryKeys.billingRequests({}), requestId)
-        ?.item,
+    queryFn: () => fetchRequest(api, requestId),
+  });
+}
+
+/** Sums the pending requests. For a customer, these are the ones that the user can approve. */
+export function useWaitingRequestsQuery(role: Role): UseQueryResult<WaitingRequestsRead> {
+  const api = useApiClient();
+  return useScreenQuery({
+    queryKey: queryKeys.waitingRequests(role),
+    queryFn: () =>
+      unwrapResponse(api.GET("/billing-requests/waiting", { params: { query: { role } } })),
   });
 }
 
 export function useUninvoicedJobsQuery(projectId: string): UseQueryResult<UninvoicedJobRead[]> {
   const api = useApiClient();
   const params = { path: { project_id: projectId } };
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.uninvoicedJobs(projectId),
     queryFn: () => unwrapResponse(api.GET("/projects/{project_id}/uninvoiced-jobs", { params })),
+  });
+}
+
+export function useEligibleProjectsQuery(): UseQueryResult<EligibleProjectRead[]> {
+  const api = useApiClient();
+  return useScreenQuery({
+    queryKey: queryKeys.eligibleProjects(),
+    queryFn: () => unwrapResponse(api.GET("/eligible-projects")),
   });
 }

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useEffect } from "react";
 
+import type { ProjectScope } from "@/features/invoices/api/invoiceQueries";
 import type { BillingRequestRead, BillingRequestState, Role } from "@/shared/api/schema.generated";
 
 import { useBillingRequestsQuery } from "./billingQueries";
@@ -15,7 +15,8 @@ interface GroupedRequests {
   /** Undefined until both queries have data. */
   items: GroupedRequest[] | undefined;
   status: { error: Error | null; isPaused: boolean; refetch: () => Promise<unknown> };
-  earlierQuery: UseInfiniteQueryResult<BillingRequestRead[]>;
+  /** The query whose next page continues the list. */
+  pagedQuery: UseInfiniteQueryResult<BillingRequestRead[]>;
 }
 
 const STATES_BY_ROLE: Record<Role, Record<"current" | "earlier", BillingRequestState[]>> = {
@@ -37,7 +38,6 @@ function assignGroup(
 }
 
 function groupRequests(
-  role: Role,
   current: BillingRequestRead[],
   earlier: BillingRequestRead[],
 ): GroupedRequest[] {
@@ -47,33 +47,36 @@ function groupRequests(
   const pendingRequests = current.filter((request) => request.state === "pending");
   return [
     ...assignGroup("ready", current.filter(isReadyToInvoice)),
-    ...assignGroup(role === "provider" ? "waitingForCustomer" : "waitingForUser", pendingRequests),
+    ...assignGroup(
+      "waitingForUser",
+      pendingRequests.filter((request) => request.canApprove),
+    ),
+    ...assignGroup(
+      "waitingForCustomer",
+      pendingRequests.filter((request) => !request.canApprove),
+    ),
     ...assignGroup("earlier", earlierRequests),
   ];
 }
 
 /** Lists every request that is still in progress, followed by the pages of earlier ones. */
-export function useGroupedRequests(filters: { role: Role; projectId?: string }): GroupedRequests {
-  const states = STATES_BY_ROLE[filters.role];
-  const currentQuery = useBillingRequestsQuery({ ...filters, state: states.current });
-  const earlierQuery = useBillingRequestsQuery({ ...filters, state: states.earlier });
-
+export function useGroupedRequests(scope: ProjectScope): GroupedRequests {
+  const states = STATES_BY_ROLE[scope.role];
   // Any page of the current requests can hold one for the first group, so all pages are loaded.
-  const { data: currentRequests, hasNextPage, isFetching, isError, fetchNextPage } = currentQuery;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [currentRequests, hasNextPage, isFetching, isError, fetchNextPage]);
+  const currentQuery = useBillingRequestsQuery(
+    { ...scope, state: states.current },
+    { minItemCount: Infinity },
+  );
+  const earlierQuery = useBillingRequestsQuery({ ...scope, state: states.earlier });
 
   return {
     items:
-      currentRequests &&
-      earlierQuery.data &&
-      groupRequests(filters.role, currentRequests, earlierQuery.data),
+      currentQuery.data && earlierQuery.data && groupRequests(currentQuery.data, earlierQuery.data),
     status: {
       error: currentQuery.error ?? earlierQuery.error,
       isPaused: currentQuery.isPaused || earlierQuery.isPaused,
       refetch: () => Promise.all([currentQuery.refetch(), earlierQuery.refetch()]),
     },
-    earlierQuery,
+    pagedQuery: currentQuery.hasNextPage ? currentQuery : earlierQuery,
   };
 }

@@ -6,7 +6,7 @@ import { ConfirmDialog } from "@/shared/ui";
 
 import { SumPanel } from "./SumPanel";
 import { useCancelRequestMutation } from "../api/billingMutations";
-import { getIncludedLines } from "../requestRules";
+import { getVatDisplay } from "../requestRules";
 
 interface CancelRequestDialogProps {
   visible: boolean;
@@ -39,7 +39,7 @@ export function CancelRequestDialog({
       }
       onCancel={onClose}
     >
-      <SumPanel jobs={getIncludedLines(request)} />
+      <SumPanel total={request.total} vatDisplay={getVatDisplay(request)} />
     </ConfirmDialog>
   );
 }

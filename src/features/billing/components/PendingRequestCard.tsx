@@ -3,11 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { formatTotal } from "@/features/invoices/totalText";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
-import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { colors, spacing } from "@/shared/theme";
 import { AppButton, AppIcon, AppText, HighlightCard, useIsCompactLayout } from "@/shared/ui";
+
+import { getVatDisplay } from "../requestRules";
 
 interface PendingRequestCardProps {
   request: BillingRequestRead;
@@ -16,9 +19,14 @@ interface PendingRequestCardProps {
 /** A request that waits for the signed-in customer's answer. */
 export function PendingRequestCard({ request }: PendingRequestCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
   const navigation = useRootNavigation();
   const isCompact = useIsCompactLayout();
+  const { total } = request;
+  const { figureText, vatCaption } = formatTotal(
+    total.amount,
+    getVatDisplay(request),
+    useLanguage(),
+  );
 
   return (
     <HighlightCard>
@@ -27,15 +35,20 @@ export function PendingRequestCard({ request }: PendingRequestCardProps): ReactE
           <AppText variant="captionStrong" color="onPrimaryVariant" style={styles.caption}>
             {joinCaptionParts(
               t("billing.request.title"),
-              t("common.jobCount", { count: request.lines.length }),
-              describeMissingAmounts(t, request.lines),
+              t("common.jobCount", { count: total.jobCount }),
+              describeMissingAmounts(t, total),
             )}
           </AppText>
           <AppIcon name="fact-check" color={colors.accent} />
         </View>
         <AppText variant={isCompact ? "display" : "figureLarge"} color="onPrimary">
-          {formatAmount(request.requestedAmount)}
+          {figureText}
         </AppText>
+        {request.vatRate !== null && (
+          <AppText variant="caption" color="onPrimaryVariant">
+            {vatCaption}
+          </AppText>
+        )}
         <AppText variant="caption" color="onPrimaryVariant" numberOfLines={2}>
           {joinCaptionParts(request.owner.displayName, request.projectName)}
         </AppText>

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useCopyLines } from "@/features/invoices/useCopyLines";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { AppButton, ButtonRow, useIsCompactLayout } from "@/shared/ui";
 
-import { getIncludedLines } from "../requestRules";
+import { useCopyRequestLinesMutation } from "../api/sharingMutations";
 
 interface ReadyRequestButtonsProps {
   request: BillingRequestRead;
@@ -20,7 +19,7 @@ export function ReadyRequestButtons({
 }: ReadyRequestButtonsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const copyLines = useCopyLines();
+  const copyMutation = useCopyRequestLinesMutation(request);
   const isNarrow = useIsCompactLayout();
 
   return (
@@ -30,7 +29,8 @@ export function ReadyRequestButtons({
         variant="tonal"
         icon={isNarrow ? undefined : "content-copy"}
         label={t("invoices.copy.action")}
-        onPress={() => void copyLines(getIncludedLines(request))}
+        loading={copyMutation.isPending}
+        onPress={copyMutation.mutate}
       />
       <AppButton
         compact={compact}

@@ -1,17 +1,24 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { BillingRequestState } from "@/shared/api/schema.generated";
+import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { Tag } from "@/shared/ui";
 
-import { STATE_APPEARANCE } from "../stateAppearance";
+import { isUnanswerable } from "../requestRules";
+import { STATE_APPEARANCE, UNANSWERABLE_APPEARANCE } from "../stateAppearance";
 
 interface RequestStateTagProps {
-  state: BillingRequestState;
+  request: BillingRequestRead;
 }
 
-export function RequestStateTag({ state }: RequestStateTagProps): ReactElement {
+export function RequestStateTag({ request }: RequestStateTagProps): ReactElement {
   const { t } = useTranslation();
+  const { state, approverStatus } = request;
 
+  if (isUnanswerable(request))
+    return <Tag {...UNANSWERABLE_APPEARANCE} label={t("billing.noApprover.title")} />;
+  if (state === "pending" && approverStatus === "invited") {
+    return <Tag icon="mail-outline" tone="warning" label={t("billing.list.notJoined")} />;
+  }
   return <Tag {...STATE_APPEARANCE[state]} label={t(`billing.states.${state}`)} />;
 }

@@ -3,30 +3,32 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
-import { useFormatters } from "@/shared/i18n/useFormatters";
+import { formatTotal, type VatDisplay } from "@/features/invoices/totalText";
+import type { JobTotal } from "@/shared/api/schema.generated";
+import { useLanguage } from "@/shared/i18n/useLanguage";
 import { radii, spacing, tones } from "@/shared/theme";
 import { AppText } from "@/shared/ui";
-import { sumAmounts } from "@/shared/utils/amounts";
 
 interface SumPanelProps {
-  jobs: readonly { amount: string | null }[];
+  total: JobTotal;
+  vatDisplay: VatDisplay;
 }
 
 /** The amount that a confirmation is about. */
-export function SumPanel({ jobs }: SumPanelProps): ReactElement {
+export function SumPanel({ total, vatDisplay }: SumPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCents } = useFormatters();
+  const { figureText, vatCaption } = formatTotal(total.amount, vatDisplay, useLanguage());
 
   return (
     <View style={styles.panel}>
       <AppText variant="figure" align="center">
-        {formatCents(sumAmounts(jobs).totalCents)}
+        {figureText}
       </AppText>
       <AppText variant="caption" align="center">
         {joinCaptionParts(
-          t("common.jobCount", { count: jobs.length }),
-          t("common.beforeVat"),
-          describeMissingAmounts(t, jobs),
+          t("common.jobCount", { count: total.jobCount }),
+          vatCaption,
+          describeMissingAmounts(t, total),
         )}
       </AppText>
     </View>

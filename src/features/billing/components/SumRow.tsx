@@ -3,35 +3,32 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
-import { useFormatters } from "@/shared/i18n/useFormatters";
+import { formatTotal, type VatDisplay } from "@/features/invoices/totalText";
+import type { JobTotal } from "@/shared/api/schema.generated";
+import { useLanguage } from "@/shared/i18n/useLanguage";
 import { AppText, SplitRow, useIsCompactLayout } from "@/shared/ui";
-import { sumAmounts } from "@/shared/utils/amounts";
 
 interface SumRowProps {
   title: string;
-  jobs: readonly { amount: string | null }[];
+  total: JobTotal;
+  vatDisplay: VatDisplay;
   /** Appended to the caption. */
   note?: string | null;
 }
 
-export function SumRow({ title, jobs, note = null }: SumRowProps): ReactElement {
+export function SumRow({ title, total, vatDisplay, note = null }: SumRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCents } = useFormatters();
   const isCompact = useIsCompactLayout();
+  const { figureText, vatCaption } = formatTotal(total.amount, vatDisplay, useLanguage());
   const caption = (
     <AppText variant="caption">
-      {joinCaptionParts(t("common.beforeVat"), describeMissingAmounts(t, jobs), note)}
-    </AppText>
-  );
-  const total = (
-    <AppText variant={isCompact ? "title" : "figure"}>
-      {formatCents(sumAmounts(jobs).totalCents)}
+      {joinCaptionParts(vatCaption, describeMissingAmounts(t, total), note)}
     </AppText>
   );
 
   return (
     <View aria-live="polite">
-      <SplitRow end={total}>
+      <SplitRow end={<AppText variant={isCompact ? "title" : "figure"}>{figureText}</AppText>}>
         <AppText variant="bodyStrong">{title}</AppText>
         {!isCompact && caption}
       </SplitRow>

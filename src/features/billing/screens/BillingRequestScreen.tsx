@@ -6,7 +6,7 @@ import type { RootScreenProps } from "@/shared/navigation/routes";
 import { HeaderCard, ListSkeleton, QueryFallback, Screen } from "@/shared/ui";
 
 import { useBillingRequestQuery } from "../api/billingQueries";
-import { RequestAnswerView } from "../components/request/RequestAnswerView";
+import { RequestAnswerView } from "../components/answer/RequestAnswerView";
 import { RequestDetailView } from "../components/request/RequestDetailView";
 
 export function BillingRequestScreen({ route }: RootScreenProps<"BillingRequest">): ReactElement {
@@ -30,7 +30,7 @@ export function BillingRequestScreen({ route }: RootScreenProps<"BillingRequest"
     );
   }
 
-  const canAnswer = request.role === "customer" && request.state === "pending";
+  const canAnswer = request.canApprove && request.state === "pending";
   const RequestView = canAnswer ? RequestAnswerView : RequestDetailView;
   // A notification can replace the route's id, and the key then resets the form and dialogs.
   return (

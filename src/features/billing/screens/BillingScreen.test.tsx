@@ -1,11 +1,15 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { buildThreeJobRequest, mockRequests } from "@test/billing";
+import { mockRequests } from "@test/billing";
+import { buildThreeJobRequest } from "@test/billingFactories";
 import { buildInvoice, buildPage, buildProject } from "@test/factories";
 import { pressButton } from "@test/interactions";
+import { buildFileResponse, buildInvoiceMonth, CSV_CONTENT } from "@test/invoices";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
+
+jest.mock("expo-clipboard");
 
 const flatProject = buildProject({ name: "Via Roma flat" });
 const bakeryProject = buildProject({ name: "Bakery refit" });
@@ -52,6 +56,68 @@ it("groups a customer's requests as waiting and earlier", async () => {
 
   await screen.findByText("Earlier");
   expect(getHeadings()).toEqual(["Invoicing", "Waiting for you", "Earlier"]);
+});
+
+it("lists nothing as waiting for a customer who cannot approve", async () => {
+  mockProjects(sharedProject);
+  mockRequests(buildThreeJobRequest("pending", { role: "customer", canApprove: false }));
+
+  await renderBillingTab();
+
+  expect(await screen.findByText("Waiting for an answer")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /Review request|Remind/ })).not.toBeOnTheScreen();
+});
+
+it("names the provider and amount of a customer's earlier request", async () => {
+  mockProjects(sharedProject);
+  mockRequests(buildThreeJobRequest("modified", { role: "customer" }));
+
+  await renderBillingTab();
+
+  expect(await screen.findByText(/^Marco Ferri · 2 jobs/)).toBeOnTheScreen();
+  expect(screen.getByText("€500.00")).toBeOnTheScreen();
+});
+
+it("lists requests without their lines", async () => {
+  const includeLinesValues = new Set<string | null>();
+  server.use(
+    http.get("/billing-requests", ({ query, response }) => {
+      includeLinesValues.add(query.get("includeLines"));
+      return response(200).json(buildPage([]));
+    }),
+  );
+
+  await renderBillingTab();
+
+  await screen.findByText("No requests yet");
+  expect([...includeLinesValues]).toEqual(["false"]);
+});
+
+it("fetches a listed request's lines to copy them", async () => {
+  mockRequests(buildThreeJobRequest("modified"));
+  await renderBillingTab();
+
+  await pressButton("Copy lines");
+
+  expect(await screen.findByText("2 lines copied")).toBeOnTheScreen();
+});
+
+it("exports what is ready to invoice", async () => {
+  mockRequests(buildThreeJobRequest("accepted"));
+  server.use(
+    http.get("/billing-requests/export", ({ response }) =>
+      response.untyped(buildFileResponse(CSV_CONTENT)),
+    ),
+  );
+  const { fileSharer } = await renderBillingTab();
+
+  await pressButton("Export CSV");
+
+  await waitFor(() =>
+    expect(fileSharer.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ fileName: "ready-to-invoice.csv" }),
+    ),
+  );
 });
 
 it("compares the approved amount of a reduced request with the requested one", async () => {
@@ -102,6 +168,9 @@ it("filters the requests by project", async () => {
 
 it("shows the invoices in their own section", async () => {
   server.use(
+    http.get("/invoices/monthly-totals", ({ response }) =>
+      response(200).json([buildInvoiceMonth()]),
+    ),
     http.get("/invoices", ({ response }) =>
       response(200).json(buildPage([buildInvoice({ externalNumber: "2025/041" })])),
     ),

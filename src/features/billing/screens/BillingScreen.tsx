@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ExportInvoicesButton } from "@/features/invoices/components/ExportInvoicesButton";
+import { ExportInvoicesButton } from "@/features/invoices/components/list/ExportInvoicesButton";
 import { useProjectsQuery } from "@/features/projects/api/projectQueries";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import { RoleSwitch } from "@/features/projects/components/RoleSwitch";
@@ -19,16 +19,16 @@ export function BillingScreen({
   const { t } = useTranslation();
   const role = useActiveRole();
   const { data: allProjects = [] } = useProjectsQuery();
-  const [filterProjectId, setFilterProjectId] = useState<string>();
   const [isFilterVisible, setIsFilterVisible] = useState(false);
 
   const section = route.params?.section ?? "requests";
   const projects = allProjects.filter((project) => project.role === role);
   // The filter stops applying when the role changes or the user loses the project.
-  const project = projects.find(({ id }) => id === filterProjectId);
+  const project = projects.find(({ id }) => id === route.params?.projectId);
+  const scope = { role, projectId: project?.id };
 
   function clearFilter(): void {
-    setFilterProjectId(undefined);
+    navigation.setParams({ projectId: undefined });
   }
 
   const header = (
@@ -38,9 +38,7 @@ export function BillingScreen({
       subtitle={project?.name ?? t("projects.allProjects")}
       actions={
         <>
-          {section === "invoices" && role === "provider" && (
-            <ExportInvoicesButton projectId={project?.id} />
-          )}
+          {section === "invoices" && <ExportInvoicesButton scope={scope} />}
           {projects.length > 0 && (
             <IconButton
               icon="filter-list"
@@ -71,7 +69,7 @@ export function BillingScreen({
       <BillingLists
         key={project?.id ?? role}
         section={section}
-        filters={{ role, projectId: project?.id }}
+        scope={scope}
         onClearProject={clearFilter}
       />
       <ProjectPickerSheet
@@ -79,7 +77,7 @@ export function BillingScreen({
         title={t("billing.list.filter")}
         projects={projects}
         filter={{ selectedProjectId: project?.id, onClear: clearFilter }}
-        onSelect={({ id }) => setFilterProjectId(id)}
+        onSelect={({ id }) => navigation.setParams({ projectId: id })}
         onClose={() => setIsFilterVisible(false)}
       />
     </Screen>

@@ -1,19 +1,20 @@
 import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { LinkInvoiceSheet } from "@/features/invoices/components/LinkInvoiceSheet";
+import { LinkInvoiceSheet } from "@/features/invoices/components/form/LinkInvoiceSheet";
 import { useProjectQuery } from "@/features/projects/api/projectQueries";
 import type { InvoiceRead } from "@/shared/api/schema.generated";
 import type { RootScreenProps } from "@/shared/navigation/routes";
 import { EmptyState, HeaderCard, ListSkeleton, QueryFallback, Screen } from "@/shared/ui";
 
 import { useUninvoicedJobsQuery } from "../api/billingQueries";
-import { countOmittedApprovedJobs, hasOutdatedJob } from "../checklistRules";
+import { hasOutdatedJob } from "../checklistRules";
+import { listInvoiceWarnings } from "../checklistWarnings";
 import { ChecklistFooter } from "../components/checklist/ChecklistFooter";
 import { CreateRequestDialog } from "../components/checklist/CreateRequestDialog";
 import { JobChecklist } from "../components/checklist/JobChecklist";
 import { useChecklistConfirmation } from "../useChecklistConfirmation";
-import { useJobSelection } from "../useJobSelection";
+import { useChecklistSelection } from "../useJobSelection";
 
 export function InvoicingChecklistScreen({
   route,
@@ -23,7 +24,7 @@ export function InvoicingChecklistScreen({
   const { t } = useTranslation();
   const { data: project } = useProjectQuery(projectId);
   const jobsQuery = useUninvoicedJobsQuery(projectId);
-  const selection = useJobSelection(jobsQuery.data ?? [], route.params);
+  const selection = useChecklistSelection(jobsQuery.data ?? [], route.params);
   const { confirmation, openConfirmation, closeConfirmation } = useChecklistConfirmation(
     selection.selectedJobs,
     billingRequestId,
@@ -50,11 +51,12 @@ export function InvoicingChecklistScreen({
   }
 
   const isOutdated = hasOutdatedJob(jobs, confirmation.jobs);
-  const omittedCount = countOmittedApprovedJobs(jobs, confirmation.jobs);
+  const vatRate = project?.vatRate ?? null;
   const hasJobs = jobs.length > 0;
   const footer = hasJobs && (
     <ChecklistFooter
       selectedJobs={selection.selectedJobs}
+      vatRate={vatRate}
       onLinkInvoice={() => openConfirmation("linkInvoice")}
       onCreateRequest={() => openConfirmation("createRequest")}
     />
@@ -89,6 +91,7 @@ export function InvoicingChecklistScreen({
         projectId={projectId}
         requestId={confirmation.resourceId}
         selectedJobs={confirmation.jobs}
+        vatRate={vatRate}
         isOutdated={isOutdated}
         onSent={handleRequestSent}
         onClose={closeConfirmation}
@@ -98,10 +101,9 @@ export function InvoicingChecklistScreen({
         projectId={projectId}
         invoiceId={confirmation.resourceId}
         jobs={confirmation.jobs}
+        vatRate={vatRate}
         isOutdated={isOutdated}
-        notice={
-          omittedCount > 0 ? t("billing.checklist.omittedJobs", { count: omittedCount }) : undefined
-        }
+        warnings={listInvoiceWarnings(t, jobs, confirmation.jobs)}
         onLinked={handleInvoiceLinked}
         onClose={closeConfirmation}
       />

@@ -1,5 +1,6 @@
 export const billing = {
   chooseProject: "Which project?",
+  alreadyAsked: "already asked",
   viewRequest: "View request",
   states: {
     pending: "Waiting",
@@ -21,7 +22,6 @@ export const billing = {
     limitReached: "A request or invoice holds at most {{limit}} jobs. Bill the rest afterwards.",
     requestedTag: "Waiting for permission",
     approvedTag: "Approved",
-    rejectedTag: "Rejected by the customer",
     requestedReason: "This job is already in a request. Wait for the answer, or cancel it.",
     approvedReason: "Already approved. To ask again, cancel the request.",
     omittedJobs_one:
@@ -32,21 +32,100 @@ export const billing = {
     emptyMessage: "Jobs appear here when you mark them as done.",
     openProject: "Open the project",
   },
+  objections: {
+    jobRejected: {
+      tag: "Rejected by the customer",
+      warning_one: "Includes {{count}} job that the customer rejected.",
+      warning_other: "Includes {{count}} jobs that the customer rejected.",
+    },
+    requestRejected: {
+      tag: "Was in a rejected request",
+      warning_one: "Includes {{count}} job from a request that the customer rejected.",
+      warning_other: "Includes {{count}} jobs from a request that the customer rejected.",
+    },
+    deferred: {
+      tag: "Customer asked to bill later",
+      warning_one: "Includes {{count}} job that the customer asked you to bill later.",
+      warning_other: "Includes {{count}} jobs that the customer asked you to bill later.",
+    },
+  },
   ask: {
     action: "Ask permission",
     title: "Ask permission to invoice?",
-    message: "Your customer can accept the request, reject it, or leave some jobs for later.",
+    message: "Your customer can approve the request, reject it, or leave some jobs for later.",
     confirm: "Send request",
     done: "Request sent",
-    rejectedJobs_one: "Includes {{count}} job that the customer rejected.",
-    rejectedJobs_other: "Includes {{count}} jobs that the customer rejected.",
     approvedJobs_one: "{{count}} job is already approved, so it is left out.",
     approvedJobs_other: "{{count}} jobs are already approved, so they are left out.",
     nobodyNotified: "Notifications are off for every member, so nobody will be alerted.",
-    noMemberTitle: "Nobody can answer yet",
-    noMemberMessage:
-      "A customer has to join this project first. You can still link an invoice without asking.",
+    noApproverTitle: "Nobody can answer yet",
+    noApproverMessage:
+      "Invite a customer, or switch on “Can approve” for a member. You can still link an invoice without asking.",
     invite: "Invite a customer",
+  },
+  bulk: {
+    action: "Ask all customers",
+    projectCount_one: "{{count}} project with work to invoice",
+    projectCount_other: "{{count}} projects with work to invoice",
+    rejectedJobs_one: "{{count}} was rejected",
+    rejectedJobs_other: "{{count}} were rejected",
+    onlyInvited: "seen on joining",
+    missingAmounts_one: "{{count}} job has no amount",
+    missingAmounts_other: "{{count}} jobs have no amount",
+    sentProjects_one: "{{count}} project already asked",
+    sentProjects_other: "{{count}} projects already asked",
+    sentAmount: "{{amount}} waiting for an answer",
+    selection_zero: "No projects selected",
+    selection_one: "{{jobs}} in {{count}} project",
+    selection_other: "{{jobs}} in {{count}} projects",
+    send_zero: "Send requests",
+    send_one: "Send {{count}} request",
+    send_other: "Send {{count}} requests",
+    confirmTitle_one: "Send {{count}} request?",
+    confirmTitle_other: "Send {{count}} requests?",
+    confirmMessage_one: "Your customer can approve it, reject it, or leave some jobs for later.",
+    confirmMessage_other: "Each project gets its own request. Customers see only their own jobs.",
+    confirm: "Send",
+    progress: "Sending {{position}} of {{totalCount}}…",
+    done_one: "{{count}} request sent",
+    done_other: "{{count}} requests sent",
+    failedTitle_one: "{{count}} request wasn’t sent",
+    failedTitle_other: "{{count}} requests weren’t sent",
+    failedMessage_zero: "Your selection is kept.",
+    failedMessage_one: "The other one was sent, and won’t be sent again.",
+    failedMessage_other: "The other {{count}} were sent, and won’t be sent again.",
+    jobsTitle: "Choose jobs",
+    jobsDone: "Done",
+    emptyTitle: "Nothing left to ask",
+    emptyMessage: "A project appears here when it has a completed job that is in no request.",
+  },
+  noApprover: {
+    title: "Nobody can answer",
+    descriptions: {
+      provider: "No member of this project can approve. Invite a customer, or cancel the request.",
+      customer: "No member of this project can approve. Your provider can change that.",
+    },
+    jobMessage: "Nobody can answer this job’s request. Invite a customer, or cancel the request.",
+  },
+  lastAnswer: {
+    byCurrentUser: {
+      accepted: "you accepted it",
+      rejected: "You rejected this job",
+      changed: "Changed since you accepted it",
+      acceptedAmount: "You accepted {{amount}}",
+    },
+    byOther: {
+      accepted: "{{name}} accepted it",
+      rejected: "{{name}} rejected this job",
+      changed: "Changed since {{name}} accepted it",
+      acceptedAmount: "{{name}} accepted {{amount}}",
+    },
+    byUnknown: {
+      accepted: "accepted",
+      rejected: "This job was rejected",
+      changed: "Changed since it was accepted",
+      acceptedAmount: "Accepted at {{amount}}",
+    },
   },
   request: {
     title: "Invoicing request",
@@ -54,9 +133,10 @@ export const billing = {
     review: "Review request",
     viewInvoice: "View invoice",
     outcomes: { deferred: "Bill later", omitted: "Left out" },
+    invoicedLater: "Invoiced later · {{number}}",
     partialJobCount_zero: "No jobs checked",
-    partialJobCount_one: "{{count}} of {{requestedCount}} jobs",
-    partialJobCount_other: "{{count}} of {{requestedCount}} jobs",
+    partialJobCount_one: "{{count}} of {{totalCount}} jobs",
+    partialJobCount_other: "{{count}} of {{totalCount}} jobs",
     laterAmount: "{{amount}} later",
     titles: {
       pending: "Waiting for an answer",
@@ -68,6 +148,13 @@ export const billing = {
     },
     descriptions: {
       pending: "Its jobs are locked until it is answered or cancelled.",
+      onlyInvited: "Your customer hasn’t joined yet, and sees the request on joining.",
+      cannotApprove:
+        "Another member answers this request. You can read its jobs and comment on them.",
+      omitted_one:
+        "{{count}} job lost its approval when an invoice left it out. The other approved work can be invoiced.",
+      omitted_other:
+        "{{count}} jobs lost their approval when an invoice left them out. The other approved work can be invoiced.",
       accepted: "Everything in this request can be invoiced.",
       modified: "The approved jobs can be invoiced. The rest are billed later.",
       rejected: "Its jobs can go into a new request.",
@@ -79,6 +166,7 @@ export const billing = {
     reminded: "Reminder sent",
     byOther: {
       sent: "{{name}} sent the request",
+      fromEmail: "{{decision}}, from their email",
       approvedAll_one: "{{name}} approved the job",
       approvedAll_other: "{{name}} approved all {{count}} jobs",
       approvedSome_one: "{{name}} approved {{count}} of {{requestedCount}}",
@@ -88,6 +176,7 @@ export const billing = {
     },
     byCurrentUser: {
       sent: "You sent the request",
+      fromEmail: "{{decision}}, from your email",
       approvedAll_one: "You approved the job",
       approvedAll_other: "You approved all {{count}} jobs",
       approvedSome_one: "You approved {{count}} of {{requestedCount}}",
@@ -102,7 +191,15 @@ export const billing = {
     hint_one: "Accept it, or reject it if you would rather have it billed later.",
     hint_other: "Uncheck any job that you would rather have billed later.",
     reason: "Reason (optional)",
-    reasonPlaceholder: "For example: please bill the rest next month",
+    flagCount: {
+      byCurrentUser_one: "{{count}} job differs from what you agreed.",
+      byCurrentUser_other: "{{count}} jobs differ from what you agreed.",
+      byOther_one: "{{count}} job differs from what was agreed.",
+      byOther_other: "{{count}} jobs differ from what was agreed.",
+    },
+    acceptsFlagged_one: "By approving, you accept this job as it is now.",
+    acceptsFlagged_other: "By approving, you accept these jobs as they are now.",
+    alreadySent: "Your first answer was already sent, so this change wasn’t saved.",
     noneChecked: "Check at least one job, or reject the request.",
     accepted: {
       action: "Accept all",
@@ -115,12 +212,14 @@ export const billing = {
       title: "Send the reduced list?",
       message:
         "{{name}} can invoice the checked jobs, and bills the rest later. You can’t change your answer.",
+      placeholder: "For example: please bill the rest next month",
       confirm: "Send",
     },
     rejected: {
       action: "Reject",
       title: "Reject this request?",
       message: "{{name}} will see your answer and can send a new request.",
+      placeholder: "For example: let’s wait for the inspection",
       confirm: "Reject request",
     },
     done: "Answer sent to {{name}}",
@@ -137,9 +236,32 @@ export const billing = {
   remind: {
     action: "Remind",
     done: "Reminder sent",
+    inviteResent: "Invite sent again",
+    noRecipient: "Nobody who can approve would get a reminder. Share the request instead.",
     tooSoon: "A reminder has already gone out. You can send another in {{duration}}.",
   },
+  share: {
+    action: "Share",
+    hint: "Send a summary and a link, on WhatsApp for example",
+    text_one:
+      "May I invoice {{count}} job for {{projectName}}? Total {{amount}} ({{caption}}).\nRead it and answer here: {{url}}",
+    text_other:
+      "May I invoice {{count}} jobs for {{projectName}}? Total {{amount}} ({{caption}}).\nRead them and answer here: {{url}}",
+  },
+  record: {
+    title: "Approval record",
+    hint: "PDF to keep with the invoice",
+    rejectionHint: "PDF of the request and its answer",
+    fileName: "approval",
+  },
+  export: {
+    action: "Export CSV",
+    fileName: "ready-to-invoice",
+    empty: "Nothing is ready to invoice, so there is nothing to export.",
+  },
+  waiting: { title: "{{count}} invoicing requests wait for you", seeAll: "See all {{count}}" },
   list: {
+    notJoined: "Not joined yet",
     section: "Requests or invoices",
     requests: "Requests",
     filter: "Filter by project",

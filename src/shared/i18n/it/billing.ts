@@ -2,6 +2,7 @@ import type * as english from "../en/billing";
 
 export const billing: typeof english.billing = {
   chooseProject: "Quale progetto?",
+  alreadyAsked: "benestare già chiesto",
   viewRequest: "Vedi richiesta",
   states: {
     pending: "In attesa",
@@ -24,7 +25,6 @@ export const billing: typeof english.billing = {
       "Una richiesta o una fattura contiene al massimo {{limit}} lavori. Fattura gli altri dopo.",
     requestedTag: "In attesa di benestare",
     approvedTag: "Approvato",
-    rejectedTag: "Rifiutato dal cliente",
     requestedReason: "Questo lavoro è già in una richiesta. Attendi la risposta o annullala.",
     approvedReason: "Hai già il benestare. Per chiederlo di nuovo, annulla la richiesta.",
     omittedJobs_one:
@@ -35,21 +35,104 @@ export const billing: typeof english.billing = {
     emptyMessage: "I lavori compaiono qui quando li segni come completati.",
     openProject: "Apri il progetto",
   },
+  objections: {
+    jobRejected: {
+      tag: "Rifiutato dal cliente",
+      warning_one: "Comprende {{count}} lavoro rifiutato dal cliente.",
+      warning_other: "Comprende {{count}} lavori rifiutati dal cliente.",
+    },
+    requestRejected: {
+      tag: "Era in una richiesta rifiutata",
+      warning_one: "Comprende {{count}} lavoro di una richiesta che il cliente ha rifiutato.",
+      warning_other: "Comprende {{count}} lavori di una richiesta che il cliente ha rifiutato.",
+    },
+    deferred: {
+      tag: "Rimandato dal cliente",
+      warning_one: "Comprende {{count}} lavoro che il cliente ha chiesto di fatturare più avanti.",
+      warning_other:
+        "Comprende {{count}} lavori che il cliente ha chiesto di fatturare più avanti.",
+    },
+  },
   ask: {
     action: "Chiedi il benestare",
     title: "Chiedere il benestare?",
-    message: "Il cliente può accettare la richiesta, rifiutarla o rimandare alcuni lavori.",
+    message: "Il cliente può approvare la richiesta, rifiutarla o rimandare alcuni lavori.",
     confirm: "Invia richiesta",
     done: "Richiesta inviata",
-    rejectedJobs_one: "Comprende {{count}} lavoro rifiutato dal cliente.",
-    rejectedJobs_other: "Comprende {{count}} lavori rifiutati dal cliente.",
     approvedJobs_one: "{{count}} lavoro è già approvato, quindi resta fuori.",
     approvedJobs_other: "{{count}} lavori sono già approvati, quindi restano fuori.",
     nobodyNotified: "Le notifiche sono disattivate per tutti i membri: nessuno verrà avvisato.",
-    noMemberTitle: "Nessuno può ancora rispondere",
-    noMemberMessage:
-      "Prima un cliente deve entrare nel progetto. Puoi comunque collegare una fattura senza chiedere.",
+    noApproverTitle: "Nessuno può ancora rispondere",
+    noApproverMessage:
+      "Invita un cliente, oppure attiva “Può approvare” per un membro. Puoi comunque collegare una fattura senza chiedere.",
     invite: "Invita un cliente",
+  },
+  bulk: {
+    action: "Chiedi a tutti i clienti",
+    projectCount_one: "{{count}} progetto da fatturare",
+    projectCount_other: "{{count}} progetti da fatturare",
+    rejectedJobs_one: "{{count}} rifiutato",
+    rejectedJobs_other: "{{count}} rifiutati",
+    onlyInvited: "la vedrà appena entra",
+    missingAmounts_one: "{{count}} lavoro senza importo",
+    missingAmounts_other: "{{count}} lavori senza importo",
+    sentProjects_one: "Già chiesto per {{count}} progetto",
+    sentProjects_other: "Già chiesto per {{count}} progetti",
+    sentAmount: "{{amount}} in attesa di risposta",
+    selection_zero: "Nessun progetto scelto",
+    selection_one: "{{jobs}} in {{count}} progetto",
+    selection_other: "{{jobs}} in {{count}} progetti",
+    send_zero: "Invia le richieste",
+    send_one: "Invia {{count}} richiesta",
+    send_other: "Invia {{count}} richieste",
+    confirmTitle_one: "Inviare {{count}} richiesta?",
+    confirmTitle_other: "Inviare {{count}} richieste?",
+    confirmMessage_one: "Il cliente può approvarla, rifiutarla o rimandare alcuni lavori.",
+    confirmMessage_other: "Parte una richiesta per progetto. Ogni cliente vede solo i suoi lavori.",
+    confirm: "Invia",
+    progress: "Invio {{position}} di {{totalCount}}…",
+    done_one: "{{count}} richiesta inviata",
+    done_other: "{{count}} richieste inviate",
+    failedTitle_one: "{{count}} richiesta non è partita",
+    failedTitle_other: "{{count}} richieste non sono partite",
+    failedMessage_zero: "La tua selezione resta com’è.",
+    failedMessage_one: "L’altra è partita e non verrà inviata di nuovo.",
+    failedMessage_other: "Le altre {{count}} sono partite e non verranno inviate di nuovo.",
+    jobsTitle: "Scegli i lavori",
+    jobsDone: "Fatto",
+    emptyTitle: "Non c’è altro da chiedere",
+    emptyMessage:
+      "Un progetto compare qui quando ha un lavoro completato che non è in nessuna richiesta.",
+  },
+  noApprover: {
+    title: "Nessuno può rispondere",
+    descriptions: {
+      provider:
+        "Nessun membro del progetto può approvare. Invita un cliente o annulla la richiesta.",
+      customer: "Nessun membro del progetto può approvare. Parlane con il tuo fornitore.",
+    },
+    jobMessage:
+      "Nessuno può rispondere alla richiesta per questo lavoro. Invita un cliente o annullala.",
+  },
+  lastAnswer: {
+    byCurrentUser: {
+      accepted: "l’hai accettato",
+      rejected: "L’avevi rifiutato",
+      changed: "Modificato dopo il tuo ok",
+      acceptedAmount: "Avevi accettato {{amount}}",
+    },
+    byOther: {
+      accepted: "accettato da {{name}}",
+      rejected: "Rifiutato da {{name}}",
+      changed: "Modificato dopo l’ok di {{name}}",
+      acceptedAmount: "{{name}} aveva accettato {{amount}}",
+    },
+    byUnknown: {
+      accepted: "accettato",
+      rejected: "Era stato rifiutato",
+      changed: "Modificato dopo l’accettazione",
+      acceptedAmount: "Accettato a {{amount}}",
+    },
   },
   request: {
     title: "Richiesta di fatturazione",
@@ -57,9 +140,10 @@ export const billing: typeof english.billing = {
     review: "Esamina la richiesta",
     viewInvoice: "Vedi fattura",
     outcomes: { deferred: "Più avanti", omitted: "Fuori fattura" },
+    invoicedLater: "Fatturato dopo · {{number}}",
     partialJobCount_zero: "Nessun lavoro",
-    partialJobCount_one: "{{count}} lavoro su {{requestedCount}}",
-    partialJobCount_other: "{{count}} lavori su {{requestedCount}}",
+    partialJobCount_one: "{{count}} lavoro su {{totalCount}}",
+    partialJobCount_other: "{{count}} lavori su {{totalCount}}",
     laterAmount: "{{amount}} più avanti",
     titles: {
       pending: "In attesa di risposta",
@@ -71,6 +155,13 @@ export const billing: typeof english.billing = {
     },
     descriptions: {
       pending: "I lavori restano bloccati fino alla risposta o all’annullamento.",
+      onlyInvited: "Il cliente non è ancora entrato nel progetto: vedrà la richiesta appena entra.",
+      cannotApprove:
+        "A questa richiesta risponde un altro membro. Tu puoi leggere i lavori e commentarli.",
+      omitted_one:
+        "{{count}} lavoro è rimasto fuori da una fattura e ha perso il benestare. Il resto approvato si può fatturare.",
+      omitted_other:
+        "{{count}} lavori sono rimasti fuori da una fattura e hanno perso il benestare. Il resto approvato si può fatturare.",
       accepted: "Si può fatturare tutto quello che c’è nella richiesta.",
       modified: "Si possono fatturare i lavori approvati. Gli altri più avanti.",
       rejected: "I lavori possono entrare in una nuova richiesta.",
@@ -82,6 +173,7 @@ export const billing: typeof english.billing = {
     reminded: "Sollecito inviato",
     byOther: {
       sent: "{{name}} ha inviato la richiesta",
+      fromEmail: "{{decision}}, dalla sua email",
       approvedAll_one: "{{name}} ha approvato il lavoro",
       approvedAll_other: "{{name}} ha approvato tutti i lavori",
       approvedSome_one: "{{name}} ha approvato {{count}} lavoro su {{requestedCount}}",
@@ -91,6 +183,7 @@ export const billing: typeof english.billing = {
     },
     byCurrentUser: {
       sent: "Hai inviato la richiesta",
+      fromEmail: "{{decision}}, dalla tua email",
       approvedAll_one: "Hai approvato il lavoro",
       approvedAll_other: "Hai approvato tutti i lavori",
       approvedSome_one: "Hai approvato {{count}} lavoro su {{requestedCount}}",
@@ -105,7 +198,15 @@ export const billing: typeof english.billing = {
     hint_one: "Accetta, oppure rifiuta se preferisci che sia fatturato più avanti.",
     hint_other: "Togli la spunta ai lavori che preferisci far fatturare più avanti.",
     reason: "Motivo (facoltativo)",
-    reasonPlaceholder: "Ad esempio: fattura il resto il mese prossimo",
+    flagCount: {
+      byCurrentUser_one: "{{count}} lavoro è diverso da quanto avevi concordato.",
+      byCurrentUser_other: "{{count}} lavori sono diversi da quanto avevi concordato.",
+      byOther_one: "{{count}} lavoro è diverso da quanto concordato.",
+      byOther_other: "{{count}} lavori sono diversi da quanto concordato.",
+    },
+    acceptsFlagged_one: "Approvando, accetti questo lavoro così com’è ora.",
+    acceptsFlagged_other: "Approvando, accetti questi lavori così come sono ora.",
+    alreadySent: "La tua prima risposta era già partita: questa modifica non è stata salvata.",
     noneChecked: "Spunta almeno un lavoro, oppure rifiuta la richiesta.",
     accepted: {
       action: "Accetta tutto",
@@ -118,12 +219,14 @@ export const billing: typeof english.billing = {
       title: "Inviare l’elenco ridotto?",
       message:
         "{{name}} potrà fatturare i lavori spuntati, gli altri più avanti. Non potrai cambiare risposta.",
+      placeholder: "Ad esempio: fattura il resto il mese prossimo",
       confirm: "Invia",
     },
     rejected: {
       action: "Rifiuta",
       title: "Rifiutare la richiesta?",
       message: "{{name}} vedrà la tua risposta e potrà inviare una nuova richiesta.",
+      placeholder: "Ad esempio: aspettiamo il collaudo",
       confirm: "Rifiuta richiesta",
     },
     done: "Risposta inviata a {{name}}",
@@ -140,9 +243,36 @@ export const billing: typeof english.billing = {
   remind: {
     action: "Sollecita",
     done: "Sollecito inviato",
+    inviteResent: "Invito inviato di nuovo",
+    noRecipient:
+      "Il sollecito non arriverebbe a nessuno che può approvare. Condividi la richiesta.",
     tooSoon: "È già partito un sollecito. Potrai inviarne un altro tra {{duration}}.",
   },
+  share: {
+    action: "Condividi",
+    hint: "Manda riepilogo e link, ad esempio su WhatsApp",
+    text_one:
+      "Posso fatturare {{count}} lavoro per {{projectName}}? Totale {{amount}} ({{caption}}).\nLeggi e rispondi qui: {{url}}",
+    text_other:
+      "Posso fatturare {{count}} lavori per {{projectName}}? Totale {{amount}} ({{caption}}).\nLeggi e rispondi qui: {{url}}",
+  },
+  record: {
+    title: "Attestato di benestare",
+    hint: "PDF da conservare con la fattura",
+    rejectionHint: "PDF della richiesta e della risposta",
+    fileName: "benestare",
+  },
+  export: {
+    action: "Esporta CSV",
+    fileName: "da-fatturare",
+    empty: "Non c’è niente di pronto da fatturare, quindi niente da esportare.",
+  },
+  waiting: {
+    title: "{{count}} richieste di fatturazione ti aspettano",
+    seeAll: "Vedi tutte e {{count}}",
+  },
   list: {
+    notJoined: "Invito in attesa",
     section: "Richieste o fatture",
     requests: "Richieste",
     filter: "Filtra per progetto",

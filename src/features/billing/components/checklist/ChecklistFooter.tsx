@@ -11,18 +11,21 @@ import {
   InlineNotice,
   TextButton,
 } from "@/shared/ui";
+import { sumJobs } from "@/shared/utils/amounts";
 
 import { isEligible } from "../../checklistRules";
 import { SumRow } from "../SumRow";
 
 interface ChecklistFooterProps {
   selectedJobs: UninvoicedJobRead[];
+  vatRate: string | null;
   onLinkInvoice: () => void;
   onCreateRequest: () => void;
 }
 
 export function ChecklistFooter({
   selectedJobs,
+  vatRate,
   onLinkInvoice,
   onCreateRequest,
 }: ChecklistFooterProps): ReactElement {
@@ -49,7 +52,8 @@ export function ChecklistFooter({
       ) : null}
       <SumRow
         title={t("billing.checklist.selectedCount", { count: selectedJobs.length })}
-        jobs={selectedJobs}
+        total={sumJobs(selectedJobs)}
+        vatDisplay={{ vatRate }}
       />
       <ButtonRow>
         <AppButton

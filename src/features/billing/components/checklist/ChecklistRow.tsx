@@ -5,6 +5,8 @@ import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { AmountText, CheckableRow, Tag, TagRow } from "@/shared/ui";
 
+import { listObjections } from "../../checklistRules";
+
 interface ChecklistRowProps {
   job: UninvoicedJobRead;
   checked: boolean;
@@ -15,7 +17,7 @@ export function ChecklistRow({ job, checked, onChange }: ChecklistRowProps): Rea
   const { t } = useTranslation();
   const { formatDayPhrase } = useFormatters();
   const isApproved = job.billingStatus === "approved";
-  const isRejected = job.acceptance === "rejected";
+  const objections = listObjections(job);
 
   return (
     <CheckableRow
@@ -26,12 +28,18 @@ export function ChecklistRow({ job, checked, onChange }: ChecklistRowProps): Rea
       value={<AmountText amount={job.amount} />}
       onChange={onChange}
     >
-      {(isApproved || isRejected) && (
+      {(isApproved || objections.length > 0) && (
         <TagRow>
           {isApproved && (
             <Tag tone="primary" icon="done-all" label={t("billing.checklist.approvedTag")} />
           )}
-          {isRejected && <Tag tone="error" label={t("billing.checklist.rejectedTag")} />}
+          {objections.map((objection) => (
+            <Tag
+              key={objection}
+              tone={objection === "jobRejected" ? "error" : "warning"}
+              label={t(`billing.objections.${objection}.tag`)}
+            />
+          ))}
         </TagRow>
       )}
     </CheckableRow>

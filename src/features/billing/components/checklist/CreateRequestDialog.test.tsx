@@ -5,7 +5,8 @@ import type {
   MemberRead,
   UninvoicedJobRead,
 } from "@/shared/api/schema.generated";
-import { buildUninvoicedJob, renderChecklist, toggleJob } from "@test/billing";
+import { renderChecklist, toggleRow } from "@test/billing";
+import { buildUninvoicedJob } from "@test/billingFactories";
 import { buildBillingRequest, buildMember } from "@test/factories";
 import { pressButton } from "@test/interactions";
 import { buildErrorResponse, http, server } from "@test/server";
@@ -43,7 +44,13 @@ it("sends the checked jobs after the confirmation", async () => {
   await pressButton("Send request");
 
   expect(await screen.findByText("Request sent")).toBeOnTheScreen();
-  expect(bodies).toEqual([{ id: expect.any(String), jobIds: [lightingJob.id, outletJob.id] }]);
+  expect(bodies).toEqual([
+    {
+      id: expect.any(String),
+      jobIds: [lightingJob.id, outletJob.id],
+      jobVersions: { [lightingJob.id]: 1, [outletJob.id]: 1 },
+    },
+  ]);
 });
 
 it("leaves approved jobs out of the request", async () => {
@@ -62,7 +69,7 @@ it("leaves approved jobs out of the request", async () => {
 
 it("warns about a job that the customer rejected", async () => {
   await renderChecklist([{ ...lightingJob, acceptance: "rejected" }]);
-  await toggleJob("Lighting");
+  await toggleRow("Lighting");
 
   await pressButton("Ask permission");
 
@@ -75,8 +82,15 @@ it("warns when every member is disabled", async () => {
   expect(await screen.findByText(/nobody will be alerted/)).toBeOnTheScreen();
 });
 
-it("offers an invite instead of a request when no member is active", async () => {
+it("says that an invitee sees the request on joining", async () => {
   await openDialog([lightingJob], [buildMember({ status: "invited", user: null })]);
+
+  expect(await screen.findByText(/sees the request on joining/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send request" })).toBeOnTheScreen();
+});
+
+it("offers an invite instead of a request when nobody can approve", async () => {
+  await openDialog([lightingJob], [buildMember({ canApprove: false })]);
 
   expect(await screen.findByRole("button", { name: "Invite a customer" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Send request" })).not.toBeOnTheScreen();
@@ -111,7 +125,7 @@ it("uses a new id for a later confirmation of the same jobs", async () => {
 it("blocks the request when an amount changes while it is open", async () => {
   const { fireLiveUpdate } = await openDialog([lightingJob]);
 
-  await fireLiveUpdate([{ ...lightingJob, amount: "900.00" }]);
+  await fireLiveUpdate([{ ...lightingJob, amount: "900.00", version: 2 }]);
 
   expect(await screen.findByText(/A job has just changed/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Send request" })).toBeDisabled();
@@ -119,7 +133,7 @@ it("blocks the request when an amount changes while it is open", async () => {
 
 it("confirms the changed amount after a review", async () => {
   const { fireLiveUpdate } = await openDialog([lightingJob]);
-  await fireLiveUpdate([{ ...lightingJob, amount: "900.00" }]);
+  await fireLiveUpdate([{ ...lightingJob, amount: "900.00", version: 2 }]);
   await pressButton("Review");
 
   await pressButton("Ask permission");

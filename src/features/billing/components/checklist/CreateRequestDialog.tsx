@@ -2,14 +2,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OutdatedJobsNotice } from "@/features/invoices/components/OutdatedJobsNotice";
+import { WarningNotices } from "@/features/invoices/components/WarningNotices";
 import { useMembersQuery } from "@/features/members/api/memberQueries";
 import { hasErrorCode } from "@/shared/api/ApiError";
 import type { BillingRequestRead, UninvoicedJobRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { ConfirmDialog, InlineNotice, showToast } from "@/shared/ui";
+import { sumJobs } from "@/shared/utils/amounts";
 
 import { useCreateRequestMutation } from "../../api/billingMutations";
 import { isEligible } from "../../checklistRules";
+import { listRequestWarnings } from "../../checklistWarnings";
 import { SumPanel } from "../SumPanel";
 
 interface CreateRequestDialogProps {
@@ -18,6 +21,7 @@ interface CreateRequestDialogProps {
   /** The id that the new request gets. */
   requestId: string;
   selectedJobs: UninvoicedJobRead[];
+  vatRate: string | null;
   /** Whether a job changed after it was shown here, which blocks the confirmation. */
   isOutdated: boolean;
   /** Must hide the dialog. */
@@ -30,27 +34,27 @@ export function CreateRequestDialog({
   projectId,
   requestId,
   selectedJobs,
+  vatRate,
   isOutdated,
   onSent,
   onClose,
 }: CreateRequestDialogProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { data: members } = useMembersQuery(projectId);
-  const createMutation = useCreateRequestMutation(projectId);
+  const { data: memberships } = useMembersQuery(projectId);
+  const createMutation = useCreateRequestMutation();
 
-  const activeMemberships = members?.filter((member) => member.status === "active");
-  const areAllNotificationsDisabled = activeMemberships?.every(
-    (member) => !member.notificationsEnabled,
+  const approvers = memberships?.filter((membership) => membership.canApprove);
+  const areOnlyInvited = approvers?.every(({ status }) => status === "invited");
+  const areAllNotificationsDisabled = approvers?.every(
+    ({ status, notificationsEnabled }) => status === "invited" || !notificationsEnabled,
   );
   const jobs = selectedJobs.filter(isEligible);
   const approvedCount = selectedJobs.length - jobs.length;
-  const rejectedCount = jobs.filter((job) => job.acceptance === "rejected").length;
 
   function sendRequest(): void {
-    const jobIds = jobs.map((job) => job.id);
     createMutation.mutate(
-      { id: requestId, jobIds },
+      { id: requestId, projectId, jobs },
       { onSuccess: handleSent, onError: handleError },
     );
   }
@@ -67,7 +71,7 @@ export function CreateRequestDialog({
   }
 
   function handleError(error: Error): void {
-    if (hasErrorCode(error, "job_not_eligible")) onClose();
+    if (hasErrorCode(error, "job_not_eligible", "version_conflict")) onClose();
   }
 
   function openMembers(): void {
@@ -75,13 +79,13 @@ export function CreateRequestDialog({
     navigation.navigate("Members", { projectId });
   }
 
-  if (activeMemberships?.length === 0) {
+  if (approvers?.length === 0) {
     return (
       <ConfirmDialog
         visible={visible}
         icon="group-add"
-        title={t("billing.ask.noMemberTitle")}
-        message={t("billing.ask.noMemberMessage")}
+        title={t("billing.ask.noApproverTitle")}
+        message={t("billing.ask.noApproverMessage")}
         confirmLabel={t("billing.ask.invite")}
         onConfirm={openMembers}
         onCancel={onClose}
@@ -102,7 +106,7 @@ export function CreateRequestDialog({
       onConfirm={sendRequest}
       onCancel={onClose}
     >
-      <SumPanel jobs={jobs} />
+      <SumPanel total={sumJobs(jobs)} vatDisplay={{ vatRate }} />
       {isOutdated && <OutdatedJobsNotice onReview={onClose} />}
       {approvedCount > 0 && (
         <InlineNotice
@@ -111,14 +115,15 @@ export function CreateRequestDialog({
           message={t("billing.ask.approvedJobs", { count: approvedCount })}
         />
       )}
-      {rejectedCount > 0 && (
+      <WarningNotices warnings={listRequestWarnings(t, jobs)} />
+      {areOnlyInvited && (
         <InlineNotice
-          tone="warning"
-          icon="warning-amber"
-          message={t("billing.ask.rejectedJobs", { count: rejectedCount })}
+          tone="info"
+          icon="mail-outline"
+          message={t("billing.request.descriptions.onlyInvited")}
         />
       )}
-      {areAllNotificationsDisabled && (
+      {!areOnlyInvited && areAllNotificationsDisabled && (
         <InlineNotice
           tone="warning"
           icon="notifications-off"

@@ -1,21 +1,15 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { UninvoicedJobRead } from "@/shared/api/schema.generated";
-import {
-  CardListItem,
-  PullToRefresh,
-  SectionHeader,
-  TextButton,
-  useListContentStyle,
-  PageSection,
-} from "@/shared/ui";
+import { CardListItem, PullToRefresh, useListContentStyle, VirtualList } from "@/shared/ui";
 
 import { ChecklistRow } from "./ChecklistRow";
 import { RequestedJobRow } from "./RequestedJobRow";
 import { isSelectable } from "../../checklistRules";
 import type { JobSelection } from "../../useJobSelection";
+import { SelectionHeader } from "../SelectionHeader";
 
 interface JobChecklistProps {
   jobs: UninvoicedJobRead[];
@@ -26,7 +20,6 @@ interface JobChecklistProps {
 export function JobChecklist({ jobs, selection, onRefresh }: JobChecklistProps): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
-  const isSelectionFull = selection.selectedJobs.length > 0 && !selection.canSelectMore;
 
   function renderJob({ item: job, index }: ListRenderItemInfo<UninvoicedJobRead>): ReactElement {
     const pendingRequestId = isSelectable(job) ? null : job.billingRequestId;
@@ -47,26 +40,14 @@ export function JobChecklist({ jobs, selection, onRefresh }: JobChecklistProps):
 
   return (
     <>
-      <PageSection>
-        <SectionHeader
-          title={t("billing.checklist.jobCount", { count: jobs.length })}
-          action={
-            isSelectionFull ? (
-              <TextButton
-                label={t("billing.checklist.clearSelection")}
-                onPress={selection.clearSelection}
-              />
-            ) : (
-              <TextButton
-                label={t("billing.checklist.selectAll")}
-                disabled={!selection.canSelectMore}
-                onPress={selection.selectAll}
-              />
-            )
-          }
-        />
-      </PageSection>
-      <FlashList
+      <SelectionHeader
+        title={t("billing.checklist.jobCount", { count: jobs.length })}
+        hasSelection={selection.selectedJobs.length > 0}
+        canSelectMore={selection.canSelectMore}
+        onSelectAll={selection.selectAll}
+        onClear={selection.clearSelection}
+      />
+      <VirtualList
         data={jobs}
         keyExtractor={(job) => job.id}
         renderItem={renderJob}

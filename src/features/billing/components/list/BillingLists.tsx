@@ -1,46 +1,46 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { InvoiceList } from "@/features/invoices/components/InvoiceList";
+import type { ProjectScope } from "@/features/invoices/api/invoiceQueries";
+import { InvoiceList } from "@/features/invoices/components/list/InvoiceList";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
-import type { Role } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { AppButton, EmptyState } from "@/shared/ui";
+import { EmptyState } from "@/shared/ui";
 
 import { RequestList } from "./RequestList";
 import { useChooseJobs } from "../../useChooseJobs";
+import { ChooseJobsButton } from "../ChooseJobsButton";
 
 interface BillingListsProps {
   section: "requests" | "invoices";
-  filters: { role: Role; projectId?: string };
+  scope: ProjectScope;
   onClearProject: () => void;
 }
 
 /** The list of the selected section, with the provider's way to the checklist. */
-export function BillingLists({
-  section,
-  filters,
-  onClearProject,
-}: BillingListsProps): ReactElement {
+export function BillingLists({ section, scope, onClearProject }: BillingListsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { buttonProps: chooseJobsAction, pickerProps } = useChooseJobs(filters.projectId);
+  const { chooseJobsAction, bulkRequestAction, pickerProps } = useChooseJobs(scope.projectId);
 
-  const isProvider = filters.role === "provider";
-  const canChooseJobs = isProvider && !chooseJobsAction.disabled;
+  const canChooseJobs = scope.role === "provider" && !chooseJobsAction.disabled;
   const homeAction = {
     label: t("billing.list.openProjects"),
     onPress: () => navigation.navigate("Tabs", { screen: "Home" }),
   };
   const emptyAction = canChooseJobs ? chooseJobsAction : homeAction;
+  const emptyActions =
+    canChooseJobs && bulkRequestAction
+      ? { action: bulkRequestAction, secondaryAction: chooseJobsAction }
+      : { action: emptyAction };
 
   const emptyState =
-    filters.projectId === undefined ? (
+    scope.projectId === undefined ? (
       <EmptyState
         icon="fact-check"
         title={t("billing.list.emptyTitle")}
-        message={t(`billing.list.emptyMessage.${filters.role}`)}
-        action={emptyAction}
+        message={t(`billing.list.emptyMessage.${scope.role}`)}
+        {...emptyActions}
       />
     ) : (
       <EmptyState
@@ -57,14 +57,12 @@ export function BillingLists({
     <>
       {section === "requests" ? (
         <RequestList
-          filters={filters}
-          header={
-            canChooseJobs ? <AppButton {...chooseJobsAction} compact variant="tonal" /> : null
-          }
+          scope={scope}
+          header={canChooseJobs ? <ChooseJobsButton compact projectId={scope.projectId} /> : null}
           emptyState={emptyState}
         />
       ) : (
-        <InvoiceList filters={filters} emptyAction={emptyAction} />
+        <InvoiceList scope={scope} emptyAction={emptyAction} />
       )}
       <ProjectPickerSheet {...pickerProps} />
     </>

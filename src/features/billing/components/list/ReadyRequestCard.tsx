@@ -3,16 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { formatTotal } from "@/features/invoices/totalText";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useCurrentUser } from "@/shared/session/useSession";
 import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, QuotedText } from "@/shared/ui";
-import { sumAmounts } from "@/shared/utils/amounts";
 
 import { RequestCardHeader } from "./RequestCardHeader";
 import { describeAnswer } from "../../requestHistory";
-import { getIncludedLines } from "../../requestRules";
+import { getVatDisplay } from "../../requestRules";
 import { ReadyRequestButtons } from "../ReadyRequestButtons";
 import { RequestStateTag } from "../RequestStateTag";
 
@@ -23,13 +24,18 @@ interface ReadyRequestCardProps {
 /** An accepted or modified request of the signed-in provider. */
 export function ReadyRequestCard({ request }: ReadyRequestCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount, formatCents, formatDay } = useFormatters();
+  const { formatAmount, formatDay } = useFormatters();
   const currentUser = useCurrentUser();
-  const lines = getIncludedLines(request);
+  const { total } = request;
+  const { figureText, vatCaption } = formatTotal(
+    total.amount,
+    getVatDisplay(request),
+    useLanguage(),
+  );
   const amountCaption =
-    lines.length < request.lines.length
+    total.jobCount < request.requestedJobCount
       ? t("billing.list.ofRequested", { amount: formatAmount(request.requestedAmount) })
-      : t("common.beforeVat");
+      : vatCaption;
 
   return (
     <ContentCard emphasized>
@@ -39,14 +45,14 @@ export function ReadyRequestCard({ request }: ReadyRequestCardProps): ReactEleme
           describeAnswer(t, request, currentUser.id),
           request.answeredAt && formatDay(request.answeredAt),
         )}
-        end={<RequestStateTag state={request.state} />}
+        end={<RequestStateTag request={request} />}
       >
         <View style={styles.details}>
           {request.reason ? <QuotedText text={request.reason} numberOfLines={3} /> : null}
           <View style={styles.amount}>
-            <AppText variant="figure">{formatCents(sumAmounts(lines).totalCents)}</AppText>
+            <AppText variant="figure">{figureText}</AppText>
             <AppText variant="caption" style={styles.amountCaption}>
-              {joinCaptionParts(amountCaption, describeMissingAmounts(t, lines))}
+              {joinCaptionParts(amountCaption, describeMissingAmounts(t, total))}
             </AppText>
           </View>
         </View>

@@ -1,53 +1,60 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { ProjectScope } from "@/features/invoices/api/invoiceQueries";
 import { loadNextPage } from "@/shared/api/pagination";
-import type { Role } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
 import {
   CardSkeleton,
-  NextPageSpinner,
+  NextPageRow,
   PullToRefresh,
   QueryFallback,
   SectionHeader,
   useListContentStyle,
+  VirtualList,
 } from "@/shared/ui";
 
-import { EarlierRequestCard } from "./EarlierRequestCard";
+import { ExportReadyButton } from "./ExportReadyButton";
+import { PlainRequestCard } from "./PlainRequestCard";
 import { ReadyRequestCard } from "./ReadyRequestCard";
 import { SentRequestCard } from "./SentRequestCard";
 import { type GroupedRequest, useGroupedRequests } from "../../api/useGroupedRequests";
 import { PendingRequestCard } from "../PendingRequestCard";
 
 interface RequestListProps {
-  filters: { role: Role; projectId?: string };
+  scope: ProjectScope;
   /** Scrolls with the list. It is hidden while the list is empty. */
   header: ReactElement | null;
   emptyState: ReactElement;
 }
 
-const CARD_BY_GROUP = {
-  ready: ReadyRequestCard,
-  waitingForCustomer: SentRequestCard,
-  waitingForUser: PendingRequestCard,
-  earlier: EarlierRequestCard,
-};
+function RequestCard({ group, request }: GroupedRequest): ReactElement {
+  if (group === "ready") return <ReadyRequestCard request={request} />;
+  if (group === "waitingForUser") return <PendingRequestCard request={request} />;
+  if (group === "waitingForCustomer" && request.role === "provider")
+    return <SentRequestCard request={request} />;
+  return <PlainRequestCard request={request} />;
+}
 
-export function RequestList({ filters, header, emptyState }: RequestListProps): ReactElement {
+export function RequestList({ scope, header, emptyState }: RequestListProps): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
-  const { items, status, earlierQuery } = useGroupedRequests(filters);
+  const { items, status, pagedQuery } = useGroupedRequests(scope);
 
   function renderRequest({ item, index }: ListRenderItemInfo<GroupedRequest>): ReactElement {
-    const RequestCard = CARD_BY_GROUP[item.group];
     const isFirstOfGroup = items?.[index - 1]?.group !== item.group;
     // The key stops a recycled card from carrying an open confirmation to another request.
     return (
       <View style={styles.item}>
-        {isFirstOfGroup && <SectionHeader title={t(`billing.list.groups.${item.group}`)} />}
-        <RequestCard key={item.request.id} request={item.request} />
+        {isFirstOfGroup && (
+          <SectionHeader
+            title={t(`billing.list.groups.${item.group}`)}
+            action={item.group === "ready" && <ExportReadyButton projectId={scope.projectId} />}
+          />
+        )}
+        <RequestCard key={item.request.id} {...item} />
       </View>
     );
   }
@@ -61,7 +68,7 @@ export function RequestList({ filters, header, emptyState }: RequestListProps): 
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={(item) => item.request.id}
       getItemType={(item) => item.group}
@@ -70,11 +77,11 @@ export function RequestList({ filters, header, emptyState }: RequestListProps): 
         header && items.length > 0 ? <View style={styles.item}>{header}</View> : null
       }
       ListEmptyComponent={emptyState}
-      ListFooterComponent={earlierQuery.isFetchingNextPage ? <NextPageSpinner /> : null}
+      ListFooterComponent={<NextPageRow query={pagedQuery} />}
       // An answered or cancelled request moves to another group, and the viewport must not follow.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={status.refetch} />}
-      onEndReached={() => void loadNextPage(earlierQuery)}
+      onEndReached={() => void loadNextPage(pagedQuery)}
       contentContainerStyle={contentStyle}
     />
   );

@@ -9,7 +9,7 @@ import { spacing } from "@/shared/theme";
 import { AmountText, ConnectionHint, ContentCard, TextButton } from "@/shared/ui";
 
 import { RequestCardHeader } from "./RequestCardHeader";
-import { useRemindRequestMutation } from "../../api/billingMutations";
+import { useFollowUpAction } from "../../useFollowUpAction";
 import { CancelRequestDialog } from "../CancelRequestDialog";
 import { RequestStateTag } from "../RequestStateTag";
 
@@ -21,12 +21,12 @@ interface SentRequestCardProps {
 export function SentRequestCard({ request }: SentRequestCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayPhrase } = useFormatters();
-  const remindMutation = useRemindRequestMutation(request.id);
+  const followUpAction = useFollowUpAction(request);
   const [isCancelling, setIsCancelling] = useState(false);
 
   const caption = joinCaptionParts(
-    t("common.jobCount", { count: request.lines.length }),
-    describeMissingAmounts(t, request.lines),
+    t("common.jobCount", { count: request.total.jobCount }),
+    describeMissingAmounts(t, request.total),
     t("billing.list.sent", { day: formatDayPhrase(request.createdAt) }),
     request.remindedAt && t("billing.list.reminded", { day: formatDayPhrase(request.remindedAt) }),
   );
@@ -39,7 +39,7 @@ export function SentRequestCard({ request }: SentRequestCardProps): ReactElement
         end={<AmountText amount={request.requestedAmount} />}
       />
       <View style={styles.footer}>
-        <RequestStateTag state={request.state} />
+        <RequestStateTag request={request} />
         <View style={styles.buttons}>
           <TextButton
             requiresConnection
@@ -47,12 +47,7 @@ export function SentRequestCard({ request }: SentRequestCardProps): ReactElement
             label={t("billing.cancel.action")}
             onPress={() => setIsCancelling(true)}
           />
-          <TextButton
-            requiresConnection
-            label={t("billing.remind.action")}
-            loading={remindMutation.isPending}
-            onPress={remindMutation.mutate}
-          />
+          <TextButton {...followUpAction} />
         </View>
       </View>
       <ConnectionHint />

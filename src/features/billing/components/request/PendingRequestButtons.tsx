@@ -4,34 +4,38 @@ import { useTranslation } from "react-i18next";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { AppButton, ButtonRow, ConnectionHint, useIsCompactLayout } from "@/shared/ui";
 
-import { useRemindRequestMutation } from "../../api/billingMutations";
+import { isUnanswerable } from "../../requestRules";
+import { useFollowUpAction } from "../../useFollowUpAction";
 import { CancelRequestDialog } from "../CancelRequestDialog";
 
 interface PendingRequestButtonsProps {
   request: BillingRequestRead;
+  compact?: boolean;
 }
 
-export function PendingRequestButtons({ request }: PendingRequestButtonsProps): ReactElement {
+export function PendingRequestButtons({
+  request,
+  compact = false,
+}: PendingRequestButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useIsCompactLayout();
-  const remindMutation = useRemindRequestMutation(request.id);
+  const isNarrow = useIsCompactLayout();
+  const followUpAction = useFollowUpAction(request);
   const [isCancelling, setIsCancelling] = useState(false);
 
   return (
     <>
-      <ButtonRow narrowFirst={isCompact}>
+      <ButtonRow narrowFirst={isNarrow}>
         <AppButton
           requiresConnection
+          compact={compact}
           variant="danger"
           label={t("billing.cancel.action")}
           onPress={() => setIsCancelling(true)}
         />
         <AppButton
-          requiresConnection
-          icon="notifications-none"
-          label={t("billing.remind.action")}
-          loading={remindMutation.isPending}
-          onPress={remindMutation.mutate}
+          {...followUpAction}
+          compact={compact}
+          icon={isUnanswerable(request) ? undefined : "notifications-none"}
         />
       </ButtonRow>
       <ConnectionHint />

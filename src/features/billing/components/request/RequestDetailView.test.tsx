@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
-import { buildThreeJobRequest, JOB_IDS, mockRequests, renderRequest } from "@test/billing";
+import { mockRequests, renderRequest } from "@test/billing";
+import { buildThreeJobRequest, JOB_IDS } from "@test/billingFactories";
 import { pressButton } from "@test/interactions";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -44,10 +45,39 @@ it("shows who answered, when and why", async () => {
   expect(screen.getByText("“In February”")).toBeOnTheScreen();
 });
 
-it("names a deleted account as Deleted user", async () => {
-  await renderRequest(buildThreeJobRequest("rejected", { answeredBy: null }));
+it("offers Invite and Cancel, and no reminder, when nobody can answer", async () => {
+  await renderRequest(buildThreeJobRequest("pending", { approverStatus: "none" }));
 
-  expect(screen.getByText("Deleted user rejected the request")).toBeOnTheScreen();
+  expect(screen.getByText("Nobody can answer")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Invite a customer" })).toBeEnabled();
+  expect(screen.getByRole("button", { name: "Cancel request" })).toBeEnabled();
+  expect(screen.queryByRole("button", { name: "Remind" })).not.toBeOnTheScreen();
+});
+
+it("replaces Bill later with the number once the job is invoiced", async () => {
+  const request = buildThreeJobRequest("modified", { role: "customer" });
+  const lines = request.lines.map((line) =>
+    line.title === "Video intercom" ? { ...line, invoiceNumber: "2027/009" } : line,
+  );
+
+  await renderRequest({ ...request, lines });
+
+  expect(screen.getByText("Invoiced later · 2027/009")).toBeOnTheScreen();
+  expect(screen.queryByText("Bill later")).not.toBeOnTheScreen();
+});
+
+it("says that a reminder for an invitee was the invite", async () => {
+  const request = buildThreeJobRequest("pending", { approverStatus: "invited" });
+  server.use(
+    http.post("/billing-requests/{request_id}/remind", ({ response }) =>
+      response(200).json(request),
+    ),
+  );
+  await renderRequest(request);
+
+  await pressButton("Remind");
+
+  expect(await screen.findByText("Invite sent again")).toBeOnTheScreen();
 });
 
 it("still shows what was approved after a cancellation", async () => {

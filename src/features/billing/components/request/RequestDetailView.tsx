@@ -1,15 +1,25 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { BillingRequestLineRead, BillingRequestRead } from "@/shared/api/schema.generated";
-import { CardListItem, FooterBar, PullToRefresh, Screen, useListContentStyle } from "@/shared/ui";
+import {
+  CardListItem,
+  DoubleTapGuard,
+  FooterBar,
+  PullToRefresh,
+  Screen,
+  useListContentStyle,
+  VirtualList,
+} from "@/shared/ui";
 
 import { CancelApprovalButton } from "./CancelApprovalButton";
 import { RequestActions } from "./RequestActions";
 import { RequestLineRow } from "./RequestLineRow";
-import { RequestStatusCard } from "./RequestStatusCard";
-import { RequestSumRow } from "./RequestSumRow";
-import { getIncludedLines, getLineOutcome, isReadyToInvoice } from "../../requestRules";
+import { RequestSummary } from "./RequestSummary";
+import { getLineOutcome, getVatDisplay, isReadyToInvoice } from "../../requestRules";
+import { describeJobCount } from "../../requestTexts";
+import { SumRow } from "../SumRow";
 
 interface RequestDetailViewProps {
   header: ReactElement;
@@ -18,13 +28,14 @@ interface RequestDetailViewProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** A request that the user cannot answer: the provider's in any state, or an answered one. */
+/** A request that the user cannot answer: it is answered, or the user cannot approve. */
 export function RequestDetailView({
   header,
   request,
   lastUpdatedAt,
   onRefresh,
 }: RequestDetailViewProps): ReactElement {
+  const { t } = useTranslation();
   const contentStyle = useListContentStyle();
   const canCancelApproval = request.role === "provider" && isReadyToInvoice(request);
 
@@ -34,25 +45,31 @@ export function RequestDetailView({
   }: ListRenderItemInfo<BillingRequestLineRead>): ReactElement {
     return (
       <CardListItem isFirst={index === 0} isLast={index === request.lines.length - 1}>
-        <RequestLineRow line={line} outcome={getLineOutcome(request, line)} />
+        <RequestLineRow request={request} line={line} outcome={getLineOutcome(request, line)} />
       </CardListItem>
     );
   }
 
   const footer = (
     <FooterBar>
-      <RequestSumRow request={request} includedLines={getIncludedLines(request)} />
-      <RequestActions request={request} />
+      <SumRow
+        title={describeJobCount(t, request.total.jobCount, request.requestedJobCount)}
+        total={request.total}
+        vatDisplay={getVatDisplay(request)}
+      />
+      <DoubleTapGuard stateKey={request.state}>
+        <RequestActions request={request} />
+      </DoubleTapGuard>
     </FooterBar>
   );
 
   return (
     <Screen body="plain" header={header} footer={footer} lastUpdatedAt={lastUpdatedAt}>
-      <FlashList
+      <VirtualList
         data={request.lines}
         keyExtractor={(line) => line.jobId}
         renderItem={renderLine}
-        ListHeaderComponent={<RequestStatusCard request={request} />}
+        ListHeaderComponent={<RequestSummary request={request} />}
         ListFooterComponent={canCancelApproval ? <CancelApprovalButton request={request} /> : null}
         // A new history entry makes the status card taller, which must not scroll it out of view.
         maintainVisibleContentPosition={{ disabled: true }}

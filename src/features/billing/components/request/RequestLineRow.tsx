@@ -1,40 +1,79 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { BillingRequestLineRead } from "@/shared/api/schema.generated";
+import { joinCaptionParts } from "@/features/invoices/captions";
+import type { BillingRequestLineRead, BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { AmountText, CheckableRow, ListRow, Tag } from "@/shared/ui";
+import { useCurrentUser } from "@/shared/session/useSession";
+import { AmountText, CheckableRow, ListRow, Tag, TagRow } from "@/shared/ui";
 
+import { LineFlagTag } from "./LineFlagTag";
 import { LineThumbnail } from "./LineThumbnail";
-import type { LineOutcome } from "../../requestRules";
+import { isFlagged, type LineOutcome } from "../../requestRules";
+import { getAnswererKey } from "../../requestTexts";
 
 interface RequestLineRowProps {
+  request: BillingRequestRead;
   line: BillingRequestLineRead;
   outcome: LineOutcome;
-  /** Makes the row a checkbox. Without it, the row opens the job. */
+  /** Adds a checkbox. The rest of the row opens the job either way. */
   onChange?: (checked: boolean) => void;
 }
 
-export function RequestLineRow({ line, outcome, onChange }: RequestLineRowProps): ReactElement {
+export function RequestLineRow({
+  request,
+  line,
+  outcome,
+  onChange,
+}: RequestLineRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayPhrase } = useFormatters();
   const navigation = useRootNavigation();
+  const currentUser = useCurrentUser();
+
   const isIncluded = outcome === "included";
+  const isPending = request.state === "pending";
+  const hasFlag = isPending && isFlagged(line);
+  const isInvoicedElsewhere =
+    line.invoiceNumber !== null && !request.heldJobIds.includes(line.jobId);
+  const hasTag = hasFlag || isInvoicedElsewhere || !isIncluded;
+
+  function describeLine(): string {
+    const doneText = t("invoices.jobDone", { day: formatDayPhrase(line.doneAt) });
+    if (!isPending || line.acceptance !== "accepted") return doneText;
+    const answererKey = getAnswererKey(line, currentUser.id);
+    const name = line.lastAnsweredBy?.displayName;
+    return joinCaptionParts(doneText, t(`billing.lastAnswer.${answererKey}.accepted`, { name }));
+  }
+
+  function openJob(): void {
+    navigation.push("JobDetail", { jobId: line.jobId });
+  }
 
   const rowProps = {
     leading: <LineThumbnail line={line} />,
     title: line.title,
     titleColor: isIncluded ? "onSurface" : "onSurfaceVariant",
-    subtitle: isIncluded ? t("invoices.jobDone", { day: formatDayPhrase(line.doneAt) }) : null,
+    subtitle: hasTag ? null : describeLine(),
     value: <AmountText amount={line.amount} variant={isIncluded ? "normal" : "struck"} />,
-    children: !isIncluded && (
-      <Tag icon="schedule" label={t(`billing.request.outcomes.${outcome}`)} />
+    children: hasTag && (
+      <TagRow>
+        {hasFlag && <LineFlagTag line={line} />}
+        {isInvoicedElsewhere && (
+          <Tag
+            tone="info"
+            icon="receipt-long"
+            label={t("billing.request.invoicedLater", { number: line.invoiceNumber })}
+          />
+        )}
+        {!isIncluded && !isInvoicedElsewhere && (
+          <Tag icon="schedule" label={t(`billing.request.outcomes.${outcome}`)} />
+        )}
+      </TagRow>
     ),
   } as const;
 
-  if (onChange) return <CheckableRow {...rowProps} checked={isIncluded} onChange={onChange} />;
-  return (
-    <ListRow {...rowProps} onPress={() => navigation.push("JobDetail", { jobId: line.jobId })} />
-  );
+  if (!onChange) return <ListRow {...rowProps} chevron onPress={openJob} />;
+  return <CheckableRow {...rowProps} checked={isIncluded} onChange={onChange} onOpen={openJob} />;
 }

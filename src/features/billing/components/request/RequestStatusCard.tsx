@@ -11,6 +11,7 @@ import { spacing, type Tone } from "@/shared/theme";
 import { AppText, ContentCard, type IconName, QuotedText, TonalIcon } from "@/shared/ui";
 
 import { listRequestEvents, type RequestEvent } from "../../requestHistory";
+import { getRequestStatus } from "../../requestTexts";
 import { STATE_APPEARANCE } from "../../stateAppearance";
 
 interface RequestStatusCardProps {
@@ -30,18 +31,17 @@ export function RequestStatusCard({ request }: RequestStatusCardProps): ReactEle
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const currentUser = useCurrentUser();
+  const status = getRequestStatus(t, request);
 
   return (
-    <ContentCard style={styles.card}>
+    <ContentCard>
       <View style={styles.row}>
-        <TonalIcon {...STATE_APPEARANCE[request.state]} />
+        <TonalIcon icon={status.icon} tone={status.tone} />
         <View style={styles.text}>
           <AppText role="heading" variant="heading">
-            {t(`billing.request.titles.${request.state}`)}
+            {status.title}
           </AppText>
-          <AppText variant="caption">
-            {t(`billing.request.descriptions.${request.state}`, { number: request.invoiceNumber })}
-          </AppText>
+          <AppText variant="caption">{status.description}</AppText>
         </View>
       </View>
       <Divider bold />
@@ -66,7 +66,6 @@ export function RequestStatusCard({ request }: RequestStatusCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.gap },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
   text: { flex: 1 },
   event: { gap: spacing.small },

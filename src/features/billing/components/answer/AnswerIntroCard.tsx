@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
-import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, InitialsAvatar } from "@/shared/ui";
 
 interface AnswerIntroCardProps {
@@ -27,6 +26,6 @@ export function AnswerIntroCard({ request }: AnswerIntroCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", marginBottom: spacing.gap },
+  card: { flexDirection: "row" },
   text: { flex: 1 },
 });

@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { BillingRequestRead } from "@/shared/api/schema.generated";
+import { useFormatters } from "@/shared/i18n/useFormatters";
+import { AppButton, ButtonRow, ConnectionHint, FooterBar, InlineNotice } from "@/shared/ui";
+import { sumJobs, toCents } from "@/shared/utils/amounts";
+
+import type { RequestAnswer } from "../../api/billingMutations";
+import { getVatDisplay } from "../../requestRules";
+import { describeJobCount } from "../../requestTexts";
+import { useAnswerDraft } from "../../useAnswerDraft";
+import { SumRow } from "../SumRow";
+
+interface AnswerFooterProps {
+  request: BillingRequestRead;
+  onAnswer: (answer: RequestAnswer) => void;
+}
+
+export function AnswerFooter({ request, onAnswer }: AnswerFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatCents } = useFormatters();
+  const { uncheckedJobIds } = useAnswerDraft(request.id);
+
+  const checkedLines = request.lines.filter((line) => !uncheckedJobIds.includes(line.jobId));
+  const total = sumJobs(checkedLines);
+  const deferredCents = toCents(request.requestedAmount) - toCents(total.amount);
+  const approvalState = uncheckedJobIds.length === 0 ? "accepted" : "modified";
+
+  return (
+    <FooterBar>
+      {checkedLines.length === 0 && (
+        <InlineNotice icon="info-outline" message={t("billing.answer.noneChecked")} />
+      )}
+      <SumRow
+        title={describeJobCount(t, checkedLines.length, request.lines.length)}
+        total={total}
+        vatDisplay={getVatDisplay(request)}
+        note={
+          deferredCents > 0
+            ? t("billing.request.laterAmount", { amount: formatCents(deferredCents) })
+            : null
+        }
+      />
+      <ButtonRow narrowFirst>
+        <AppButton
+          requiresConnection
+          variant="danger"
+          label={t("billing.answer.rejected.action")}
+          onPress={() => onAnswer({ state: "rejected", lines: request.lines })}
+        />
+        <AppButton
+          requiresConnection
+          label={t(`billing.answer.${approvalState}.action`)}
+          disabled={checkedLines.length === 0}
+          onPress={() => onAnswer({ state: approvalState, lines: checkedLines })}
+        />
+      </ButtonRow>
+      <ConnectionHint />
+    </FooterBar>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { joinCaptionParts } from "@/features/invoices/captions";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { AmountText, AppText, CheckableRow, ListRow, Tag, TonalIcon } from "@/shared/ui";
+import { sumJobs } from "@/shared/utils/amounts";
+
+import { type ProjectSelection, updateProjectChoice } from "../../bulkSelection";
+import { describeJobCount } from "../../requestTexts";
+
+interface EligibleProjectRowProps {
+  selection: ProjectSelection;
+}
+
+export function EligibleProjectRow({ selection }: EligibleProjectRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { project, jobs, isChecked } = selection;
+  const { amount, missingAmountCount } = sumJobs(jobs);
+  const rowProps = {
+    title: project.name,
+    titleLineCount: 2,
+    value: <AmountText amount={amount} />,
+  };
+
+  function describeProject(): string {
+    const rejectedCount = project.jobs.filter((job) => job.acceptance === "rejected").length;
+    if (rejectedCount > 0) return t("billing.bulk.rejectedJobs", { count: rejectedCount });
+    if (project.approverStatus === "invited") return t("billing.bulk.onlyInvited");
+    return project.approverNames.join(", ");
+  }
+
+  function openJobs(): void {
+    navigation.navigate("BulkRequestJobs", { projectId: project.id });
+  }
+
+  function setChecked(isNowChecked: boolean): void {
+    // A request needs a job, and a rejected one is only ever checked by hand.
+    if (jobs.length === 0) openJobs();
+    else updateProjectChoice(project.id, { isChecked: isNowChecked });
+  }
+
+  if (project.approverStatus === "none") {
+    return (
+      <ListRow
+        {...rowProps}
+        chevron
+        leading={<TonalIcon icon="lock" tone="neutral" size={24} />}
+        titleColor="onSurfaceVariant"
+        onPress={() => navigation.navigate("Members", { projectId: project.id })}
+      >
+        <AppText variant="label" color="primary">
+          {t("billing.ask.invite")}
+        </AppText>
+      </ListRow>
+    );
+  }
+
+  return (
+    <CheckableRow
+      {...rowProps}
+      checked={isChecked}
+      subtitle={joinCaptionParts(
+        describeJobCount(t, jobs.length, project.jobs.length),
+        describeProject(),
+      )}
+      onChange={setChecked}
+      onOpen={openJobs}
+    >
+      {missingAmountCount > 0 && (
+        <Tag
+          tone="warning"
+          label={t("billing.bulk.missingAmounts", { count: missingAmountCount })}
+        />
+      )}
+    </CheckableRow>
+  );
+}
