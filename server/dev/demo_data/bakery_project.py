@@ -1,4 +1,4 @@
-"""A project with a rejected job, and with rejected, cancelled and pending requests."""
+"""A project with a rejected job, a changed job, and rejected, cancelled and pending requests."""
 
 from app.models.job import JobPriority
 from dev.demo_data.definitions import (
@@ -6,6 +6,7 @@ from dev.demo_data.definitions import (
     DemoInvoice,
     DemoJob,
     DemoJobAnswer,
+    DemoJobEdit,
     DemoLike,
     DemoMembership,
     DemoPhoto,
@@ -14,7 +15,7 @@ from dev.demo_data.definitions import (
     DemoRequestAnswer,
 )
 from dev.demo_data.timestamps import get_past_time
-from dev.demo_data.users import LUCA, MARCO
+from dev.demo_data.users import LUCA, MARCO, STEFAN
 
 
 def build_bakery_project() -> DemoProject:
@@ -22,8 +23,9 @@ def build_bakery_project() -> DemoProject:
         provider=MARCO,
         name="Bakery refit",
         customer_company="Forno Galli",
+        vat_rate="22",
         created_at=get_past_time(34, hour=15),
-        memberships=[DemoMembership(LUCA.email)],
+        memberships=[DemoMembership(LUCA.email), DemoMembership(STEFAN.email, can_approve=False)],
         jobs=[*_build_done_jobs(), *_build_todo_jobs()],
         requests=_build_requests(),
         invoices=[
@@ -83,8 +85,13 @@ def _build_done_jobs() -> list[DemoJob]:
             created_at=get_past_time(12, hour=8),
             answer=DemoJobAnswer(LUCA, get_past_time(12, hour=9)),
             done_at=get_past_time(4, hour=17),
-            photos=[DemoPhoto(LUCA, get_past_time(2, hour=6), "breaker-panel.jpg")],
+            photos=[
+                DemoPhoto(MARCO, get_past_time(10, hour=17), "wall-sockets.jpg"),
+                DemoPhoto(LUCA, get_past_time(2, hour=6), "breaker-panel.jpg"),
+            ],
             comments=[
+                DemoComment(MARCO, get_past_time(10, hour=18), "The conduit and sockets are in."),
+                DemoComment(STEFAN, get_past_time(7, hour=6), "The oven was delivered today."),
                 DemoComment(LUCA, get_past_time(2, hour=7), "Which of these is for the oven?"),
                 DemoComment(MARCO, get_past_time(2, hour=8), "Top row, the two blue ones."),
             ],
@@ -111,8 +118,15 @@ def _build_todo_jobs() -> list[DemoJob]:
         ),
         DemoJob(
             title="Network cable for the till",
+            description="Along the skirting board.",
             amount="95.00",
             created_at=get_past_time(1, hour=9),
+            answer=DemoJobAnswer(LUCA, get_past_time(1, hour=10)),
+            edit=DemoJobEdit(
+                at=get_past_time(1, hour=16),
+                description="Under the floor, as the oven is in the way.",
+                amount="160.00",
+            ),
         ),
     ]
 

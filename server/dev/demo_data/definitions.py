@@ -1,10 +1,10 @@
 """The types that describe demo data. Each `at` is the time at which the action takes place."""
 
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import date, datetime
 
 from app.core.language import Language
-from app.models.job import JobPriority
+from app.models.job import AnswerChannel, JobPriority
 
 
 @dataclass(frozen=True)
@@ -12,12 +12,30 @@ class DemoUser:
     email: str
     display_name: str
     language: Language = "en"
+    phone_number: str | None = None
 
 
 @dataclass(frozen=True)
 class DemoMembership:
     email: str
     notifications_enabled: bool = True
+    can_approve: bool = True
+
+
+@dataclass(frozen=True)
+class DemoPriceItem:
+    description: str
+    quantity: str
+    unit_price: str
+
+
+@dataclass(frozen=True, kw_only=True)
+class DemoJobEdit:
+    """An edit after the job's answer, which therefore needs a new one."""
+
+    at: datetime
+    description: str
+    amount: str
 
 
 @dataclass(frozen=True)
@@ -56,9 +74,13 @@ class DemoJob:
     title: str
     description: str = ""
     amount: str | None
+    price_items: list[DemoPriceItem] = field(default_factory=list)
+    is_billable: bool = True
+    planned_date: date | None = None
     priority: JobPriority = JobPriority.NORMAL
     created_at: datetime
     answer: DemoJobAnswer | None = None
+    edit: DemoJobEdit | None = None
     done_at: datetime | None = None
     photos: list[DemoPhoto] = field(default_factory=list)
     comments: list[DemoComment] = field(default_factory=list)
@@ -73,6 +95,7 @@ class DemoRequestAnswer:
     at: datetime
     approved_job_titles: list[str]
     reason: str | None = None
+    channel: AnswerChannel = AnswerChannel.APP
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -96,7 +119,8 @@ class DemoProject:
 
     provider: DemoUser
     name: str
-    customer_company: str
+    customer_company: str | None = None
+    vat_rate: str | None = None
     created_at: datetime
     memberships: list[DemoMembership]
     jobs: list[DemoJob]

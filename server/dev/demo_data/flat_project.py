@@ -1,4 +1,4 @@
-"""The main demo project, with jobs in every billing status."""
+"""The main demo project, with jobs in every billing status and a request with flagged lines."""
 
 from app.models.job import JobPriority
 from dev.demo_data.definitions import (
@@ -6,14 +6,16 @@ from dev.demo_data.definitions import (
     DemoInvoice,
     DemoJob,
     DemoJobAnswer,
+    DemoJobEdit,
     DemoLike,
     DemoMembership,
     DemoPhoto,
+    DemoPriceItem,
     DemoProject,
     DemoRequest,
     DemoRequestAnswer,
 )
-from dev.demo_data.timestamps import get_past_time, get_recent_time
+from dev.demo_data.timestamps import get_future_date, get_past_time, get_recent_time
 from dev.demo_data.users import GIULIA, INVITED_EMAIL, MARCO, PAOLO, UNDELIVERABLE_EMAIL
 
 
@@ -22,6 +24,7 @@ def build_flat_project() -> DemoProject:
         provider=MARCO,
         name="Via Roma flat",
         customer_company="Studio Conti",
+        vat_rate="22",
         created_at=get_past_time(33, hour=8),
         memberships=[
             DemoMembership(GIULIA.email),
@@ -82,6 +85,10 @@ def _build_uninvoiced_jobs() -> list[DemoJob]:
             title="Garage car charger",
             description="A 7.4 kW wallbox on its own line, with load balancing.",
             amount="890.00",
+            price_items=[
+                DemoPriceItem("Labour", "4", "45.00"),
+                DemoPriceItem("Wallbox", "1", "710.00"),
+            ],
             created_at=get_past_time(21, hour=9),
             answer=DemoJobAnswer(PAOLO, get_past_time(21, hour=10)),
             done_at=get_past_time(18, hour=15),
@@ -102,7 +109,8 @@ def _build_uninvoiced_jobs() -> list[DemoJob]:
         DemoJob(
             title="Earth wiring check",
             description="Included in the survey. All readings are within the limits.",
-            amount=None,
+            amount="60.00",
+            is_billable=False,
             created_at=get_past_time(11, hour=9),
             answer=DemoJobAnswer(GIULIA, get_past_time(11, hour=14)),
             done_at=get_past_time(10, hour=12),
@@ -112,7 +120,9 @@ def _build_uninvoiced_jobs() -> list[DemoJob]:
             description="Door panel with camera, and a 7-inch screen in the hallway.",
             amount="540.00",
             created_at=get_past_time(9, hour=11),
-            answer=DemoJobAnswer(GIULIA, get_past_time(9, hour=18)),
+            answer=DemoJobAnswer(
+                GIULIA, get_past_time(9, hour=18), reject_reason="More than we expected"
+            ),
             done_at=get_past_time(4, hour=12),
             photos=[DemoPhoto(MARCO, get_past_time(4, hour=12), "video-intercom.jpg")],
             comments=[
@@ -123,10 +133,15 @@ def _build_uninvoiced_jobs() -> list[DemoJob]:
         ),
         DemoJob(
             title="Three worktop sockets",
-            description="Above the worktop, to the left of the hob.",
-            amount="180.00",
+            description="Flush fitted. Tiles are included.",
+            amount="140.00",
             created_at=get_past_time(6, hour=10),
             answer=DemoJobAnswer(GIULIA, get_past_time(6, hour=11)),
+            edit=DemoJobEdit(
+                at=get_past_time(3, hour=10),
+                description="Flush fitted. Tiles are not included.",
+                amount="180.00",
+            ),
             done_at=get_past_time(3, hour=11),
             photos=[DemoPhoto(MARCO, get_past_time(3, hour=11), "wall-sockets.jpg")],
             likes=[DemoLike(GIULIA, get_past_time(3, hour=13))],
@@ -134,6 +149,10 @@ def _build_uninvoiced_jobs() -> list[DemoJob]:
         DemoJob(
             title="Kitchen pendant lights",
             amount="320.00",
+            price_items=[
+                DemoPriceItem("Labour", "2", "45.00"),
+                DemoPriceItem("Pendant", "4", "57.50"),
+            ],
             created_at=get_past_time(1, hour=16),
             answer=DemoJobAnswer(GIULIA, get_past_time(1, hour=18)),
             done_at=get_recent_time(minutes_ago=90),
@@ -148,11 +167,12 @@ def _build_todo_jobs() -> list[DemoJob]:
         DemoJob(
             title="Bathroom extractor fan",
             amount="140.00",
+            planned_date=get_future_date(days_ahead=3),
             created_at=get_past_time(4, hour=13),
             answer=DemoJobAnswer(GIULIA, get_past_time(3, hour=9)),
             comments=[
-                DemoComment(GIULIA, get_past_time(1, hour=10), "Could you come on Monday?"),
-                DemoComment(MARCO, get_past_time(1, hour=12), "Monday at 9 works for me."),
+                DemoComment(GIULIA, get_past_time(1, hour=10), "Could you come in the morning?"),
+                DemoComment(MARCO, get_past_time(1, hour=12), "Yes, I’ll be there at 9."),
             ],
             likes=[
                 DemoLike(GIULIA, get_past_time(3, hour=10)),
@@ -172,6 +192,11 @@ def _build_todo_jobs() -> list[DemoJob]:
                 "The old one has no safety switch. New 20-way panel, every circuit labelled."
             ),
             amount="680.00",
+            price_items=[
+                DemoPriceItem("Labour", "6.5", "45.00"),
+                DemoPriceItem("Panel and breakers", "1", "410.00"),
+                DemoPriceItem("Discount", "1", "-22.50"),
+            ],
             priority=JobPriority.HIGH,
             created_at=get_recent_time(minutes_ago=20),
             photos=[

@@ -1,4 +1,4 @@
-"""Seeds an electrician's past month, by calling the services with the clock set back."""
+"""Seeds an electrician's past months, by calling the services with the clock set back."""
 
 from sqlmodel import col, select
 
@@ -15,16 +15,18 @@ from dev.demo_data.bakery_project import build_bakery_project
 from dev.demo_data.context import SeedContext
 from dev.demo_data.definitions import DemoUser
 from dev.demo_data.flat_project import build_flat_project
+from dev.demo_data.maintenance_project import build_maintenance_project
 from dev.demo_data.seed_projects import seed_project
 from dev.demo_data.small_projects import (
     build_archived_project,
     build_garden_project,
+    build_invitee_project,
     build_shopfront_project,
 )
 from dev.demo_data.timestamps import get_past_time, get_recent_time
 from dev.demo_data.users import DEMO_USERS
 
-ACCOUNT_AGE_DAYS = 40
+ACCOUNT_AGE_DAYS = 250
 MAX_UNREAD_AGE_MINUTES = 75
 
 
@@ -34,7 +36,9 @@ async def seed_demo_data(
     """Fill an empty database. It changes the process's clock, so nothing else may run meanwhile."""
     context = SeedContext(session_factory, settings, file_storage)
     demo_projects = [
+        build_maintenance_project(),
         build_archived_project(),
+        build_invitee_project(),
         build_garden_project(),
         build_bakery_project(),
         build_flat_project(),
@@ -51,7 +55,8 @@ async def seed_demo_data(
 async def _seed_user(context: SeedContext, demo_user: DemoUser) -> User:
     async with context.open_session_at(get_past_time(ACCOUNT_AGE_DAYS, hour=9)) as session:
         user = await get_or_create_user(session, demo_user.email, demo_user.language)
-        await update_profile(session, user, UserUpdate(display_name=demo_user.display_name))
+        body = UserUpdate(display_name=demo_user.display_name, phone_number=demo_user.phone_number)
+        await update_profile(session, user, body)
         return user
 
 

@@ -66,10 +66,10 @@ async def _answer_request(
     async with context.open_session_at(answer.at) as session:
         if approved_job_ids:
             approval = BillingRequestApproval(job_ids=approved_job_ids, reason=answer.reason)
-            await approve_billing_request(session, user, request_id, approval)
+            await approve_billing_request(session, user, request_id, approval, answer.channel)
         else:
             rejection = BillingRequestRejection(reason=answer.reason)
-            await reject_billing_request(session, user, request_id, rejection)
+            await reject_billing_request(session, user, request_id, rejection, answer.channel)
 
 
 def _build_invoice_number(invoice_date: date) -> str:

@@ -1,6 +1,7 @@
 """Creates a demo job, with its answer, photos, comments and likes, through the services."""
 
 from contextlib import nullcontext
+from dataclasses import asdict
 from datetime import datetime
 from decimal import Decimal
 from io import BytesIO
@@ -12,12 +13,19 @@ from app.attachments.service import confirm_attachment, create_attachment
 from app.attachments.uploads import upload_attachment_content
 from app.comments.schemas import CommentCreate
 from app.comments.service import create_comment
-from app.jobs.schemas import JobAnswer, JobCompletion, JobCreate, JobRead
-from app.jobs.service import accept_job, complete_job, create_job, reject_job
+from app.jobs.schemas import JobAnswer, JobCompletion, JobCreate, JobRead, JobUpdate
+from app.jobs.service import accept_job, complete_job, create_job, reject_job, update_job
 from app.likes.service import like_job
 from app.models.user import User
 from dev.demo_data.context import SeedContext
-from dev.demo_data.definitions import DemoComment, DemoJob, DemoJobAnswer, DemoLike, DemoPhoto
+from dev.demo_data.definitions import (
+    DemoComment,
+    DemoJob,
+    DemoJobAnswer,
+    DemoJobEdit,
+    DemoLike,
+    DemoPhoto,
+)
 
 PHOTO_DIRECTORY = Path(__file__).parent.parent / "photos"
 
@@ -28,6 +36,8 @@ async def seed_job(
     job = await _publish_job(context, provider, project_id, demo_job)
     if demo_job.answer is not None:
         job = await _answer_job(context, job, demo_job.answer)
+    if demo_job.edit is not None:
+        job = await _edit_job(context, provider, job, demo_job.edit)
     if demo_job.done_at is not None:
         await _mark_job_done(context, provider, job, demo_job.done_at)
     for photo in demo_job.photos:
@@ -42,12 +52,17 @@ async def seed_job(
 async def _publish_job(
     context: SeedContext, provider: User, project_id: UUID, demo_job: DemoJob
 ) -> JobRead:
-    body = JobCreate(
-        id=uuid4(),
-        title=demo_job.title,
-        description=demo_job.description,
-        priority=demo_job.priority,
-        amount=None if demo_job.amount is None else Decimal(demo_job.amount),
+    body = JobCreate.model_validate(
+        {
+            "id": uuid4(),
+            "title": demo_job.title,
+            "description": demo_job.description,
+            "priority": demo_job.priority,
+            "amount": demo_job.amount,
+            "price_items": [asdict(item) for item in demo_job.price_items],
+            "is_billable": demo_job.is_billable,
+            "planned_date": demo_job.planned_date,
+        }
     )
     async with context.open_session_at(demo_job.created_at) as session:
         return await create_job(session, provider, project_id, body)
@@ -60,6 +75,14 @@ async def _answer_job(context: SeedContext, job: JobRead, answer: DemoJobAnswer)
         if answer.reject_reason is None:
             return await accept_job(session, user, job.id, body)
         return await reject_job(session, user, job.id, body)
+
+
+async def _edit_job(
+    context: SeedContext, provider: User, job: JobRead, edit: DemoJobEdit
+) -> JobRead:
+    body = JobUpdate(version=job.version, description=edit.description, amount=Decimal(edit.amount))
+    async with context.open_session_at(edit.at) as session:
+        return await update_job(session, provider, job.id, body)
 
 
 async def _mark_job_done(

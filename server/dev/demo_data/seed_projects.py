@@ -1,5 +1,6 @@
 """Creates a demo project and everything in it through the services."""
 
+from decimal import Decimal
 from uuid import UUID, uuid4
 
 from app.members.invites import invite_member
@@ -35,7 +36,10 @@ async def _create_project_with_memberships(
     context: SeedContext, provider: User, demo_project: DemoProject
 ) -> UUID:
     body = ProjectCreate(
-        id=uuid4(), name=demo_project.name, customer_company=demo_project.customer_company
+        id=uuid4(),
+        name=demo_project.name,
+        customer_company=demo_project.customer_company,
+        vat_rate=None if demo_project.vat_rate is None else Decimal(demo_project.vat_rate),
     )
     async with context.open_session_at(demo_project.created_at) as session:
         await create_project(session, provider, body)
@@ -45,7 +49,8 @@ async def _create_project_with_memberships(
                 session, context.settings, SeedMailer(), provider, body.id, invite
             )
             member_update = MemberUpdate(
-                notifications_enabled=demo_membership.notifications_enabled
+                notifications_enabled=demo_membership.notifications_enabled,
+                can_approve=demo_membership.can_approve,
             )
             await update_member(session, provider, member.id, member_update)
     return body.id

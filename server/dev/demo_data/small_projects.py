@@ -1,4 +1,4 @@
-"""An archived project, and the projects of the two other providers."""
+"""An archived project, one whose customer is only invited, and two other providers' projects."""
 
 from dev.demo_data.definitions import (
     DemoComment,
@@ -12,7 +12,7 @@ from dev.demo_data.definitions import (
     DemoRequestAnswer,
 )
 from dev.demo_data.timestamps import get_past_time
-from dev.demo_data.users import GIULIA, LUCA, MARCO, PAOLO, SARA
+from dev.demo_data.users import ASKED_INVITEE_EMAIL, GIULIA, LUCA, MARCO, PAOLO, SARA
 
 
 def build_archived_project() -> DemoProject:
@@ -36,6 +36,33 @@ def build_archived_project() -> DemoProject:
             DemoInvoice(job_titles=["Motion sensor lights"], created_at=get_past_time(31, hour=18))
         ],
         archived_at=get_past_time(20, hour=18),
+    )
+
+
+def build_invitee_project() -> DemoProject:
+    return DemoProject(
+        provider=MARCO,
+        name="Casa Neri",
+        vat_rate="10",
+        created_at=get_past_time(6, hour=8),
+        memberships=[DemoMembership(ASKED_INVITEE_EMAIL)],
+        jobs=[
+            DemoJob(
+                title="Repair the doorbell",
+                amount="85.00",
+                created_at=get_past_time(6, hour=9),
+                done_at=get_past_time(5, hour=10),
+            ),
+            DemoJob(
+                title="Garden socket",
+                amount="110.00",
+                created_at=get_past_time(5, hour=11),
+                done_at=get_past_time(1, hour=11),
+            ),
+        ],
+        requests=[
+            DemoRequest(job_titles=["Repair the doorbell"], created_at=get_past_time(2, hour=17))
+        ],
     )
 
 
@@ -73,19 +100,27 @@ def build_garden_project() -> DemoProject:
         ),
     ]
     job_titles = [job.title for job in jobs]
+    requested_job = DemoJob(
+        title="Trim the hedge",
+        amount="120.00",
+        created_at=get_past_time(4, hour=9),
+        done_at=get_past_time(2, hour=12),
+    )
     return DemoProject(
         provider=SARA,
         name="Office garden",
         customer_company="Studio Conti",
+        vat_rate="0",
         created_at=get_past_time(36, hour=10),
         memberships=[DemoMembership(GIULIA.email)],
-        jobs=jobs,
+        jobs=[*jobs, requested_job],
         requests=[
             DemoRequest(
                 job_titles=job_titles,
                 created_at=get_past_time(7, hour=9),
                 answer=DemoRequestAnswer(GIULIA, get_past_time(5, hour=12), job_titles),
-            )
+            ),
+            DemoRequest(job_titles=[requested_job.title], created_at=get_past_time(1, hour=9)),
         ],
     )
 

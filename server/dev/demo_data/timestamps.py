@@ -1,6 +1,6 @@
 """Timestamps relative to the present, so that the demo data is recent whenever it is seeded."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 
 from app.core.clock import get_current_time
 
@@ -13,3 +13,7 @@ def get_past_time(days_ago: int, hour: int, minute: int = 0) -> datetime:
 
 def get_recent_time(minutes_ago: int) -> datetime:
     return get_current_time() - timedelta(minutes=minutes_ago)
+
+
+def get_future_date(days_ahead: int) -> date:
+    return get_current_time().astimezone().date() + timedelta(days=days_ahead)

@@ -4,21 +4,29 @@ from collections.abc import AsyncIterator
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncEngine
-from sqlmodel import select
+from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.billing.checklist import list_eligible_projects
+from app.billing.queries import list_billing_requests
+from app.billing.schemas import BillingRequestQuery
+from app.billing.waiting import get_waiting_requests
 from app.core.clock import get_current_time
 from app.core.config import Settings
 from app.core.database import create_session_factory
 from app.core.pagination import MAX_PAGE_SIZE, PageQuery
+from app.invoices.queries import list_monthly_totals
+from app.invoices.schemas import InvoiceMonthQuery
 from app.jobs.billing_status import BillingStatus
 from app.jobs.listing import list_jobs
 from app.jobs.schemas import JobQuery
 from app.models.attachment import Attachment, AttachmentState
 from app.models.billing_request import BillingRequest, BillingRequestState
-from app.models.job import Job, JobAcceptance, JobEvent
-from app.models.project import Role
+from app.models.job import AnswerChannel, Job, JobAcceptance, JobEvent
+from app.models.membership import Membership
+from app.models.project import Project, Role
 from app.models.user import User
 from app.notifications.service import list_notifications
 from app.projects.service import list_projects
@@ -26,7 +34,7 @@ from dev.demo_data.definitions import DemoUser
 from dev.demo_data.seed import seed_demo_data
 from dev.demo_data.users import GIULIA, MARCO
 from tests.attachments.in_memory_storage import InMemoryFileStorage
-from tests.support.database import delete_all_rows
+from tests.support.database import count_rows, delete_all_rows
 
 
 @pytest.fixture(scope="module")
@@ -97,3 +105,55 @@ async def test_only_recent_demo_notifications_are_unread(seeded_session: AsyncSe
         "Giulia Conti liked Replace the fuse box",
         "Paolo Conti liked Kitchen pendant lights",
     ]
+
+
+@pytest.mark.parametrize(
+    ("model", "condition"),
+    [
+        pytest.param(Job, col(Job.price_items) != [], id="price-items"),
+        pytest.param(Job, col(Job.planned_date).is_not(None), id="planned-date"),
+        pytest.param(Project, col(Project.vat_rate) > 0, id="vat-rate"),
+        pytest.param(Project, col(Project.vat_rate) == 0, id="no-vat-due"),
+        pytest.param(Membership, ~col(Membership.can_approve), id="cannot-approve"),
+        pytest.param(User, col(User.phone_number).is_not(None), id="phone-number"),
+        pytest.param(
+            BillingRequest,
+            col(BillingRequest.answer_channel) == AnswerChannel.EMAIL_LINK,
+            id="answer-from-email",
+        ),
+    ],
+)
+async def test_demo_data_has_row_with_feature(
+    seeded_session: AsyncSession, model: type[SQLModel], condition: ColumnElement[bool]
+) -> None:
+    assert await count_rows(seeded_session, model, condition) > 0
+
+
+async def test_pending_demo_requests_have_both_flags(seeded_session: AsyncSession) -> None:
+    customer = await get_user(seeded_session, GIULIA)
+    query = BillingRequestQuery(state=[BillingRequestState.PENDING])
+
+    page = await list_billing_requests(seeded_session, customer, query)
+
+    lines = [line for request in page.items for line in request.lines]
+    assert {line.last_answer for line in lines if line.is_flagged} == {"accepted", "rejected"}
+
+
+async def test_several_requests_wait_for_one_demo_customer(seeded_session: AsyncSession) -> None:
+    customer = await get_user(seeded_session, GIULIA)
+
+    summary = await get_waiting_requests(seeded_session, customer, Role.CUSTOMER)
+
+    assert summary.request_count > 1
+
+
+async def test_demo_provider_can_ask_several_projects(seeded_session: AsyncSession) -> None:
+    provider = await get_user(seeded_session, MARCO)
+
+    assert len(await list_eligible_projects(seeded_session, provider)) > 1
+
+
+async def test_demo_invoices_span_six_months(seeded_session: AsyncSession) -> None:
+    provider = await get_user(seeded_session, MARCO)
+
+    assert len(await list_monthly_totals(seeded_session, provider, InvoiceMonthQuery())) >= 6
