@@ -12,6 +12,7 @@ import type {
   TotalsRead,
   UserRead,
 } from "@/shared/api/schema.generated";
+import { sumJobs } from "@/shared/utils/amounts";
 
 const TIMESTAMP = "2027-01-04T09:00:00Z";
 
@@ -117,7 +118,6 @@ export function buildJob(overrides: Partial<JobRead> = {}): JobRead {
     isAwaitingAnswer:
       acceptance === "pending" && !billingRequestId && !invoiceId && !projectArchived,
     canApprove: overrides.role === "customer",
-    hasApprover: true,
     rejectReason: null,
     doneAt: null,
     billingStatus: "not_done",
@@ -170,6 +170,14 @@ export function buildBillingRequest(
       amount: "320.00",
       doneAt: TIMESTAMP,
       thumbnailAttachmentId: null,
+      jobVersion: 1,
+      description: "",
+      priceItems: [],
+      acceptance: "pending",
+      lastAnswer: null,
+      lastAnsweredBy: null,
+      acceptedAmount: null,
+      invoiceNumber: null,
     },
   ];
   return {
@@ -188,6 +196,15 @@ export function buildBillingRequest(
     lines,
     requestedAmount: "320.00",
     approvedAmount: null,
+    vatRate: null,
+    requestedGrossAmount: null,
+    approvedGrossAmount: null,
+    requestedJobCount: lines.length,
+    approvedJobCount: null,
+    total: sumJobs(lines),
+    canApprove: overrides.role === "customer",
+    approverStatus: "active",
+    answerChannel: null,
     reason: null,
     createdAt: TIMESTAMP,
     remindedAt: null,
@@ -203,11 +220,21 @@ export function buildInvoice(overrides: Partial<InvoiceRead> = {}): InvoiceRead 
     projectId: randomUUID(),
     projectName: "Via Roma flat",
     role: "provider",
+    owner: PROVIDER,
+    vatRate: null,
     externalNumber: "2027/001",
     invoiceDate: "2027-01-04",
     note: null,
     billingRequestId: null,
-    jobs: [{ id: randomUUID(), title: "Balcony lighting", amount: "210.00", doneAt: TIMESTAMP }],
+    jobs: [
+      {
+        id: randomUUID(),
+        title: "Balcony lighting",
+        amount: "210.00",
+        priceItems: [],
+        doneAt: TIMESTAMP,
+      },
+    ],
     totalAmount: "210.00",
     createdAt: TIMESTAMP,
     ...overrides,

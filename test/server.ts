@@ -26,6 +26,19 @@ export const server = setupServer(
   http.get("/jobs/{job_id}/comments", ({ response }) => response(200).json(buildPage([]))),
   http.get("/projects/{project_id}/members", ({ response }) => response(200).json([])),
   http.get("/billing-requests", ({ response }) => response(200).json(buildPage([]))),
+  http.get("/billing-requests/waiting", ({ response }) =>
+    response(200).json({
+      requestCount: 0,
+      projectCount: 0,
+      amount: "0.00",
+      grossAmount: null,
+      oldestRequests: [],
+    }),
+  ),
+  http.get("/invoices/monthly-totals", ({ response }) => response(200).json([])),
+  http.get("/invoices/last-linked", ({ response }) =>
+    response(200).json({ externalNumber: null, invoiceDate: null }),
+  ),
   http.get("/invoices", ({ response }) => response(200).json(buildPage([]))),
   http.get("/notifications", ({ response }) =>
     response(200).json({ ...buildPage([]), unreadCount: 0 }),

@@ -5,6 +5,8 @@ import { Portal } from "react-native-paper";
 
 import { useCurrentUserSync } from "@/features/auth/api/currentUser";
 import { BillingRequestScreen } from "@/features/billing/screens/BillingRequestScreen";
+import { BulkRequestJobsScreen } from "@/features/billing/screens/BulkRequestJobsScreen";
+import { BulkRequestScreen } from "@/features/billing/screens/BulkRequestScreen";
 import { InvoicingChecklistScreen } from "@/features/billing/screens/InvoicingChecklistScreen";
 import { InvoiceDetailScreen } from "@/features/invoices/screens/InvoiceDetailScreen";
 import { ProjectInvoicesScreen } from "@/features/invoices/screens/ProjectInvoicesScreen";
@@ -47,6 +49,8 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="JobDetail" component={JobDetailScreen} />
           <Stack.Screen name="JobList" component={JobListScreen} />
           <Stack.Screen name="InvoicingChecklist" component={InvoicingChecklistScreen} />
+          <Stack.Screen name="BulkRequest" component={BulkRequestScreen} />
+          <Stack.Screen name="BulkRequestJobs" component={BulkRequestJobsScreen} />
           <Stack.Screen name="BillingRequest" component={BillingRequestScreen} />
           <Stack.Screen name="ProjectInvoices" component={ProjectInvoicesScreen} />
           <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />

@@ -43,6 +43,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
         path: "billing-requests/:billingRequestId",
         alias: ["portal/billing-requests/:billingRequestId"],
       },
+      BulkRequest: "bulk-request",
+      BulkRequestJobs: "bulk-request/:projectId",
       InvoiceDetail: "invoices/:invoiceId",
       Outbox: "not-sent",
     },

@@ -1,4 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
+
+import { useDebouncedValue } from "@/shared/utils/useDebouncedValue";
 
 import { ControlLock } from "../base/ControlLock";
 
@@ -12,12 +14,7 @@ const LOCK_DURATION_MS = 500;
 
 /** Keeps the second tap of a double tap from pressing the button that the first tap revealed. */
 export function DoubleTapGuard({ stateKey, children }: DoubleTapGuardProps): ReactElement {
-  const [settledKey, setSettledKey] = useState(stateKey);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledKey(stateKey), LOCK_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [stateKey]);
+  const settledKey = useDebouncedValue(stateKey, LOCK_DURATION_MS);
 
   return <ControlLock locked={stateKey !== settledKey}>{children}</ControlLock>;
 }

@@ -1,75 +1,26 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
-import { colors, radii, sizes, spacing } from "@/shared/theme";
+import { spacing } from "@/shared/theme";
 
-import { AppText } from "../base/AppText";
-import { Touchable } from "../base/Touchable";
-
-interface FilterChipsProps<Value extends string> {
-  /** The accessible name of the group. */
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+import { ChoiceChips, type ChoiceChipsProps } from "./ChoiceChips";
 
 /** Single-choice chips that scroll horizontally through the page margins. */
-export function FilterChips<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: FilterChipsProps<Value>): ReactElement {
+export function FilterChips<Value extends string>(props: ChoiceChipsProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
+      contentContainerStyle={styles.content}
     >
-      <View role="radiogroup" aria-label={label} style={styles.row}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.target}
-            >
-              <View style={[styles.chip, isSelected && styles.selected]}>
-                <AppText variant="captionStrong" color={isSelected ? "onPrimary" : "bodyText"}>
-                  {option.label}
-                </AppText>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+      <ChoiceChips {...props} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.page, marginVertical: -spacing.tiny },
-  row: { flexDirection: "row", gap: 6, paddingHorizontal: spacing.page },
-  target: {
-    paddingVertical: spacing.tiny,
-    borderRadius: radii.pill,
-    backgroundColor: colors.transparent,
-  },
-  chip: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget - 2 * spacing.tiny,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: 14,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  content: { paddingHorizontal: spacing.page },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
+import { useIsServerReachable } from "@/shared/api/useIsServerReachable";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 
 import { InlineNotice } from "./InlineNotice";
@@ -13,13 +14,14 @@ interface OfflineBannerProps {
   lastUpdatedAt?: number;
 }
 
-/** Renders nothing while online. */
+/** Renders nothing while the server responds. */
 export function OfflineBanner({ lastUpdatedAt }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const isOnline = useIsOnline();
+  const isServerReachable = useIsServerReachable();
 
-  if (isOnline) {
+  if (isOnline && isServerReachable) {
     return null;
   }
 
@@ -27,9 +29,10 @@ export function OfflineBanner({ lastUpdatedAt }: OfflineBannerProps): ReactEleme
     return isToday(date) ? formatTime(date) : `${formatDate(date)}, ${formatTime(date)}`;
   }
 
+  const status = t(isOnline ? "ui.serverUnreachable" : "ui.offline");
   const message = lastUpdatedAt
-    ? t("ui.offlineLastUpdated", { time: formatUpdateTime(new Date(lastUpdatedAt)) })
-    : t("ui.offline");
+    ? t("ui.lastUpdated", { status, time: formatUpdateTime(new Date(lastUpdatedAt)) })
+    : status;
 
   return (
     <View aria-live="polite">
