@@ -1,8 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { MemberRead } from "@/shared/api/schema.generated";
 
 import { buildMember, buildProject } from "./factories";
+import { pressButton } from "./interactions";
 import { mockProjects } from "./mockProjects";
 import { renderApp } from "./renderApp";
 import { http, server } from "./server";
@@ -17,7 +18,11 @@ export const INVITED_MEMBER = buildMember({
   user: null,
   status: "invited",
 });
-export const FAILED_INVITE_MEMBER = { ...INVITED_MEMBER, inviteFailed: true };
+export const FAILED_INVITE_MEMBER = buildMember({
+  ...INVITED_MEMBER,
+  inviteFailed: true,
+  inviteFailure: "mail_unavailable",
+});
 
 export function mockMembers(...members: MemberRead[]) {
   server.use(
@@ -34,7 +39,11 @@ export async function renderMembersScreen(...members: MemberRead[]) {
   return services;
 }
 
+export function openMemberSheet(memberName: string) {
+  return pressButton(new RegExp(`^Options for ${memberName},`));
+}
+
 export async function selectMemberAction(memberName: string, actionName: string) {
-  await userEvent.press(screen.getByRole("button", { name: `Options for ${memberName}` }));
-  await userEvent.press(await screen.findByRole("button", { name: actionName }));
+  await openMemberSheet(memberName);
+  await pressButton(actionName);
 }

@@ -19,7 +19,11 @@ async function simulateFailedInvite(page: Page, email: string) {
   await page.route(MEMBERS_URL, async (route) => {
     const response = await route.fetch();
     const members: MemberRead[] = await response.json();
-    const json = members.map((member) => ({ ...member, inviteFailed: member.email === email }));
+    const json = members.map((member) =>
+      member.email === email
+        ? { ...member, inviteFailed: true, inviteFailure: "recipient_refused" }
+        : member,
+    );
     await route.fulfill({ response, json });
   });
 }
@@ -40,19 +44,21 @@ test("members in every status", async ({ openApp, provider, project, language, t
   await captureScreen(page, "members-list-offline");
 });
 
-test("the members' menus", async ({ openApp, provider, project, t }) => {
+test("the members' sheets", async ({ openApp, provider, project, t }) => {
   await inviteMember(provider, project, INVITED_EMAIL);
   const page = await openApp(provider, `/projects/${project.id}/members`);
 
   await page.getByRole("button", { name: t("members.optionsFor", { name: INVITED_EMAIL }) }).tap();
-  await captureScreen(page, "members-menu-invited");
+  await captureScreen(page, "members-sheet-invited");
 
   await page.getByRole("button", { name: t("members.withdraw.action") }).tap();
   await captureScreen(page, "members-withdraw-confirmation");
 
   await page.getByRole("button", { name: t("ui.cancel") }).tap();
   await page.getByRole("button", { name: t("members.optionsFor", { name: "Giulia Conti" }) }).tap();
-  await captureScreen(page, "members-menu-active");
+  await page.getByRole("switch", { name: t("members.canApprove") }).tap();
+  await page.getByText(t("members.cannotApprove")).waitFor();
+  await captureScreen(page, "members-sheet-active");
 
   await page.getByRole("button", { name: t("members.remove.action") }).tap();
   await captureScreen(page, "members-remove-confirmation");
@@ -92,7 +98,7 @@ test("members with the longest texts", async ({ openApp, provider, language, t }
   await captureScreen(page, "members-longest");
 
   await page.getByRole("button", { name: t("members.optionsFor", { name: LONG_EMAIL }) }).tap();
-  await captureScreen(page, "members-longest-menu");
+  await captureScreen(page, "members-longest-sheet");
 
   await page.getByRole("button", { name: t("members.withdraw.action") }).tap();
   await captureScreen(page, "members-longest-confirmation");

@@ -8,5 +8,5 @@ it.each([
   ["rate_limited", null, "You can send at most 100 invites a day. Try again later."],
   ["rate_limited", 10_800, "You can send at most 100 invites a day. Try again in 3 hours."],
 ] as const)("explains code=%s with retryAfterSeconds=%s", (code, retryAfterSeconds, expected) => {
-  expect(getInviteErrorMessage(new ApiError(code, "", retryAfterSeconds))).toBe(expected);
+  expect(getInviteErrorMessage(new ApiError(code, "", { retryAfterSeconds }))).toBe(expected);
 });

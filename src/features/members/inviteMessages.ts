@@ -6,7 +6,9 @@ import { i18n } from "@/shared/i18n/i18n";
 import { toSupportedLanguage } from "@/shared/i18n/language";
 
 export function getInviteResultMessage(member: MemberRead): string {
-  return i18n.t(member.inviteFailed ? "members.invite.failed" : "members.invite.sent");
+  if (!member.inviteFailed) return i18n.t("members.invite.sent");
+  const isRefused = member.inviteFailure === "recipient_refused";
+  return i18n.t(isRefused ? "members.invite.addressRefused" : "members.invite.failed");
 }
 
 function getDailyLimitMessage(retryAfterSeconds: number | null): string {

@@ -8,19 +8,20 @@ export interface InviteFormValues {
   email: string;
 }
 
-/** The server refuses `ownEmail` and an open invite too, but with one code, `already_member`. */
+/** The server refuses `ownEmail` and every listed address too, but with one code, `already_member`. */
 export function buildInviteSchema(
   t: TFunction,
   ownEmail: string,
   members: MemberRead[],
 ): z.ZodType<InviteFormValues> {
-  const invitedEmails = members
-    .filter((member) => member.status === "invited")
-    .map((member) => member.email);
+  function findStatus(email: string): MemberRead["status"] | undefined {
+    return members.find((member) => member.email === email)?.status;
+  }
 
   return z.object({
     email: buildEmailSchema(t)
       .refine((email) => email !== ownEmail, t("members.invite.ownAddress"))
-      .refine((email) => !invitedEmails.includes(email), t("members.invite.alreadyInvited")),
+      .refine((email) => findStatus(email) !== "invited", t("members.invite.alreadyInvited"))
+      .refine((email) => findStatus(email) !== "active", t("errors.codes.already_member")),
   });
 }

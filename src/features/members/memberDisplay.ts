@@ -11,3 +11,8 @@ export function getMemberDisplayStatus(member: MemberRead): MemberDisplayStatus 
 export function getMemberName(member: MemberRead): string {
   return member.user?.displayName ?? member.email;
 }
+
+/** An invite is withdrawn, and an active member is removed. */
+export function getRemovalTextKey(member: MemberRead): "members.withdraw" | "members.remove" {
+  return member.status === "invited" ? "members.withdraw" : "members.remove";
+}

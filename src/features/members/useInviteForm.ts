@@ -1,51 +1,41 @@
-import { type FormikHelpers, type FormikProps, useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { toFormikValidate } from "zod-formik-adapter";
 
-import { hasErrorCode } from "@/shared/api/ApiError";
+import { hasErrorCode, isTransientError } from "@/shared/api/ApiError";
 import type { MemberRead } from "@/shared/api/schema.generated";
 import { useCurrentUser } from "@/shared/session/useSession";
-import { showToast } from "@/shared/ui";
+import { showToast, type SubmitForm, useSubmitForm } from "@/shared/ui";
 
 import { INVITE_FIELD_ERROR_CODES, useInviteMemberMutation } from "./api/memberMutations";
 import { getInviteErrorMessage, getInviteResultMessage } from "./inviteMessages";
 import { buildInviteSchema, type InviteFormValues } from "./inviteSchema";
 
-interface InviteForm {
-  formik: FormikProps<InviteFormValues>;
-  isSending: boolean;
-}
-
-export function useInviteForm(projectId: string, members: MemberRead[]): InviteForm {
+export function useInviteForm(
+  projectId: string,
+  members: MemberRead[],
+): SubmitForm<InviteFormValues> {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const inviteMutation = useInviteMemberMutation(projectId);
-  const schema = buildInviteSchema(t, currentUser.email, members);
+  // An invite whose response was lost can be listed already, which must not refuse its Retry.
+  const unconfirmedEmail = isTransientError(inviteMutation.error) ? inviteMutation.variables : null;
+  const otherMembers = members.filter(({ email }) => email !== unconfirmedEmail);
 
-  function sendInvite(values: InviteFormValues, form: FormikHelpers<InviteFormValues>): void {
-    if (inviteMutation.isPending) return;
-    inviteMutation.mutate(schema.parse(values).email, {
-      onSuccess: (member) => {
-        Keyboard.dismiss();
-        form.resetForm();
-        showToast({ message: getInviteResultMessage(member) });
-      },
-      onError: (error) => {
-        if (hasErrorCode(error, ...INVITE_FIELD_ERROR_CODES)) {
-          form.setFieldError("email", getInviteErrorMessage(error));
-        }
-      },
-    });
+  async function sendInvite({ email }: InviteFormValues): Promise<void> {
+    const member = await inviteMutation.mutateAsync(email);
+    Keyboard.dismiss();
+    form.resetForm();
+    showToast({ message: getInviteResultMessage(member) });
   }
 
-  const formik = useFormik({
+  const form = useSubmitForm({
     initialValues: { email: "" },
-    validate: toFormikValidate(schema),
-    // Validating on blur would erase the server's refusal although the address is unchanged.
-    validateOnBlur: false,
+    schema: buildInviteSchema(t, currentUser.email, otherMembers),
     onSubmit: sendInvite,
+    getFieldErrors: (error) =>
+      hasErrorCode(error, ...INVITE_FIELD_ERROR_CODES)
+        ? { email: getInviteErrorMessage(error) }
+        : undefined,
   });
-
-  return { formik, isSending: inviteMutation.isPending };
+  return form;
 }

@@ -5,11 +5,14 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 
-import type { ApiErrorCode } from "@/shared/api/ApiError";
-import { unwrapResponse } from "@/shared/api/client";
+import { type ApiErrorCode, hasErrorCode } from "@/shared/api/ApiError";
+import { type ApiClient, unwrapResponse } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
-import type { MemberRead } from "@/shared/api/schema.generated";
+import type { MemberRead, MemberUpdate } from "@/shared/api/schema.generated";
+import { sendDeletion } from "@/shared/api/sendDeletion";
 import { useApiClient } from "@/shared/api/useApiClient";
+
+import { fetchMembers } from "./memberQueries";
 
 /** The refusals that the invite form shows under its email field. */
 export const INVITE_FIELD_ERROR_CODES: ApiErrorCode[] = [
@@ -36,17 +39,37 @@ function removeCachedMember(queryClient: QueryClient, removedMember: MemberRead)
   );
 }
 
+/** Succeeds if `email` is already a member, which an earlier call without a response can cause. */
+async function inviteIfAbsent(
+  api: ApiClient,
+  projectId: string,
+  email: string,
+): Promise<MemberRead> {
+  const params = { path: { project_id: projectId } };
+  try {
+    return await unwrapResponse(
+      api.POST("/projects/{project_id}/members", { params, body: { email } }),
+    );
+  } catch (error) {
+    if (!hasErrorCode(error, "already_member")) throw error;
+    const members = await fetchMembers(api, projectId);
+    const existingMember = members.find((member) => member.email === email);
+    if (!existingMember) throw error;
+    return existingMember;
+  }
+}
+
 /** Takes the email address. An SMTP failure is a success whose member has `inviteFailed`. */
 export function useInviteMemberMutation(
   projectId: string,
 ): UseMutationResult<MemberRead, Error, string> {
   const api = useApiClient();
   const queryClient = useQueryClient();
-  const params = { path: { project_id: projectId } };
 
   return useMutation({
-    mutationFn: (email) =>
-      unwrapResponse(api.POST("/projects/{project_id}/members", { params, body: { email } })),
+    mutationFn: (email) => inviteIfAbsent(api, projectId, email),
+    retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, "network_error"),
+    retryDelay: 0,
     onSuccess: (member) => upsertCachedMember(queryClient, member),
     meta: { handledErrorCodes: INVITE_FIELD_ERROR_CODES },
   });
@@ -67,18 +90,17 @@ export function useResendInviteMutation(
   });
 }
 
-export function useSetMemberNotificationsMutation(
+export function useUpdateMemberMutation(
   memberId: string,
-): UseMutationResult<MemberRead, Error, boolean> {
+): UseMutationResult<MemberRead, Error, MemberUpdate> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   const params = { path: { member_id: memberId } };
 
   return useMutation({
-    // Mutations of one scope run in series, so the last tap on the switch is the last one stored.
+    // Mutations of one scope run in series, so the last tap on a switch is the last one stored.
     scope: { id: memberId },
-    mutationFn: (notificationsEnabled) =>
-      unwrapResponse(api.PATCH("/members/{member_id}", { params, body: { notificationsEnabled } })),
+    mutationFn: (body) => unwrapResponse(api.PATCH("/members/{member_id}", { params, body })),
     onSuccess: (member) => upsertCachedMember(queryClient, member),
   });
 }
@@ -89,7 +111,7 @@ export function useRemoveMemberMutation(member: MemberRead): UseMutationResult<v
   const params = { path: { member_id: member.id } };
 
   return useMutation({
-    mutationFn: () => unwrapResponse(api.DELETE("/members/{member_id}", { params })),
+    mutationFn: () => sendDeletion(() => api.DELETE("/members/{member_id}", { params })),
     onSuccess: () => removeCachedMember(queryClient, member),
   });
 }

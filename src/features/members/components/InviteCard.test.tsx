@@ -1,10 +1,10 @@
-import { fireEventAsync, screen, userEvent } from "@testing-library/react-native";
+import { fireEventAsync, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import type { MemberRead } from "@/shared/api/schema.generated";
 import { createDeferred } from "@test/createDeferred";
+import { pressButton } from "@test/interactions";
 import {
-  ACTIVE_MEMBER,
   FAILED_INVITE_MEMBER,
   INVITED_MEMBER,
   mockMembers,
@@ -58,7 +58,9 @@ describe("an accepted invite", () => {
 
     await submitInvite("office@example.com");
 
-    expect(await screen.findByLabelText("Options for office@example.com")).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText("Options for office@example.com, Invited"),
+    ).toBeOnTheScreen();
     expect(getEmailField()).toHaveDisplayValue("");
   });
 
@@ -69,7 +71,18 @@ describe("an accepted invite", () => {
     await submitInvite("office@example.com");
 
     expect(await screen.findByRole("button", { name: /^Retry the invite/ })).toBeOnTheScreen();
-    expect(screen.getByText("We couldn’t send the invite email.")).toBeOnTheScreen();
+    expect(screen.getByText("Invite not sent")).toBeOnTheScreen();
+  });
+
+  it("is reported as sent after a lost response", async () => {
+    await renderMembersScreen();
+    mockMembers(INVITED_MEMBER);
+    failNextInvite(buildErrorResponse(409, "already_member"));
+    failNextInvite(HttpResponse.error());
+
+    await submitInvite(INVITED_MEMBER.email);
+
+    expect(await screen.findByText("Invite sent")).toBeOnTheScreen();
   });
 
   it("is sent once when the keyboard submits it again", async () => {
@@ -109,7 +122,7 @@ describe("a refused invite", () => {
 
   it("keeps the server's reason when the field loses focus", async () => {
     failNextInvite(buildErrorResponse(409, "already_member"));
-    await renderMembersScreen(ACTIVE_MEMBER);
+    await renderMembersScreen();
     await submitInvite("giulia@example.com");
     await screen.findByRole("alert");
 
@@ -118,25 +131,18 @@ describe("a refused invite", () => {
     expect(screen.getByText("This person is already in the project.")).toBeOnTheScreen();
   });
 
-  it("loses the toast's Retry when the address is edited", async () => {
-    failNextInvite(HttpResponse.error());
+  it("is sent with the corrected address by the toast's Retry", async () => {
+    const requestBodies = recordInvites(INVITED_MEMBER);
+    failNextInvite(buildErrorResponse(500, "internal_error"));
     await renderMembersScreen();
     await submitInvite("ofice@example.com");
     await screen.findByRole("button", { name: "Retry" });
+    await waitFor(() => expect(getEmailField()).toBeEnabled());
+    await userEvent.paste(getEmailField(), "office@example.com");
 
-    await fireEventAsync.changeText(getEmailField(), "office@example.com");
+    await pressButton("Retry");
 
-    expect(screen.queryByRole("button", { name: "Retry" })).not.toBeOnTheScreen();
-  });
-
-  it("is sent by the toast's Retry after a network error", async () => {
-    recordInvites(INVITED_MEMBER);
-    failNextInvite(HttpResponse.error());
-    await renderMembersScreen();
-    await submitInvite("office@example.com");
-
-    await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
-
-    expect(await screen.findByText("Invite sent")).toBeOnTheScreen();
+    await screen.findByText("Invite sent");
+    expect(requestBodies).toEqual([{ email: "office@example.com" }]);
   });
 });

@@ -1,9 +1,8 @@
-import { FormikProvider } from "formik";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { MemberRead } from "@/shared/api/schema.generated";
-import { AppButton, ConnectionHint, ContentCard, FormikField } from "@/shared/ui";
+import { AppButton, ConnectionHint, ContentCard, Form, FormikField } from "@/shared/ui";
 
 import { useInviteForm } from "../useInviteForm";
 
@@ -14,11 +13,11 @@ interface InviteCardProps {
 
 export function InviteCard({ projectId, members }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formik, isSending } = useInviteForm(projectId, members);
+  const form = useInviteForm(projectId, members);
 
   return (
     <ContentCard>
-      <FormikProvider value={formik}>
+      <Form form={form}>
         <FormikField
           name="email"
           label={t("members.invite.label")}
@@ -32,15 +31,15 @@ export function InviteCard({ projectId, members }: InviteCardProps): ReactElemen
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={formik.submitForm}
+          onSubmitEditing={form.submitForm}
         />
-      </FormikProvider>
+      </Form>
       <AppButton
         compact
         requiresConnection
         label={t("members.invite.send")}
-        loading={isSending}
-        onPress={formik.submitForm}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
       />
       <ConnectionHint />
     </ContentCard>

@@ -7,26 +7,46 @@ import {
   FAILED_INVITE_MEMBER,
   INVITED_MEMBER,
   mockMembers,
+  openMemberSheet,
   renderMembersScreen,
   selectMemberAction,
 } from "@test/members";
 import { buildErrorResponse, http, server } from "@test/server";
 
-describe("notification switch", () => {
-  function recordUpdates() {
-    const requestBodies: unknown[] = [];
-    server.use(
-      http.patch("/members/{member_id}", async ({ request, response }) => {
-        const body = await request.json();
-        const updatedMember = { ...ACTIVE_MEMBER, ...body };
-        requestBodies.push(body);
-        mockMembers(updatedMember);
-        return response(200).json(updatedMember);
-      }),
-    );
-    return requestBodies;
-  }
+function recordUpdates() {
+  const requestBodies: unknown[] = [];
+  server.use(
+    http.patch("/members/{member_id}", async ({ request, response }) => {
+      const body = await request.json();
+      const updatedMember = { ...ACTIVE_MEMBER, ...body };
+      requestBodies.push(body);
+      mockMembers(updatedMember);
+      return response(200).json(updatedMember);
+    }),
+  );
+  return requestBodies;
+}
 
+describe("Can approve", () => {
+  it("is turned off in the member's sheet", async () => {
+    const requestBodies = recordUpdates();
+    await renderMembersScreen(ACTIVE_MEMBER);
+    await openMemberSheet("Giulia Conti");
+
+    await userEvent.press(screen.getByRole("switch", { name: "Can approve", checked: true }));
+
+    await screen.findByRole("switch", { name: "Can approve", checked: false });
+    await waitFor(() => expect(requestBodies).toEqual([{ canApprove: false }]));
+  });
+
+  it("is tagged in the list while off", async () => {
+    await renderMembersScreen({ ...ACTIVE_MEMBER, canApprove: false }, INVITED_MEMBER);
+
+    expect(screen.getAllByText("Can’t approve")).toHaveLength(1);
+  });
+});
+
+describe("notification switch", () => {
   function getSwitch() {
     return screen.getByRole("switch", { name: "Notifications for Giulia Conti" });
   }
@@ -109,16 +129,17 @@ describe("sending an invite again", () => {
     expect(await screen.findByText("Invited")).toBeOnTheScreen();
   });
 
-  it("reports that the email failed again", async () => {
-    mockResend(FAILED_INVITE_MEMBER);
+  it("names the cause in the row and in a toast when it fails again", async () => {
+    mockResend({ ...FAILED_INVITE_MEMBER, inviteFailure: "recipient_refused" });
     await renderMembersScreen(FAILED_INVITE_MEMBER);
 
     await userEvent.press(screen.getByRole("button", { name: /^Retry the invite/ }));
 
-    expect(await screen.findByText("We couldn’t send the invite email.")).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getAllByText(/^This address was refused/)).toHaveLength(2));
+    expect(screen.getByText("Invite not sent")).toBeOnTheScreen();
   });
 
-  it("works from the menu of an invited member", async () => {
+  it("works from the sheet of an invited member", async () => {
     mockResend(INVITED_MEMBER);
     await renderMembersScreen(INVITED_MEMBER);
 
@@ -130,7 +151,7 @@ describe("sending an invite again", () => {
   it("is not offered for an active member", async () => {
     await renderMembersScreen(ACTIVE_MEMBER);
 
-    await userEvent.press(screen.getByRole("button", { name: "Options for Giulia Conti" }));
+    await openMemberSheet("Giulia Conti");
 
     expect(await screen.findByText("Remove from project")).toBeOnTheScreen();
     expect(screen.queryByText("Send invite again")).not.toBeOnTheScreen();

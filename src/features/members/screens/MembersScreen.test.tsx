@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { createDeferred } from "@test/createDeferred";
 import {
@@ -11,6 +11,7 @@ import {
   renderMembersScreen,
 } from "@test/members";
 import { mockProjects } from "@test/mockProjects";
+import { fireProjectChange } from "@test/notifications";
 import { renderApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -45,9 +46,7 @@ describe("member list", () => {
     const services = await renderMembersScreen(INVITED_MEMBER);
     mockMembers({ ...ACTIVE_MEMBER, id: INVITED_MEMBER.id });
 
-    act(() =>
-      services.pushGateway.fireMessage({ type: "change", projectId: PROJECT.id, jobId: null }),
-    );
+    await fireProjectChange(services, PROJECT.id);
 
     expect(await screen.findByText("Active")).toBeOnTheScreen();
   });
