@@ -1,5 +1,5 @@
-import { createDoneJobs } from "./support/api";
-import { expect, test } from "./support/fixtures";
+import { createDoneJobs, createProject, inviteMember } from "./support/api";
+import { expect, tapButton, test } from "./support/fixtures";
 
 test("saving a new project opens its feed", async ({ openApp, provider }) => {
   const page = await openApp(provider);
@@ -42,4 +42,23 @@ test("leaving the only project returns the customer to an empty Home", async ({
   await page.getByRole("button", { name: "Leave", exact: true }).click();
 
   await expect(page.getByRole("heading", { name: "Create your first project" })).toBeVisible();
+});
+
+test("leaving the first of two projects leaves the second on Home", async ({
+  openApp,
+  provider,
+  customer,
+  project,
+}) => {
+  const newerProject = await createProject(provider, { name: "Bakery refit" });
+  await inviteMember(provider, newerProject, customer.user.email);
+  const page = await openApp(customer);
+  await page.getByRole("button", { name: newerProject.name }).click();
+
+  await tapButton(page, "Project options");
+  await tapButton(page, "Leave project");
+  await tapButton(page, "Leave");
+
+  await expect(page.getByRole("button", { name: project.name })).toBeVisible();
+  await expect(page.getByText(newerProject.name)).toHaveCount(0);
 });

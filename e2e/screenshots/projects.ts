@@ -1,6 +1,7 @@
 import { createDoneJobs } from "../support/api";
 import { captureScreen } from "../support/captureScreen";
-import { test } from "../support/fixtures";
+import { tapButton, test } from "../support/fixtures";
+import { API_URL } from "../support/ports";
 
 test("project editor", async ({ openApp, provider, t }) => {
   const page = await openApp(provider);
@@ -36,4 +37,23 @@ test("leaving a project", async ({ openApp, customer, project, t }) => {
   await page.getByRole("button", { name: t("projects.menu") }).tap();
   await page.getByRole("button", { name: t("projects.leave.action") }).tap();
   await captureScreen(page, "projects-leave-confirmation");
+});
+
+test("a project's VAT rate", async ({ openApp, provider, t }) => {
+  const project = await createProject(provider, { vatRate: "22.00" });
+  const page = await openApp(provider, `/projects/${project.id}`);
+  await tapButton(page, t("projects.menu"));
+  await tapButton(page, t("projects.editor.editTitle"));
+  await captureScreen(page, "projects-editor-vat");
+
+  await page.getByRole("radio", { name: t("projects.vat.other") }).tap();
+  await page.getByLabel(t("projects.vat.otherRate")).fill("220");
+  await tapButton(page, t("common.save"));
+  await page.getByText(t("projects.vat.invalidRate")).scrollIntoViewIfNeeded();
+  await captureScreen(page, "projects-editor-vat-invalid");
+
+  await page.route(`${API_URL}/projects/*`, () => undefined);
+  await page.getByLabel(t("projects.vat.otherRate")).fill("5");
+  await tapButton(page, t("common.save"));
+  await captureScreen(page, "projects-editor-saving");
 });

@@ -16,10 +16,10 @@ export function countWaitingRequests(projects: ProjectRead[]): number {
   );
 }
 
-/** Like the cross-project job list, this leaves out the jobs of an archived project. */
+/** The server leaves out the jobs of a pending request and those of an archived project. */
 export function countJobsToAccept(projects: ProjectRead[]): number {
-  const activeProjects = projects.filter(({ role, archived }) => role === "customer" && !archived);
-  return sumCounts(activeProjects, "pendingJobCount");
+  const customerProjects = projects.filter((project) => project.role === "customer");
+  return sumCounts(customerProjects, "pendingJobCount");
 }
 
 /** Counts the jobs and the requests that wait for the user. */

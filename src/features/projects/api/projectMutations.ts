@@ -6,9 +6,10 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrapResponse, type ApiClient } from "@/shared/api/client";
-import { removeInactiveQueries } from "@/shared/api/errorHandler";
 import { queryKeys } from "@/shared/api/queryKeys";
+import { removeProjectQueries } from "@/shared/api/removeProjectQueries";
 import type { ProjectCreate, ProjectRead, ProjectUpdate } from "@/shared/api/schema.generated";
+import { sendDeletion } from "@/shared/api/sendDeletion";
 import { useApiClient } from "@/shared/api/useApiClient";
 
 function updateProject(
@@ -24,20 +25,35 @@ function updateProject(
 async function createProject(api: ApiClient, body: Required<ProjectCreate>): Promise<ProjectRead> {
   const project = await unwrapResponse(api.POST("/projects", { body }));
   // A retry of `body.id` returns the stored project, without the changes typed since.
-  const { name, customerCompany } = body;
-  const isUpToDate = project.name === name && project.customerCompany === customerCompany;
-  return isUpToDate ? project : updateProject(api, project.id, { name, customerCompany });
+  const { id, ...fields } = body;
+  const isUpToDate =
+    project.name === fields.name &&
+    project.customerCompany === fields.customerCompany &&
+    project.vatRate === fields.vatRate;
+  return isUpToDate ? project : updateProject(api, id, fields);
 }
 
 function cacheProject(queryClient: QueryClient, project: ProjectRead): void {
   queryClient.setQueryData(queryKeys.project(project.id), project);
 }
 
+function cacheNewProject(queryClient: QueryClient, project: ProjectRead): void {
+  cacheProject(queryClient, project);
+  // A list that was requested earlier lacks `project`, and would report it as lost.
+  void queryClient.cancelQueries({ queryKey: queryKeys.projects() });
+  queryClient.setQueryData<ProjectRead[]>(queryKeys.projects(), (projects = []) => [
+    project,
+    ...projects.filter(({ id }) => id !== project.id),
+  ]);
+}
+
 function removeListedProject(queryClient: QueryClient, projectId: string): void {
   queryClient.setQueryData<ProjectRead[]>(queryKeys.projects(), (projects) =>
     projects?.filter(({ id }) => id !== projectId),
   );
-  removeInactiveQueries(queryClient);
+  removeProjectQueries(queryClient, projectId);
+  // That keeps the open feed's queries, which will not be refetched once it closes.
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1].projectId === projectId });
 }
 
 export function useCreateProjectMutation(): UseMutationResult<
@@ -50,7 +66,7 @@ export function useCreateProjectMutation(): UseMutationResult<
 
   return useMutation({
     mutationFn: (body) => createProject(api, body),
-    onSuccess: (project) => cacheProject(queryClient, project),
+    onSuccess: (project) => cacheNewProject(queryClient, project),
   });
 }
 
@@ -74,7 +90,7 @@ export function useLeaveProjectMutation(
 
   return useMutation({
     mutationFn: () =>
-      unwrapResponse(
+      sendDeletion(() =>
         api.POST("/projects/{project_id}/leave", { params: { path: { project_id: projectId } } }),
       ),
     onSuccess: () => removeListedProject(queryClient, projectId),

@@ -1,3 +1,4 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { renderHook, waitFor } from "@testing-library/react-native";
 import type { ReactNode } from "react";
@@ -25,7 +26,9 @@ function renderWithCache<Result>(useHook: () => Result) {
   function Providers({ children }: { children: ReactNode }) {
     return (
       <ApiClientContext value={apiClient}>
-        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={queryClient}>
+          <NavigationContainer>{children}</NavigationContainer>
+        </QueryClientProvider>
       </ApiClientContext>
     );
   }

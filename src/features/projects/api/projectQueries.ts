@@ -7,12 +7,14 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/shared/api/client";
-import { removeInactiveQueries } from "@/shared/api/errorHandler";
 import { queryKeys } from "@/shared/api/queryKeys";
+import { removeProjectQueries } from "@/shared/api/removeProjectQueries";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
-import { i18n } from "@/shared/i18n/i18n";
+import { useScreenQuery } from "@/shared/api/useScreenQuery";
 import { showToast } from "@/shared/ui";
+
+import { formatLostProjects } from "../formatLostProjects";
 
 function getCachedProjects(queryClient: QueryClient): ProjectRead[] {
   return queryClient.getQueryData<ProjectRead[]>(queryKeys.projects()) ?? [];
@@ -29,11 +31,9 @@ export function useProjectsQuery(): UseQueryResult<ProjectRead[]> {
     if (signal.aborted) return projects;
 
     const projectIds = new Set(projects.map((project) => project.id));
-    const lostProject = getCachedProjects(queryClient).find(({ id }) => !projectIds.has(id));
-    if (lostProject) {
-      removeInactiveQueries(queryClient);
-      showToast({ message: i18n.t("projects.membershipEnded", { name: lostProject.name }) });
-    }
+    const lostProjects = getCachedProjects(queryClient).filter(({ id }) => !projectIds.has(id));
+    for (const { id } of lostProjects) removeProjectQueries(queryClient, id);
+    if (lostProjects.length > 0) showToast({ message: formatLostProjects(lostProjects) });
     return projects;
   }
 
@@ -44,12 +44,14 @@ export function useProjectQuery(projectId: string): UseQueryResult<ProjectRead> 
   const api = useApiClient();
   const queryClient = useQueryClient();
 
-  return useQuery({
+  return useScreenQuery({
     queryKey: queryKeys.project(projectId),
     queryFn: () =>
       unwrapResponse(
         api.GET("/projects/{project_id}", { params: { path: { project_id: projectId } } }),
       ),
-    placeholderData: () => getCachedProjects(queryClient).find(({ id }) => id === projectId),
+    // Unlike placeholder data, initial data stays when the server cannot be reached.
+    initialData: () => getCachedProjects(queryClient).find(({ id }) => id === projectId),
+    initialDataUpdatedAt: 0,
   });
 }

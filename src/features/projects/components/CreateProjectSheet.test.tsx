@@ -45,7 +45,7 @@ it("saves the trimmed name and opens the feed", async () => {
 
   expect(await screen.findByRole("heading", { name: "Bakery refit" })).toBeOnTheScreen();
   expect(requestBodies).toEqual([
-    { id: expect.any(String), name: "Bakery refit", customerCompany: null },
+    { id: expect.any(String), name: "Bakery refit", customerCompany: null, vatRate: null },
   ]);
 });
 
@@ -102,7 +102,7 @@ it("saves the difference when the server returns an earlier attempt", async () =
   await submitName("Bakery rewiring");
 
   expect(await screen.findByText("Project created")).toBeOnTheScreen();
-  expect(updateBodies).toEqual([{ name: "Bakery rewiring", customerCompany: null }]);
+  expect(updateBodies).toEqual([{ name: "Bakery rewiring", customerCompany: null, vatRate: null }]);
 });
 
 it("keeps the typed name after closing", async () => {

@@ -2,8 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ProjectRead } from "@/shared/api/schema.generated";
-import { showToast } from "@/shared/ui";
+import { useLanguage } from "@/shared/i18n/useLanguage";
+import { showToast, useSheetForm } from "@/shared/ui";
 
+import { buildProjectFormValues, buildProjectSchema } from "../projectSchema";
 import { ProjectFormSheet } from "./ProjectFormSheet";
 import { useUpdateProjectMutation } from "../api/projectMutations";
 
@@ -20,20 +22,23 @@ export function EditProjectSheet({
 }: EditProjectSheetProps): ReactElement {
   const { t } = useTranslation();
   const updateMutation = useUpdateProjectMutation(project.id);
-
-  function handleSaved(): void {
-    onClose();
-    showToast({ message: t("projects.editor.saved") });
-  }
+  const language = useLanguage();
+  const form = useSheetForm(visible, {
+    initialValues: buildProjectFormValues(project, language),
+    schema: buildProjectSchema(t),
+    onSubmit: async (fields) => {
+      await updateMutation.mutateAsync(fields);
+      onClose();
+      showToast({ message: t("projects.editor.saved") });
+    },
+  });
 
   return (
     <ProjectFormSheet
       visible={visible}
       title={t("projects.editor.editTitle")}
       submitLabel={t("common.save")}
-      initialValues={{ name: project.name, customerCompany: project.customerCompany ?? "" }}
-      isSubmitting={updateMutation.isPending}
-      onSubmit={(fields) => updateMutation.mutate(fields, { onSuccess: handleSaved })}
+      form={form}
       onClose={onClose}
     />
   );

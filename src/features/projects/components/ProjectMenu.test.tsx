@@ -1,11 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { HttpResponse } from "msw";
 
 import type { ProjectRead, ProjectUpdate } from "@/shared/api/schema.generated";
 import { buildProject } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { fillField, pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
-import { http, server } from "@test/server";
+import { buildErrorResponse, http, server } from "@test/server";
 
 /** Opens the menu of `project`, and returns the list that records its PATCH bodies. */
 async function renderMenu(project: ProjectRead) {
@@ -30,7 +31,31 @@ it("clears the company with null", async () => {
   await pressButton("Save");
 
   expect(await screen.findByText("Project saved")).toBeOnTheScreen();
-  expect(updateBodies).toEqual([{ name: "Bakery", customerCompany: null }]);
+  expect(updateBodies).toEqual([{ name: "Bakery", customerCompany: null, vatRate: null }]);
+});
+
+it("saves a VAT rate that is not a preset", async () => {
+  const updateBodies = await renderMenu(buildProject({ vatRate: "22.00" }));
+  await pressButton("Edit project");
+  await userEvent.press(screen.getByRole("radio", { name: "Other" }));
+  await fillField("VAT rate (%)", "5,5");
+
+  await pressButton("Save");
+
+  await screen.findByText("Project saved");
+  expect(updateBodies).toMatchObject([{ vatRate: "5.50" }]);
+});
+
+it("reopens the editor with the stored values", async () => {
+  await renderMenu(buildProject({ name: "Bakery" }));
+  await pressButton("Edit project");
+  await fillField("Project name", "Bak");
+  await pressButton("Close");
+  await pressButton("Project options");
+
+  await pressButton("Edit project");
+
+  expect(screen.getByLabelText("Project name")).toHaveDisplayValue("Bakery");
 });
 
 it("archives a project after confirmation", async () => {
@@ -89,4 +114,18 @@ it("returns to Home after leaving", async () => {
 
   expect(await screen.findByText("Create your first project")).toBeOnTheScreen();
   expect(screen.getByText("You left the project")).toBeOnTheScreen();
+});
+
+it("returns to Home when the response to leaving was lost", async () => {
+  server.use(
+    http.untyped.post("*/leave", () => HttpResponse.error(), { once: true }),
+    http.untyped.post("*/leave", () => buildErrorResponse(403, "membership_removed")),
+  );
+  await renderMenu(buildProject({ role: "customer" }));
+  await pressButton("Leave project");
+
+  await pressButton("Leave");
+
+  expect(await screen.findByText("You left the project")).toBeOnTheScreen();
+  expect(await screen.findByRole("tab", { name: "Home" })).toBeSelected();
 });

@@ -7,6 +7,7 @@ import { useRootNavigation } from "@/shared/navigation/routes";
 import { spacing } from "@/shared/theme";
 import { AppText, InitialsAvatar, ListRow, ProgressBar, useIsCompactLayout } from "@/shared/ui";
 
+import { OpenRequestTags } from "./OpenRequestTags";
 import { getOtherPartyName } from "../getOtherPartyName";
 import { countWaitingItems } from "../projectCounts";
 import { ProjectRowValue } from "./ProjectRowValue";
@@ -57,6 +58,7 @@ export function ProjectRow({ project }: ProjectRowProps): ReactElement {
           <ProgressBar progress={doneCount / jobCount} label={progressText} />
         </View>
       )}
+      {project.role === "provider" && <OpenRequestTags project={project} />}
     </ListRow>
   );
 }
