@@ -15,7 +15,7 @@ import {
   uploadPhoto,
 } from "../support/api";
 import { captureScreen } from "../support/captureScreen";
-import { test } from "../support/fixtures";
+import { tapButton, test } from "../support/fixtures";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestTexts";
 import { API_URL } from "../support/ports";
 
@@ -67,6 +67,13 @@ test("Home of both roles", async ({ openApp, provider, customer, project, t }) =
   const providerPage = await openApp(provider);
   await providerPage.getByText(t("home.totals.done"), { exact: true }).waitFor();
   await captureScreen(providerPage, "home-provider");
+  await tapButton(providerPage, t("home.newJob.action"));
+  await captureScreen(providerPage, "home-new-job-project");
+  await tapButton(providerPage, t("ui.close"));
+  await providerPage.route(`${API_URL}/**`, (route) => route.abort());
+  await providerPage.reload();
+  await providerPage.getByText(t("ui.serverUnreachable")).waitFor();
+  await captureScreen(providerPage, "home-provider-unreachable");
   await providerPage.context().setOffline(true);
   await captureScreen(providerPage, "home-provider-offline");
 
@@ -82,6 +89,37 @@ test("Home of a customer with nothing to answer", async ({ openApp, customer, pr
   const page = await openApp(customer);
   await page.getByText(project.name).waitFor();
   await captureScreen(page, "home-customer-up-to-date");
+});
+
+test("Home of a customer with 12 requests", async ({
+  openApp,
+  provider,
+  customer,
+  language,
+  t,
+}) => {
+  const gardener = await createAccount("Sara Villa", language);
+  const belvedere = await createProject(provider, { name: "Belvedere building" });
+  const aurora = await createProject(gardener, { name: "Aurora building" });
+  await inviteMember(provider, belvedere, customer.user.email);
+  await inviteMember(gardener, aurora, customer.user.email);
+  for (let index = 0; index < 6; index += 1) {
+    await createBillingRequest(provider, belvedere, await createDoneJobs(provider, belvedere));
+    const job = await createJob(gardener, aurora, {
+      title: "Hedge trimming",
+      amount: "410.00",
+      status: "done",
+    });
+    await createBillingRequest(gardener, aurora, [job]);
+  }
+  await uploadPhoto(provider, await createJob(provider, belvedere), "breaker-panel.jpg");
+  await createJob(gardener, aurora, { title: "Site survey", amount: "50.00", status: "done" });
+
+  const page = await openApp(customer);
+  await page.getByText(t("home.waiting.jobCount", { count: 2 })).waitFor();
+  await captureScreen(page, "home-customer-many-requests");
+  await scrollDown(page, 1000);
+  await captureScreen(page, "home-customer-many-requests-projects");
 });
 
 test("Home with the longest texts and amounts", async ({ openApp, customer, language, t }) => {
@@ -105,7 +143,7 @@ test("Home with the longest texts and amounts", async ({ openApp, customer, lang
   await captureScreen(providerPage, "home-longest-projects");
 
   const customerPage = await openApp(customer);
-  await customerPage.getByText(t("home.waiting.title", { count: 2 })).waitFor();
+  await customerPage.getByText(t("projects.row.waiting", { count: 1 })).waitFor();
   await captureScreen(customerPage, "home-longest-customer");
 });
 

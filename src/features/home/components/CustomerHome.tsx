@@ -6,7 +6,7 @@ import { RoleSwitch } from "@/features/projects/components/RoleSwitch";
 import { countWaitingItems } from "@/features/projects/projectCounts";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
-import { CardList, ListRow, PullToRefresh, SectionHeader, TonalIcon } from "@/shared/ui";
+import { PullToRefresh, SectionHeader, TextButton } from "@/shared/ui";
 
 import { sortProjectsByWaitingStatus } from "../sortProjectsByWaitingStatus";
 import { ProjectList } from "./ProjectList";
@@ -27,18 +27,14 @@ export function CustomerHome({
 }: CustomerHomeProps): ReactElement {
   const { t } = useTranslation();
 
-  const ownProjectCard = (
-    <View style={styles.footer}>
-      <CardList>
-        <ListRow
-          leading={<TonalIcon icon="create-new-folder" />}
-          title={t("home.projects.startOwnTitle")}
-          subtitle={t("home.projects.startOwnMessage")}
-          chevron
-          onPress={onCreateProject}
-        />
-      </CardList>
-    </View>
+  const ownProjectButton = (
+    <TextButton
+      icon="add"
+      color="onSurfaceVariant"
+      label={t("home.projects.startOwn")}
+      onPress={onCreateProject}
+      style={styles.footer}
+    />
   );
 
   return (
@@ -52,12 +48,12 @@ export function CustomerHome({
           <SectionHeader title={t("projects.title")} />
         </View>
       }
-      ListFooterComponent={hasOwnProjects ? null : ownProjectCard}
+      ListFooterComponent={hasOwnProjects ? null : ownProjectButton}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.gap, paddingBottom: spacing.gap },
-  footer: { paddingTop: spacing.gap },
+  footer: { alignSelf: "center", marginTop: spacing.gap },
 });

@@ -22,12 +22,13 @@ interface ProjectListProps extends Pick<
   "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "refreshControl"
 > {
   projects: ProjectRead[];
+  hasFab?: boolean;
 }
 
 /** Draws the active projects as one card, and the archived ones as a second, collapsible card. */
-export function ProjectList({ projects, ...listProps }: ProjectListProps): ReactElement {
+export function ProjectList({ projects, hasFab, ...listProps }: ProjectListProps): ReactElement {
   const { t } = useTranslation();
-  const contentStyle = useListContentStyle();
+  const contentStyle = useListContentStyle({ hasFab });
   const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
 
   const archivedProjects = projects.filter((project) => project.archived);

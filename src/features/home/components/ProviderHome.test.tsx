@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildProject, buildTotals } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
@@ -93,6 +94,16 @@ describe("projects", () => {
     expect(await screen.findByText("2 ready to invoice · 1 waiting")).toBeOnTheScreen();
   });
 
+  it("tags only the projects with an open request", async () => {
+    mockProjects(buildProject({ name: "Bakery", pendingRequestCount: 1 }), buildProject());
+
+    await renderApp();
+
+    expect(await screen.findByRole("button", { name: "Bakery" })).toContainElement(
+      screen.getByText("Permission asked"),
+    );
+  });
+
   it("collapses archived projects", async () => {
     mockProjects(buildProject({ name: "Old warehouse", archived: true }));
 
@@ -109,5 +120,31 @@ describe("projects", () => {
     await userEvent.press(await screen.findByRole("button", { name: "Archived" }));
 
     expect(await screen.findByText("Old warehouse")).toBeOnTheScreen();
+  });
+});
+
+describe("New job", () => {
+  it("opens the editor at once with one active project", async () => {
+    mockProjects(
+      buildProject({ name: "Old warehouse", archived: true }),
+      buildProject({ name: "Bakery" }),
+    );
+    await renderApp();
+
+    await pressButton("New job");
+
+    await screen.findByLabelText("Title");
+    expect(screen.getByText("Bakery")).toBeOnTheScreen();
+  });
+
+  it("asks for the project when there are several", async () => {
+    mockProjects(buildProject({ name: "Bakery" }), buildProject({ name: "Hotel" }));
+    await renderApp();
+    await pressButton("New job");
+
+    await pressButton("Hotel");
+
+    await screen.findByLabelText("Title");
+    expect(screen.getByText("Hotel")).toBeOnTheScreen();
   });
 });

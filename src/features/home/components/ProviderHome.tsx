@@ -10,6 +10,7 @@ import { useCurrentUser } from "@/shared/session/useSession";
 import { spacing } from "@/shared/theme";
 import { AppText, EmptyState, PullToRefresh, SectionHeader, TextButton } from "@/shared/ui";
 
+import { NewJobButton } from "./NewJobButton";
 import { ProjectList } from "./ProjectList";
 import { RequestsSummaryCard } from "./RequestsSummaryCard";
 import { TotalsTiles } from "./TotalsTiles";
@@ -27,47 +28,52 @@ export function ProviderHome({
 }: ProviderHomeProps): ReactElement {
   const { t } = useTranslation();
   const { email } = useCurrentUser();
+  const activeProjects = projects.filter((project) => !project.archived);
   usePrefetchTodoJobs();
 
   return (
-    <ProjectList
-      projects={projects}
-      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <RoleSwitch getBadgeCount={countWaitingItems} />
-          <TotalsTiles />
-          {projects.length > 0 && (
-            <>
-              <RequestsSummaryCard projects={projects} />
-              <SectionHeader
-                title={t("projects.title")}
-                action={
-                  <TextButton
-                    icon="add"
-                    label={t("home.projects.create")}
-                    onPress={onCreateProject}
-                  />
-                }
-              />
-            </>
-          )}
-        </View>
-      }
-      ListEmptyComponent={
-        <View style={styles.emptyState}>
-          <EmptyState
-            icon="create-new-folder"
-            title={t("home.projects.emptyTitle")}
-            message={t("home.projects.emptyMessage")}
-            action={{ label: t("home.projects.create"), icon: "add", onPress: onCreateProject }}
-          />
-          <AppText variant="caption" align="center">
-            {t("home.projects.inviteHint", { email })}
-          </AppText>
-        </View>
-      }
-    />
+    <>
+      <ProjectList
+        hasFab={activeProjects.length > 0}
+        projects={projects}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <RoleSwitch getBadgeCount={countWaitingItems} />
+            <TotalsTiles />
+            {projects.length > 0 && (
+              <>
+                <RequestsSummaryCard projects={projects} />
+                <SectionHeader
+                  title={t("projects.title")}
+                  action={
+                    <TextButton
+                      icon="add"
+                      label={t("home.projects.create")}
+                      onPress={onCreateProject}
+                    />
+                  }
+                />
+              </>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.emptyState}>
+            <EmptyState
+              icon="create-new-folder"
+              title={t("home.projects.emptyTitle")}
+              message={t("home.projects.emptyMessage")}
+              action={{ label: t("home.projects.create"), icon: "add", onPress: onCreateProject }}
+            />
+            <AppText variant="caption" align="center">
+              {t("home.projects.inviteHint", { email })}
+            </AppText>
+          </View>
+        }
+      />
+      <NewJobButton projects={activeProjects} />
+    </>
   );
 }
 

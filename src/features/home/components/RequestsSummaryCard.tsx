@@ -30,7 +30,10 @@ export function RequestsSummaryCard({ projects }: RequestsSummaryCardProps): Rea
         trailing={<CountBadge count={approvedCount + pendingCount} />}
         chevron
         onPress={() =>
-          navigation.navigate("Tabs", { screen: "Invoicing", params: { section: "requests" } })
+          navigation.navigate("Tabs", {
+            screen: "Invoicing",
+            params: { section: "requests", projectId: undefined },
+          })
         }
       />
     </CardList>

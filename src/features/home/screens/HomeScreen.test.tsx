@@ -1,14 +1,16 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { HttpResponse } from "msw";
 
-import { buildProject } from "@test/factories";
+import { buildProject, buildUser } from "@test/factories";
 import { mockProjects } from "@test/mockProjects";
+import { firePushMessage } from "@test/notifications";
 import { renderApp, restartApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
-it("greets the user by first name", async () => {
-  await renderApp();
+it("greets a firm by its whole name", async () => {
+  await renderApp({ user: buildUser({ displayName: "Studio Tecnico Bianchi" }) });
 
-  expect(await screen.findByRole("heading", { name: "Hello, Marco" })).toBeOnTheScreen();
+  expect(await screen.findByText("Hello, Studio Tecnico Bianchi")).toBeOnTheScreen();
 });
 
 describe("role switch", () => {
@@ -81,6 +83,17 @@ describe("states", () => {
     await setOnline(services, false);
 
     expect(screen.getByText(/^Offline · last updated \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("To do: 0")).toBeOnTheScreen();
+  });
+
+  it("marks the totals as old when the server cannot be reached", async () => {
+    const services = await renderApp();
+    await screen.findByLabelText("To do: 0");
+    server.use(http.untyped.all("*", () => HttpResponse.error()));
+
+    await firePushMessage(services, { type: "ready" });
+
+    expect(await screen.findByText(/^Can’t reach the server · last updated/)).toBeOnTheScreen();
     expect(screen.getByLabelText("To do: 0")).toBeOnTheScreen();
   });
 

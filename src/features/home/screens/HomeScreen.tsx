@@ -22,7 +22,8 @@ export function HomeScreen(): ReactElement {
   const { formatWeekday } = useFormatters();
   const navigation = useRootNavigation();
   const queryClient = useQueryClient();
-  const [firstName] = useCurrentUser().displayName.split(" ");
+  // The name can be a firm's, so no part of it is taken for a first name.
+  const { displayName } = useCurrentUser();
   const startOfToday = useStartOfToday();
   const role = useActiveRole();
   const projectsQuery = useProjectsQuery();
@@ -33,7 +34,7 @@ export function HomeScreen(): ReactElement {
   const header = (
     <HeaderCard
       leading="logo"
-      title={t("home.greeting", { name: firstName })}
+      title={t("home.greeting", { name: displayName })}
       subtitle={formatWeekday(startOfToday)}
       actions={
         hasProjects && (

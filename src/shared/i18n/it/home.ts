@@ -30,12 +30,12 @@ export const home: typeof english = {
     emptyMessage:
       "Invita il cliente, pubblica ogni lavoro e chiedi il benestare prima di fatturare.",
     inviteHint: "Aspetti un invito? Fattelo mandare a {{email}}.",
-    startOwnTitle: "Crea un progetto tuo",
-    startOwnMessage: "Condividi i tuoi lavori con i clienti",
+    startOwn: "Crea un progetto tuo",
   },
+  newJob: { action: "Nuovo lavoro", chooseProject: "Nuovo lavoro: in quale progetto?" },
   waiting: {
-    title: "{{count}} in attesa di risposta",
-    jobToAccept: "Da accettare",
+    jobCount_one: "{{count}} lavoro da accettare",
+    jobCount_other: "{{count}} lavori da accettare",
     allJobs: "Vedi tutti i lavori da accettare ({{count}})",
     noneTitle: "Sei in pari",
     noneMessage: "Non c’è nulla a cui rispondere",
