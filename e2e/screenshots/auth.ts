@@ -1,6 +1,8 @@
+import { randomUUID } from "node:crypto";
+
 import { buildUniqueEmail } from "../support/api";
 import { captureScreen } from "../support/captureScreen";
-import { expect, test } from "../support/fixtures";
+import { expect, tapButton, test } from "../support/fixtures";
 import { readSignInCode } from "../support/inbox";
 
 test("sign-in", async ({ openApp, t }) => {
@@ -45,4 +47,26 @@ test("sign-in after the token was revoked", async ({ openApp, provider, t }) => 
 
   await expect(page.getByText(t("errors.codes.unauthenticated"))).toBeVisible();
   await captureScreen(page, "auth-session-expired");
+});
+
+test("sign-in with a code that no longer works", async ({ openApp, t }) => {
+  const page = await openApp(null);
+  await page.getByRole("textbox", { name: t("auth.email") }).fill(buildUniqueEmail("Marco"));
+  await tapButton(page, t("auth.haveCode"));
+
+  await page.getByLabel(t("auth.code")).fill("482913");
+
+  await page.getByText(t("auth.codeVoid")).waitFor();
+  await captureScreen(page, "auth-code-void");
+});
+
+test("an email's link that the app cannot open", async ({ openApp, provider, t }) => {
+  const path = `/portal/jobs/${randomUUID()}?token=abc`;
+  const signedOutPage = await openApp(null, path);
+  await signedOutPage.getByText(t("portal.signedOutTitle")).waitFor();
+  await captureScreen(signedOutPage, "auth-link-signed-out");
+
+  const signedInPage = await openApp(provider, path);
+  await signedInPage.getByText(t("portal.notFoundTitle")).waitFor();
+  await captureScreen(signedInPage, "auth-link-other-account");
 });

@@ -33,6 +33,22 @@ test("settings and their sheets", async ({ openApp, provider, t }) => {
   await captureScreen(page, "settings-sign-out");
 });
 
+test("phone number", async ({ openApp, provider, t }) => {
+  const page = await openApp(provider, "/settings");
+  await page.getByRole("button", { name: t("settings.phone.label") }).tap();
+  await captureScreen(page, "settings-phone");
+
+  await page.getByRole("textbox").fill("333");
+  await page.getByRole("textbox").press("Enter");
+  await page.getByText(t("settings.phone.invalid")).waitFor();
+  await captureScreen(page, "settings-phone-invalid");
+
+  await page.getByRole("textbox").fill("+39 333 123 4567");
+  await page.getByRole("textbox").press("Enter");
+  await page.getByText(t("settings.phone.saved")).waitFor();
+  await captureScreen(page, "settings-phone-saved");
+});
+
 test("notification settings", async ({ openApp, provider, t }) => {
   const page = await openApp(provider, "/settings?notificationPermission=denied");
   await page.getByRole("button", { name: t("common.openSettings") }).scrollIntoViewIfNeeded();

@@ -1,21 +1,21 @@
 import { minutesToMilliseconds } from "date-fns";
 import { z } from "zod";
 
-import { CODE_TTL_MINUTES, MAX_FAILED_CODE_ATTEMPTS } from "@/shared/api/limits.generated";
+import { CODE_TTL_MINUTES } from "@/shared/api/limits.generated";
 import { createPersistedUserStore } from "@/shared/session/userStores";
 
-const NO_PENDING_CODE = { email: "", sentAt: 0, failedAttemptCount: 0 };
+const NO_PENDING_CODE = { email: "", sentAt: 0, isVoid: false };
 
 /** The latest sign-in code's metadata. The system may end the app while the user reads the email. */
 export const usePendingCodeStore = createPersistedUserStore({
   name: "pendingCode",
   version: 1,
-  schema: z.object({ email: z.string(), sentAt: z.number(), failedAttemptCount: z.number() }),
+  schema: z.object({ email: z.string(), sentAt: z.number(), isVoid: z.boolean() }),
   initialState: NO_PENDING_CODE,
 });
 
 export function recordSentCode(email: string): void {
-  usePendingCodeStore.setState({ email, sentAt: Date.now(), failedAttemptCount: 0 });
+  usePendingCodeStore.setState({ email, sentAt: Date.now(), isVoid: false });
 }
 
 /** For a code that the user already holds. What is known about a code for `email` is kept. */
@@ -25,8 +25,9 @@ export function selectCodeEmail(email: string): void {
   );
 }
 
-export function recordFailedAttempt(): void {
-  usePendingCodeStore.setState((state) => ({ failedAttemptCount: state.failedAttemptCount + 1 }));
+/** The server now refuses the correct digits too. */
+export function markCodeVoid(): void {
+  usePendingCodeStore.setState({ isVoid: true });
 }
 
 export function clearPendingCode(): void {
@@ -37,9 +38,4 @@ export function hasUnexpiredCode(): boolean {
   return (
     Date.now() - usePendingCodeStore.getState().sentAt < minutesToMilliseconds(CODE_TTL_MINUTES)
   );
-}
-
-/** Whether the server has voided the code, after which it refuses the correct digits too. */
-export function useIsCodeVoid(): boolean {
-  return usePendingCodeStore((state) => state.failedAttemptCount >= MAX_FAILED_CODE_ATTEMPTS);
 }

@@ -10,3 +10,11 @@ it.each([
 
   expect(route).toEqual({ name: "JobDetail", params: { jobId: "job-id", showComments } });
 });
+
+it("opens the project's invoices for one that was unlinked", () => {
+  const route = getTargetRoute(
+    buildNotification({ kind: "invoice_unlinked", projectId: "project-id" }),
+  );
+
+  expect(route).toEqual({ name: "ProjectInvoices", params: { projectId: "project-id" } });
+});

@@ -4,7 +4,8 @@ import type { NotificationTarget } from "@/shared/services/notifications";
 type TargetRoute =
   | { name: "JobDetail"; params: RootStackParamList["JobDetail"] }
   | { name: "BillingRequest"; params: RootStackParamList["BillingRequest"] }
-  | { name: "InvoiceDetail"; params: RootStackParamList["InvoiceDetail"] };
+  | { name: "InvoiceDetail"; params: RootStackParamList["InvoiceDetail"] }
+  | { name: "ProjectInvoices"; params: RootStackParamList["ProjectInvoices"] };
 
 interface CurrentRoute {
   name: string;
@@ -12,11 +13,14 @@ interface CurrentRoute {
 }
 
 export function getTargetRoute(target: NotificationTarget): TargetRoute | null {
-  const { kind, jobId, billingRequestId, invoiceId } = target;
+  const { kind, projectId, jobId, billingRequestId, invoiceId } = target;
   const showComments = kind === "comment_added";
   if (jobId) return { name: "JobDetail", params: { jobId, showComments } };
   if (billingRequestId) return { name: "BillingRequest", params: { billingRequestId } };
   if (invoiceId) return { name: "InvoiceDetail", params: { invoiceId } };
+  if (kind === "invoice_unlinked" && projectId) {
+    return { name: "ProjectInvoices", params: { projectId } };
+  }
   return null;
 }
 

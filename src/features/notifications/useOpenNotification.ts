@@ -3,13 +3,13 @@ import { use, useCallback } from "react";
 
 import type { NotificationTarget } from "@/shared/services/notifications";
 
-import { useMarkReadMutation } from "./api/useMarkReadMutation";
+import { useMarkRead } from "./api/useMarkRead";
 import { getTargetRoute, isTargetOpen } from "./notificationRoutes";
 
 /** Returns a function that marks a notification read and opens its job, request or invoice. */
 export function useOpenNotification(): (target: NotificationTarget) => void {
   const navigation = use(NavigationContainerRefContext);
-  const { mutate: markRead } = useMarkReadMutation({ isSilent: true });
+  const markRead = useMarkRead();
 
   return useCallback(
     (target) => {

@@ -109,7 +109,12 @@ test("presentNotification schedules the text with a target that holds no null", 
       title: notification.title,
       body: notification.body,
       sound: true,
-      data: { id: notification.id, kind: "job_created", jobId: "job-id" },
+      data: {
+        id: notification.id,
+        kind: "job_created",
+        projectId: notification.projectId,
+        jobId: "job-id",
+      },
     },
     trigger: { channelId: "activity" },
   });

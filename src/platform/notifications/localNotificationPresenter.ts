@@ -16,6 +16,7 @@ const ANDROID_CHANNEL_ID = "activity";
 const targetSchema = z.object({
   id: z.string(),
   kind: z.string().optional(),
+  projectId: z.string().optional(),
   jobId: z.string().optional(),
   billingRequestId: z.string().optional(),
   invoiceId: z.string().optional(),
@@ -51,8 +52,8 @@ async function requestPermission(): Promise<NotificationPermission> {
 
 /** iOS stores a notification's data as a property list, which cannot hold null. */
 function buildTargetData(notification: NotificationRead): Record<string, unknown> {
-  const { id, kind, jobId, billingRequestId, invoiceId } = notification;
-  const entries = Object.entries({ id, kind, jobId, billingRequestId, invoiceId });
+  const { id, kind, projectId, jobId, billingRequestId, invoiceId } = notification;
+  const entries = Object.entries({ id, kind, projectId, jobId, billingRequestId, invoiceId });
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 

@@ -21,6 +21,7 @@ export type NotificationPermission = "granted" | "undetermined" | "denied";
 export interface NotificationTarget {
   id: string;
   kind?: string;
+  projectId?: string;
   jobId?: string | null;
   billingRequestId?: string | null;
   invoiceId?: string | null;

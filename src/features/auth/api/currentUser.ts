@@ -6,6 +6,7 @@ import {
 } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import type { ApiErrorCode } from "@/shared/api/ApiError";
 import { unwrapResponse } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
 import type { UserRead, UserUpdate } from "@/shared/api/schema.generated";
@@ -39,7 +40,9 @@ export function useCurrentUserSync(): void {
   }, [user, isFetchedAfterMount, isSuccess]);
 }
 
-export function useUpdateUserMutation(): UseMutationResult<UserRead, Error, UserUpdate> {
+export function useUpdateUserMutation(
+  handledErrorCodes: ApiErrorCode[] = [],
+): UseMutationResult<UserRead, Error, UserUpdate> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
@@ -50,5 +53,6 @@ export function useUpdateUserMutation(): UseMutationResult<UserRead, Error, User
       queryClient.setQueryData(queryKeys.currentUser(), user);
       setCurrentUser(user);
     },
+    meta: { handledErrorCodes },
   });
 }

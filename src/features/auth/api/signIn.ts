@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import { hasErrorCode } from "@/shared/api/ApiError";
+import { ApiError } from "@/shared/api/ApiError";
 import { unwrapResponse } from "@/shared/api/client";
 import type { SessionCreate, SessionRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
@@ -8,7 +8,7 @@ import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useServices } from "@/shared/services/useServices";
 import { startSession } from "@/shared/session/sessionStore";
 
-import { clearPendingCode, recordFailedAttempt, recordSentCode } from "../pendingCodeStore";
+import { clearPendingCode, markCodeVoid, recordSentCode } from "../pendingCodeStore";
 
 /** Emails a sign-in code. The form shows `validation_failed` under its email field. */
 export function useSendCodeMutation(): UseMutationResult<void, Error, string> {
@@ -29,7 +29,7 @@ export function useVerifyCodeMutation(): UseMutationResult<SessionRead, Error, S
     mutationFn: (body) => unwrapResponse(api.POST("/auth/verify", { body })),
     onSuccess: ({ token, user }) => startSession(services, token, user).then(clearPendingCode),
     onError: (error) => {
-      if (hasErrorCode(error, "invalid_code")) recordFailedAttempt();
+      if (error instanceof ApiError && error.remainingAttempts === 0) markCodeVoid();
     },
     meta: { handledErrorCodes: ["invalid_code"] },
   });

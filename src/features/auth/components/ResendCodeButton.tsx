@@ -6,7 +6,7 @@ import { hasErrorCode } from "@/shared/api/ApiError";
 import { AppText, showToast, TextButton } from "@/shared/ui";
 
 import { useSendCodeMutation } from "../api/signIn";
-import { useIsCodeVoid, usePendingCodeStore } from "../pendingCodeStore";
+import { usePendingCodeStore } from "../pendingCodeStore";
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -20,7 +20,7 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
   const { t } = useTranslation();
   const sendCodeMutation = useSendCodeMutation();
   const sentAt = usePendingCodeStore((state) => state.sentAt);
-  const isCodeVoid = useIsCodeVoid();
+  const isCodeVoid = usePendingCodeStore((state) => state.isVoid);
   const [currentTime, setCurrentTime] = useState(Date.now);
   const elapsedSeconds = Math.max(0, differenceInSeconds(currentTime, sentAt));
   const remainingSeconds = RESEND_DELAY_SECONDS - elapsedSeconds;

@@ -13,14 +13,14 @@ import { useVerifyCodeMutation } from "../api/signIn";
 import { AuthLayout } from "../components/AuthLayout";
 import { CodeInput } from "../components/CodeInput";
 import { ResendCodeButton } from "../components/ResendCodeButton";
-import { useIsCodeVoid, usePendingCodeStore } from "../pendingCodeStore";
+import { usePendingCodeStore } from "../pendingCodeStore";
 
 export function VerifyCodeScreen({ navigation }: AuthScreenProps<"VerifyCode">): ReactElement {
   const { t } = useTranslation();
   const verifyCodeMutation = useVerifyCodeMutation();
   // A sign-in as another user clears the store before this screen unmounts.
   const [email] = useState(usePendingCodeStore.getState().email);
-  const isCodeVoid = useIsCodeVoid();
+  const isCodeVoid = usePendingCodeStore((state) => state.isVoid);
   const [code, setCode] = useState("");
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const visibleError = isCodeVoid ? t("auth.codeVoid") : errorMessage;

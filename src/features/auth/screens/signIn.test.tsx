@@ -28,10 +28,11 @@ function failNextCodeRequest(failure: Response) {
   server.use(http.post("/auth/code", ({ response }) => response.untyped(failure), { once: true }));
 }
 
-function refuseEveryCode() {
+function refuseEveryCode(remainingAttempts: number) {
+  const body = { code: "invalid_code", message: "Refused", remainingAttempts };
   server.use(
     http.post("/auth/verify", ({ response }) =>
-      response.untyped(buildErrorResponse(401, "invalid_code")),
+      response.untyped(HttpResponse.json(body, { status: 401 })),
     ),
   );
 }
@@ -167,10 +168,9 @@ describe("code", () => {
     expect(requestBodies).toEqual([]);
   });
 
-  it("must be requested again after five wrong tries", async () => {
-    refuseEveryCode();
+  it("must be requested again when no attempt remains", async () => {
+    refuseEveryCode(0);
     await openCodeScreen();
-    usePendingCodeStore.setState({ failedAttemptCount: 4 });
 
     await submitCode("000000");
 
@@ -179,7 +179,7 @@ describe("code", () => {
   });
 
   it("shows the server's refusal", async () => {
-    refuseEveryCode();
+    refuseEveryCode(4);
     await openCodeScreen();
 
     await submitCode("000000");

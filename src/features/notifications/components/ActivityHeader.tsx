@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { HeaderCard, IconButton, showToast } from "@/shared/ui";
 
-import { useMarkReadMutation } from "../api/useMarkReadMutation";
+import { useMarkRead } from "../api/useMarkRead";
 
 interface ActivityHeaderProps {
   /** Undefined until the list has loaded. */
@@ -12,11 +12,11 @@ interface ActivityHeaderProps {
 
 export function ActivityHeader({ unreadCount }: ActivityHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const markRead = useMarkReadMutation({ isSilent: false });
+  const markRead = useMarkRead();
 
   function markAllRead(): void {
-    const message = t("notifications.markedAllRead");
-    markRead.mutate({}, { onSuccess: () => showToast({ message }) });
+    markRead({});
+    showToast({ message: t("notifications.markedAllRead") });
   }
 
   if (!unreadCount) {
@@ -30,12 +30,7 @@ export function ActivityHeader({ unreadCount }: ActivityHeaderProps): ReactEleme
       title={t("tabs.activity")}
       subtitle={t("notifications.unreadCount", { count: unreadCount })}
       actions={
-        <IconButton
-          icon="done-all"
-          label={t("notifications.markAllRead")}
-          loading={markRead.isPending}
-          onPress={markAllRead}
-        />
+        <IconButton icon="done-all" label={t("notifications.markAllRead")} onPress={markAllRead} />
       }
     />
   );

@@ -1,10 +1,13 @@
 import type { ListRenderItemInfo } from "@shopify/flash-list";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { loadNextPage } from "@/shared/api/pagination";
 import type { NotificationRead } from "@/shared/api/schema.generated";
 import {
   CardListItem,
+  NextPageRow,
   PullToRefresh,
   SectionHeader,
   useListContentStyle,
@@ -23,15 +26,10 @@ const SCROLL_POSITION_OPTIONS = { autoscrollToTopThreshold: 40 };
 
 interface ActivityListProps {
   notifications: NotificationRead[];
-  onRefresh: () => Promise<unknown>;
-  onEndReached: () => void;
+  query: UseInfiniteQueryResult;
 }
 
-export function ActivityList({
-  notifications,
-  onRefresh,
-  onEndReached,
-}: ActivityListProps): ReactElement {
+export function ActivityList({ notifications, query }: ActivityListProps): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
   const { permission } = useNotificationPermission();
@@ -61,8 +59,9 @@ export function ActivityList({
       ListHeaderComponent={permission === "undetermined" ? NotificationPermissionNotice : null}
       contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
-      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      onEndReached={onEndReached}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      onEndReached={() => void loadNextPage(query)}
+      ListFooterComponent={<NextPageRow query={query} />}
     />
   );
 }

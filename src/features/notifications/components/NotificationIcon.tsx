@@ -8,6 +8,7 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: IconName; tone: Tone 
   job_created: { icon: "post-add", tone: "primary" },
   job_completed: { icon: "check", tone: "success" },
   job_updated: { icon: "edit", tone: "warning" },
+  job_planned: { icon: "event", tone: "info" },
   job_accepted: { icon: "thumb-up", tone: "success" },
   job_rejected: { icon: "thumb-down", tone: "error" },
   comment_added: { icon: "chat-bubble-outline", tone: "info" },
@@ -20,6 +21,8 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: IconName; tone: Tone 
   billing_modified: { icon: "fact-check", tone: "primary" },
   billing_rejected: { icon: "block", tone: "error" },
   invoice_linked: { icon: "receipt-long", tone: "primary" },
+  invoice_corrected: { icon: "edit-note", tone: "warning" },
+  invoice_unlinked: { icon: "link-off", tone: "neutral" },
 };
 
 interface NotificationIconProps {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { NotificationRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { colors, radii } from "@/shared/theme";
-import { AppText, ListRow } from "@/shared/ui";
+import { AmountText, AppText, ListRow } from "@/shared/ui";
 
 import { formatPreview } from "../formatPreview";
 import { NotificationIcon } from "./NotificationIcon";
@@ -17,25 +17,30 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormatters();
+  const { formatAmount, formatTimeAgo } = useFormatters();
+  const { title, quote, amount, role, owner, projectName, createdAt } = notification;
   const isUnread = notification.readAt === null;
-  const source = `${notification.projectName} · ${formatTimeAgo(notification.createdAt)}`;
-  const subtitle = notification.quote ? formatPreview(notification) : source;
-  const label = `${notification.title}, ${subtitle}`;
+  const providerName = role === "customer" && owner.displayName;
+  const source = [providerName, projectName, formatTimeAgo(createdAt)].filter(Boolean).join(" · ");
+  const preview = quote ? formatPreview(notification) : null;
+  const label = [title, amount && formatAmount(amount), preview, source].filter(Boolean).join(", ");
 
   return (
     <ListRow
-      title={notification.title}
+      title={title}
       titleVariant={isUnread ? "bodyStrong" : "body"}
       titleColor={isUnread ? "onSurface" : "bodyText"}
       titleLineCount={4}
-      subtitle={subtitle}
+      subtitle={preview ?? source}
+      value={
+        amount !== null && <AmountText amount={amount} variant={isUnread ? "normal" : "muted"} />
+      }
       leading={<NotificationIcon kind={notification.kind} />}
       trailing={isUnread && <View style={styles.unreadDot} />}
       aria-label={isUnread ? `${t("notifications.unread")}: ${label}` : label}
       onPress={onPress}
     >
-      {notification.quote ? <AppText variant="caption">{source}</AppText> : null}
+      {preview ? <AppText variant="caption">{source}</AppText> : null}
     </ListRow>
   );
 }

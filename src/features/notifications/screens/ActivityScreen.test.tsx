@@ -7,6 +7,7 @@ import {
   buildNotification,
   buildPage,
 } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { mockNotifications, recordReadCalls } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
@@ -88,6 +89,35 @@ test("loads the next page at the end of the list", async () => {
   expect(await screen.findByText("On the second page")).toBeOnTheScreen();
 });
 
+test("loads a page that failed on Retry", async () => {
+  const firstPage = { ...buildPage([buildNotification()], "second-page"), unreadCount: 2 };
+  server.use(
+    http.get("/notifications", ({ query, response }) =>
+      query.get("cursor")
+        ? response.untyped(buildErrorResponse(500, "internal_error"))
+        : response(200).json(firstPage),
+    ),
+  );
+  await renderApp({ path: "/activity" });
+  await screen.findByText("We couldn’t load the rest.");
+  mockNotifications([buildNotification({ title: "On the second page" })]);
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("On the second page")).toBeOnTheScreen();
+});
+
+test("names the provider and the amount of a customer's request", async () => {
+  mockNotifications([
+    buildNotification({ kind: "billing_requested", role: "customer", amount: "1040.00" }),
+  ]);
+
+  await renderApp({ path: "/activity" });
+
+  expect(await screen.findByText("Marco Ferri · Via Roma flat · Just now")).toBeOnTheScreen();
+  expect(screen.getByText("€1,040.00")).toBeOnTheScreen();
+});
+
 test("marks all as read", async () => {
   const notification = buildNotification();
   mockNotifications([notification]);
@@ -99,7 +129,7 @@ test("marks all as read", async () => {
   await userEvent.press(markAllButton);
 
   expect(await screen.findByText("You’re up to date")).toBeOnTheScreen();
-  expect(readCalls).toEqual([{}]);
+  await waitFor(() => expect(readCalls).toEqual([{ createdBefore: notification.createdAt }]));
 });
 
 test("marks a pressed notification as read", async () => {

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { loadNextPage } from "@/shared/api/pagination";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { EmptyState, ListSkeleton, QueryFallback, Screen } from "@/shared/ui";
 
@@ -43,11 +42,7 @@ export function ActivityScreen(): ReactElement {
 
   return (
     <Screen body="plain" header={header} lastUpdatedAt={query.dataUpdatedAt}>
-      <ActivityList
-        notifications={query.data.notifications}
-        onRefresh={query.refetch}
-        onEndReached={() => void loadNextPage(query)}
-      />
+      <ActivityList notifications={query.data.notifications} query={query} />
     </Screen>
   );
 }

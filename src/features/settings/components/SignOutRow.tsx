@@ -1,18 +1,24 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useUploadCount } from "@/features/attachments/uploadStore";
 import { useSignOut } from "@/features/auth/api/useSignOut";
-import { useQueuedItemCount } from "@/shared/offline/queueStore";
-import { ConfirmDialog, InlineNotice, ListRow, TonalIcon } from "@/shared/ui";
+import { useJobDraftSummaries } from "@/features/jobs/drafts/useJobDraftSummaries";
+import { useRootNavigation } from "@/shared/navigation/routes";
+import { useUnsentItemCount } from "@/shared/offline/queueSelectors";
+import { ConfirmDialog, InlineNotice, ListRow, TextButton, TonalIcon } from "@/shared/ui";
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const queuedItemCount = useQueuedItemCount();
-  const uploadCount = useUploadCount();
+  const navigation = useRootNavigation();
+  const unsentCount = useUnsentItemCount() + useJobDraftSummaries().length;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const hasUnsentData = queuedItemCount > 0 || uploadCount > 0;
+  const hasUnsentData = unsentCount > 0;
+
+  function openOutbox(): void {
+    setIsDialogOpen(false);
+    navigation.navigate("Outbox");
+  }
 
   return (
     <>
@@ -33,18 +39,14 @@ export function SignOutRow(): ReactElement {
         onConfirm={() => void signOut()}
         onCancel={() => setIsDialogOpen(false)}
       >
-        {queuedItemCount > 0 && (
+        {hasUnsentData && (
           <InlineNotice
             tone="warning"
             icon="warning-amber"
-            message={t("settings.signOut.queuedItems", { count: queuedItemCount })}
-          />
-        )}
-        {uploadCount > 0 && (
-          <InlineNotice
-            tone="warning"
-            icon="warning-amber"
-            message={t("settings.signOut.uploads", { count: uploadCount })}
+            message={t("settings.signOut.unsentItems", { count: unsentCount })}
+            action={
+              <TextButton inline label={t("settings.signOut.reviewUnsent")} onPress={openOutbox} />
+            }
           />
         )}
       </ConfirmDialog>

@@ -105,6 +105,31 @@ describe("display name", () => {
   });
 });
 
+describe("phone number", () => {
+  async function submitPhoneNumber(phoneNumber: string) {
+    await renderApp({ path: "/settings" });
+    await pressButton(/^Phone number/);
+    await fillField("Phone number", phoneNumber);
+    await pressButton("Save");
+  }
+
+  it("is shown once saved", async () => {
+    recordProfileUpdates();
+
+    await submitPhoneNumber(" +39 02 1234567 ");
+
+    expect(await screen.findByRole("button", { name: "+39 02 1234567" })).toBeOnTheScreen();
+  });
+
+  it("gets an example when the server refuses it", async () => {
+    server.use(http.untyped.patch("*/me", () => buildErrorResponse(422, "validation_failed")));
+
+    await submitPhoneNumber("call the office");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/^Enter one phone number/);
+  });
+});
+
 describe("language", () => {
   async function openLanguageSheet() {
     await userEvent.press(await screen.findByRole("button", { name: /^Language/ }));

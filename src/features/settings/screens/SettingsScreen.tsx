@@ -10,6 +10,7 @@ import { DeleteAccountRow } from "../components/DeleteAccountRow";
 import { DisplayNameRow } from "../components/DisplayNameRow";
 import { LanguageRow } from "../components/LanguageRow";
 import { NotificationsRow } from "../components/NotificationsRow";
+import { PhoneNumberRow } from "../components/PhoneNumberRow";
 import { ProfileCard } from "../components/ProfileCard";
 import { SignOutRow } from "../components/SignOutRow";
 import { SupportCard } from "../components/SupportCard";
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <ProfileCard />
       <CardList>
         <DisplayNameRow />
+        <PhoneNumberRow />
         <LanguageRow />
         <NotificationsRow />
       </CardList>

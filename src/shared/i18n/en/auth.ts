@@ -7,7 +7,7 @@ export const auth = {
   noPassword: "No password. We email you a 6-digit code.",
   haveCode: "I already have a code",
   addressRefused: "This address can’t receive email. Check it for typos.",
-  codeVoid: "Too many wrong tries, so this code no longer works. Ask for a new one.",
+  codeVoid: "This code has expired or had too many wrong tries. Ask for a new one.",
   checkEmail: "Check your email",
   codeSentTo: "We sent a code to",
   code: "6-digit code",

@@ -9,7 +9,7 @@ export const auth: typeof english = {
   noPassword: "Niente password. Ti mandiamo un codice di 6 cifre via email.",
   haveCode: "Ho già un codice",
   addressRefused: "Questo indirizzo non può ricevere email. Controlla che sia scritto bene.",
-  codeVoid: "Troppi tentativi sbagliati: questo codice non vale più. Chiedine uno nuovo.",
+  codeVoid: "Il codice è scaduto o hai fatto troppi tentativi. Chiedine uno nuovo.",
   checkEmail: "Controlla l’email",
   codeSentTo: "Abbiamo inviato un codice a",
   code: "Codice di 6 cifre",
