@@ -35,7 +35,8 @@ export function createPreviewServices(config: AppConfig): AppServices {
     ...config,
     tokenStore: browserTokenStore,
     connectivityMonitor: browserConnectivityMonitor,
-    crashReporter: { reportError: console.error },
+    // The browser then treats a crash as an uncaught error, which fails a Playwright test.
+    crashReporter: { reportError: (error) => window.reportError(error) },
     fileSharer: downloadFileSharer,
     textSharer: { shareText: async (text) => console.info(`shareText: ${text}`) },
     urlOpener: { openUrl: openTab, openInBrowser: openTab },

@@ -21,6 +21,8 @@ interface Fixtures {
   customer: Account;
   /** The provider's project, with the customer as an active member. */
   project: ProjectRead;
+  /** Any entry fails the test, because an uncaught error closes a release build. */
+  uncaughtErrors: Error[];
   /** Opens the app in a browser context of its own, signed in as `account` unless that is null. */
   openApp: (account: Account | null, path?: string) => Promise<Page>;
 }
@@ -45,17 +47,27 @@ export const test = base.extend<Fixtures>({
     await provide(project);
   },
 
-  openApp: async ({ browser }, provide) => {
-    const contexts: BrowserContext[] = [];
+  uncaughtErrors: async ({}, provide) => {
     const uncaughtErrors: Error[] = [];
+    await provide(uncaughtErrors);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  context: async ({ context, uncaughtErrors }, provide) => {
+    context.on("weberror", (webError) => uncaughtErrors.push(webError.error()));
+    await provide(context);
+  },
+
+  openApp: async ({ browser, uncaughtErrors }, provide) => {
+    const contexts: BrowserContext[] = [];
 
     await provide(async (account, path = "/") => {
       const context = await browser.newContext(
         account ? { storageState: buildStorageState(account) } : {},
       );
       contexts.push(context);
+      context.on("weberror", (webError) => uncaughtErrors.push(webError.error()));
       const page = await context.newPage();
-      page.on("pageerror", (error) => uncaughtErrors.push(error));
       const devTools = await context.newCDPSession(page);
       await devTools.send("Emulation.setSafeAreaInsetsOverride", {
         insets: PHONE_SAFE_AREA_INSETS,
@@ -65,7 +77,6 @@ export const test = base.extend<Fixtures>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(uncaughtErrors).toEqual([]);
   },
 });
 
