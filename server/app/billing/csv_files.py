@@ -1,5 +1,6 @@
 """Writes CSV files in the dialect that Excel expects for the user's language."""
 
+import asyncio
 import csv
 import re
 from collections.abc import Mapping, Sequence
@@ -52,11 +53,12 @@ async def write_csv(
     text_output = TextIOWrapper(output, encoding="utf-8-sig", newline="", write_through=True)
     writer = csv.writer(text_output, delimiter=DELIMITER_BY_LANGUAGE[language])
     writer.writerow(column.titles[language] for column in columns)
-    # An export is unpaged. The worker serves other calls while it waits for each batch.
     result = await session.stream(statement.execution_options(yield_per=ROWS_PER_BATCH))
     async for rows in result.partitions():
         for row in rows:
             writer.writerow(_format_cell(value, language, time_zone) for value in row)
+        # An export is unpaged, so the worker serves other calls between its batches.
+        await asyncio.sleep(0)
     return output.getvalue()
 
 

@@ -1,12 +1,15 @@
+import asyncio
 from codecs import BOM_UTF8
 from datetime import UTC, datetime
 from decimal import Decimal
+from unittest.mock import Mock
 
 import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.csv_files import ROWS_PER_BATCH
+from app.core.formatting import format_spreadsheet_number
 from app.models.job import Job
 from app.models.project import Project
 from app.models.user import User
@@ -217,6 +220,28 @@ async def test_export_has_rows_of_every_batch(
     await billing_factory.create_invoice(jobs)
 
     assert len(await fetch_csv_rows(provider_client, EXPORT_PATH)) == ROWS_PER_BATCH + 1
+
+
+async def test_export_yields_to_event_loop_after_each_batch(
+    session: AsyncSession,
+    billing_factory: BillingFactory,
+    provider_client: AsyncClient,
+    project: Project,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    jobs = await create_many_done_jobs(session, project, 2 * ROWS_PER_BATCH, amount=Decimal(1))
+    await billing_factory.create_invoice(jobs)
+    # Each row has one amount, so the call count is the number of rows written so far.
+    format_spy = Mock(wraps=format_spreadsheet_number)
+    monkeypatch.setattr("app.billing.csv_files.format_spreadsheet_number", format_spy)
+
+    export_task = asyncio.create_task(provider_client.get(EXPORT_PATH))
+    observed_row_counts = set()
+    while not export_task.done():
+        observed_row_counts.add(format_spy.call_count)
+        await asyncio.sleep(0)
+
+    assert observed_row_counts == {0, ROWS_PER_BATCH, 2 * ROWS_PER_BATCH}
 
 
 async def test_customer_export_names_provider_and_approval_without_note(
