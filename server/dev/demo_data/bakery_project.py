@@ -33,6 +33,7 @@ def build_bakery_project() -> DemoProject:
                 job_titles=["Counter spotlights", "Cold room socket"],
                 created_at=get_past_time(3, hour=18),
                 note="Due in 30 days.",
+                corrected_at=get_past_time(2, hour=9),
             )
         ],
     )

@@ -111,6 +111,8 @@ class DemoInvoice:
     job_titles: list[str]
     created_at: datetime
     note: str | None = None
+    # If set, the invoice is linked with a mistyped number, which is corrected at this time.
+    corrected_at: datetime | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -13,8 +13,8 @@ from app.billing.schemas import (
     BillingRequestRejection,
 )
 from app.billing.service import cancel_billing_request, create_billing_request
-from app.invoices.schemas import InvoiceCreate
-from app.invoices.service import link_invoice
+from app.invoices.schemas import InvoiceCreate, InvoiceUpdate
+from app.invoices.service import link_invoice, update_invoice
 from app.models.user import User
 from dev.demo_data.context import SeedContext
 from dev.demo_data.definitions import DemoInvoice, DemoRequest, DemoRequestAnswer
@@ -47,15 +47,20 @@ async def seed_request(context: SeedContext, project: SeededProject, request: De
 
 async def seed_invoice(context: SeedContext, project: SeededProject, invoice: DemoInvoice) -> None:
     invoice_date = invoice.created_at.date()
+    number = _build_invoice_number(invoice_date)
     body = InvoiceCreate(
         id=uuid4(),
         job_ids=project.get_job_ids(invoice.job_titles),
-        external_number=_build_invoice_number(invoice_date),
+        external_number=number if invoice.corrected_at is None else number[:-1],
         invoice_date=invoice_date,
         note=invoice.note,
     )
     async with context.open_session_at(invoice.created_at) as session:
         await link_invoice(session, project.provider, project.id, body)
+    if invoice.corrected_at is not None:
+        correction = InvoiceUpdate(external_number=number)
+        async with context.open_session_at(invoice.corrected_at) as session:
+            await update_invoice(session, project.provider, body.id, correction)
 
 
 async def _answer_request(

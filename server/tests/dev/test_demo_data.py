@@ -24,7 +24,7 @@ from app.jobs.listing import list_jobs
 from app.jobs.schemas import JobQuery
 from app.models.attachment import Attachment, AttachmentState
 from app.models.billing_request import BillingRequest, BillingRequestState
-from app.models.job import AnswerChannel, Job, JobAcceptance, JobEvent
+from app.models.job import AnswerChannel, Job, JobAcceptance, JobEvent, JobEventKind
 from app.models.membership import Membership
 from app.models.project import Project, Role
 from app.models.user import User
@@ -68,6 +68,14 @@ async def test_demo_requests_cover_every_state(seeded_session: AsyncSession) -> 
     states = await seeded_session.exec(select(BillingRequest.state))
 
     assert set(states) == set(BillingRequestState)
+
+
+async def test_demo_history_lacks_only_reopening_and_unlinking(
+    seeded_session: AsyncSession,
+) -> None:
+    kinds = await seeded_session.exec(select(JobEvent.kind))
+
+    assert set(JobEventKind) - set(kinds) == {JobEventKind.REOPENED, JobEventKind.INVOICE_UNLINKED}
 
 
 async def test_demo_photos_are_ready(seeded_session: AsyncSession) -> None:
