@@ -119,7 +119,8 @@ def _build_section(section: SectionText) -> list[Flowable]:
     ]
     for line in section.lines:
         content.extend(_build_line(line))
-    content.append(KeepTogether([_build_rule(), _build_totals(section.total_rows)]))
+    if section.total_rows:
+        content.append(KeepTogether([_build_rule(), _build_totals(section.total_rows)]))
     return content
 
 
