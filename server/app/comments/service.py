@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,7 +22,7 @@ from app.events.publishing import (
     publish_change,
     publish_event,
 )
-from app.jobs.access import authorize_job, lock_job
+from app.jobs.access import authorize_job, select_project_id_of_job
 from app.models.comment import Comment
 from app.models.job import Job
 from app.models.notification import NotificationKind
@@ -45,11 +46,15 @@ async def create_comment(
     session: AsyncSession, user: User, job_id: UUID, body: CommentCreate
 ) -> CommentRead:
     """Post a comment, or return the stored one on a retry. Raises `id_conflict`."""
-    project = (await lock_job(session, user, job_id)).project
+    project = (await lock_project(session, user, select_project_id_of_job(job_id))).project
     comment = Comment(id=body.id, job_id=job_id, author_id=user.id, body=body.body)
-    is_inserted = await insert_once(
-        session, comment, is_retry=lambda row: row.job_id == job_id and row.author_id == user.id
-    )
+    try:
+        is_inserted = await insert_once(
+            session, comment, is_retry=lambda row: row.job_id == job_id and row.author_id == user.id
+        )
+    except IntegrityError as error:
+        # The job was deleted during the wait for the lock, so its foreign key failed.
+        raise build_not_found_error() from error
     if not is_inserted:
         return _build_comment_read(await session.get_one(Comment, body.id), user.display_name)
 

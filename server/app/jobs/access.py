@@ -25,14 +25,14 @@ class JobAccess(ProjectAccess):
 
 async def authorize_job(session: AsyncSession, user: User, job_id: UUID) -> None:
     """Authorize a read of a job or its children. Raises like `authorize_project`."""
-    await authorize_project(session, user, _select_project_id(job_id))
+    await authorize_project(session, user, select_project_id_of_job(job_id))
 
 
 async def lock_job(
     session: AsyncSession, user: User, job_id: UUID, required_role: Role | None = None
 ) -> JobAccess:
     """Lock the job's project for a write, then load the job. Raises like `lock_project`."""
-    access = await lock_project(session, user, _select_project_id(job_id), required_role)
+    access = await lock_project(session, user, select_project_id_of_job(job_id), required_role)
     job = await session.get(Job, job_id, populate_existing=True)
     # The job may have been deleted during the wait for the lock.
     if job is None:
@@ -40,5 +40,5 @@ async def lock_job(
     return JobAccess(access.project, access.role, access.can_approve, job)
 
 
-def _select_project_id(job_id: UUID) -> SelectOfScalar[UUID]:
+def select_project_id_of_job(job_id: UUID) -> SelectOfScalar[UUID]:
     return select(Job.project_id).where(Job.id == job_id)

@@ -1,7 +1,6 @@
 """A job's position in the invoicing flow, which is derived and never stored."""
 
 from enum import StrEnum
-from uuid import UUID
 
 from app.models.billing_request import BillingRequestState
 from app.models.job import Job, JobStatus
@@ -20,17 +19,15 @@ def get_billing_status(job: Job, request_state: BillingRequestState | None) -> B
     """`request_state` is the state of the request that holds the job, if any."""
     if not job.is_billable:
         return BillingStatus.NO_CHARGE
-    return derive_billing_status(job.status, job.invoice_id, request_state)
-
-
-def derive_billing_status(
-    status: JobStatus, invoice_id: UUID | None, request_state: BillingRequestState | None
-) -> BillingStatus:
-    """`request_state` is the state of the request that holds the job, if any."""
-    if invoice_id is not None:
+    if job.invoice_id is not None:
         return BillingStatus.INVOICED
-    if status is JobStatus.TODO:
+    if job.status is JobStatus.TODO:
         return BillingStatus.NOT_DONE
+    return get_uninvoiced_status(request_state)
+
+
+def get_uninvoiced_status(request_state: BillingRequestState | None) -> BillingStatus:
+    """Return the status of a job that is done, billable and not invoiced."""
     if request_state is None:
         return BillingStatus.ELIGIBLE
     if request_state is BillingRequestState.PENDING:

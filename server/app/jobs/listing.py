@@ -20,6 +20,13 @@ from app.projects.approval import (
 )
 from app.projects.paging import fetch_visible_id_page
 
+_BY_CREATED_AT = select(Job.created_at, Job.id).where(Job.project_id == Project.id)
+_BY_DONE_AT = select(Job.done_at, Job.id).where(Job.project_id == Project.id)
+
+# The partial indexes are defined on these two conditions.
+_IS_DONE = col(Job.done_at).is_not(None)
+_IS_INVOICED = col(Job.invoice_id).is_not(None)
+
 
 async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> Page[JobRead]:
     """List the jobs of one project, or of all the user's projects.
@@ -28,10 +35,8 @@ async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> P
     """
     if job_query.query:
         await disable_generic_plans(session)
-    sort_time = Job.done_at if job_query.status is JobStatus.DONE else Job.created_at
-    sort_keys = select(col(sort_time), Job.id).where(
-        Job.project_id == Project.id, *_build_filter_conditions(user, job_query)
-    )
+    all_sort_keys = _BY_DONE_AT if job_query.status is JobStatus.DONE else _BY_CREATED_AT
+    sort_keys = all_sort_keys.where(*_build_filter_conditions(user, job_query))
     id_page = await fetch_visible_id_page(session, user, sort_keys, job_query)
     return id_page.to_page(await read_visible_jobs(session, user, id_page.ids))
 
@@ -61,18 +66,14 @@ async def summarize_jobs(session: AsyncSession, user: User, filters: JobFilter) 
 
 
 def _build_filter_conditions(user: User, filters: JobFilter) -> list[ColumnElement[bool]]:
-    # The partial indexes are defined on these two conditions.
-    is_done = col(Job.done_at).is_not(None)
-    is_invoiced = col(Job.invoice_id).is_not(None)
-
     conditions: list[ColumnElement[bool]] = []
     if not _includes_archived_projects(filters):
         conditions.append(~col(Project.archived))
     if filters.status is not None:
-        conditions.append(is_done if filters.status is JobStatus.DONE else ~is_done)
+        conditions.append(_IS_DONE if filters.status is JobStatus.DONE else ~_IS_DONE)
     if filters.invoiced is not None:
-        is_open = ~is_invoiced & (col(Job.is_billable) | ~is_done)
-        conditions.append(is_invoiced if filters.invoiced else is_open)
+        is_open = ~_IS_INVOICED & (col(Job.is_billable) | ~_IS_DONE)
+        conditions.append(_IS_INVOICED if filters.invoiced else is_open)
     if filters.priority is not None:
         conditions.append(col(Job.priority) == filters.priority)
     if filters.acceptance is not None:

@@ -19,6 +19,12 @@ ProjectId = UUID | SelectOfScalar[UUID]
 
 _OwnedProject = aliased(Project, name="owned_project")
 
+# key_share=True means FOR NO KEY UPDATE: it blocks the project's other writers, but not the
+# foreign key checks of rows that reference it.
+_SELECT_LOCKED_PROJECT = (
+    select(Project).with_for_update(key_share=True).execution_options(populate_existing=True)
+)
+
 
 @dataclass(frozen=True)
 class ProjectAccess:
@@ -62,14 +68,7 @@ async def lock_project(
 
     This lock orders all writes in a project. Read the rows to be changed after taking it.
     """
-    statement = (
-        select(Project)
-        .where(_build_id_condition(project_id))
-        # key_share=True means FOR NO KEY UPDATE: it blocks other writers of the project, but not
-        # the foreign key checks of rows that reference it.
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    statement = _SELECT_LOCKED_PROJECT.where(_build_id_condition(project_id))
     project = (await session.exec(statement)).one_or_none()
     if project is None:
         raise build_not_found_error()

@@ -42,18 +42,20 @@ async def fetch_visible_id_page(
     `sort_keys` must restrict its rows to those of `Project.id`, and an index must cover it per
     project. Raises like `authorize_project` for `query.project_id`, and like `fetch_id_page`.
     """
+    is_visible = build_visibility_condition(user.id, query.role)
     if query.project_id is not None:
-        access = await authorize_project(session, user, query.project_id)
-        if query.role not in (None, access.role):
-            return IdPage(ids=[], next_cursor=None)
-        project_sort_keys = sort_keys.where(Project.id == query.project_id)
-        return await fetch_id_page(session, project_sort_keys, query, sort_key_type)
+        project_sort_keys = sort_keys.where(Project.id == query.project_id, is_visible)
+        id_page = await fetch_id_page(session, project_sort_keys, query, sort_key_type)
+        if not id_page.ids:
+            # Raises if the page is empty because the project is not visible.
+            await authorize_project(session, user, query.project_id)
+        return id_page
 
     # Merging one page from each project keeps the cost independent of the row count.
     project_page = limit_to_page(sort_keys, query, sort_key_type).correlate(Project).lateral()
     merged_sort_keys = (
         SortKeySelect(*project_page.columns)
         .join_from(Project, project_page, true())
-        .where(build_visibility_condition(user.id, query.role))
+        .where(is_visible)
     )
     return await fetch_id_page(session, merged_sort_keys, query, sort_key_type)

@@ -6,6 +6,7 @@ from httpx import AsyncClient, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.comments.schemas import MAX_COMMENT_LENGTH
+from app.jobs.access import lock_job
 from app.models.comment import Comment
 from app.models.job import Job
 from app.models.membership import Membership
@@ -15,7 +16,8 @@ from app.models.user import User
 from tests.comments.factories import create_comment, create_deleted_comment
 from tests.jobs.factories import create_job
 from tests.support.assertions import assert_error, assert_invalid_field
-from tests.support.database import count_rows
+from tests.support.database import count_rows, is_blocking_another_transaction
+from tests.support.polling import wait_until
 
 
 async def post_comment(
@@ -150,3 +152,16 @@ async def test_create_comment_returns_404_for_deleted_job(
     response = await post_comment(customer_client, job)
 
     assert_error(response, 404, "not_found")
+
+
+async def test_create_comment_returns_404_when_job_is_deleted_during_the_wait_for_the_lock(
+    session: AsyncSession, customer_client: AsyncClient, provider: User, job: Job
+) -> None:
+    await lock_job(session, provider, job.id)
+    comment_task = asyncio.create_task(post_comment(customer_client, job))
+    await wait_until(lambda: is_blocking_another_transaction(session))
+
+    await session.delete(job)
+    await session.commit()
+
+    assert_error(await comment_task, 404, "not_found")
