@@ -19,6 +19,7 @@ from app.jobs.router import router as jobs_router
 from app.likes.router import router as likes_router
 from app.members.router import router as members_router
 from app.notifications.router import router as notifications_router
+from app.portal.application import mount_portal
 from app.projects.router import router as projects_router
 from app.sign_in.router import router as sign_in_router
 from app.users.router import router as users_router
@@ -70,4 +71,5 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)
+    mount_portal(api)
     return api

@@ -12,9 +12,9 @@ from app.attachments.uploads import delete_failed_attachments, fail_expired_uplo
 from app.billing.reminders import send_automatic_reminders
 from app.core.config import Settings
 from app.core.database import SessionFactory
+from app.emails.delivery import send_due_emails
 from app.mail.mailer import Mailer
 from app.notifications.cleanup import delete_old_notifications
-from app.notifications.emails import send_due_emails
 from app.notifications.registry import SocketRegistry
 from app.notifications.sessions import close_expired_sockets
 from app.sign_in.cleanup import delete_expired_rows
@@ -22,7 +22,7 @@ from app.storage.availability import initialize_storage
 from app.storage.deletion import retry_file_deletions
 from app.storage.file_storage import FileStorage
 
-EMAIL_INTERVAL_SECONDS = 10
+EMAIL_INTERVAL_SECONDS = 3
 REMINDER_INTERVAL_SECONDS = 60
 PURGE_INTERVAL_SECONDS = 60
 CLEANUP_INTERVAL_SECONDS = 300
@@ -36,8 +36,7 @@ async def run_scheduler(
     mailer: Mailer,
     socket_registry: SocketRegistry,
 ) -> AsyncIterator[None]:
-    email_delay_seconds = settings.notification_email_delay_seconds
-    email_task = partial(send_due_emails, session_factory, mailer, email_delay_seconds)
+    email_task = partial(send_due_emails, session_factory, mailer, settings)
     reminder_task = partial(send_automatic_reminders, session_factory)
     purge_task = partial(purge_deleted_accounts, session_factory, file_storage)
     cleanup_tasks = (

@@ -33,7 +33,7 @@ class SmtpCatcher:
 
     # aiosmtpd looks the handler up by this name.
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
-        email = _parse_envelope(envelope)
+        email = parse_envelope(envelope)
         self.emails.append(email)
         if self._on_email is not None:
             self._on_email(email)
@@ -44,13 +44,16 @@ def print_email(email: Email) -> None:
     print(f"Email to {email.to}: {email.subject}", flush=True)
 
 
-def _parse_envelope(envelope: Envelope) -> Email:
+def parse_envelope(envelope: Envelope) -> Email:
     message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
+    unsubscribe_header = message["List-Unsubscribe"]
     return Email(
         to=envelope.rcpt_tos[0],
         subject=str(message["Subject"]),
         text=_read_body(message, subtype="plain"),
         html=_read_body(message, subtype="html"),
+        sender_name=message["From"].addresses[0].display_name,
+        unsubscribe_url=unsubscribe_header and unsubscribe_header.strip("<>"),
     )
 
 

@@ -10,6 +10,7 @@ pytest_plugins = [
     "tests.support.participant_fixtures",
     "tests.support.server_fixtures",
     "tests.billing.fixtures",
+    "tests.notifications.fixtures",
 ]
 
 

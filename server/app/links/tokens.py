@@ -59,7 +59,7 @@ async def authenticate_unsubscribe_token(
     """Raises InvalidLinkError."""
     claims = _decode_claims(settings, token, audience=UNSUBSCRIBE_AUDIENCE)
     user = await session.get(User, UUID(claims["sub"]))
-    if user is None:
+    if user is None or user.deleted_at is not None:
         raise InvalidLinkError(f"The account of user_id={claims['sub']} is deleted")
     return user
 

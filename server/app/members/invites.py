@@ -12,14 +12,16 @@ from app.core.clock import get_current_time
 from app.core.config import Settings
 from app.core.errors import ApiError, ErrorCode, RateLimitError
 from app.events.publishing import publish_change
+from app.links.urls import build_invite_url
 from app.mail.builders import build_invite_email
-from app.mail.mailer import MailDeliveryError, Mailer
+from app.mail.mailer import Email, MailDeliveryError, Mailer, RecipientRefusedError
 from app.mail.queue import queue_link_email
-from app.members.access import MembershipAccess, lock_membership
+from app.members.access import lock_membership
 from app.members.queries import count_current_members, find_membership, read_member
 from app.members.schemas import MemberCreate, MemberRead
+from app.models.billing_request import BillingRequest, BillingRequestState
 from app.models.membership import InviteFailure, Membership, MembershipStatus
-from app.models.project import Role
+from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import lock_project
 from app.rate_limits.service import RateLimit, consume_rate_limit
@@ -45,7 +47,7 @@ async def invite_member(
 
     Raises `already_member`, `member_limit_reached` and `rate_limited`.
     """
-    project = (await lock_project(session, user, project_id, Role.PROVIDER)).project
+    await lock_project(session, user, project_id, Role.PROVIDER)
     membership = await find_membership(session, project_id, body.email)
     has_membership = membership is not None and membership.status is not MembershipStatus.REMOVED
     if has_membership or body.email == user.email:
@@ -63,30 +65,34 @@ async def invite_member(
         membership.notifications_enabled = True
         membership.can_approve = True
         membership.invited_at = get_current_time()
-    access = MembershipAccess(membership, project)
-    return await _send_invite(session, settings, mailer, user, access)
+    return await _send_invite(session, settings, mailer, user, membership)
 
 
 async def resend_invite(
     session: AsyncSession, settings: Settings, mailer: Mailer, user: User, member_id: UUID
 ) -> MemberRead:
     """Raises `invalid_state` unless the membership is invited, and `rate_limited`."""
-    access = await lock_membership(session, user, member_id)
-    status = access.membership.status
+    membership = (await lock_membership(session, user, member_id)).membership
+    status = membership.status
     if status is not MembershipStatus.INVITED:
         message = f"member_id={member_id} has status={status}, expected status=invited"
         raise ApiError(ErrorCode.INVALID_STATE, message)
-    return await _send_invite(session, settings, mailer, user, access)
+    return await _send_invite(session, settings, mailer, user, membership)
 
 
 async def activate_invites(session: AsyncSession, user: User) -> None:
-    """Activate every open invite to the address that `user` has just signed in with."""
+    """Activate every open invite to the address that `user` has just proved to own."""
     result = await session.exec(
         update(Membership)
         .where(
             col(Membership.email) == user.email, col(Membership.status) == MembershipStatus.INVITED
         )
-        .values(status=MembershipStatus.ACTIVE, user_id=user.id, invite_failed=False)
+        .values(
+            status=MembershipStatus.ACTIVE,
+            user_id=user.id,
+            invite_failed=False,
+            invite_failure=None,
+        )
         .returning(col(Membership.project_id))
     )
     for project_id in result.scalars().all():
@@ -124,25 +130,70 @@ async def queue_reminder_invites(
     return queued_count
 
 
+async def load_project_and_provider(
+    session: AsyncSession, membership: Membership
+) -> tuple[Project, User]:
+    statement = (
+        select(Project, User)
+        .join(User, col(User.id) == Project.owner_id)
+        .where(Project.id == membership.project_id)
+    )
+    return (await session.exec(statement)).one()
+
+
+async def load_invite_email(
+    session: AsyncSession, settings: Settings, membership: Membership
+) -> Email:
+    project, provider = await load_project_and_provider(session, membership)
+    recipient = await find_user_by_email(session, membership.email)
+    pending_requests = select(BillingRequest).where(
+        BillingRequest.project_id == project.id, BillingRequest.state == BillingRequestState.PENDING
+    )
+    return build_invite_email(
+        to=membership.email,
+        language=provider.language if recipient is None else recipient.language,
+        provider=provider,
+        project_name=project.name,
+        invite_url=build_invite_url(settings, membership),
+        can_approve=membership.can_approve,
+        has_pending_request=(await session.exec(select(pending_requests.exists()))).one(),
+        app_download_url=settings.app_download_url,
+    )
+
+
+async def record_invite_result(
+    session: AsyncSession, membership_id: UUID, error: MailDeliveryError | None
+) -> None:
+    """Store whether the invite was sent. A sent invite activates an existing account's membership.
+
+    Nothing changes if the invitee has joined, or was removed, in the meantime.
+    """
+    membership = await session.get(
+        Membership, membership_id, with_for_update=True, populate_existing=True
+    )
+    if membership is None or membership.status is not MembershipStatus.INVITED:
+        return
+    membership.invite_failed = error is not None
+    membership.invite_failure = _get_invite_failure(error)
+    recipient = await find_user_by_email(session, membership.email)
+    if error is None and recipient is not None:
+        membership.status = MembershipStatus.ACTIVE
+        membership.user_id = recipient.id
+    await publish_change(session, membership.project_id)
+
+
 async def _send_invite(
     session: AsyncSession,
     settings: Settings,
     mailer: Mailer,
     provider: User,
-    access: MembershipAccess,
+    membership: Membership,
 ) -> MemberRead:
-    membership = access.membership
     await consume_rate_limit(session, settings, INVITES_PER_PROVIDER, key=str(provider.id))
-    recipient = await find_user_by_email(session, membership.email)
-    email = build_invite_email(
-        to=membership.email,
-        language=provider.language if recipient is None else recipient.language,
-        provider_name=provider.display_name,
-        project_name=access.project.name,
-        app_download_url=settings.app_download_url,
-    )
+    email = await load_invite_email(session, settings, membership)
     # Stored as failed until SMTP accepts the email, so a crash in between still offers a retry.
     membership.invite_failed = True
+    membership.invite_failure = None
     # The commit releases the project's lock and the connection before the SMTP call.
     await session.commit()
 
@@ -150,17 +201,15 @@ async def _send_invite(
         await mailer.send_email(email)
     except MailDeliveryError as error:
         logger.warning("Invite email for member_id=%s failed: %s", membership.id, error)
+        await record_invite_result(session, membership.id, error)
     else:
-        await _record_delivery(session, provider, membership.id)
-    await publish_change(session, membership.project_id)
+        await record_invite_result(session, membership.id, error=None)
     return await read_member(session, membership.id)
 
 
-async def _record_delivery(session: AsyncSession, provider: User, member_id: UUID) -> None:
-    # Read again: the invitee may have signed in, or been removed, during the SMTP call.
-    membership = (await lock_membership(session, provider, member_id)).membership
-    recipient = await find_user_by_email(session, membership.email)
-    membership.invite_failed = False
-    if recipient is not None and membership.status is MembershipStatus.INVITED:
-        membership.status = MembershipStatus.ACTIVE
-        membership.user_id = recipient.id
+def _get_invite_failure(error: MailDeliveryError | None) -> InviteFailure | None:
+    if error is None:
+        return None
+    if isinstance(error, RecipientRefusedError):
+        return InviteFailure.RECIPIENT_REFUSED
+    return InviteFailure.MAIL_UNAVAILABLE

@@ -98,8 +98,6 @@ class Notification(SQLModel, table=True):
     read_at: datetime | None = None
     # True until the email is sent, or found to be unnecessary when it is due.
     is_email_pending: bool = False
-    # When a worker last claimed the email. No other worker takes it until the claim expires.
-    email_claimed_at: datetime | None = None
 
 
 class Device(SQLModel, table=True):

@@ -35,16 +35,15 @@ async def list_deliverable_details(
     )
 
 
-def build_unread_update(recipient_id: UUID, condition: ColumnElement[bool]) -> Update:
-    """Return an UPDATE of the recipient's unread notifications that match `condition`.
+def build_unread_update(*conditions: ColumnElement[bool]) -> Update:
+    """Return an UPDATE of the unread notifications that match `conditions`.
 
     It skips locked rows, because waiting for them can deadlock with a cascading delete.
     """
     locked_ids = (
         select(col(Notification.id))
-        .where(col(Notification.recipient_id) == recipient_id)
-        .where(col(Notification.read_at).is_(None), condition)
-        .with_for_update(skip_locked=True)
+        .where(col(Notification.read_at).is_(None), *conditions)
+        .with_for_update(key_share=True, skip_locked=True)
     )
     return (
         update(Notification)

@@ -40,10 +40,13 @@ async def mark_notifications_read(
     session: AsyncSession, user: User, notification_filter: NotificationFilter
 ) -> None:
     """Mark the user's matching notifications as read. Other users' ids match nothing."""
-    condition = _build_filter_condition(notification_filter)
+    conditions = [
+        col(Notification.recipient_id) == user.id,
+        _build_filter_condition(notification_filter),
+    ]
     if notification_filter.created_before is not None:
-        condition &= col(Notification.created_at) <= notification_filter.created_before
-    statement = build_unread_update(user.id, condition).values(
+        conditions.append(col(Notification.created_at) <= notification_filter.created_before)
+    statement = build_unread_update(*conditions).values(
         read_at=get_current_time(), is_email_pending=False
     )
     if (await session.exec(statement)).rowcount > 0:

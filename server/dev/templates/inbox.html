@@ -13,7 +13,7 @@
     small { display: block; color: #566379; font-size: 13px; }
     .card { margin-top: 12px; padding: 16px; border: 1px solid #e2e8f0; border-radius: 20px; background: #fff; }
     summary { cursor: pointer; }
-    iframe { width: 100%; height: 520px; margin-top: 12px; border: 0; border-radius: 14px; }
+    iframe { width: 100%; height: 680px; margin-top: 12px; border: 0; border-radius: 14px; }
     pre { margin: 8px 0 0; padding: 16px; border-radius: 14px; background: #f8fafc; white-space: pre-wrap; }
   </style>
 </head>
@@ -28,9 +28,9 @@
   <main>
     {% for email in emails %}
     <details class="card" {% if loop.first %}open{% endif %}>
-      <summary><strong>{{ email.subject }}</strong><small>To {{ email.to }}</small></summary>
-      <iframe sandbox title="HTML part" srcdoc="{{ email.html.replace(logo_reference, logo_url) }}"></iframe>
-      <pre>{{ email.text }}</pre>
+      <summary><strong>{{ email.subject }}</strong><small>From {{ email.sender_name }} to {{ email.to }}</small></summary>
+      <iframe sandbox="allow-popups allow-popups-to-escape-sandbox" title="HTML part" loading="lazy" src="/messages/{{ email_count - loop.index }}/html"></iframe>
+      <pre>{{ email.text | urlize(target="_blank") }}</pre>
     </details>
     {% else %}
     <p class="card">No email yet. Ask for a sign-in code in the app and it appears here.</p>

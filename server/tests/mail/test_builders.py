@@ -1,24 +1,31 @@
+import re
+
 import pytest
 
 from app.core.language import Language
 from app.mail.builders import (
-    DigestEntry,
-    build_digest_email,
     build_invite_email,
     build_sign_in_code_email,
 )
 from app.mail.mailer import Email
+from app.mail.rendering import EMAIL_TEXTS
+from app.mail.templating import TextCatalog
+from app.models.user import User
+from app.portal.rendering import PORTAL_TEXTS
 
 ADDRESS = "giulia@example.com"
 MARKUP = "<b>R&D</b> {code} {{ 7 * 7 }}"
 ESCAPED_MARKUP = "&lt;b&gt;R&amp;D&lt;/b&gt; {code} {{ 7 * 7 }}"
 
 
-def build_invite(**overrides: str | None) -> Email:
+def build_invite(**overrides: object) -> Email:
     defaults = {
         "to": ADDRESS,
         "language": "en",
-        "provider_name": "Marco",
+        "provider": User(display_name="Marco"),
+        "invite_url": "https://example.com/invite",
+        "can_approve": True,
+        "has_pending_request": False,
         "project_name": "Via Roma",
         "app_download_url": None,
     }
@@ -61,23 +68,20 @@ def test_invite_links_to_app_download_url() -> None:
     assert 'href="https://example.com/app"' in email.html
 
 
-def test_invite_has_no_link_without_app_download_url() -> None:
+def test_invite_has_no_app_link_without_app_download_url() -> None:
     email = build_invite(app_download_url=None)
 
     assert "Get the app" not in email.text
-    assert "href=" not in email.html
+    assert "Get the app" not in email.html
 
 
 @pytest.mark.parametrize(
     "email",
     [
-        build_invite(provider_name=MARKUP),
+        build_invite(provider=User(display_name=MARKUP)),
         build_invite(project_name=MARKUP),
-        build_digest_email(to=ADDRESS, language="en", entries=[DigestEntry(MARKUP, "Flat", None)]),
-        build_digest_email(to=ADDRESS, language="en", entries=[DigestEntry("Job", MARKUP, None)]),
-        build_digest_email(to=ADDRESS, language="en", entries=[DigestEntry("Job", "Flat", MARKUP)]),
     ],
-    ids=["provider_name", "project_name", "entry_title", "entry_project_name", "entry_quote"],
+    ids=["provider_name", "project_name"],
 )
 def test_user_text_is_escaped_in_html_and_unchanged_in_plain_text(email: Email) -> None:
     assert MARKUP in email.text
@@ -85,19 +89,22 @@ def test_user_text_is_escaped_in_html_and_unchanged_in_plain_text(email: Email) 
     assert "<b>" not in email.html
 
 
-@pytest.mark.parametrize(
-    ("language", "entry_count", "expected_subject"),
-    [
-        ("en", 1, "New job: Dimmer"),
-        ("en", 3, "3 updates on Benestare"),
-        ("it", 3, "3 novità su Benestare"),
-    ],
-)
-def test_digest_subject_is_the_only_title_or_a_count(
-    language: Language, entry_count: int, expected_subject: str
-) -> None:
-    entries = [DigestEntry("New job: Dimmer", "Via Roma", None)] * entry_count
+@pytest.mark.parametrize("can_approve", [True, False])
+@pytest.mark.parametrize("sentence", ["choose which can be invoiced", "waiting for your answer"])
+def test_invite_mentions_answering_only_with_can_approve(can_approve: bool, sentence: str) -> None:
+    email = build_invite(can_approve=can_approve, has_pending_request=True)
 
-    email = build_digest_email(to=ADDRESS, language=language, entries=entries)
+    assert (sentence in email.text) is can_approve
 
-    assert email.subject == expected_subject
+
+def list_placeholders(catalog: TextCatalog) -> dict[str, set[str]]:
+    return {
+        f"{section_name}.{key}": set(re.findall(r"{(\w+)}", template))
+        for section_name, section in catalog.items()
+        for key, template in section.items()
+    }
+
+
+@pytest.mark.parametrize("catalogs", [EMAIL_TEXTS, PORTAL_TEXTS], ids=["email", "portal"])
+def test_languages_have_same_keys_and_placeholders(catalogs: dict[Language, TextCatalog]) -> None:
+    assert list_placeholders(catalogs["it"]) == list_placeholders(catalogs["en"])

@@ -45,3 +45,14 @@ async def test_inbox_refuses_other_host_header(inbox_client: AsyncClient) -> Non
     response = await inbox_client.get("/messages", headers={"Host": "example.com"})
 
     assert response.status_code == 400
+
+
+async def test_html_part_shows_logo_and_opens_links_in_new_tab(
+    inbox_client: AsyncClient, sent_emails: list[Email]
+) -> None:
+    html = '<head></head><img src="cid:logo@benestare">'
+    sent_emails.append(Email("giulia@example.com", "Invite", "text", html))
+
+    response = await inbox_client.get("/messages/0/html")
+
+    assert response.text.startswith('<head><base target="_blank"></head><img src="data:image/png')

@@ -1,10 +1,12 @@
 import socket
 from dataclasses import replace
+from email import message_from_bytes, policy
 
 import pytest
+from hypothesis import given, strategies
 
 from app.core.config import Settings
-from app.mail.mailer import Email, MailDeliveryError
+from app.mail.mailer import Email, MailServerUnavailableError
 from app.mail.mime import build_mime_message
 from app.mail.smtp import SmtpMailer
 from dev.smtp_catcher import LOOPBACK_HOST
@@ -15,10 +17,12 @@ EMAIL = Email(
     subject="Novità: quadro dell’unità",
     text="Più luce, 50 €\n",
     html="<p>Più luce, 50 €</p>\n",
+    sender_name="Niccolò Ferri via Benestare",
+    unsubscribe_url=f"https://example.com/portal/unsubscribe?token={'a' * 200}",
 )
 
 
-async def test_send_email_delivers_subject_and_both_parts(
+async def test_send_email_delivers_headers_and_both_parts(
     settings: Settings, sent_emails: list[Email]
 ) -> None:
     await SmtpMailer(settings).send_email(EMAIL)
@@ -58,7 +62,7 @@ async def test_send_email_raises_when_connection_is_refused(settings: Settings) 
     with reserve_closed_port() as port:
         smtp_settings = settings.model_copy(update={"smtp_port": port})
 
-        with pytest.raises(MailDeliveryError, match="SMTPConnectError"):
+        with pytest.raises(MailServerUnavailableError, match="SMTPConnectError"):
             await SmtpMailer(smtp_settings).send_email(EMAIL)
 
 
@@ -66,7 +70,7 @@ async def test_send_email_raises_when_server_never_answers(settings: Settings) -
     with socket.create_server((LOOPBACK_HOST, 0)) as server_socket:
         smtp_settings = settings.model_copy(update={"smtp_port": server_socket.getsockname()[1]})
 
-        with pytest.raises(MailDeliveryError, match="Timeout"):
+        with pytest.raises(MailServerUnavailableError, match="Timeout"):
             await SmtpMailer(smtp_settings, timeout_seconds=0.1).send_email(EMAIL)
 
 
@@ -75,7 +79,48 @@ async def test_starttls_setting_never_falls_back_to_plain_text(
 ) -> None:
     mailer = SmtpMailer(settings.model_copy(update={"smtp_security": "starttls"}))
 
-    with pytest.raises(MailDeliveryError):
+    with pytest.raises(MailServerUnavailableError):
         await mailer.send_email(EMAIL)
 
     assert sent_emails == []
+
+
+def serialize_email(**fields: str) -> bytes:
+    return build_mime_message(
+        replace(EMAIL, **fields), "Benestare <no-reply@example.com>"
+    ).as_bytes()
+
+
+@given(strategies.lists(strategies.text("abZèàŁș€·’🔌", min_size=1, max_size=30), min_size=1))
+def test_subject_with_accents_survives_folding(words: list[str]) -> None:
+    subject = " ".join(words)
+
+    content = serialize_email(subject=subject)
+
+    assert content.isascii()
+    assert message_from_bytes(content, policy=policy.default)["Subject"] == subject
+
+
+@pytest.mark.parametrize(
+    "name", ['Bank <bank@example.org>, "x"', "Ferri, Marco: (SRL);", "Łukasz <a@example.org>"]
+)
+def test_sender_name_cannot_add_an_address(name: str) -> None:
+    message = message_from_bytes(serialize_email(sender_name=name), policy=policy.default)
+
+    [address] = message["From"].addresses
+    assert (address.display_name, address.addr_spec) == (name, "no-reply@example.com")
+
+
+def test_one_click_unsubscribe_headers_are_not_folded_or_encoded() -> None:
+    lines = serialize_email().decode().split("\r\n")
+
+    assert f"List-Unsubscribe: <{EMAIL.unsubscribe_url}>" in lines
+    assert "List-Unsubscribe-Post: List-Unsubscribe=One-Click" in lines
+
+
+async def test_accented_local_part_is_delivered_with_smtputf8(
+    settings: Settings, sent_emails: list[Email]
+) -> None:
+    await SmtpMailer(settings).send_email(replace(EMAIL, to="niccolò@example.com"))
+
+    assert [email.to for email in sent_emails] == ["niccolò@example.com"]

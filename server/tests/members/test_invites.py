@@ -31,6 +31,8 @@ async def test_invite_of_new_address_creates_enabled_invited_member(
         "notificationsEnabled": True,
         "invitedAt": ANY,
         "inviteFailed": False,
+        "inviteFailure": None,
+        "canApprove": True,
     }
 
 
@@ -100,6 +102,7 @@ async def test_invite_stays_invited_when_smtp_fails(
 
     assert response.status_code == 201
     assert (response.json()["status"], response.json()["inviteFailed"]) == ("invited", True)
+    assert response.json()["inviteFailure"] == "mail_unavailable"
 
 
 async def test_resend_invite_clears_failure(
@@ -125,13 +128,22 @@ async def test_invite_restores_removed_member_as_enabled(
     provider_client: AsyncClient, session: AsyncSession, non_member: User, project: Project
 ) -> None:
     membership = await create_membership(
-        session, project, non_member, status=MembershipStatus.REMOVED, notifications_enabled=False
+        session,
+        project,
+        non_member,
+        status=MembershipStatus.REMOVED,
+        notifications_enabled=False,
+        can_approve=False,
     )
 
     body = (await post_invite(provider_client, project, non_member.email)).json()
 
     assert body["id"] == str(membership.id)
-    assert (body["status"], body["notificationsEnabled"]) == ("active", True)
+    assert (body["status"], body["notificationsEnabled"], body["canApprove"]) == (
+        "active",
+        True,
+        True,
+    )
 
 
 @pytest.mark.usefixtures("customer")

@@ -11,6 +11,11 @@ from tests.attachments.sample_media import build_photo
 JOB_TITLE = "Hallway dimmer"
 COMMENT_BODY = "When do you start?"
 REASON = "Not needed"
+# These sum to 270.00.
+PRICE_ITEMS = [
+    {"description": "Labour", "quantity": "6.5", "unitPrice": "45.00"},
+    {"description": "Discount", "quantity": "1", "unitPrice": "-22.50"},
+]
 
 
 async def post_json(client: AsyncClient, path: str, **body: object) -> dict:
@@ -39,6 +44,7 @@ class ProjectEvents:
             NotificationKind.JOB_CREATED: self.create_job,
             NotificationKind.JOB_COMPLETED: self.complete_job,
             NotificationKind.JOB_UPDATED: self.edit_rejected_job,
+            NotificationKind.JOB_PLANNED: self.plan_job,
             NotificationKind.JOB_ACCEPTED: self.accept_job,
             NotificationKind.JOB_REJECTED: self.reject_job,
             NotificationKind.COMMENT_ADDED: self.add_comment,
@@ -51,37 +57,46 @@ class ProjectEvents:
             NotificationKind.BILLING_MODIFIED: self.reduce_request,
             NotificationKind.BILLING_REJECTED: self.reject_request,
             NotificationKind.INVOICE_LINKED: self.link_invoice,
+            NotificationKind.INVOICE_CORRECTED: self.correct_invoice,
+            NotificationKind.INVOICE_UNLINKED: self.unlink_invoice,
         }
         await action_by_kind[kind]()
 
-    async def create_job(self, title: str = JOB_TITLE, status: str = "todo") -> dict:
+    async def create_job(self, title: str = JOB_TITLE, **fields: object) -> dict:
         path = f"/projects/{self.project_id}/jobs"
-        return await post_json(
-            self.provider_client, path, id=str(uuid4()), title=title, status=status
-        )
+        return await post_json(self.provider_client, path, id=str(uuid4()), title=title, **fields)
 
     async def create_done_job_ids(self, job_count: int) -> list[str]:
         jobs = [await self.create_job(status="done") for _ in range(job_count)]
         return [job["id"] for job in jobs]
 
-    async def complete_job(self) -> None:
+    async def complete_job(self) -> dict:
         job = await self.create_job()
-        await post_json(self.provider_client, f"/jobs/{job['id']}/complete", version=job["version"])
+        return await post_json(
+            self.provider_client, f"/jobs/{job['id']}/complete", version=job["version"]
+        )
 
-    async def accept_job(self) -> None:
+    async def accept_job(self) -> dict:
         job = await self.create_job()
-        await post_json(self.customer_client, f"/jobs/{job['id']}/accept", version=job["version"])
+        return await post_json(
+            self.customer_client, f"/jobs/{job['id']}/accept", version=job["version"]
+        )
 
     async def reject_job(self) -> dict:
         job = await self.create_job()
         path = f"/jobs/{job['id']}/reject"
         return await post_json(self.customer_client, path, version=job["version"], reason=REASON)
 
-    async def edit_rejected_job(self) -> None:
-        job = await self.reject_job()
-        body = {"version": job["version"], "amount": "60.00"}
+    async def edit_job(self, job: dict, **fields: object) -> dict:
+        body = {"version": job["version"], **fields}
         response = await self.provider_client.patch(f"/jobs/{job['id']}", json=body)
-        response.raise_for_status()
+        return response.raise_for_status().json()
+
+    async def edit_rejected_job(self) -> dict:
+        return await self.edit_job(await self.reject_job(), amount="60.00")
+
+    async def plan_job(self) -> dict:
+        return await self.edit_job(await self.create_job(), plannedDate="2027-03-09")
 
     async def add_comment(self) -> dict:
         job = await self.create_job()
@@ -146,3 +161,14 @@ class ProjectEvents:
             externalNumber="2025/041",
             invoiceDate="2025-06-30",
         )
+
+    async def correct_invoice(self) -> None:
+        invoice = await self.link_invoice()
+        body = {"externalNumber": "2025/042"}
+        response = await self.provider_client.patch(f"/invoices/{invoice['id']}", json=body)
+        response.raise_for_status()
+
+    async def unlink_invoice(self) -> None:
+        invoice = await self.link_invoice()
+        response = await self.provider_client.delete(f"/invoices/{invoice['id']}")
+        response.raise_for_status()

@@ -6,6 +6,7 @@ ENGLISH_TITLE_BY_KIND = {
     NotificationKind.JOB_CREATED: "New job: Hallway dimmer",
     NotificationKind.JOB_COMPLETED: "Job completed: Hallway dimmer",
     NotificationKind.JOB_UPDATED: "Job updated: Hallway dimmer",
+    NotificationKind.JOB_PLANNED: "Planned for 9 March 2027: Hallway dimmer",
     NotificationKind.JOB_ACCEPTED: "Giulia Rossi accepted Hallway dimmer",
     NotificationKind.JOB_REJECTED: "Giulia Rossi rejected Hallway dimmer",
     NotificationKind.COMMENT_ADDED: "Giulia Rossi commented on Hallway dimmer",
@@ -18,12 +19,15 @@ ENGLISH_TITLE_BY_KIND = {
     NotificationKind.BILLING_MODIFIED: "Giulia Rossi approved 2 of 3 jobs",
     NotificationKind.BILLING_REJECTED: "Giulia Rossi rejected the invoicing request",
     NotificationKind.INVOICE_LINKED: "Invoice 2025/041: 2 jobs",
+    NotificationKind.INVOICE_CORRECTED: "Invoice 2025/042 was corrected",
+    NotificationKind.INVOICE_UNLINKED: "Invoice 2025/041 was unlinked",
 }
 
 ITALIAN_TITLE_BY_KIND = {
     NotificationKind.JOB_CREATED: "Nuovo lavoro: Hallway dimmer",
     NotificationKind.JOB_COMPLETED: "Lavoro completato: Hallway dimmer",
     NotificationKind.JOB_UPDATED: "Lavoro aggiornato: Hallway dimmer",
+    NotificationKind.JOB_PLANNED: "In programma (9 marzo 2027): Hallway dimmer",
     NotificationKind.JOB_ACCEPTED: "Giulia Rossi ha accettato Hallway dimmer",
     NotificationKind.JOB_REJECTED: "Giulia Rossi ha rifiutato Hallway dimmer",
     NotificationKind.COMMENT_ADDED: "Giulia Rossi ha commentato Hallway dimmer",
@@ -36,4 +40,6 @@ ITALIAN_TITLE_BY_KIND = {
     NotificationKind.BILLING_MODIFIED: "Giulia Rossi ha approvato 2 lavori su 3",
     NotificationKind.BILLING_REJECTED: "Giulia Rossi ha rifiutato la richiesta di fatturazione",
     NotificationKind.INVOICE_LINKED: "Fattura 2025/041: 2 lavori",
+    NotificationKind.INVOICE_CORRECTED: "La fattura 2025/042 è stata corretta",
+    NotificationKind.INVOICE_UNLINKED: "La fattura 2025/041 è stata scollegata",
 }

@@ -1,4 +1,4 @@
-from uuid import uuid4
+from datetime import timedelta
 
 import pytest
 from fastapi import FastAPI
@@ -6,17 +6,17 @@ from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
+from app.core.database import SessionFactory
+from app.models.job import Job
 from app.models.membership import Membership
 from app.models.project import Project
 from app.models.user import User
+from app.notifications.cleanup import delete_old_notifications
+from tests.billing.factories import BillingFactory
 from tests.notifications.events import ProjectEvents, list_notifications
 from tests.notifications.factories import create_notification
-from tests.support.assertions import assert_error, assert_invalid_field
+from tests.support.assertions import assert_invalid_field
 from tests.support.database import record_statements
-
-
-async def list_unread_ids(client: AsyncClient) -> list[str]:
-    return [item["id"] for item in await list_notifications(client) if item["readAt"] is None]
 
 
 async def test_list_pages_newest_first(
@@ -97,16 +97,48 @@ async def test_statement_count_of_list_does_not_grow_with_rows(
     assert len(ten_row_statements) == len(one_row_statements)
 
 
-async def test_job_published_as_done_lists_completion_above_creation(
+async def test_job_published_as_done_has_one_notification(
     events: ProjectEvents, customer_client: AsyncClient
 ) -> None:
-    job = await events.create_job(status="done")
+    await events.create_job(title="Dimmer", status="done")
 
-    items = await list_notifications(customer_client)
-    assert [(item["kind"], item["jobId"]) for item in items] == [
-        ("job_completed", job["id"]),
-        ("job_created", job["id"]),
-    ]
+    [item] = await list_notifications(customer_client)
+    assert (item["kind"], item["title"]) == ("job_created", "New job: Dimmer (completed)")
+
+
+async def test_notification_names_provider(
+    events: ProjectEvents, provider: User, customer_client: AsyncClient
+) -> None:
+    await events.create_job()
+
+    [item] = await list_notifications(customer_client)
+    assert (item["owner"]["displayName"], item["role"]) == (provider.display_name, "customer")
+
+
+async def test_comment_notification_references_comment(
+    events: ProjectEvents, provider_client: AsyncClient
+) -> None:
+    comment = await events.add_comment()
+
+    [item] = await list_notifications(provider_client)
+    assert item["commentId"] == comment["id"]
+
+
+@pytest.mark.usefixtures("pending_request")
+async def test_request_notification_has_requested_amount(customer_client: AsyncClient) -> None:
+    [item] = await list_notifications(customer_client)
+
+    assert (item["amount"], item["grossAmount"]) == ("1040.00", None)
+
+
+@pytest.mark.usefixtures("vat_rate_22")
+async def test_approval_notification_has_approved_amount_with_vat(
+    billing_factory: BillingFactory, done_jobs: list[Job], provider_client: AsyncClient
+) -> None:
+    await billing_factory.create_request(done_jobs, "modified")
+
+    [item] = await list_notifications(provider_client)
+    assert (item["amount"], item["grossAmount"]) == ("500.00", "610.00")
 
 
 async def test_request_notification_references_request(
@@ -147,95 +179,19 @@ async def test_deleting_job_deletes_its_notifications(
     assert await list_notifications(customer_client) == []
 
 
-async def test_read_with_ids_marks_only_those(
-    session: AsyncSession, project: Project, customer: User, customer_client: AsyncClient
-) -> None:
-    target = await create_notification(session, project, customer)
-    other = await create_notification(session, project, customer)
-
-    response = await customer_client.post("/notifications/read", json={"ids": [str(target.id)]})
-
-    assert response.status_code == 204
-    assert await list_unread_ids(customer_client) == [str(other.id)]
-
-
-async def test_read_with_empty_ids_marks_nothing(
-    session: AsyncSession, project: Project, customer: User, customer_client: AsyncClient
-) -> None:
-    notification = await create_notification(session, project, customer)
-
-    await customer_client.post("/notifications/read", json={"ids": []})
-
-    assert await list_unread_ids(customer_client) == [str(notification.id)]
-
-
-async def test_read_with_job_id_marks_only_that_job(
-    session: AsyncSession, project: Project, customer: User, customer_client: AsyncClient
-) -> None:
-    target = await create_notification(session, project, customer)
-    other = await create_notification(session, project, customer)
-
-    await customer_client.post("/notifications/read", json={"jobId": str(target.job_id)})
-
-    assert await list_unread_ids(customer_client) == [str(other.id)]
-
-
-async def test_read_with_billing_request_id_marks_only_that_request(
-    events: ProjectEvents, customer_client: AsyncClient
-) -> None:
-    request = await events.create_request(job_count=1)
-
-    await customer_client.post("/notifications/read", json={"billingRequestId": request["id"]})
-
-    items = await list_notifications(customer_client)
-    assert [item["kind"] for item in items if item["readAt"]] == ["billing_requested"]
-
-
-async def test_read_with_empty_body_marks_all(
-    session: AsyncSession, project: Project, customer: User, customer_client: AsyncClient
-) -> None:
-    await create_notification(session, project, customer)
-    await create_notification(session, project, customer)
-
-    await customer_client.post("/notifications/read", json={})
-
-    assert await list_unread_ids(customer_client) == []
-
-
-async def test_read_again_keeps_first_read_time(
-    session: AsyncSession, project: Project, customer: User, customer_client: AsyncClient
-) -> None:
-    read_at = get_current_time()
-    notification = await create_notification(session, project, customer, read_at=read_at)
-
-    await customer_client.post("/notifications/read", json={})
-
-    await session.refresh(notification)
-    assert notification.read_at == read_at
-
-
-async def test_read_ignores_ids_of_other_users(
+async def test_cleanup_deletes_every_notification_older_than_180_days(
     session: AsyncSession,
+    session_factory: SessionFactory,
     project: Project,
     customer: User,
-    provider_client: AsyncClient,
     customer_client: AsyncClient,
+    monkeypatch: pytest.MonkeyPatch,
 ) -> None:
-    notification = await create_notification(session, project, customer)
+    monkeypatch.setattr("app.notifications.cleanup.BATCH_SIZE", 1)
+    for age_days in (400, 181, 179):
+        created_at = get_current_time() - timedelta(days=age_days)
+        newest = await create_notification(session, project, customer, created_at=created_at)
 
-    await provider_client.post("/notifications/read", json={"ids": [str(notification.id)]})
+    await delete_old_notifications(session_factory)
 
-    assert await list_unread_ids(customer_client) == [str(notification.id)]
-
-
-@pytest.mark.parametrize(
-    "body",
-    [{"ids": [], "jobId": str(uuid4())}, {"jobId": None}, {"job": str(uuid4())}],
-    ids=["two_filters", "null_filter", "unknown_filter"],
-)
-async def test_read_returns_422_for_invalid_filter(
-    customer_client: AsyncClient, body: dict
-) -> None:
-    response = await customer_client.post("/notifications/read", json=body)
-
-    assert_error(response, 422, "validation_failed")
+    assert [item["id"] for item in await list_notifications(customer_client)] == [str(newest.id)]

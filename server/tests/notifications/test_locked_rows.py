@@ -5,12 +5,10 @@ import asyncio
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.database import SessionFactory
 from app.models.project import Project
 from app.models.user import User
-from app.notifications.emails import send_due_emails
 from tests.notifications.factories import create_notification
-from tests.notifications.fakes import RecordingMailer
+from tests.notifications.fixtures import EmailTask
 
 TIMEOUT_SECONDS = 10
 
@@ -35,14 +33,13 @@ async def test_mark_read_does_not_wait_for_a_deletion(
 
 async def test_email_task_does_not_wait_for_a_deletion(
     session: AsyncSession,
-    session_factory: SessionFactory,
+    email_task: EmailTask,
     project: Project,
     customer: User,
-    mailer: RecordingMailer,
 ) -> None:
     await start_deletion(session, project, customer)
 
     async with asyncio.timeout(TIMEOUT_SECONDS):
-        await send_due_emails(session_factory, mailer, delay_seconds=0)
+        emails = await email_task.collect_emails()
 
-    assert mailer.emails == []
+    assert emails == []

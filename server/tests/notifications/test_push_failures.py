@@ -2,12 +2,11 @@ import pytest
 from httpx import AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.database import SessionFactory
 from app.models.project import Project
-from app.notifications.emails import send_due_emails
 from tests.notifications.events import ProjectEvents, list_notifications
 from tests.notifications.factories import register_device
-from tests.notifications.fakes import RecordingMailer, RecordingPushSender
+from tests.notifications.fakes import RecordingPushSender
+from tests.notifications.fixtures import EmailTask
 from tests.support.app_fixtures import ClientFactory
 from tests.support.factories import create_membership, create_user
 from tests.support.polling import wait_until
@@ -37,17 +36,16 @@ async def test_failed_push_keeps_job_and_notification(
 
 
 async def test_failed_push_is_still_emailed(
-    session_factory: SessionFactory,
+    email_task: EmailTask,
     events: ProjectEvents,
-    mailer: RecordingMailer,
     caplog: pytest.LogCaptureFixture,
 ) -> None:
     await events.create_job(title="Dimmer")
     await wait_for_push_failure(caplog)
 
-    await send_due_emails(session_factory, mailer, delay_seconds=0)
+    emails = await email_task.collect_emails()
 
-    assert [email.subject for email in mailer.emails] == ["New job: Dimmer"]
+    assert [email.subject for email in emails] == ["New job: Dimmer · Office rewiring"]
 
 
 async def test_failed_push_logs_no_job_text(

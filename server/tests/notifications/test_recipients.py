@@ -7,16 +7,16 @@ from httpx import AsyncClient
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.database import SessionFactory
-from app.models.membership import MembershipStatus
+from app.models.membership import Membership, MembershipStatus
 from app.models.notification import Notification, NotificationKind
 from app.models.project import Project
 from app.models.user import User
-from app.notifications.emails import send_due_emails
+from app.notifications.rendering import REQUEST_ANSWER_KINDS
 from tests.notifications.events import ProjectEvents, post_json
 from tests.notifications.expected_titles import ENGLISH_TITLE_BY_KIND
 from tests.notifications.factories import register_device
-from tests.notifications.fakes import RecordingMailer, RecordingPushSender
+from tests.notifications.fakes import RecordingPushSender
+from tests.notifications.fixtures import EmailTask
 from tests.support.app_fixtures import ClientFactory
 from tests.support.factories import create_invite, create_membership, create_user
 
@@ -31,25 +31,30 @@ REMOVED_CUSTOMER = "removed@example.com"
 NON_MEMBER = "non-member@example.com"
 
 CUSTOMERS = {ACTING_CUSTOMER, ENABLED_CUSTOMER, SETTINGS_OFF_CUSTOMER}
+ALL_BUT_ACTING_CUSTOMER = {PROVIDER, ENABLED_CUSTOMER, SETTINGS_OFF_CUSTOMER}
 
 RECIPIENTS_BY_KIND = {
     NotificationKind.JOB_CREATED: CUSTOMERS,
     NotificationKind.JOB_COMPLETED: CUSTOMERS,
     NotificationKind.JOB_UPDATED: CUSTOMERS,
+    NotificationKind.JOB_PLANNED: CUSTOMERS,
     NotificationKind.JOB_ACCEPTED: {PROVIDER},
     NotificationKind.JOB_REJECTED: {PROVIDER},
-    NotificationKind.COMMENT_ADDED: {PROVIDER, ENABLED_CUSTOMER, SETTINGS_OFF_CUSTOMER},
+    NotificationKind.COMMENT_ADDED: ALL_BUT_ACTING_CUSTOMER,
     NotificationKind.JOB_LIKED: {PROVIDER},
     NotificationKind.ATTACHMENT_ADDED: {PROVIDER},
     NotificationKind.BILLING_REQUESTED: CUSTOMERS,
     NotificationKind.BILLING_REMINDER: CUSTOMERS,
     NotificationKind.BILLING_CANCELLED: CUSTOMERS,
-    NotificationKind.BILLING_ACCEPTED: {PROVIDER},
-    NotificationKind.BILLING_MODIFIED: {PROVIDER},
-    NotificationKind.BILLING_REJECTED: {PROVIDER},
+    NotificationKind.BILLING_ACCEPTED: ALL_BUT_ACTING_CUSTOMER,
+    NotificationKind.BILLING_MODIFIED: ALL_BUT_ACTING_CUSTOMER,
+    NotificationKind.BILLING_REJECTED: ALL_BUT_ACTING_CUSTOMER,
     NotificationKind.INVOICE_LINKED: CUSTOMERS,
+    NotificationKind.INVOICE_CORRECTED: CUSTOMERS,
+    NotificationKind.INVOICE_UNLINKED: CUSTOMERS,
 }
-EMAILED_KINDS = [kind for kind in NotificationKind if kind is not NotificationKind.JOB_LIKED]
+# A like is never emailed, and the provider learns of a request's answer from its receipt.
+KINDS_WITHOUT_PROVIDER_EMAIL = {NotificationKind.JOB_LIKED, *REQUEST_ANSWER_KINDS}
 
 
 @pytest.fixture(autouse=True)
@@ -112,29 +117,37 @@ async def test_kind_is_pushed_to_recipients_with_settings_switch_on(
     assert sorted(pushed_addresses) == sorted(RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_CUSTOMER})
 
 
-@pytest.mark.parametrize("kind", EMAILED_KINDS)
+@pytest.mark.parametrize("kind", NotificationKind)
 async def test_kind_is_emailed_to_recipients_with_settings_switch_on(
-    session_factory: SessionFactory,
+    email_task: EmailTask,
     events: ProjectEvents,
-    mailer: RecordingMailer,
     kind: NotificationKind,
 ) -> None:
     await events.trigger_kind(kind)
 
-    await send_due_emails(session_factory, mailer, delay_seconds=0)
+    emails = await email_task.collect_emails()
 
-    addresses = [email.to for email in mailer.emails if ENGLISH_TITLE_BY_KIND[kind] in email.text]
-    assert sorted(addresses) == sorted(RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_CUSTOMER})
+    addresses = [
+        email.to
+        for email in emails
+        if email.unsubscribe_url and ENGLISH_TITLE_BY_KIND[kind] in email.subject + email.text
+    ]
+    expected_addresses = RECIPIENTS_BY_KIND[kind] - {SETTINGS_OFF_CUSTOMER}
+    if kind in KINDS_WITHOUT_PROVIDER_EMAIL:
+        expected_addresses.remove(PROVIDER)
+    assert sorted(addresses) == sorted(expected_addresses)
 
 
-async def test_like_is_never_emailed(
-    session_factory: SessionFactory, events: ProjectEvents, mailer: RecordingMailer
+async def test_reminder_omits_customer_who_cannot_approve(
+    session: AsyncSession, events: ProjectEvents, membership: Membership
 ) -> None:
-    await events.like_job()
+    membership.can_approve = False
+    await session.commit()
 
-    await send_due_emails(session_factory, mailer, delay_seconds=0)
+    await events.send_reminder()
 
-    assert PROVIDER not in [email.to for email in mailer.emails]
+    recipients = await list_stored_recipients(session, NotificationKind.BILLING_REMINDER)
+    assert recipients == [ENABLED_CUSTOMER, SETTINGS_OFF_CUSTOMER]
 
 
 async def test_comment_by_provider_notifies_members_only(

@@ -8,6 +8,7 @@ from httpx import AsyncClient
 
 from app.auth.tokens import TOKEN_TTL_DAYS
 from app.models.user import User
+from app.notifications.registry import MAX_SOCKETS_PER_TOKEN
 from app.notifications.sessions import close_expired_sockets
 from tests.notifications.events import ProjectEvents
 from tests.notifications.factories import register_device
@@ -21,7 +22,6 @@ from tests.notifications.sockets import (
 )
 from tests.support.app_fixtures import ClientFactory
 from tests.support.clock import advance_clock
-from tests.support.database import POOL_SIZE
 from tests.support.polling import wait_until
 from tests.support.server_fixtures import LiveServer
 
@@ -103,9 +103,10 @@ async def test_signed_out_device_gets_no_push(
     await register_device(await create_client(customer), push_token="signed-in")
     await customer_client.post("/auth/logout")
 
-    await events.create_job(title="Dimmer", status="done")
+    await events.create_job(title="Dimmer")
+    await events.create_job(title="Sentinel")
 
-    await push_sender.wait_for_title("Job completed: Dimmer")
+    await push_sender.wait_for_title("New job: Sentinel")
     assert {push.device.push_token for push in push_sender.pushes} == {"signed-in"}
 
 
@@ -146,11 +147,22 @@ async def test_closed_socket_is_unregistered(
     await wait_until(is_registry_empty)
 
 
-async def test_open_sockets_hold_no_database_connection(
+async def test_open_socket_holds_no_database_connection(
     live_server: LiveServer, provider_client: AsyncClient
 ) -> None:
-    async with AsyncExitStack() as exit_stack:
-        for _ in range(POOL_SIZE + 1):
-            await exit_stack.enter_async_context(open_ready_socket(live_server, provider_client))
-
+    async with open_ready_socket(live_server, provider_client):
         assert live_server.app.state.engine.pool.checkedout() == 0
+
+
+async def test_socket_over_token_limit_is_closed_and_logged(
+    live_server: LiveServer, provider_client: AsyncClient, caplog: pytest.LogCaptureFixture
+) -> None:
+    async with AsyncExitStack() as exit_stack:
+        for _ in range(MAX_SOCKETS_PER_TOKEN):
+            await exit_stack.enter_async_context(open_ready_socket(live_server, provider_client))
+        socket = await exit_stack.enter_async_context(connect_socket(live_server))
+
+        await socket.send(json.dumps({"token": get_token(provider_client)}))
+
+        assert await receive_close_code(socket) == 1013
+    assert "MAX_SOCKETS_PER_TOKEN=5" in caplog.text

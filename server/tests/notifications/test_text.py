@@ -158,3 +158,26 @@ async def test_body_is_the_reason_of_an_acceptance(events: ProjectEvents) -> Non
     await post_json(events.customer_client, f"/jobs/{job['id']}/accept", version=1, reason=REASON)
 
     assert (await find_notification(events, NotificationKind.JOB_ACCEPTED))["body"] == REASON
+
+
+async def test_title_says_that_planned_day_was_removed(
+    events: ProjectEvents, customer_client: AsyncClient
+) -> None:
+    job = await events.plan_job()
+
+    await events.edit_job(job, plannedDate=None)
+
+    newest, previous, _ = await list_notifications(customer_client)
+    assert newest["title"] == "Planned day removed: Hallway dimmer"
+    assert previous["title"] == "Planned for 9 March 2027: Hallway dimmer"
+
+
+async def test_title_of_job_published_as_done_drops_completion_after_reopening(
+    events: ProjectEvents, provider_client: AsyncClient
+) -> None:
+    job = await events.create_job(status="done")
+
+    await post_json(provider_client, f"/jobs/{job['id']}/reopen", version=job["version"])
+
+    notification = await find_notification(events, NotificationKind.JOB_CREATED)
+    assert notification["title"] == "New job: Hallway dimmer"

@@ -1,10 +1,13 @@
 {% extends "layout.html" %}
+{% import "parts.html" as parts %}
 {% block content %}
-<div style="margin: 0 0 20px; padding: 14px 16px; border-radius: 16px; background: #ccfbf1; color: #115e59;">
-  <div style="font-size: 13px; line-height: 18px;">{{ project_label }}</div>
+<div style="margin: 16px 0; padding: 14px 16px; border-radius: 16px; background: #ccfbf1; color: #115e59;">
+  <div style="font-size: 13px; line-height: 18px;">{{ text.invite.project_label }}</div>
   <div style="font-size: 19px; line-height: 24px; font-weight: 800;">{{ project_name }}</div>
+  {% if has_waiting_request %}
+  <div style="margin-top: 6px; font-weight: 600;">{{ text.invite.pending_request }}</div>
+  {% endif %}
 </div>
-<p style="margin: 0 0 6px; color: #0f172a; font-weight: 700;">{{ introduction }}</p>
 <table role="presentation" cellpadding="0" cellspacing="0">
   {% for feature in features %}
   <tr>
@@ -13,13 +16,14 @@
   </tr>
   {% endfor %}
 </table>
-<p style="margin: 16px 0 0; padding-top: 16px; border-top: 1px solid #e2e8f0;">
-  {{ instruction }}<br>
+{{ parts.button(text.invite.action, invite_url) }}
+{{ parts.note(text.layout.personal_link) }}
+<p style="margin: 16px 0 0; padding-top: 16px; border-top: 1px solid #e2e8f0; font-size: 14px; line-height: 20px;">
+  {{ text.invite.app_instruction }}<br>
   <strong style="color: #0f172a;">{{ to }}</strong>
 </p>
 {% if app_download_url %}
-<a href="{{ app_download_url }}"
-   style="display: block; margin-top: 20px; padding: 15px; border-radius: 18px; background: #0f766e; color: #ffffff;
-          font-weight: 700; text-align: center; text-decoration: none;">{{ download_label }}</a>
+<a href="{{ app_download_url }}" style="display: inline-block; padding-top: 10px; color: #0f766e; font-size: 14px; font-weight: 700; text-decoration: none;">{{ text.invite.download }} ›</a>
 {% endif %}
 {% endblock %}
+{% block footer %}{{ text.invite.footer.format(name=provider.display_name) }}{% endblock %}

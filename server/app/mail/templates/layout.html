@@ -21,13 +21,25 @@
             </td>
           </tr>
           <tr>
-            <td style="padding: 24px; border: 1px solid #e2e8f0; border-radius: 20px; background: #ffffff;">
-              <h1 style="margin: 0 0 16px; color: #0f172a; font-size: 22px; line-height: 28px; font-weight: 800;">{{ heading }}</h1>
+            <td style="padding: 20px; border: 1px solid #e2e8f0; border-radius: 20px; background: #ffffff;">
+              {% block tag %}{% endblock %}
+              <h1 style="margin: 0; color: #0f172a; font-size: 20px; line-height: 26px; font-weight: 800; letter-spacing: -0.3px;">{{ heading }}</h1>
               {% block content %}{% endblock %}
             </td>
           </tr>
           <tr>
-            <td align="center" style="padding: 16px 24px 0; color: #566379; font-size: 13px; line-height: 18px;">{{ footer }}</td>
+            <td align="center" style="padding: 16px 24px 0; color: #566379; font-size: 13px; line-height: 18px;">
+              {% if provider and provider.phone_number %}
+              <p style="margin: 0 0 12px;">
+                {{ text.layout.call.format(name=provider.display_name) }}
+                <a href="{{ provider.phone_number | phone_url }}" style="color: #0f766e; font-weight: 700; text-decoration: none; white-space: nowrap;">{{ provider.phone_number }}</a>
+              </p>
+              {% endif %}
+              {% block footer %}{% endblock %}
+              {% if unsubscribe_url %}
+              <a href="{{ unsubscribe_url }}" style="color: #566379;">{{ text.layout.unsubscribe }}</a>
+              {% endif %}
+            </td>
           </tr>
         </table>
       </td>

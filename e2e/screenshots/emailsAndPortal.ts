@@ -1,0 +1,236 @@
+import type { Page } from "@playwright/test";
+
+import { unwrapResponse } from "@/shared/api/client";
+import type { ProjectRead } from "@/shared/api/schema.generated";
+
+import {
+  type Account,
+  buildUniqueEmail,
+  createAccount,
+  createBillingRequest,
+  createComment,
+  createDoneJobs,
+  createJob,
+  createProject,
+  inviteMember,
+  uploadPhoto,
+} from "../support/api";
+import { cancelBillingRequest } from "../support/billing";
+import { captureScreen } from "../support/captureScreen";
+import { test } from "../support/fixtures";
+import { buildEmailUrl, extractFirstLink, waitForEmail } from "../support/inbox";
+import { answerJob, updateJob } from "../support/jobs";
+import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestTexts";
+import { API_URL } from "../support/ports";
+
+const DESKTOP_WIDTH = 1280;
+const MIN_HEIGHT = 600;
+const PRICE_ITEMS = [
+  { description: "Labour", quantity: "6.5", unitPrice: "45.00" },
+  { description: "Consumer unit and breakers", quantity: "1", unitPrice: "410.00" },
+  { description: "Discount", quantity: "1", unitPrice: "-22.50" },
+];
+
+/** Captures the whole document, at the project's width unless `width` is given. */
+async function captureDocument(page: Page, name: string, width?: number) {
+  const viewport = { width: width ?? test.info().project.use.viewport?.width ?? DESKTOP_WIDTH };
+  await page.setViewportSize({ ...viewport, height: MIN_HEIGHT });
+  const height = await page.evaluate(async () => {
+    await document.fonts.ready;
+    return document.documentElement.scrollHeight;
+  });
+  await page.setViewportSize({ ...viewport, height });
+  await captureScreen(page, name);
+}
+
+/** Captures the email to `address` that includes `expectedText`, and returns it. */
+async function captureEmail(page: Page, name: string, address: string, expectedText: string) {
+  const email = await waitForEmail(address, expectedText);
+  await page.goto(buildEmailUrl(email));
+  await captureDocument(page, name);
+  return email;
+}
+
+async function submitForm(page: Page, action: string) {
+  await Promise.all([page.waitForEvent("load"), page.locator(`button[value=${action}]`).click()]);
+}
+
+async function addVatAndPhoneNumber(provider: Account, project: ProjectRead) {
+  const params = { path: { project_id: project.id } };
+  await unwrapResponse(
+    provider.api.PATCH("/projects/{project_id}", { params, body: { vatRate: "22" } }),
+  );
+  await unwrapResponse(provider.api.PATCH("/me", { body: { phoneNumber: "+39 02 5550 0100" } }));
+}
+
+async function createFlaggedRequest(provider: Account, customer: Account, project: ProjectRead) {
+  const [rejectedJob, changedJob, acceptedJob] = await createDoneJobs(provider, project);
+  await uploadPhoto(provider, rejectedJob, "video-intercom.jpg");
+  await uploadPhoto(provider, changedJob, "wall-sockets.jpg");
+  await uploadPhoto(provider, acceptedJob, "kitchen-lights.jpg");
+  const cheaperJob = await updateJob(provider, changedJob, { amount: "140.00" });
+  return createBillingRequest(provider, project, [
+    await answerJob(customer, rejectedJob, "reject"),
+    await updateJob(provider, await answerJob(customer, cheaperJob, "accept"), {
+      amount: "180.00",
+      description: "Three Schuko sockets above the worktop, on a new 16 A line.",
+    }),
+    await answerJob(customer, acceptedJob, "accept"),
+  ]);
+}
+
+test("approving a request", async ({ page, provider, customer, project }) => {
+  await addVatAndPhoneNumber(provider, project);
+  const request = await createFlaggedRequest(provider, customer, project);
+  const email = await captureEmail(page, "email-request", customer.user.email, request.id);
+
+  await page.goto(extractFirstLink(email));
+  await captureDocument(page, "portal-request-desktop", DESKTOP_WIDTH);
+  await captureDocument(page, "portal-request");
+  await page.getByText("Three worktop sockets").click();
+  await page.getByRole("checkbox", { name: "Video intercom" }).uncheck();
+  await captureDocument(page, "portal-request-reduced");
+  await submitForm(page, "approve");
+  await page.getByRole("textbox").fill("Let’s talk about the intercom.");
+  await captureDocument(page, "portal-confirm-approval");
+  await submitForm(page, "confirm");
+  await captureDocument(page, "portal-request-approved");
+  await captureEmail(page, "email-receipt", provider.user.email, request.id);
+});
+
+test("rejecting a request", async ({ page, provider, customer, project, language }) => {
+  const request = await createBillingRequest(
+    provider,
+    project,
+    await createDoneJobs(provider, project),
+  );
+  const params = { path: { request_id: request.id } };
+  await unwrapResponse(provider.api.POST("/billing-requests/{request_id}/remind", { params }));
+  const reminderLabel = { en: "Reminder", it: "Promemoria" }[language];
+  const email = await captureEmail(page, "email-reminder", customer.user.email, reminderLabel);
+
+  await page.goto(extractFirstLink(email));
+  for (const checkbox of await page.getByRole("checkbox").all()) await checkbox.uncheck();
+  await submitForm(page, "approve");
+  await captureDocument(page, "portal-request-nothing-checked");
+  await submitForm(page, "reject");
+  await captureDocument(page, "portal-confirm-rejection");
+  await submitForm(page, "confirm");
+  await captureDocument(page, "portal-request-rejected");
+});
+
+test("a request with the longest texts", async ({ page, customer, language }) => {
+  const provider = await createAccount(LONGEST_DISPLAY_NAME, language);
+  const project = await createProject(provider, { name: LONGEST_PROJECT_NAME });
+  await addVatAndPhoneNumber(provider, project);
+  await inviteMember(provider, project, customer.user.email);
+  const job = await createJob(provider, project, {
+    title: "W".repeat(120),
+    amount: "99999999.99",
+    status: "done",
+  });
+  await uploadPhoto(provider, job, "solar-panels.jpg");
+  const request = await createBillingRequest(provider, project, [job]);
+  const email = await captureEmail(page, "email-request-longest", customer.user.email, request.id);
+
+  await page.goto(extractFirstLink(email));
+  await captureDocument(page, "portal-request-longest");
+  await submitForm(page, "approve");
+  await captureDocument(page, "portal-confirm-longest");
+  await cancelBillingRequest(provider, request);
+  await submitForm(page, "confirm");
+  await captureDocument(page, "portal-request-cancelled");
+});
+
+test("answering a job", async ({ page, provider, customer, project }) => {
+  await addVatAndPhoneNumber(provider, project);
+  const job = await createJob(provider, project, {
+    description: "New 12-way consumer unit with two RCDs. Materials included.",
+    amount: "680.00",
+    priceItems: PRICE_ITEMS,
+    plannedDate: "2027-03-09",
+    priority: "high",
+  });
+  const email = await captureEmail(page, "email-job", customer.user.email, job.id);
+  await uploadPhoto(provider, job, "breaker-panel.jpg");
+  await uploadPhoto(provider, job, "wall-sockets.jpg");
+
+  await page.goto(extractFirstLink(email));
+  await captureDocument(page, "portal-job");
+  await submitForm(page, "accept");
+  await captureDocument(page, "portal-job-accepted");
+  await captureEmail(page, "email-to-provider", provider.user.email, job.id);
+  await updateJob(provider, job, {
+    version: job.version + 1,
+    description: "New 12-way consumer unit with two RCDs. Materials NOT included.",
+    priceItems: PRICE_ITEMS.slice(0, 2),
+  });
+  await page.goto(extractFirstLink(email));
+  await captureDocument(page, "portal-job-changed");
+  await page.getByRole("textbox").fill("We agreed on materials included.");
+  await submitForm(page, "reject");
+  await captureDocument(page, "portal-job-rejected");
+});
+
+test("joining from the invite", async ({ page, provider }) => {
+  const address = buildUniqueEmail("Giulia");
+  const project = await createProject(provider);
+  await inviteMember(provider, project, address);
+  await createBillingRequest(provider, project, await createDoneJobs(provider, project));
+  const job = await createJob(provider, project);
+  const email = await captureEmail(page, "email-invite", address, "/portal/invites/");
+
+  await page.goto(extractFirstLink(email));
+  await captureDocument(page, "portal-invite");
+  await page.getByRole("textbox").fill(" ");
+  await submitForm(page, "join");
+  await captureDocument(page, "portal-invite-invalid");
+  await page.getByRole("textbox").fill("Giulia Conti");
+  await submitForm(page, "join");
+  await captureDocument(page, "portal-joined");
+  await page.goto(extractFirstLink(email));
+  await captureDocument(page, "portal-invite-used");
+  await submitForm(page, "send_link");
+  await captureEmail(page, "email-waiting", address, job.id);
+});
+
+test("a digest and unsubscribing", async ({ page, provider, customer, project }) => {
+  const job = await createJob(provider, project);
+  await waitForEmail(customer.user.email, job.id);
+  // These commit between two runs of the email task, so one email lists them.
+  const [newJob] = await Promise.all([
+    createJob(provider, project, { title: "Bathroom extractor fan", amount: "140.00" }),
+    createJob(provider, project, { title: "Doorbell under warranty", isBillable: false }),
+    createComment(provider, job, "The power will be off from 9 to 12."),
+  ]);
+  await captureEmail(page, "email-digest", customer.user.email, newJob.id);
+
+  const unsubscribeLink = page.locator("a[href*=unsubscribe]");
+  await page.goto(await unsubscribeLink.evaluate((link: HTMLAnchorElement) => link.href));
+  await captureDocument(page, "portal-unsubscribe");
+  await submitForm(page, "unsubscribe");
+  await captureDocument(page, "portal-unsubscribed");
+  await submitForm(page, "resubscribe");
+  await captureDocument(page, "portal-resubscribed");
+});
+
+test("pages without a valid token", async ({ page, provider, project }) => {
+  const jobUrl = `${API_URL}/portal/jobs/${(await createJob(provider, project)).id}`;
+  await page.goto(jobUrl);
+  await captureDocument(page, "portal-shared-link");
+  await page.goto(`${jobUrl}?token=expired`);
+  await page.getByRole("textbox").fill("giulia@example");
+  await submitForm(page, "send_link");
+  await captureDocument(page, "portal-expired-link-invalid");
+  await page.getByRole("textbox").fill(buildUniqueEmail("Giulia"));
+  await submitForm(page, "send_link");
+  await captureDocument(page, "portal-link-sent");
+  await page.goto(`${API_URL}/portal/jobs/incomplete`);
+  await captureDocument(page, "portal-not-found");
+  await page.goto(`${API_URL}/portal/account-deletion`);
+  await captureDocument(page, "portal-account-deletion");
+});
+
+test("the sign-in code", async ({ page, provider }) => {
+  await captureEmail(page, "email-sign-in-code", provider.user.email, "Benestare");
+});
