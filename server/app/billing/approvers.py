@@ -6,12 +6,10 @@ from dataclasses import dataclass, field
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.membership import Membership, MembershipStatus
-from app.models.project import Project
 from app.models.user import User
 
 
@@ -58,14 +56,3 @@ async def read_approvers(
         else:
             approvers.invitee_emails.append(membership.email)
     return approvers_by_project_id
-
-
-def build_approver_condition(user_id: UUID) -> ColumnElement[bool]:
-    """Return the condition on `Project` for the projects in which a user can approve."""
-    return col(Project.id).in_(
-        select(Membership.project_id).where(
-            Membership.user_id == user_id,
-            Membership.status == MembershipStatus.ACTIVE,
-            col(Membership.can_approve),
-        )
-    )

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from app.billing.access import select_request_project_id
-from app.billing.approvers import ProjectApprovers, build_approver_condition, read_approvers
+from app.billing.approvers import ProjectApprovers, read_approvers
 from app.billing.line_queries import RequestLines, RequestTotals, read_lines, read_totals
 from app.billing.schemas import BillingRequestQuery, BillingRequestRead, JobTotal, ShareLinkRead
 from app.core.config import Settings
@@ -24,6 +24,7 @@ from app.models.job import Job
 from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import authorize_project, build_not_found_error, get_role
+from app.projects.approval import build_approver_condition
 from app.projects.paging import fetch_visible_id_page
 
 _Answerer = aliased(User, name="answerer")

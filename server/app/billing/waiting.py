@@ -5,7 +5,6 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.amounts import sum_amounts
-from app.billing.approvers import build_approver_condition
 from app.billing.queries import read_requests
 from app.billing.schemas import WaitingRequestsRead
 from app.core.vat import compute_gross_amount
@@ -13,6 +12,7 @@ from app.models.billing_request import BillingRequest, BillingRequestLine, Billi
 from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import build_visibility_condition
+from app.projects.approval import build_approver_condition
 
 OLDEST_REQUEST_COUNT = 3
 
