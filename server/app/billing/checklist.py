@@ -1,21 +1,40 @@
 """The done, uninvoiced jobs from which a provider makes a billing request or an invoice."""
 
 from collections import defaultdict
+from datetime import datetime
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, case
 from sqlalchemy.orm import aliased
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from app.billing.approvers import read_approvers
 from app.billing.schemas import EligibleProjectRead, UnapprovedOutcome, UninvoicedJobRead
-from app.jobs.billing_status import get_billing_status
+from app.jobs.billing_status import get_uninvoiced_status
 from app.models.billing_request import BillingRequest, BillingRequestLine, BillingRequestState
-from app.models.job import Job
+from app.models.job import Job, JobAcceptance
+from app.models.price_item import PriceItem
 from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import authorize_project
+
+
+class _JobRow(NamedTuple):
+    project_id: UUID
+    id: UUID
+    version: int
+    title: str
+    amount: Decimal | None
+    price_items: list[PriceItem]
+    done_at: datetime
+    acceptance: JobAcceptance
+    billing_request_id: UUID | None
+    request_state: BillingRequestState | None
+    last_billing_answer: UnapprovedOutcome | None
 
 
 async def list_uninvoiced_jobs(
@@ -55,30 +74,43 @@ async def _read_uninvoiced_jobs(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> dict[UUID, list[UninvoicedJobRead]]:
     """Return the jobs by project id, latest completion first."""
+    # The list is unpaged, and columns load several times faster than Job instances.
+    statement = Select[
+        UUID,
+        UUID,
+        int,
+        str,
+        Decimal | None,
+        list[PriceItem],
+        datetime,
+        JobAcceptance,
+        UUID | None,
+        BillingRequestState | None,
+        UnapprovedOutcome | None,
+    ](
+        col(Job.project_id),
+        col(Job.id),
+        col(Job.version),
+        col(Job.title),
+        col(Job.amount),
+        col(Job.price_items),
+        col(Job.done_at),
+        col(Job.acceptance),
+        col(Job.billing_request_id),
+        col(BillingRequest.state),
+        _select_last_billing_answer(),
+    )
     rows = await session.exec(
-        select(Job, col(BillingRequest.state), _select_last_billing_answer())
-        .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
+        statement.outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
         .where(col(Job.done_at).is_not(None), col(Job.invoice_id).is_(None), col(Job.is_billable))
         .where(*conditions)
         .order_by(col(Job.done_at).desc(), col(Job.id).desc())
     )
     jobs_by_project_id = defaultdict(list)
-    for job, request_state, last_billing_answer in rows:
-        assert job.done_at is not None, "The statement selects only done jobs"
-        jobs_by_project_id[job.project_id].append(
-            UninvoicedJobRead(
-                id=job.id,
-                version=job.version,
-                title=job.title,
-                amount=job.amount,
-                price_items=job.price_items,
-                done_at=job.done_at,
-                acceptance=job.acceptance,
-                billing_request_id=job.billing_request_id,
-                billing_status=get_billing_status(job, request_state),
-                last_billing_answer=last_billing_answer,
-            )
-        )
+    for row in (_JobRow(*values) for values in rows):
+        billing_status = get_uninvoiced_status(row.request_state)
+        job = UninvoicedJobRead(**row._asdict(), billing_status=billing_status)
+        jobs_by_project_id[row.project_id].append(job)
     return jobs_by_project_id
 
 

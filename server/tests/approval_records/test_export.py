@@ -3,6 +3,7 @@ from httpx import AsyncClient, Response
 
 from app.models.job import Job
 from app.models.project import Project
+from app.models.user import User
 from tests.approval_records.pdf_text import extract_text
 from tests.billing.calls import PRICE_ITEMS, Json, edit_job, edit_project, post_cancellation
 from tests.billing.factories import BillingFactory
@@ -70,15 +71,15 @@ async def test_record_lists_price_items(
 
 
 async def test_provider_copy_has_address_of_answerer(
-    provider_client: AsyncClient, answered_request: Json
+    provider_client: AsyncClient, customer: User, answered_request: Json
 ) -> None:
-    assert "customer@example.com" in await fetch_record_text(provider_client, answered_request)
+    assert customer.email in await fetch_record_text(provider_client, answered_request)
 
 
 async def test_answerer_copy_has_own_address(
-    customer_client: AsyncClient, answered_request: Json
+    customer_client: AsyncClient, customer: User, answered_request: Json
 ) -> None:
-    assert "customer@example.com" in await fetch_record_text(customer_client, answered_request)
+    assert customer.email in await fetch_record_text(customer_client, answered_request)
 
 
 async def test_other_customer_copy_omits_address(
