@@ -13,12 +13,12 @@ export const DRAFT_TEXT = "Draft of the first user";
 export const QUEUED_COMMENT_BODY = "Queued comment of the first user";
 
 export const PROJECT = buildProject();
-const JOB = buildJob({ projectId: PROJECT.id });
+const JOB = buildJob({ projectId: PROJECT.id, description: "" });
 export const JOB_PATH = `/jobs/${JOB.id}`;
 
 export const DRAFT_FIELDS = [
   { draftKind: "comment", path: JOB_PATH, label: "Write a comment" },
-  { draftKind: "job", path: `/projects/${PROJECT.id}/job-editor`, label: "Title" },
+  { draftKind: "job", path: `/projects/${PROJECT.id}/job-editor/${JOB.id}`, label: /^Description/ },
 ];
 
 /** Serves `PROJECT` and `JOB` to every user. Returns the comments that the server receives. */
@@ -33,7 +33,7 @@ async function returnToHome() {
 }
 
 /** The first user types `DRAFT_TEXT` and returns to Home. */
-export async function renderAppWithDraft(path: string, label: string) {
+export async function renderAppWithDraft(path: string, label: string | RegExp) {
   const services = await renderApp({ path, user: FIRST_USER });
   await userEvent.paste(await screen.findByLabelText(label), DRAFT_TEXT);
   await returnToHome();

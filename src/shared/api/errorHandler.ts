@@ -20,14 +20,6 @@ export interface FailedCall {
   retry: () => void;
 }
 
-/**
- * Removes the cached data of a project that the user lost. The keys of jobs, comments and
- * requests do not name their project, so this removes every query that no screen is showing.
- */
-export function removeInactiveQueries(queryClient: QueryClient): void {
-  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-}
-
 function isStaleDataError(error: unknown): boolean {
   return (
     isGoneError(error) ||

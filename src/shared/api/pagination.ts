@@ -7,17 +7,6 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-interface CursorPagination {
-  initialPageParam: string | undefined;
-  getNextPageParam: (page: { nextCursor: string | null }) => string | null;
-}
-
-/** The `useInfiniteQuery` options of every paged list. */
-export const cursorPagination: CursorPagination = {
-  initialPageParam: undefined,
-  getNextPageParam: (page) => page.nextCursor,
-};
-
 export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }

@@ -1,4 +1,4 @@
-import { noop, type QueryClient } from "@tanstack/react-query";
+import { noop, type Query, type QueryClient } from "@tanstack/react-query";
 
 import { type ApiClient, unwrapResponse } from "./client";
 import { cacheNewestComments, isCommentCached, removeCachedComment } from "./commentCache";
@@ -92,13 +92,22 @@ function applyJobInteractions(context: RefreshContext, changes: JobInteraction[]
  * focused screen, and marks the remaining queries stale.
  */
 export function refreshCache(context: RefreshContext, triggers: RefreshTrigger[]): void {
+  const { queryClient } = context;
   for (const trigger of triggers) {
-    if (trigger.type === "push") addCachedNotification(context.queryClient, trigger.notification);
+    if (trigger.type === "push") addCachedNotification(queryClient, trigger.notification);
   }
-  void context.queryClient.invalidateQueries({
-    predicate: ({ queryKey }) =>
-      triggers.some((trigger) => isInvalidatedBy(context, trigger, queryKey)),
+
+  function isInvalidated({ queryKey }: Query): boolean {
+    return triggers.some((trigger) => isInvalidatedBy(context, trigger, queryKey));
+  }
+  // A covered screen's running fetch could predate the change, and would clear the invalidation.
+  void queryClient.refetchQueries({
+    predicate: isInvalidated,
+    type: "inactive",
+    fetchStatus: "fetching",
   });
+  void queryClient.invalidateQueries({ predicate: isInvalidated });
+
   const changes = triggers.filter((trigger) => trigger.type === "change");
   applyJobInteractions(context, changes);
 }

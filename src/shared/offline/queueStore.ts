@@ -70,9 +70,3 @@ export async function persistQueue(): Promise<void> {
   // zustand's persist middleware makes `setState` return the promise of its write.
   await useQueueStore.setState((state) => state);
 }
-
-export function useQueuedItemCount(): number {
-  return useQueueStore(
-    ({ items }) => items.filter(({ kind }) => kind === "comment" || kind === "like").length,
-  );
-}

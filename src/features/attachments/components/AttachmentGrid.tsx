@@ -28,17 +28,13 @@ function NonEmptyGrid({
   // FlashList can recycle this component for another job while the viewer is open.
   const [selection, setSelection] = useState<{ jobId: string; index: number } | null>(null);
 
-  function openViewer(tileIndex: number): void {
-    const index = job.attachments.findIndex(({ id }) => id === attachments[tileIndex]?.id);
-    setSelection({ jobId: job.id, index });
-  }
-
   return (
     <>
       <AttachmentMosaic
         attachments={attachments}
+        jobAttachments={job.attachments}
         maxTileCount={MAX_TILE_COUNT_BY_VARIANT[variant]}
-        onSelect={openViewer}
+        onSelect={(index) => setSelection({ jobId: job.id, index })}
       />
       {selection?.jobId === job.id && (
         <MediaViewer job={job} initialIndex={selection.index} onClose={() => setSelection(null)} />

@@ -10,6 +10,8 @@ const ASPECT_RATIO_BY_TILE_COUNT: Record<number, number> = { 1: 1.6, 2: 2, 3: 1.
 
 interface AttachmentMosaicProps {
   attachments: readonly AttachmentRead[];
+  /** All of the job's attachments. Labels and `onSelect` use the index in this list. */
+  jobAttachments: readonly AttachmentRead[];
   /** At most 5. The last tile shows how many attachments have no tile. */
   maxTileCount: number;
   onSelect: (index: number) => void;
@@ -18,20 +20,25 @@ interface AttachmentMosaicProps {
 /** Lays thumbnails out in two columns. The column with fewer tiles is wider. */
 export function AttachmentMosaic({
   attachments,
+  jobAttachments,
   maxTileCount,
   onSelect,
 }: AttachmentMosaicProps): ReactElement {
+  function getJobIndex(attachment: AttachmentRead): number {
+    return jobAttachments.findIndex(({ id }) => id === attachment.id);
+  }
+
   const tileCount = Math.min(attachments.length, maxTileCount);
   const tiles = attachments.slice(0, tileCount).map((attachment, index) => (
     <ThumbnailButton
       // FlashList recycles a card's views only when their keys do not depend on the item.
       key={index}
       attachment={attachment}
-      index={index}
-      totalCount={attachments.length}
+      index={getJobIndex(attachment)}
+      totalCount={jobAttachments.length}
       hiddenCount={index === tileCount - 1 ? attachments.length - tileCount : 0}
       playIconSize={28}
-      onPress={() => onSelect(index)}
+      onPress={() => onSelect(getJobIndex(attachment))}
       style={styles.tile}
     />
   ));

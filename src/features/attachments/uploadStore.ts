@@ -1,5 +1,0 @@
-import { useUnsentItems } from "@/shared/offline/queueSelectors";
-
-export function useUploadCount(): number {
-  return useUnsentItems().filter(({ kind }) => kind === "upload").length;
-}

@@ -1,4 +1,0 @@
-/** `SignedInProviders` starts the queue now. Remove this from the navigator. */
-export function OfflineQueueProcessor(): null {
-  return null;
-}
