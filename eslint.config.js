@@ -115,8 +115,18 @@ module.exports = defineConfig([
       "no-restricted-properties": ["error", ...MISSING_HERMES_PROPERTIES],
       "no-restricted-imports": [
         "error",
-        { patterns: [{ group: ["@/shared/ui/*"], message: 'Import from "@/shared/ui".' }] },
+        {
+          paths: [
+            {
+              name: "@shopify/flash-list",
+              importNames: ["FlashList"],
+              message: "Use VirtualList.",
+            },
+          ],
+          patterns: [{ group: ["@/shared/ui/*"], message: 'Import from "@/shared/ui".' }],
+        },
       ],
     },
   },
+  { files: ["src/shared/ui/layout/VirtualList.tsx"], rules: { "no-restricted-imports": "off" } },
 ]);

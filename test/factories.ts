@@ -121,6 +121,7 @@ export function buildJob(overrides: Partial<JobRead> = {}): JobRead {
     rejectReason: null,
     doneAt: null,
     billingStatus: "not_done",
+    isRequestUnanswerable: false,
     billingRequestId: null,
     invoiceId: null,
     invoiceNumber: null,

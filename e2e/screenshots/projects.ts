@@ -1,4 +1,4 @@
-import { createDoneJobs } from "../support/api";
+import { createDoneJobs, createProject } from "../support/api";
 import { captureScreen } from "../support/captureScreen";
 import { tapButton, test } from "../support/fixtures";
 import { API_URL } from "../support/ports";

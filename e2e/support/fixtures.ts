@@ -47,6 +47,7 @@ export const test = base.extend<Fixtures>({
     await provide(project);
   },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
   uncaughtErrors: async ({}, provide) => {
     const uncaughtErrors: Error[] = [];
     await provide(uncaughtErrors);

@@ -173,7 +173,7 @@ describe("sending an invite again", () => {
 
     await selectMemberAction("office@example.com", "Send invite again");
 
-    expect(await screen.findByText("Active")).toBeOnTheScreen();
+    expect(await screen.findByRole("heading", { name: "Giulia Conti" })).toBeOnTheScreen();
   });
 });
 
