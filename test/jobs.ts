@@ -5,7 +5,7 @@ import type { JobEventRead, JobRead } from "@/shared/api/schema.generated";
 
 import { buildJob, buildPage, buildUser, CUSTOMER, PROVIDER } from "./factories";
 import type { FakeServices } from "./fakes/createFakeServices";
-import { firePushMessage, renderRegisteredApp } from "./notifications";
+import { fireProjectChange, renderRegisteredApp } from "./notifications";
 import { http, server } from "./server";
 
 /** A job that the call stores and returns, or the response that refuses the call. */
@@ -73,11 +73,7 @@ export function mockJobEvents(...events: JobEventRead[]) {
 /** Serves `job`, and sends the frame that announces its change. */
 export async function publishJobChange(services: FakeServices, job: JobRead) {
   mockJob(job);
-  await fireJobChange(services, job);
-}
-
-export async function fireJobChange(services: FakeServices, { id, projectId }: JobRead) {
-  await firePushMessage(services, { type: "change", projectId, jobId: id });
+  await fireProjectChange(services, job.projectId, job.id);
 }
 
 /** Opens `job` as the user of its `role`. */

@@ -93,6 +93,7 @@ test("job that changed since it was accepted", async ({ openApp, provider, custo
   await captureScreen(page, "jobs-detail-changed-in-sheet");
 
   await tapButton(page, t("ui.close"));
+  await page.getByRole("heading", { name: "Three sockets" }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, "jobs-detail-changed-while-open");
 
   await page.getByRole("button", { name: t("jobs.history.byCurrentUser.accepted") }).click();
@@ -111,6 +112,7 @@ test("timeline of a job of several days", async ({ openApp, provider, customer, 
   await backdateResponse(page, `/jobs/${job.id}`, 1);
   await page.goto(`/jobs/${job.id}`);
   await expect(page.getByText(t("dates.yesterdayTitle"))).toBeVisible();
+  await expect(page.getByRole("heading", { name: job.title })).toBeInViewport();
   await captureScreen(page, "jobs-timeline-new-comment");
 
   await tapButton(page, t("jobs.history.newComment"));

@@ -1,10 +1,11 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { unwrapResponse } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
 import type { TotalsRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
+import { useScreenQuery } from "@/shared/api/useScreenQuery";
 
 import { getPeriodStarts } from "../periodStarts";
 import { useStartOfToday } from "../useStartOfToday";
@@ -14,7 +15,7 @@ export function useTotalsQuery(): UseQueryResult<TotalsRead> {
   const api = useApiClient();
   const startOfToday = useStartOfToday();
   // The key holds no date, so the last totals stay available offline on a later day.
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: queryKeys.totals(),
     queryFn: () =>
       unwrapResponse(api.GET("/totals", { params: { query: getPeriodStarts(Date.now()) } })),

@@ -17,7 +17,7 @@ const MULTILINE_FIELD_NAMES: JobChange["fieldName"][] = ["priceItems", "title", 
 
 function ChangeRow({ fieldName, oldText, newText }: JobChange): ReactElement {
   const { t } = useTranslation();
-  const oldExcerpt = excerptDifference(oldText, newText) || t("jobs.changes.none");
+  const hasOldText = oldText !== "";
   const newExcerpt = excerptDifference(newText, oldText) || t("jobs.changes.none");
   const isInline = !MULTILINE_FIELD_NAMES.includes(fieldName);
 
@@ -26,15 +26,17 @@ function ChangeRow({ fieldName, oldText, newText }: JobChange): ReactElement {
     <View style={styles.change}>
       <AppText variant="label">{t(`jobs.fields.${fieldName}`)}</AppText>
       <View style={[styles.texts, isInline && styles.inlineTexts]}>
-        <AppText
-          accessibilityHint={t("jobs.changes.before")}
-          variant="bodySmall"
-          color="onSurfaceVariant"
-          style={styles.oldText}
-        >
-          {oldExcerpt}
-        </AppText>
-        {isInline && <AppIcon name="arrow-forward" size={14} />}
+        {hasOldText && (
+          <AppText
+            accessibilityHint={t("jobs.changes.before")}
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            style={styles.oldText}
+          >
+            {excerptDifference(oldText, newText)}
+          </AppText>
+        )}
+        {hasOldText && isInline && <AppIcon name="arrow-forward" size={14} />}
         <AppText accessibilityHint={t("jobs.changes.after")} variant="label" color="bodyText">
           {newExcerpt}
         </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NoApproverNotice } from "@/features/billing/components/NoApproverNotice";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { AppButton, InlineNotice } from "@/shared/ui";
@@ -32,7 +33,11 @@ export function JobLockNotice({ job, lockReason }: JobLockNoticeProps): ReactEle
 
   return (
     <>
-      <InlineNotice icon={role === "provider" ? "lock" : "info-outline"} message={getMessage()} />
+      {job.isRequestUnanswerable && billingRequestId ? (
+        <NoApproverNotice billingRequestId={billingRequestId} />
+      ) : (
+        <InlineNotice icon={role === "provider" ? "lock" : "info-outline"} message={getMessage()} />
+      )}
       <AppButton
         compact
         variant="tonal"

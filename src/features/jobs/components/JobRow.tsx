@@ -10,7 +10,7 @@ import { sizes } from "@/shared/theme";
 import { ListRow, Tag, TagRow, TonalIcon } from "@/shared/ui";
 import { useRerenderEveryMinute } from "@/shared/utils/useRerenderEveryMinute";
 
-import { getAcceptanceStep } from "../jobRules";
+import { getAcceptanceStep, getLockReason } from "../jobRules";
 import { JobAmount } from "./post/JobAmount";
 import { QueuedCompletionTag } from "./post/QueuedCompletionTag";
 import { StepTag } from "./post/StepTag";
@@ -46,7 +46,7 @@ export const JobRow = memo(function JobRow({ job, variant }: JobRowProps): React
   const navigation = useRootNavigation();
   const dateText = useDateText(job);
   const queuedCompletion = useQueuedCompletion(job.id);
-  const acceptanceStep = getAcceptanceStep(job);
+  const step = getAcceptanceStep(job) ?? getLockReason(job);
   const isWaiting = variant === "waiting";
   const subtitleParts = isWaiting
     ? [job.owner.displayName, job.projectName, job.plannedDate && dateText]
@@ -64,7 +64,7 @@ export const JobRow = memo(function JobRow({ job, variant }: JobRowProps): React
       {!isWaiting && (
         <TagRow>
           {queuedCompletion && <QueuedCompletionTag />}
-          {acceptanceStep && <StepTag step={acceptanceStep} />}
+          {step && <StepTag step={step} invoiceNumber={job.invoiceNumber} />}
           {job.projectArchived && <Tag icon="archive" label={t("jobs.tags.archived")} />}
         </TagRow>
       )}

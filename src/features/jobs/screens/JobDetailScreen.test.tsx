@@ -1,18 +1,20 @@
 import { screen } from "@testing-library/react-native";
+import { HttpResponse } from "msw";
 
 import type { JobRead } from "@/shared/api/schema.generated";
-import { buildUninvoicedJob, mockUninvoicedJobs } from "@test/billing";
+import { mockRequests, mockUninvoicedJobs } from "@test/billing";
+import { buildUninvoicedJob } from "@test/billingFactories";
 import { buildBillingRequest, buildInvoice, buildJob, buildProject } from "@test/factories";
 import { pressButton } from "@test/interactions";
 import {
   buildCustomerJob,
-  fireJobChange,
   mockJob,
   mockJobWrites,
   renderJobDetail,
   selectCalendarDate,
 } from "@test/jobs";
 import { mockProjects } from "@test/mockProjects";
+import { fireProjectChange } from "@test/notifications";
 import { setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -179,8 +181,15 @@ describe("provider's actions", () => {
     expect(await screen.findByRole("heading", { name: project.name })).toBeOnTheScreen();
   });
 
-  it("leaves the screen after a confirmed deletion", async () => {
-    server.use(http.delete("/jobs/{job_id}", ({ response }) => response(204).empty()));
+  it("leaves the screen after a deletion whose first response is lost", async () => {
+    server.use(
+      http.delete("/jobs/{job_id}", ({ response }) => response.untyped(HttpResponse.error()), {
+        once: true,
+      }),
+      http.delete("/jobs/{job_id}", ({ response }) =>
+        response.untyped(buildErrorResponse(404, "not_found")),
+      ),
+    );
     await renderJobDetail(todoJob);
 
     await pressButton("Job actions");
@@ -218,10 +227,18 @@ describe("locked job", () => {
     expect(screen.getByRole("button", { name: /Delete job/ })).toBeDisabled();
   });
 
+  it("offers Invite and Cancel when nobody can answer its request", async () => {
+    mockRequests({ ...request, approverStatus: "none" });
+
+    await renderJobDetail({ ...requestedJob, isRequestUnanswerable: true });
+
+    expect(await screen.findByRole("button", { name: /^Invite/ })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Cancel/ })).toBeOnTheScreen();
+    expect(screen.queryByText(/Your customer is being asked/)).toBeNull();
+  });
+
   it("opens the request that holds it", async () => {
-    server.use(
-      http.get("/billing-requests/{request_id}", ({ response }) => response(200).json(request)),
-    );
+    mockRequests(request);
     await renderJobDetail(requestedJob);
 
     await pressButton("View request");
@@ -304,7 +321,7 @@ describe("unavailable job", () => {
       ),
     );
 
-    await fireJobChange(services, customerJob);
+    await fireProjectChange(services, customerJob.projectId, customerJob.id);
 
     expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
     expect(screen.queryByText(customerJob.title)).toBeNull();

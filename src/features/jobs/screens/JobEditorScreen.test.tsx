@@ -141,7 +141,7 @@ describe("existing job", () => {
 
   it("saves the edit with the version that the form was filled from", async () => {
     mockJob(pricedJob);
-    const requests = mockJobWrites(pricedJob);
+    const requests = mockJobWrites({ ...pricedJob, title: "Hob line", version: 2 });
     await renderApp({ path: editPath });
     await fillField("Title", "Hob line");
 
@@ -152,7 +152,11 @@ describe("existing job", () => {
   });
 
   it("saves onto the other edit after a conflict", async () => {
-    const requests = mockJobWrites(buildErrorResponse(409, "version_conflict"), repricedJob);
+    const requests = mockJobWrites(buildErrorResponse(409, "version_conflict"), {
+      ...repricedJob,
+      title: "Hob line",
+      version: 3,
+    });
     await saveConflictingEdit();
 
     await pressButton("Save changes");

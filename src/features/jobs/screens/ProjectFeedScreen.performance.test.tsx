@@ -4,9 +4,9 @@ import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { QUERY_CACHE_STORAGE_KEY } from "@/shared/session/storageKeys";
 import { buildJob, buildProject } from "@test/factories";
 import { pressButton } from "@test/interactions";
-import { mockJobList } from "@test/jobs";
+import { mockJob, mockJobList } from "@test/jobs";
 import { mockProjects } from "@test/mockProjects";
-import { firePushMessage, renderRegisteredApp } from "@test/notifications";
+import { fireProjectChange, renderRegisteredApp } from "@test/notifications";
 import { restartApp, setOnline } from "@test/renderApp";
 import { http, server } from "@test/server";
 
@@ -69,8 +69,10 @@ it("re-renders only the liked card", async () => {
   bylineSpy.mockClear();
 
   await pressButton(/4 likes/);
-  mockJobList([{ ...likedJob, likedByMe: true, likeCount: 6 }, otherJob]);
-  await firePushMessage(services, { type: "change", projectId: project.id, jobId: likedJob.id });
+  const updatedJob = { ...likedJob, likedByMe: true, likeCount: 6 };
+  mockJob(updatedJob);
+  mockJobList([updatedJob, otherJob]);
+  await fireProjectChange(services, project.id, likedJob.id);
   await screen.findByRole("button", { name: /6 likes/ });
 
   const renderedTitles = new Set(bylineSpy.mock.calls.map(([{ job }]) => job.title));

@@ -26,7 +26,7 @@ describe("posts", () => {
   it("shows each job's amount, or that it has none", async () => {
     mockJobList([buildJob({ amount: "0.00" }), buildJob({ amount: null })]);
 
-    await renderFeed();
+    await renderFeed({ uninvoicedAmount: "90.00" });
 
     expect(await screen.findByText("€0.00")).toBeOnTheScreen();
     expect(screen.getByText("No amount")).toBeOnTheScreen();

@@ -10,8 +10,11 @@ const EMPTY_SOURCES: TimelineSources = {
   hasEarlierComments: false,
 };
 
+/** Returns the keys of the items below the title. */
 function listKeys(sources: Partial<TimelineSources>) {
-  return buildTimeline({ ...EMPTY_SOURCES, ...sources }).map(({ key }) => key);
+  return buildTimeline({ ...EMPTY_SOURCES, ...sources })
+    .slice(1)
+    .map(({ key }) => key);
 }
 
 it("orders events, attachments and comments by time, under their local day", () => {

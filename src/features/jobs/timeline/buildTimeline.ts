@@ -32,9 +32,9 @@ interface CommentItem extends TimelineItemBase {
   comment: CommentRead;
 }
 
-/** A day's heading, or the position of the comments that are not loaded. */
+/** The timeline's title, a day's heading, or the position of the comments that are not loaded. */
 interface SeparatorItem extends TimelineItemBase {
-  type: "day" | "earlierComments";
+  type: "title" | "day" | "earlierComments";
 }
 
 export type TimelineItem = EventItem | AttachmentsItem | CommentItem | SeparatorItem;
@@ -46,6 +46,10 @@ export interface TimelineSources {
   comments: CommentRead[];
   hasEarlierComments: boolean;
 }
+
+// FlashList holds its first visible item still when the data changes. With the title as an item,
+// rows that load above others move nothing for a reader at the top of the screen.
+const TITLE_ITEM: TimelineItem = { type: "title", key: "title", time: 0 };
 
 function buildEventItems(events: JobEventRead[]): EventItem[] {
   return events.map((event, index) => ({
@@ -96,5 +100,6 @@ export function buildTimeline(sources: TimelineSources): TimelineItem[] {
     ...buildAttachmentItems(sources.attachments),
     ...buildCommentItems(sources.comments, sources.hasEarlierComments),
   ];
-  return insertDayHeadings(items.sort((first, second) => first.time - second.time));
+  items.sort((first, second) => first.time - second.time);
+  return [TITLE_ITEM, ...insertDayHeadings(items)];
 }

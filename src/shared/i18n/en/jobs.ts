@@ -149,8 +149,8 @@ export const jobs = {
     untitled: "Untitled job",
     edit: "Unsaved changes",
     unconfirmed: "May have been sent",
-    fileCount_one: "{{count}} attachment",
-    fileCount_other: "{{count}} attachments",
+    fileCount_one: "{{count}} file",
+    fileCount_other: "{{count}} files",
   },
   priceItems: {
     charge: {

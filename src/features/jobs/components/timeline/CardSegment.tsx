@@ -23,7 +23,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   top: {
-    gap: spacing.gap,
     paddingTop: spacing.page,
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,

@@ -11,8 +11,13 @@ import {
 } from "@test/factories";
 import { pressButton } from "@test/interactions";
 import { buildJobEvent, buildSnapshotEvent } from "@test/jobEvents";
-import { fireJobChange, mockJobEvents, renderJobDetail } from "@test/jobs";
-import { firePushMessage, mockNotifications, recordReadCalls } from "@test/notifications";
+import { mockJobEvents, renderJobDetail } from "@test/jobs";
+import {
+  fireProjectChange,
+  firePushMessage,
+  mockNotifications,
+  recordReadCalls,
+} from "@test/notifications";
 
 // The height that the FlashList mock gives every item.
 const ITEM_HEIGHT = 100;
@@ -123,7 +128,7 @@ describe("comment that arrives while the job is open", () => {
     comments.unshift(comment);
     mockNotifications([notification]);
     await firePushMessage(services, { type: "notification", notification });
-    await fireJobChange(services, job);
+    await fireProjectChange(services, job.projectId, job.id);
   }
 
   it("shows a cue and stays unread below the fold", async () => {

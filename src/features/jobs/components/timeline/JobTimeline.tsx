@@ -1,6 +1,5 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { JobUploads } from "@/features/attachments/components/JobUploads";
@@ -9,7 +8,7 @@ import { UnsentComment } from "@/features/comments/components/UnsentComment";
 import { useJobComments } from "@/features/comments/useJobComments";
 import type { JobEventRead, JobRead } from "@/shared/api/schema.generated";
 import { spacing } from "@/shared/theme";
-import { AppText, PullToRefresh, useListContentStyle, VirtualList } from "@/shared/ui";
+import { PullToRefresh, useListContentStyle, VirtualList } from "@/shared/ui";
 
 import { CardSegment } from "./CardSegment";
 import { EventsFallback } from "./EventsFallback";
@@ -41,7 +40,6 @@ export function JobTimeline({
   children,
   ...listProps
 }: JobTimelineProps): ReactElement {
-  const { t } = useTranslation();
   const contentStyle = useListContentStyle();
   const refreshProject = useRefreshProject();
   const eventsQuery = useJobEventsQuery(job.id);
@@ -67,7 +65,7 @@ export function JobTimeline({
   );
   const renderItem = useCallback(
     ({ item }: { item: TimelineItem }) => (
-      <CardSegment position="middle">
+      <CardSegment position={item.type === "title" ? "top" : "middle"}>
         <TimelineRow
           item={item}
           job={job}
@@ -78,19 +76,14 @@ export function JobTimeline({
     [job],
   );
 
-  const header = (
-    <View style={styles.header}>
-      {children}
-      <CardSegment position="top">
-        <AppText role="heading" variant="heading">
-          {t("jobs.history.title")}
-        </AppText>
-        {!eventsQuery.data && <EventsFallback query={eventsQuery} />}
-      </CardSegment>
-    </View>
-  );
+  function showNewComment(): void {
+    onNewCommentPress();
+    if (newComment) markSeen(newComment);
+  }
+
   const footer = (
     <CardSegment position="bottom">
+      {!eventsQuery.data && <EventsFallback query={eventsQuery} />}
       {hasMissingComments && <CommentsFallback query={commentsQuery} />}
       {unsentComments.map((comment) => (
         <UnsentComment key={comment.id} comment={comment} job={job} />
@@ -109,7 +102,7 @@ export function JobTimeline({
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={renderItem}
-        ListHeaderComponent={header}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
         ListFooterComponent={footer}
         viewabilityConfigCallbackPairs={viewabilityPairs}
         refreshControl={
@@ -120,14 +113,7 @@ export function JobTimeline({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
       />
-      {newComment && (
-        <NewCommentCue
-          onPress={() => {
-            onNewCommentPress();
-            markSeen(newComment);
-          }}
-        />
-      )}
+      <NewCommentCue visible={newComment !== undefined} onPress={showNewComment} />
       {snapshot && (
         <SnapshotSheet {...snapshot} onClose={() => setSnapshot({ ...snapshot, visible: false })} />
       )}
@@ -136,5 +122,5 @@ export function JobTimeline({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.gap },
+  header: { gap: spacing.gap, paddingBottom: spacing.gap },
 });

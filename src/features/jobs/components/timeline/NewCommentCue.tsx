@@ -3,19 +3,25 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import { radii, shadows, spacing, TRANSITION_DURATION_MS } from "@/shared/theme";
+import { radii, shadows, spacing } from "@/shared/theme";
 import { AppButton } from "@/shared/ui";
+import { useDebouncedValue } from "@/shared/utils/useDebouncedValue";
 
 interface NewCommentCueProps {
+  visible: boolean;
   onPress: () => void;
 }
 
-export function NewCommentCue({ onPress }: NewCommentCueProps): ReactElement {
-  const { t } = useTranslation();
+// The list reports a comment that arrives in view only after laying it out.
+const APPEARANCE_DELAY_MS = 200;
 
-  // The delay hides the cue for a comment that arrives in view, which is reported after its layout.
+export function NewCommentCue({ visible, onPress }: NewCommentCueProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isDelayElapsed = useDebouncedValue(visible, APPEARANCE_DELAY_MS);
+  if (!visible || !isDelayElapsed) return null;
+
   return (
-    <Animated.View entering={FadeIn.delay(TRANSITION_DURATION_MS)} style={styles.cue}>
+    <Animated.View entering={FadeIn} style={styles.cue}>
       <AppButton
         compact
         icon="arrow-downward"

@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { JobEventRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { AppText, BottomSheet } from "@/shared/ui";
+import { isVatDue } from "@/shared/utils/vat";
 
-import { formatPriceWithVat } from "../../jobPrice";
+import { formatNetPrice, formatPriceWithVat } from "../../jobPrice";
 import { useEventTitle } from "../../timeline/useEventTitle";
 import { PriceItemList } from "../post/PriceItemList";
 
@@ -22,6 +24,7 @@ export function SnapshotSheet({ visible, event, onClose }: SnapshotSheetProps): 
   const language = useLanguage();
   const { formatDate, formatTime } = useFormatters();
   const eventTitle = useEventTitle(event);
+  const hasVat = isVatDue(event.vatRate) && event.isBillable && event.amount !== null;
 
   return (
     <BottomSheet
@@ -35,9 +38,10 @@ export function SnapshotSheet({ visible, event, onClose }: SnapshotSheetProps): 
       </AppText>
       {event.description ? <AppText selectable>{event.description}</AppText> : null}
       <PriceItemList job={event} />
-      <AppText variant="bodyBold" tone="primary">
-        {formatPriceWithVat(event, language)}
-      </AppText>
+      <View>
+        <AppText variant="bodyBold">{formatNetPrice(event, language)}</AppText>
+        {hasVat && <AppText variant="caption">{formatPriceWithVat(event, language)}</AppText>}
+      </View>
     </BottomSheet>
   );
 }

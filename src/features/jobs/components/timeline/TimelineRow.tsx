@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { SentComment } from "@/features/comments/components/SentComment";
 import type { JobEventRead, JobRead } from "@/shared/api/schema.generated";
+import { AppText } from "@/shared/ui";
 
 import { AttachmentsRow } from "./AttachmentsRow";
 import { DayHeading } from "./DayHeading";
@@ -16,7 +18,15 @@ interface TimelineRowProps {
 }
 
 export function TimelineRow({ item, job, onOpenSnapshot }: TimelineRowProps): ReactElement {
+  const { t } = useTranslation();
+
   switch (item.type) {
+    case "title":
+      return (
+        <AppText role="heading" variant="heading">
+          {t("jobs.history.title")}
+        </AppText>
+      );
     case "day":
       return <DayHeading time={item.time} />;
     case "event":
