@@ -67,7 +67,8 @@ async def fetch_id_page(
     sort_key_type: TypeAdapter[SortKey] = TIMESTAMP_AND_ID,
 ) -> IdPage:
     """Return the ids of the page that follows the cursor. Raises 422 for a malformed cursor."""
-    rows = (await session.exec(limit_to_page(sort_keys, page_query, sort_key_type))).all()
+    connection = await session.connection()
+    rows = (await connection.execute(limit_to_page(sort_keys, page_query, sort_key_type))).all()
     page_rows = rows[: page_query.limit]
     has_next_page = len(rows) > page_query.limit
     next_cursor = _encode_cursor(tuple(page_rows[-1])) if has_next_page else None

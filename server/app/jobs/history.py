@@ -24,6 +24,7 @@ _KINDS_WITH_SNAPSHOT = frozenset(
         JobEventKind.BILLING_APPROVED,
     }
 )
+_INSERT_EVENT = insert(JobEvent)
 
 
 async def list_job_events(session: AsyncSession, user: User, job_id: UUID) -> list[JobEventRead]:
@@ -71,7 +72,7 @@ async def record_job_events(
         for event_id, job in zip(event_ids, jobs, strict=True)
     ]
     connection = await session.connection()
-    await connection.execute(insert(JobEvent), rows)
+    await connection.execute(_INSERT_EVENT, rows)
     return event_ids
 
 

@@ -1,6 +1,7 @@
 """Authorization. Every read or write of a project's data goes through this module."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, union_all
@@ -79,6 +80,8 @@ async def lock_project(
     return _check_access(project, user, membership, required_role)
 
 
+# Every list needs this condition, and SQLAlchemy is slow to build it.
+@lru_cache
 def build_visibility_condition(
     user_id: UUID | BindParameter[UUID], role: Role | None = None
 ) -> ColumnElement[bool]:
