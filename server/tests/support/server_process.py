@@ -82,12 +82,11 @@ def build_environment(settings: Settings) -> dict[str, str]:
 async def run_server_process(
     settings: Settings,
     log_directory: Path,
-    entry_point: str = "app.main:app",
     worker_count: int = WORKER_COUNT,
     server_directory: Path = SERVER_DIRECTORY,
 ) -> AsyncIterator[ServerProcess]:
     """Run uvicorn with the options of the manual's start command."""
-    _executable, _entry_point, *documented_options = read_code_block(
+    _executable, entry_point, *documented_options = read_code_block(
         "deployment.md", "uvicorn"
     ).split()
     log_path = log_directory / "server.log"
