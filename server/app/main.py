@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn app.main:app`."""
 
+import gc
+
 from app.core.config import Settings, load_settings
 from app.core.logs import configure_logging
 from app.factory import create_app
@@ -14,3 +16,6 @@ app = create_app(
     file_storage=DiskFileStorage(settings.media_directory),
     mailer=SmtpMailer(settings),
 )
+
+# A full garbage collection would otherwise stall the worker to traverse every imported module.
+gc.freeze()

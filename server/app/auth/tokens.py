@@ -5,7 +5,8 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import select
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
@@ -16,6 +17,11 @@ from app.models.user import User
 
 JWT_ALGORITHM = "HS256"
 TOKEN_TTL_DAYS = 180
+
+# A constant, because every call runs it.
+_SELECT_TOKEN_USER = (
+    select(User).join(SessionToken).where(col(SessionToken.id) == bindparam("session_token_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -42,8 +48,8 @@ async def authenticate_token(
 ) -> Authentication:
     """Raises `unauthenticated` for a malformed, tampered, expired or revoked token."""
     session_token_id = _decode_session_token_id(settings, token)
-    statement = select(User).join(SessionToken).where(SessionToken.id == session_token_id)
-    user = (await session.exec(statement)).one_or_none()
+    result = await session.exec(_SELECT_TOKEN_USER, params={"session_token_id": session_token_id})
+    user = result.one_or_none()
     if user is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The session token is revoked")
     return Authentication(user, session_token_id)

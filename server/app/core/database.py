@@ -6,6 +6,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from pydantic_core import from_json
 from sqlalchemy import URL, Enum, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
@@ -42,6 +43,7 @@ def create_database_engine(database_url: str, pool_size: int = DEFAULT_POOL_SIZE
         pool_pre_ping=True,
         # Statement parameters hold users' text, which must stay out of logged exceptions.
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": TCP_USER_TIMEOUT_MS,

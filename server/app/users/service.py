@@ -1,9 +1,10 @@
 """Creating and editing accounts."""
 
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.auth.accounts import find_user_by_email, lock_user
-from app.core.database import acquire_advisory_lock
+from app.auth.accounts import lock_user
 from app.core.language import Language
 from app.events.publishing import publish_change
 from app.models.user import User
@@ -16,16 +17,13 @@ SHARED_PROFILE_FIELDS = {"display_name", "phone_number"}
 
 async def get_or_create_user(session: AsyncSession, email: str, language: Language) -> User:
     """Return the account of `email`. `language` applies only to a new account."""
-    # A sign-in and an invite's page can create the same account concurrently.
-    await acquire_advisory_lock(session, f"account {email}")
-    user = await find_user_by_email(session, email)
-    if user is not None:
-        return user
     local_part, _, _ = email.partition("@")
-    user = User(email=email, display_name=local_part[:MAX_DISPLAY_NAME_LENGTH], language=language)
-    session.add(user)
-    await session.flush()
-    return user
+    new_user = User(
+        email=email, display_name=local_part[:MAX_DISPLAY_NAME_LENGTH], language=language
+    )
+    # Unlike a read followed by an insert, this holds when a sign-in races with an invite's page.
+    await session.exec(insert(User).values(new_user.model_dump()).on_conflict_do_nothing())
+    return (await session.exec(select(User).where(User.email == email))).one()
 
 
 async def update_profile(session: AsyncSession, user: User, body: UserUpdate) -> UserRead:
