@@ -27,8 +27,10 @@ async def authenticate_request(
 AuthenticationDep = Annotated[Authentication, Depends(authenticate_request)]
 
 
-async def get_current_user(authentication: AuthenticationDep) -> User:
-    return authentication.user
+async def get_current_user(
+    session: SessionDep, settings: SettingsDep, credentials: BearerCredentials
+) -> User:
+    return (await authenticate_request(session, settings, credentials)).user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -20,7 +22,10 @@ TOKEN_TTL_DAYS = 180
 
 # A constant, because every call runs it.
 _SELECT_TOKEN_USER = (
-    select(User).join(SessionToken).where(col(SessionToken.id) == bindparam("session_token_id"))
+    select(User)
+    .join(SessionToken)
+    .where(col(SessionToken.id) == bindparam("session_token_id"))
+    .where(col(SessionToken.expires_at) > bindparam("now"))
 )
 
 
@@ -40,26 +45,28 @@ async def issue_token(session: AsyncSession, settings: Settings, user: User) -> 
 
 def encode_token(settings: Settings, session_token: SessionToken) -> str:
     claims = {"jti": str(session_token.id), "exp": session_token.expires_at}
-    return jwt.encode(claims, _load_signing_key(settings), JWT_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings.jwt_secret), JWT_ALGORITHM)
 
 
 async def authenticate_token(
     session: AsyncSession, settings: Settings, token: str
 ) -> Authentication:
     """Raises `unauthenticated` for a malformed, tampered, expired or revoked token."""
-    session_token_id = _decode_session_token_id(settings, token)
-    result = await session.exec(_SELECT_TOKEN_USER, params={"session_token_id": session_token_id})
-    user = result.one_or_none()
+    session_token_id = _decode_session_token_id(token, settings.jwt_secret)
+    params = {"session_token_id": session_token_id, "now": get_current_time()}
+    user = (await session.exec(_SELECT_TOKEN_USER, params=params)).one_or_none()
     if user is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "The session token is revoked")
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The session token is revoked or expired")
     return Authentication(user, session_token_id)
 
 
-def _decode_session_token_id(settings: Settings, token: str) -> UUID:
+# Only the signature's check is cached. The row decides expiry and revocation on every call.
+@lru_cache(maxsize=4096)
+def _decode_session_token_id(token: str, secret: SecretStr) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            _load_signing_key(settings),
+            _load_signing_key(secret),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "jti"]},
         )
@@ -69,5 +76,5 @@ def _decode_session_token_id(settings: Settings, token: str) -> UUID:
         raise ApiError(ErrorCode.UNAUTHENTICATED, message) from error
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+def _load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), JWT_ALGORITHM)
