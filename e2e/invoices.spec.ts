@@ -1,5 +1,7 @@
 import { readFile } from "node:fs/promises";
 
+import { addDays } from "date-fns";
+
 import { unwrapResponse } from "@/shared/api/client";
 
 import {
@@ -8,7 +10,7 @@ import {
   createDoneJobs,
   createInvoice,
 } from "./support/api";
-import { expect, getVisibleText, test } from "./support/fixtures";
+import { expect, getVisibleText, tapButton, test } from "./support/fixtures";
 
 test("an invoice is corrected, then unlinked, and its jobs are approved again", async ({
   openApp,
@@ -69,6 +71,18 @@ test("the exported CSV file has a byte order mark and one row per job", async ({
   const jobRows = content.split("\r\n").filter((row) => row.includes(invoice.externalNumber));
   expect(content).toMatch(/^\uFEFF/);
   expect(jobRows).toHaveLength(3);
+});
+
+test("Link invoice proposes the new day after midnight", async ({ openApp, provider, project }) => {
+  await createDoneJobs(provider, project);
+  const page = await openApp(provider, `/projects/${project.id}/checklist`);
+  await tapButton(page, "Select all");
+  await page.clock.setSystemTime(addDays(new Date(), 1));
+
+  await tapButton(page, "Link invoice");
+
+  const expectedDay = await page.evaluate(() => new Date().getDate());
+  await expect(page.getByRole("button", { name: `Invoice date, ${expectedDay} ` })).toBeVisible();
 });
 
 test.describe("in Los Angeles", () => {

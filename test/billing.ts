@@ -9,7 +9,7 @@ import { sumAmounts } from "@/shared/utils/amounts";
 
 import { buildMember, buildPage, buildProject, buildUser, CUSTOMER, PROVIDER } from "./factories";
 import { mockProjects } from "./mockProjects";
-import { firePushMessage, renderRegisteredApp } from "./notifications";
+import { fireProjectChange, renderRegisteredApp } from "./notifications";
 import { renderApp } from "./renderApp";
 import { buildErrorResponse, http, server } from "./server";
 
@@ -91,13 +91,7 @@ export async function renderChecklist(
   /** Replaces the jobs on the server, and sends the change frame. */
   async function fireLiveUpdate(updatedJobs: UninvoicedJobRead[]) {
     mockUninvoicedJobs(updatedJobs);
-    await firePushMessage(services, {
-      type: "change",
-      projectId: project.id,
-      jobId: null,
-      subject: "other",
-      commentId: null,
-    });
+    await fireProjectChange(services, project.id);
   }
 
   return { services, fireLiveUpdate };

@@ -9,7 +9,7 @@ import { buildInvoice, buildNotification, buildProject } from "@test/factories";
 import { fillField, pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import {
-  firePushMessage,
+  fireProjectChange,
   mockNotifications,
   recordReadCalls,
   renderRegisteredApp,
@@ -155,13 +155,7 @@ describe("when an open invoice disappears", () => {
     mockProjects(...remainingProjects);
     server.use(http.get("/invoices/{invoice_id}", () => buildErrorResponse(404, "not_found")));
 
-    await firePushMessage(services, {
-      type: "change",
-      projectId: project.id,
-      jobId: null,
-      subject: "other",
-      commentId: null,
-    });
+    await fireProjectChange(services, project.id);
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
