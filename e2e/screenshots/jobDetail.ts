@@ -1,7 +1,5 @@
 import type { Page } from "@playwright/test";
-import { addDays, subDays } from "date-fns";
-
-import { toCalendarDate } from "@/shared/utils/dates";
+import { subDays } from "date-fns";
 
 import {
   approveBillingRequest,
@@ -17,7 +15,7 @@ import {
 import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
 import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
-import { answerJob, updateJob } from "../support/jobs";
+import { answerJob, UPCOMING_DATE, updateJob } from "../support/jobs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestTexts";
 import { API_URL } from "../support/ports";
 
@@ -74,7 +72,7 @@ test("job that changed since it was accepted", async ({ openApp, provider, custo
     title: "Three worktop sockets",
     description: "Flush fitted. Tiles are included.",
     amount: "140.00",
-    plannedDate: toCalendarDate(addDays(new Date(), 3)),
+    plannedDate: UPCOMING_DATE,
   });
   const editedJob = await updateJob(provider, await answerJob(customer, job, "accept"), {
     description: "Flush fitted. Tiles are not included.",

@@ -1,8 +1,11 @@
+import type { Route } from "@playwright/test";
+
 import { createJob } from "../support/api";
 import { chooseFromLibrary, listPhotoPaths } from "../support/attachments";
 import { captureScreen } from "../support/captureScreen";
 import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
-import { answerJob } from "../support/jobs";
+import { answerJob, UPCOMING_DATE } from "../support/jobs";
+import { API_URL } from "../support/ports";
 
 test("editor of a new job", async ({ openApp, provider, project, language, t }) => {
   await createJob(provider, project, { title: "Hallway dimmer", amount: "75.00" });
@@ -36,6 +39,19 @@ test("editor of a new job", async ({ openApp, provider, project, language, t }) 
   await captureScreen(page, "jobs-editor-draft");
 
   await page.context().setOffline(false);
+  const pendingRoute = new Promise<Route>((resolve) => {
+    void page.route(`${API_URL}/projects/${project.id}/jobs`, resolve, { times: 1 });
+  });
+  await publishButton.click();
+  await captureScreen(page, "jobs-editor-submitting");
+
+  await (await pendingRoute).abort();
+  await tapButton(page, t("ui.close"));
+  await newJobButton.click();
+  await expect(page.getByText(t("jobs.drafts.unconfirmed"))).toBeVisible();
+  await captureScreen(page, "jobs-editor-drafts-unconfirmed");
+
+  await page.getByRole("button", { name: "Replace the fuse box" }).click();
   await publishButton.click();
   await expect(getVisibleText(page, "Replace the fuse box")).toBeVisible();
   await captureScreen(page, "jobs-editor-published");
@@ -73,7 +89,10 @@ test("editor with price items", async ({ openApp, provider, project, t }) => {
 });
 
 test("editor of an existing job", async ({ openApp, provider, customer, project, t }) => {
-  const job = await createJob(provider, project, { description: "New 20-way panel." });
+  const job = await createJob(provider, project, {
+    description: "New 20-way panel.",
+    plannedDate: UPCOMING_DATE,
+  });
   const page = await openApp(provider, `/projects/${project.id}/job-editor/${job.id}`);
   await page.getByLabel(t("jobs.editor.amount")).fill("720");
   await captureScreen(page, "jobs-editor-edit");
@@ -82,4 +101,8 @@ test("editor of an existing job", async ({ openApp, provider, customer, project,
   await page.getByRole("button", { name: t("jobs.editor.save") }).click();
   await expect(page.getByText(t("errors.codes.version_conflict"))).toBeVisible();
   await captureScreen(page, "jobs-editor-conflict");
+
+  await provider.api.DELETE("/jobs/{job_id}", { params: { path: { job_id: job.id } } });
+  await expect(page.getByText(t("jobs.detail.deletedTitle"))).toBeVisible();
+  await captureScreen(page, "jobs-editor-deleted");
 });

@@ -1,7 +1,3 @@
-import { addDays } from "date-fns";
-
-import { toCalendarDate } from "@/shared/utils/dates";
-
 import {
   createBillingRequest,
   createComment,
@@ -14,7 +10,7 @@ import {
 import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
 import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
-import { answerJob } from "../support/jobs";
+import { answerJob, UPCOMING_DATE } from "../support/jobs";
 import { API_URL } from "../support/ports";
 
 const JOB_LIST_URL = `${API_URL}/jobs?*`;
@@ -25,7 +21,7 @@ test("feed and lists with jobs", async ({ openApp, provider, customer, project, 
   await answerJob(customer, intercom, "reject");
   const job = await createJob(provider, project, {
     priority: "high",
-    plannedDate: toCalendarDate(addDays(new Date(), 3)),
+    plannedDate: UPCOMING_DATE,
     description: "The old one has no safety switch. New 20-way panel, every circuit labelled.",
   });
   await uploadPhoto(provider, job, "breaker-panel.jpg");
@@ -118,6 +114,22 @@ test("feed of a customer without jobs, then without membership", async ({
   });
   await expect(page.getByText(t("errors.removedMessage"))).toBeVisible();
   await captureScreen(page, "jobs-feed-removed");
+});
+
+test("unvisited feed offline", async ({ openApp, provider, project }) => {
+  const job = await createJob(provider, project);
+  await createJob(provider, project, {
+    title: "Substation",
+    amount: "99999999.99",
+    status: "done",
+  });
+  const page = await openApp(provider);
+  await page.waitForResponse(JOB_LIST_URL);
+  await expect(getVisibleText(page, project.name)).toBeVisible();
+  await page.context().setOffline(true);
+  await getVisibleText(page, project.name).click();
+  await expect(getVisibleText(page, job.title)).toBeVisible();
+  await captureScreen(page, "jobs-feed-unvisited-offline");
 });
 
 test("job list without data", async ({ openApp, provider, project, t }) => {

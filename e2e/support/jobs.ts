@@ -1,8 +1,13 @@
 // Changes jobs through the real API.
+import { addDays } from "date-fns";
+
 import { unwrapResponse } from "@/shared/api/client";
 import type { JobRead, JobUpdate } from "@/shared/api/schema.generated";
+import { toCalendarDate } from "@/shared/utils/dates";
 
 import type { Account } from "./api";
+
+export const UPCOMING_DATE = toCalendarDate(addDays(new Date(), 3));
 
 export function updateJob(provider: Account, job: JobRead, fields: Partial<JobUpdate>) {
   return unwrapResponse(

@@ -12,12 +12,7 @@ import {
 import { pressButton } from "@test/interactions";
 import { buildJobEvent, buildSnapshotEvent } from "@test/jobEvents";
 import { mockJobEvents, renderJobDetail } from "@test/jobs";
-import {
-  fireProjectChange,
-  firePushMessage,
-  mockNotifications,
-  recordReadCalls,
-} from "@test/notifications";
+import { firePushMessage, mockNotifications, recordReadCalls } from "@test/notifications";
 
 // The height that the FlashList mock gives every item.
 const ITEM_HEIGHT = 100;
@@ -127,8 +122,14 @@ describe("comment that arrives while the job is open", () => {
     await screen.findByText("Question 0");
     comments.unshift(comment);
     mockNotifications([notification]);
-    await firePushMessage(services, { type: "notification", notification });
-    await fireProjectChange(services, job.projectId, job.id);
+    await firePushMessage(services, { type: "push", notification });
+    await firePushMessage(services, {
+      type: "change",
+      subject: "comment",
+      projectId: job.projectId,
+      jobId: job.id,
+      commentId: comment.id,
+    });
   }
 
   it("shows a cue and stays unread below the fold", async () => {

@@ -1,5 +1,13 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 
 import { JobUploads } from "@/features/attachments/components/JobUploads";
@@ -26,7 +34,7 @@ interface JobTimelineProps extends Pick<
   "onScroll" | "onContentSizeChange"
 > {
   job: JobRead;
-  listRef: Ref<FlashListRef<TimelineItem>>;
+  listRef: RefObject<FlashListRef<TimelineItem> | null>;
   onNewCommentPress: () => void;
   /** The cards above the timeline, which scroll with it. */
   children: ReactNode;
@@ -75,6 +83,9 @@ export function JobTimeline({
     ),
     [job],
   );
+
+  // FlashList tracks viewability by index, and misses a comment that takes another row's index.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, items]);
 
   function showNewComment(): void {
     onNewCommentPress();
