@@ -56,7 +56,9 @@ class IdPage:
     # The return type is quoted because Pydantic cannot build a schema for a protocol.
     def to_page(self, items: Iterable[ItemWithIdT]) -> "Page[ItemWithIdT]":
         """Return the page of the `items` that were read for `ids`, in the order of `ids`."""
-        sorted_items = sorted(items, key=lambda item: self.ids.index(item.id))
+        item_by_id = {item.id: item for item in items}
+        # A row that was deleted after the ids were chosen has no item.
+        sorted_items = [item_by_id[item_id] for item_id in self.ids if item_id in item_by_id]
         return Page(items=sorted_items, next_cursor=self.next_cursor)
 
 

@@ -14,10 +14,7 @@ from app.models.job import Job, JobStatus
 from app.models.project import Project
 from app.models.user import User
 from app.projects.access import authorize_project, build_visibility_condition
-from app.projects.approval import (
-    IS_AWAITING_ANSWER,
-    build_approver_condition,
-)
+from app.projects.approval import IS_AWAITING_ANSWER, build_approver_condition
 from app.projects.paging import fetch_visible_id_page
 
 _BY_CREATED_AT = select(Job.created_at, Job.id).where(Job.project_id == Project.id)

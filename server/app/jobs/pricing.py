@@ -17,7 +17,8 @@ from app.core.schemas import (
     ApiModel,
     Text,
 )
-from app.models.price_item import CENT, PriceItem
+from app.core.vat import CENT
+from app.models.price_item import PriceItem
 
 MAX_PRICE_ITEM_COUNT = 50
 MAX_PRICE_ITEM_DESCRIPTION_LENGTH = 120

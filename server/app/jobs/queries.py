@@ -22,11 +22,7 @@ from app.models.job_like import JobLike
 from app.models.project import Project
 from app.models.user import User
 from app.projects.access import build_not_found_error, build_visibility_condition, get_role
-from app.projects.approval import (
-    APPROVER_IDS_OF_PROJECT,
-    IS_AWAITING_ANSWER,
-    build_approver_condition,
-)
+from app.projects.approval import HAS_APPROVER, IS_AWAITING_ANSWER, build_approver_condition
 
 _USER_ID = bindparam("user_id", type_=Uuid())
 
@@ -39,8 +35,7 @@ _COMMENT_COUNT = (
     .scalar_subquery()
 )
 _IS_REQUEST_UNANSWERABLE = and_(
-    col(BillingRequest.state).is_not_distinct_from(BillingRequestState.PENDING),
-    func.cardinality(APPROVER_IDS_OF_PROJECT) == 0,
+    col(BillingRequest.state).is_not_distinct_from(BillingRequestState.PENDING), ~HAS_APPROVER
 )
 
 

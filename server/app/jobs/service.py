@@ -106,14 +106,7 @@ async def update_job(session: AsyncSession, user: User, job_id: UUID, body: JobU
     if needs_new_answer:
         await _publish_job_event(session, job, user, NotificationKind.JOB_UPDATED, event_id)
     elif "planned_date" in changed_fields:
-        await publish_event(
-            session,
-            NotificationKind.JOB_PLANNED,
-            project_id=job.project_id,
-            actor_id=user.id,
-            job_id=job_id,
-            planned_date=job.planned_date,
-        )
+        await _publish_job_event(session, job, user, NotificationKind.JOB_PLANNED, event_id)
     else:
         await publish_change(session, job.project_id, job_id=job_id)
     return await get_job(session, user, job_id)
@@ -238,4 +231,5 @@ async def _publish_job_event(
         actor_id=actor.id,
         job_id=job.id,
         job_event_id=event_id,
+        planned_date=job.planned_date if kind is NotificationKind.JOB_PLANNED else None,
     )

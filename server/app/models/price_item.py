@@ -6,8 +6,7 @@ from sqlalchemy import Dialect, TypeDecorator
 from sqlalchemy.dialects.postgresql import JSONB
 
 from app.core.schemas import Amount, ApiModel
-
-CENT = Decimal("0.01")
+from app.core.vat import CENT
 
 
 class PriceItem(ApiModel):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, func
+from sqlalchemy import BindParameter, ColumnElement
 from sqlmodel import and_, col, or_, select
 
 from app.models.job import Job, JobAcceptance
@@ -18,17 +18,16 @@ IS_AWAITING_ANSWER = and_(
     ~col(Project.archived),
 )
 
-# A column for a select from `Project`: the user ids of the customers and invitees who can
-# approve. An invitee's is null until the first activation.
-APPROVER_IDS_OF_PROJECT = func.array(
-    select(Membership.user_id)
+# A condition on `Project`: a customer or an invitee can approve.
+HAS_APPROVER = (
+    select(Membership.id)
     .where(
         Membership.project_id == Project.id,
         Membership.status != MembershipStatus.REMOVED,
         col(Membership.can_approve),
     )
     .correlate(Project)
-    .scalar_subquery()
+    .exists()
 )
 
 

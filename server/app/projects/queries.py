@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import true
+from sqlalchemy import Uuid, bindparam, true
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -22,8 +22,10 @@ from app.models.membership import Membership, MembershipStatus
 from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import build_not_found_error, build_visibility_condition, get_role
-from app.projects.approval import APPROVER_IDS_OF_PROJECT, IS_AWAITING_ANSWER
+from app.projects.approval import HAS_APPROVER, IS_AWAITING_ANSWER, build_approver_condition
 from app.projects.schemas import ProjectRead
+
+_USER_ID = bindparam("user_id", type_=Uuid())
 
 _IS_DONE = col(Job.status) == JobStatus.DONE
 _IS_TO_INVOICE = _IS_DONE & col(Job.is_billable)
@@ -65,7 +67,8 @@ class _ProjectRow(NamedTuple):
 
     project: Project
     provider: User
-    approver_ids: list[UUID | None]
+    can_approve: bool
+    has_approver: bool
     membership_count: int
     invoice_count: int
     job_count: int
@@ -78,10 +81,11 @@ class _ProjectRow(NamedTuple):
 
 
 _SELECT_PROJECTS = (
-    Select[Project, User, list[UUID | None], int, int, int, int, int, Decimal, int, int, int](
+    Select[Project, User, bool, bool, int, int, int, int, int, Decimal, int, int, int](
         Project,
         User,
-        APPROVER_IDS_OF_PROJECT,
+        build_approver_condition(_USER_ID),
+        HAS_APPROVER,
         _MEMBERSHIP_COUNT,
         _INVOICE_COUNT,
         _JOB_COUNT,
@@ -96,18 +100,20 @@ _SELECT_PROJECTS = (
     .join(_UNINVOICED_JOB_COUNTS, true())
     .join(_REQUEST_COUNTS, true())
 )
+_SELECT_VISIBLE_PROJECTS = _SELECT_PROJECTS.where(build_visibility_condition(_USER_ID)).order_by(
+    func.coalesce(_NEWEST_JOB_CREATED_AT, Project.created_at).desc(), col(Project.id).desc()
+)
 
 
 async def read_visible_projects(session: AsyncSession, user: User) -> list[ProjectRead]:
-    statement = _SELECT_PROJECTS.where(build_visibility_condition(user.id)).order_by(
-        func.coalesce(_NEWEST_JOB_CREATED_AT, Project.created_at).desc(), col(Project.id).desc()
-    )
-    return [_build_project_read(_ProjectRow(*row), user) for row in await session.exec(statement)]
+    rows = await session.exec(_SELECT_VISIBLE_PROJECTS, params={"user_id": user.id})
+    return [_build_project_read(_ProjectRow(*row), user) for row in rows]
 
 
 async def read_project(session: AsyncSession, user: User, project_id: UUID) -> ProjectRead:
     """Read a project that the caller has authorized `user` for."""
-    row = (await session.exec(_SELECT_PROJECTS.where(Project.id == project_id))).one_or_none()
+    statement = _SELECT_PROJECTS.where(Project.id == project_id)
+    row = (await session.exec(statement, params={"user_id": user.id})).one_or_none()
     if row is None:
         raise build_not_found_error()
     return _build_project_read(_ProjectRow(*row), user)
@@ -116,8 +122,7 @@ async def read_project(session: AsyncSession, user: User, project_id: UUID) -> P
 def _build_project_read(row: _ProjectRow, user: User) -> ProjectRead:
     project = row.project
     role = get_role(project.owner_id, user.id)
-    can_approve = user.id in row.approver_ids
-    is_pending_counted = role is Role.PROVIDER or can_approve
+    is_pending_counted = role is Role.PROVIDER or row.can_approve
     return ProjectRead(
         id=project.id,
         name=project.name,
@@ -128,8 +133,8 @@ def _build_project_read(row: _ProjectRow, user: User) -> ProjectRead:
         owner=UserSummary.model_validate(row.provider),
         owner_phone_number=row.provider.phone_number,
         role=role,
-        can_approve=can_approve,
-        has_approver=bool(row.approver_ids),
+        can_approve=row.can_approve,
+        has_approver=row.has_approver,
         member_count=row.membership_count,
         job_count=row.job_count,
         done_count=row.job_count - row.todo_count,

@@ -155,14 +155,6 @@ async def test_feed_returns_404_for_non_member(
     assert_error(response, 404, "not_found")
 
 
-async def test_feed_returns_403_for_removed_customer(
-    removed_customer_client: AsyncClient, project: Project
-) -> None:
-    response = await removed_customer_client.get("/jobs", params={"projectId": str(project.id)})
-
-    assert_error(response, 403, "membership_removed")
-
-
 @pytest.mark.parametrize("params", [{}, {"status": "done"}], ids=str)
 async def test_pages_hold_each_job_once_when_sort_times_are_equal(
     session: AsyncSession,
@@ -198,3 +190,15 @@ async def test_list_returns_422_for_malformed_cursor(provider_client: AsyncClien
     response = await provider_client.get("/jobs", params={"cursor": "malformed"})
 
     assert_invalid_field(response, "cursor")
+
+
+@pytest.mark.usefixtures("job")
+@pytest.mark.parametrize("params", [{}, {"role": "provider"}, {"role": "customer"}], ids=str)
+async def test_feed_with_jobs_is_refused_to_removed_customer_in_any_role(
+    removed_customer_client: AsyncClient, project: Project, params: dict[str, str]
+) -> None:
+    response = await removed_customer_client.get(
+        "/jobs", params={"projectId": str(project.id)} | params
+    )
+
+    assert_error(response, 403, "membership_removed")

@@ -34,6 +34,8 @@ from tests.support.factories import create_project
         ("Citofono D’Angelo", "dangelo"),
         ("Rete Wi–Fi", "wi-fi"),
         ("Cavo da 6 mm²", "mm2"),
+        ("Cavo 3×2,5", "3x2,5"),
+        ("Videocitofono", "cito\N{SOFT HYPHEN}fono\N{ZERO WIDTH SPACE}"),
         ("Casa di Łukasz", "lukasz"),
         ("Acconto 50%", "50%"),
         ("Linea L_1", "l_1"),
