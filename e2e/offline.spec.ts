@@ -1,5 +1,6 @@
 import { createComment, createDoneJobs, createJob } from "./support/api";
 import { expect, getVisibleText, tapButton, test } from "./support/fixtures";
+import { updateJob } from "./support/jobs";
 import { blockApi, restartOffline, waitUntilPersisted } from "./support/offline";
 
 test("Home shows cached totals and projects after an offline restart", async ({
@@ -94,13 +95,11 @@ test("a saved feed shows the amount that was accepted outside it", async ({
   const job = await createJob(provider, project, { amount: "100.00" });
   const page = await openApp(customer, `/projects/${project.id}`);
   await waitUntilPersisted(page, `["jobs",{"projectId":"${project.id}"`);
-  await page.goto("/activity");
-  await provider.api.PATCH("/jobs/{job_id}", {
-    params: { path: { job_id: job.id } },
-    body: { version: job.version, amount: "750.00" },
-  });
-  await getVisibleText(page, `New job: ${job.title}`).tap();
+  await page.goto("/");
+  await updateJob(provider, job, { amount: "750.00" });
   await getVisibleText(page, "€750.00").first().waitFor();
+  await page.getByRole("tab", { name: "Activity" }).tap();
+  await getVisibleText(page, `New job: ${job.title}`).tap();
   await tapButton(page, "Accept");
   await tapButton(page, "Accept job");
   await waitUntilPersisted(page, '"acceptance":"accepted"');

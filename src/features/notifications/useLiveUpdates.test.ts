@@ -4,6 +4,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { BATCH_WINDOW_MS } from "@/shared/api/refreshScheduler";
 import type { ChangeFrame, JobRead } from "@/shared/api/schema.generated";
+import { createDeferred } from "@test/createDeferred";
+import { pressButton } from "@test/interactions";
 import { buildJob, buildUser, buildNotification } from "@test/factories";
 import { firePushMessage, mockNotifications, renderRegisteredApp } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
@@ -101,4 +103,24 @@ test("a comment raises the badge of a user who gets no push frames", async () =>
   await firePushMessage(services, { ...changeFrame, subject: "comment", commentId: "comment-1" });
 
   expect(await screen.findByLabelText("Activity, 2")).toBeOnTheScreen();
+});
+
+test("the frame of a slow write waits for that write's response", async () => {
+  const { services, fetchJob } = await openJob();
+  const likeCall = createDeferred();
+  server.use(
+    http.put("/jobs/{job_id}/like", async ({ response }) => {
+      await likeCall.promise;
+      return response(204).empty();
+    }),
+  );
+  await pressButton("Like, 0 likes");
+  await firePushMessage(services, { ...changeFrame, subject: "like" });
+  await waitForBatchWindows();
+
+  likeCall.resolve();
+
+  await screen.findByText("New title");
+  await waitForBatchWindows();
+  expect(fetchJob).toHaveBeenCalledTimes(1);
 });

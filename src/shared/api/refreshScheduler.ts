@@ -2,19 +2,24 @@ import { refreshCache, type RefreshContext, type RefreshTrigger } from "./refres
 
 export const BATCH_WINDOW_MS = 100;
 
-export type ScheduleRefresh = (trigger: RefreshTrigger) => void;
+export interface RefreshScheduler {
+  scheduleRefresh: (trigger: RefreshTrigger) => void;
+  /** Delays refreshes until `write` settles, as a pending mutation does. Returns its result. */
+  trackWrite: <Result>(write: Promise<Result>) => Promise<Result>;
+}
 
 /** Batches triggers, so that a burst of frames, or a write and its own frame, refresh once. */
 export function createRefreshScheduler(
   context: RefreshContext,
   sessionSignal: AbortSignal,
-): ScheduleRefresh {
+): RefreshScheduler {
   const { queryClient } = context;
   let batch: RefreshTrigger[] = [];
+  let trackedWriteCount = 0;
 
   function shouldDelayBatch(): boolean {
     // The frame of a slow write would remove the dialog that still waits for the write's response.
-    if (queryClient.isMutating() > 0) return true;
+    if (queryClient.isMutating() + trackedWriteCount > 0) return true;
     // The result of the user's own write must not wait for a slow fetch.
     if (batch.some(({ type }) => type === "mutation")) return false;
     // Invalidation would cancel a page that is loading, or reuse a fetch older than the change.
@@ -32,8 +37,15 @@ export function createRefreshScheduler(
     refreshCache(context, triggers);
   }
 
-  return (trigger) => {
+  function scheduleRefresh(trigger: RefreshTrigger): void {
     if (batch.length === 0) setTimeout(flushBatch, BATCH_WINDOW_MS);
     batch.push(trigger);
-  };
+  }
+
+  function trackWrite<Result>(write: Promise<Result>): Promise<Result> {
+    trackedWriteCount += 1;
+    return write.finally(() => (trackedWriteCount -= 1));
+  }
+
+  return { scheduleRefresh, trackWrite };
 }

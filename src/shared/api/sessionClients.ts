@@ -6,15 +6,14 @@ import { expireSession, type Session, useProfileStore } from "@/shared/session/s
 import { type ApiClient, createApiClient } from "./client";
 import { type ErrorHandlerOptions, handleFailedCall } from "./errorHandler";
 import { createQueryClient } from "./queryClient";
-import { createRefreshScheduler, type ScheduleRefresh } from "./refreshScheduler";
+import { createRefreshScheduler, type RefreshScheduler } from "./refreshScheduler";
 
 /** What code outside React needs in order to call the API and update the cache. */
-export interface SessionClients {
+export interface SessionClients extends RefreshScheduler {
   services: AppServices;
   session: Session;
   api: ApiClient;
   queryClient: QueryClient;
-  scheduleRefresh: ScheduleRefresh;
   /** Handles `error` like that of a query or mutation, without a toast. */
   handleBackgroundError: (error: unknown) => void;
 }
@@ -30,16 +29,16 @@ export function createSessionClients(services: AppServices, session: Session): S
   const api = createApiClient({ apiUrl: services.apiUrl, token, signal });
   const queryClient = createQueryClient({
     ...errorHandlerOptions,
-    onMutationSuccess: () => scheduleRefresh({ type: "mutation" }),
+    onMutationSuccess: () => scheduler.scheduleRefresh({ type: "mutation" }),
   });
   const isPushEnabled = (): boolean =>
     useProfileStore.getState().user?.notificationsEnabled ?? true;
-  const scheduleRefresh = createRefreshScheduler({ api, queryClient, isPushEnabled }, signal);
+  const scheduler = createRefreshScheduler({ api, queryClient, isPushEnabled }, signal);
 
   function handleBackgroundError(error: unknown): void {
     const failedCall = { error, isShownByScreen: true, retry: noop };
     handleFailedCall(queryClient, errorHandlerOptions, failedCall);
   }
 
-  return { services, session, api, queryClient, scheduleRefresh, handleBackgroundError };
+  return { ...scheduler, services, session, api, queryClient, handleBackgroundError };
 }

@@ -11,6 +11,7 @@ import type {
   QueuedComment,
   QueuedCompletion,
   QueuedLike,
+  QueuedUpload,
   QueueItem,
   ReadFilter,
 } from "./queueItems";
@@ -65,7 +66,10 @@ async function sendNotificationRead(
   void queryClient.invalidateQueries({ queryKey, fetchStatus: "fetching" });
 }
 
-export function sendQueueItem(clients: SessionClients, item: QueueItem): Promise<void> {
+function sendSingleCall(
+  clients: SessionClients,
+  item: Exclude<QueueItem, QueuedUpload>,
+): Promise<void> {
   switch (item.kind) {
     case "comment":
       return sendComment(clients, item);
@@ -73,8 +77,6 @@ export function sendQueueItem(clients: SessionClients, item: QueueItem): Promise
       return sendLike(clients, item);
     case "completion":
       return sendCompletion(clients, item);
-    case "upload":
-      return sendUpload(clients, item);
     case "commentWithdrawal":
       return deleteComment(clients, item.jobId, item.commentId);
     case "uploadWithdrawal":
@@ -82,4 +84,10 @@ export function sendQueueItem(clients: SessionClients, item: QueueItem): Promise
     case "notificationRead":
       return sendNotificationRead(clients, item.filter);
   }
+}
+
+export function sendQueueItem(clients: SessionClients, item: QueueItem): Promise<void> {
+  // A transfer can take minutes, so an upload delays refreshes only during its confirmation.
+  if (item.kind === "upload") return sendUpload(clients, item);
+  return clients.trackWrite(sendSingleCall(clients, item));
 }

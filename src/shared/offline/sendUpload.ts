@@ -34,7 +34,7 @@ async function getUploadTarget(api: ApiClient, upload: QueuedUpload): Promise<Up
 }
 
 async function uploadAttachment(
-  { api, services, session }: SessionClients,
+  { api, services, session, trackWrite }: SessionClients,
   upload: QueuedUpload,
   signal: AbortSignal,
 ): Promise<AttachmentRead> {
@@ -54,7 +54,7 @@ async function uploadAttachment(
     onProgress: (progress) => useUploadAttemptStore.setState({ progress }),
   });
   const params = { path: { attachment_id: attachment.id } };
-  return unwrapResponse(api.POST("/attachments/{attachment_id}/confirm", { params }));
+  return trackWrite(unwrapResponse(api.POST("/attachments/{attachment_id}/confirm", { params })));
 }
 
 /** Runs one attempt, which is aborted if the user discards `upload`. */
