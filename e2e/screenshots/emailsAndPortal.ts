@@ -123,7 +123,7 @@ test("a request with the longest texts", async ({ page, customer, language }) =>
   const provider = await createAccount(LONGEST_DISPLAY_NAME, language);
   const project = await createProject(provider, { name: LONGEST_PROJECT_NAME });
   await addVatAndPhoneNumber(provider, project);
-  await inviteMember(provider, project, customer.user.email);
+  const member = await inviteMember(provider, project, customer.user.email);
   const job = await createJob(provider, project, {
     title: "W".repeat(120),
     amount: "99999999.99",
@@ -137,8 +137,14 @@ test("a request with the longest texts", async ({ page, customer, language }) =>
   await captureDocument(page, "portal-request-longest");
   await submitForm(page, "approve");
   await captureDocument(page, "portal-confirm-longest");
-  await cancelBillingRequest(provider, request);
+  const params = { path: { member_id: member.id } };
+  await unwrapResponse(
+    provider.api.PATCH("/members/{member_id}", { params, body: { canApprove: false } }),
+  );
   await submitForm(page, "confirm");
+  await captureDocument(page, "portal-request-read-only");
+  await cancelBillingRequest(provider, request);
+  await page.goto(extractFirstLink(email));
   await captureDocument(page, "portal-request-cancelled");
 });
 
@@ -197,7 +203,7 @@ test("joining from the invite", async ({ page, provider }) => {
 test("a digest and unsubscribing", async ({ page, provider, customer, project }) => {
   const job = await createJob(provider, project);
   await waitForEmail(customer.user.email, job.id);
-  // These commit between two runs of the email task, so one email lists them.
+  // The email task has just run, so its next run finds all three.
   const [newJob] = await Promise.all([
     createJob(provider, project, { title: "Bathroom extractor fan", amount: "140.00" }),
     createJob(provider, project, { title: "Doorbell under warranty", isBillable: false }),

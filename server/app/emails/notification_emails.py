@@ -1,6 +1,7 @@
 """Builds the one email that holds a recipient's pending notifications."""
 
 from dataclasses import dataclass
+from functools import partial
 from uuid import UUID
 
 from sqlmodel import select
@@ -18,7 +19,6 @@ from app.jobs.schemas import JobRead
 from app.links.urls import build_job_url, build_request_url, build_unsubscribe_url
 from app.mail.mailer import Email
 from app.mail.rendering import EMAIL_TEXTS, render_email
-from app.mail.templating import get_plural_form
 from app.models.membership import Membership
 from app.models.notification import NotificationKind
 from app.notifications.details import NotificationDetails
@@ -119,16 +119,22 @@ def _build_digest_email(settings: Settings, updates: list[_Update], unloaded_cou
         for update in updates
     )
     entries = _build_entries(settings, updates)
-    entry_count = len(entries) + unloaded_count
-    text = EMAIL_TEXTS[recipient.language]["digest"]
-    return render_email(
-        "digest",
+    render_to_recipient = partial(
+        render_email,
         to=recipient.email,
         language=recipient.language,
-        subject=entries[0].title if entry_count == 1 else text["subject"].format(count=entry_count),
-        heading=get_plural_form(text, "heading", entry_count).format(count=entry_count),
         provider=provider if is_from_one_provider else None,
         unsubscribe_url=build_unsubscribe_url(settings, recipient.id),
+    )
+    entry_count = len(entries) + unloaded_count
+    if entry_count == 1:
+        [entry] = entries
+        return render_to_recipient("update", subject=entry.title, heading=entry.title, entry=entry)
+    text = EMAIL_TEXTS[recipient.language]["digest"]
+    return render_to_recipient(
+        "digest",
+        subject=text["subject"].format(count=entry_count),
+        heading=text["heading"].format(count=entry_count),
         digest=build_digest(entries, unloaded_count),
         has_personal_links=any(update.membership is not None for update in updates),
     )

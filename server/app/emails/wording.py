@@ -10,7 +10,7 @@ from app.core.formatting import (
     build_total_rows,
     format_amount,
     format_date,
-    format_price_item,
+    format_number,
 )
 from app.core.language import Language
 from app.emails.customer_context import CustomerContext
@@ -21,12 +21,19 @@ from app.models.price_item import PriceItem
 
 
 @dataclass(frozen=True)
+class PriceRow:
+    description: str
+    calculation: str
+    amount: str
+
+
+@dataclass(frozen=True)
 class JobText:
     title: str
     description: str
     status: str
     amount: str
-    price_rows: list[TotalRow]
+    price_rows: list[PriceRow]
 
 
 def describe_job(job: JobRead, context: CustomerContext) -> JobText:
@@ -55,10 +62,11 @@ def describe_amount(amount: Decimal | None, language: Language, is_billable: boo
     return format_amount(amount, language)
 
 
-def build_price_rows(price_items: list[PriceItem], language: Language) -> list[TotalRow]:
+def build_price_rows(price_items: list[PriceItem], language: Language) -> list[PriceRow]:
     return [
-        TotalRow(
-            format_price_item(item.description, item.quantity, item.unit_price, language),
+        PriceRow(
+            item.description,
+            _format_calculation(item, language),
             format_amount(item.amount, language),
         )
         for item in price_items
@@ -94,6 +102,10 @@ def format_request_heading(request: BillingRequestRead, language: Language) -> s
     job_count = request.requested_job_count
     template = get_plural_form(EMAIL_TEXTS[language]["request"], "heading", job_count)
     return template.format(name=request.owner.display_name, count=job_count)
+
+
+def _format_calculation(item: PriceItem, language: Language) -> str:
+    return f"{format_number(item.quantity, language)} × {format_amount(item.unit_price, language)}"
 
 
 def _describe_status(job: JobRead, context: CustomerContext) -> str:

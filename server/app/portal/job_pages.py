@@ -19,7 +19,7 @@ from app.links.urls import build_job_path
 from app.models.job import AnswerChannel, Job
 from app.portal.attachments import create_attachment_response
 from app.portal.forms import JobForm, is_valid_reason
-from app.portal.job_changes import find_last_answer, list_changes
+from app.portal.job_changes import ANSWER_KINDS, load_changes_by_job_id
 from app.portal.new_link import send_new_link
 from app.portal.problems import STATUS_BY_PROBLEM, Problem, convert_to_problem
 from app.portal.rendering import redirect_to_same_page, render_customer_page
@@ -90,7 +90,9 @@ async def _render_job(
     problem: Problem | None = None,
 ) -> Response:
     job = await get_job(session, context.customer, job_id)
-    answer = find_last_answer(await list_job_events(session, context.customer, job_id))
+    events = await list_job_events(session, context.customer, job_id)
+    answers = [event for event in events if event.kind in ANSWER_KINDS]
+    changes_by_job_id = await load_changes_by_job_id(session, [job_id], context.language)
     return render_customer_page(
         visit,
         context,
@@ -99,8 +101,8 @@ async def _render_job(
         job=job,
         job_text=describe_job(job, context),
         total_rows=build_job_total_rows(job, context.language),
-        answer=answer,
-        changes=[] if answer is None else list_changes(answer, job, context.language),
+        answer=answers[-1] if answers else None,
+        changes=changes_by_job_id.get(job_id),
         reason=reason,
         problem=problem,
     )

@@ -20,6 +20,7 @@ from app.models.billing_request import BillingRequestLine, BillingRequestState
 from app.models.job import Job, JobAcceptance
 from app.portal.attachments import load_attachments_by_job_id
 from app.portal.forms import RequestForm
+from app.portal.job_changes import load_changes_by_job_id
 from app.portal.problems import STATUS_BY_PROBLEM, Problem
 from app.portal.rendering import PORTAL_TEXTS, render_customer_page
 from app.portal.visit import Visit
@@ -64,6 +65,8 @@ async def render_request(
     counted_job_ids = request.approved_job_ids or request.requested_job_ids
     checked_job_ids = form.job_ids if form is not None and is_pending else counted_job_ids
     covered_job_ids = select_covered_job_ids(context, request.id)
+    # A job equals its line only while the request is pending.
+    flagged_job_ids = [line.job_id for line in request.lines if is_pending and line.is_flagged]
     return render_customer_page(
         visit,
         context,
@@ -73,6 +76,7 @@ async def render_request(
         heading=format_request_heading(request, context.language),
         lines=_build_line_views(context, request, checked_job_ids),
         attachments_by_job_id=await load_attachments_by_job_id(session, covered_job_ids),
+        changes_by_job_id=await load_changes_by_job_id(session, flagged_job_ids, context.language),
         total_rows=_build_total_rows(context, request, counted_job_ids),
         reason="" if form is None else form.reason,
         problem=problem,

@@ -145,7 +145,8 @@ async def test_job_email_has_text_planned_day_price_items_and_total(
         email,
         "With a remote",
         "Planned for 9 March 2027",
-        "Labour · 6.5 × €45.00",
+        "Labour",
+        "6.5 × €45.00",
         "€292.50",
         "€329.40",
     )
@@ -258,3 +259,15 @@ async def test_email_to_provider_links_without_token(
 
     assert extract_html_urls(email.html)[0] == f"{settings.public_url}/portal/jobs/{job['id']}"
     assert email.sender_name is None
+
+
+@pytest.mark.usefixtures("customer")
+async def test_email_of_one_comment_has_its_text_and_link(
+    email_task: EmailTask, job: Job, provider_client: AsyncClient
+) -> None:
+    await post_json(provider_client, f"/jobs/{job.id}/comments", id=str(uuid4()), body=MARKUP)
+
+    [email] = await email_task.collect_emails()
+
+    assert_in_both_parts(email, "Marco Bianchi commented on Replace the fuse box", MARKUP)
+    assert f"/portal/jobs/{job.id}?token=" in email.text

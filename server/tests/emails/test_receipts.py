@@ -100,3 +100,13 @@ async def test_receipt_holds_no_token(
     [email] = await email_task.collect_emails(to=customer.email)
 
     assert "token=" not in email.text + email.html
+
+
+async def test_deleted_account_gets_no_receipt(
+    email_task: EmailTask, events: ProjectEvents, provider: User
+) -> None:
+    await events.accept_request(job_count=1)
+
+    await events.customer_client.delete("/me")
+
+    assert [email.to for email in await email_task.collect_emails()] == [provider.email]

@@ -31,7 +31,7 @@ async def edit_job(
     [
         ({"description": "With a <b>remote</b>"}, "With a <b>remote</b>"),
         ({"plannedDate": "2027-03-09"}, "Planned for 9 March 2027"),
-        ({"priceItems": PRICE_ITEMS}, "Labour · 6.5 × €45.00 €292.50"),
+        ({"priceItems": PRICE_ITEMS}, "Labour 6.5 × €45.00 €292.50"),
         ({"amount": "85.00"}, "Before VAT €85.00 VAT 22% €18.70 Total €103.70"),
         ({"amount": None}, "No amount"),
         ({"isBillable": False}, "No charge"),
@@ -132,3 +132,15 @@ async def test_deleted_job_gets_404_page(
 
     assert page.status_code == 404
     assert "This page isn’t available" in page.text
+
+
+async def test_changes_list_only_price_items_that_differ(
+    job_page: Page, job: Job, provider_client: AsyncClient
+) -> None:
+    await edit_job(provider_client, job, priceItems=PRICE_ITEMS)
+    await (await job_page.reload_page()).submit_form("accept")
+
+    await edit_job(provider_client, job, version=3, priceItems=PRICE_ITEMS[:1])
+
+    page = await job_page.reload_page()
+    assert "Price items Before Discount 1 × \N{MINUS SIGN}€22.50 Now –" in page.text

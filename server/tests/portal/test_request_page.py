@@ -16,7 +16,7 @@ from tests.billing.calls import (
     list_job_ids,
     post_cancellation,
 )
-from tests.billing.factories import BillingFactory
+from tests.billing.factories import BillingFactory, create_many_done_jobs
 from tests.jobs.factories import create_done_job
 from tests.notifications.events import (
     PRICE_ITEMS,
@@ -44,7 +44,7 @@ async def test_page_shows_text_and_price_items_of_each_job(
 
     page = await open_page(anonymous_client, build_request_url(settings, request["id"], membership))
 
-    assert "With a remote Labour · 6.5 × €45.00 €292.50" in page.text
+    assert "With a remote Labour 6.5 × €45.00 €292.50" in page.text
 
 
 @pytest.mark.parametrize(
@@ -204,3 +204,38 @@ async def test_malformed_form_gets_error_page(request_page: Page, fields: dict) 
 
     assert page.status_code == 422
     assert "That wasn’t sent" in page.text
+
+
+async def test_changed_job_shows_old_beside_new(
+    session: AsyncSession,
+    anonymous_client: AsyncClient,
+    settings: Settings,
+    events: ProjectEvents,
+    billing_factory: BillingFactory,
+    membership: Membership,
+) -> None:
+    job = await create_done_job(session, billing_factory.project, description="Materials included")
+    accepted_job = await post_json(events.customer_client, f"/jobs/{job.id}/accept", version=1)
+    await events.edit_job(accepted_job, description="Materials NOT included")
+    request = await billing_factory.create_request([job])
+
+    page = await open_page(anonymous_client, build_request_url(settings, request["id"], membership))
+
+    assert "Description Before Materials included Now Materials NOT included" in page.text
+
+
+async def test_request_of_500_jobs_can_be_approved(
+    session: AsyncSession,
+    anonymous_client: AsyncClient,
+    settings: Settings,
+    billing_factory: BillingFactory,
+    membership: Membership,
+) -> None:
+    jobs = await create_many_done_jobs(session, billing_factory.project, 500)
+    request = await billing_factory.create_request(jobs)
+    page = await open_page(anonymous_client, build_request_url(settings, request["id"], membership))
+    confirmation = await page.submit_form("approve")
+
+    outcome = await confirmation.submit_form("confirm")
+
+    assert "Approved in full" in outcome.text

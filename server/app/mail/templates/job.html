@@ -15,7 +15,8 @@
 {% if job.price_rows %}
 {% call parts.rows() %}
 {% for price_row in job.price_rows %}
-{{ parts.row(price_row.label, price_row.amount_text) }}
+{{ parts.row(price_row.description, price_row.amount) }}
+{{ parts.detail_row(price_row.calculation) }}
 {% endfor %}
 {% endcall %}
 {% endif %}

@@ -50,7 +50,6 @@ body {
 
 h1,
 h2,
-h3,
 strong,
 b {
   color: var(--on-surface);
@@ -61,6 +60,7 @@ h1 {
   font-weight: 800;
   line-height: 1.22;
   letter-spacing: -0.3px;
+  text-wrap: balance;
 }
 
 h1.display {
@@ -77,10 +77,6 @@ h2 {
   font-size: 1rem;
 }
 
-h3 {
-  font-size: 0.875rem;
-}
-
 :focus-visible {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
@@ -88,7 +84,7 @@ h3 {
 
 footer {
   display: grid;
-  gap: 4px;
+  gap: 16px;
   justify-items: center;
   margin-top: 16px;
   text-align: center;

@@ -118,13 +118,18 @@
 }
 
 .text-link {
-  display: inline-flex;
-  align-items: center;
-  min-height: 44px;
+  /* A touch target of 44 px that takes only its line's height. */
+  display: inline-block;
+  margin-block: -13px;
+  padding-block: 13px;
   color: var(--primary);
   font-size: 0.875rem;
   font-weight: 700;
   text-decoration: none;
+}
+
+footer > .text-link {
+  margin-top: -2px;
 }
 
 .text-link:hover,

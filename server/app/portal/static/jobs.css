@@ -196,21 +196,25 @@
   background: var(--surface);
 }
 
-.changes dl {
-  display: grid;
-  grid-template-columns: 1fr 1fr;
-  margin-top: 6px;
-  overflow: hidden;
-  border-radius: 14px;
-  background: var(--input-fill);
+.change strong {
   font-size: 0.875rem;
 }
 
-.changes dl > div {
+.change dl {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr));
+  margin-top: 6px;
+  overflow: hidden;
+  border-radius: 14px;
+  background: var(--background);
+  font-size: 0.875rem;
+}
+
+.change dl > div {
   padding: 10px 12px;
 }
 
-.changes dt {
+.change dt {
   font-size: 0.75rem;
   font-weight: 700;
 }

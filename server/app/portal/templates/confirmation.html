@@ -26,7 +26,7 @@
   {% for line in checked_lines if is_approval and line.flag %}
   {{ parts.notice("error" if line.flag.is_rejection else "warning", "warning", line.text.title ~ " · " ~ line.flag.label) }}
   {% endfor %}
-  {{ parts.amount_rows(total_rows, "totals divided") }}
+  {{ parts.totals(total_rows, has_divider=true) }}
   {{ parts.reason_field() }}
   {% for line in checked_lines %}
   <input type="hidden" name="jobIds" value="{{ line.job_id }}">

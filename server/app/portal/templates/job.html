@@ -13,24 +13,16 @@
 {% set is_accepted = job.acceptance == "accepted" %}
 {% call parts.outcome("success" if is_accepted else "error", "check" if is_accepted else "cross", text.job[job.acceptance]) %}
 {% if answer %}
-<p>{{ text.outcomes.answered_by.format(name=answer.actor.display_name if answer.actor else text.layout.deleted_user) }} · {{ format_timestamp(answer.at) }}</p>
+<p>{{ text.outcomes.answered_by.format(name=answer.actor.display_name if answer.actor else text.layout.deleted_user) }}<br>{{ format_timestamp(answer.at) }}</p>
 {% if answer.reason %}
 <p class="user-text">“{{ answer.reason }}”</p>
 {% endif %}
 {% endif %}
 {% endcall %}
 {% elif changes %}
-<section class="card stack changes">
+<section class="card stack">
   <h2>{{ text.changes.heading }}</h2>
-  {% for change in changes %}
-  <div>
-    <h3>{{ text.changes[change.field] }}</h3>
-    <dl>
-      <div><dt>{{ text.changes.before }}</dt><dd class="user-text">{{ change.old_value or "–" }}</dd></div>
-      <div class="warning"><dt>{{ text.changes.now }}</dt><dd class="user-text">{{ change.new_value or "–" }}</dd></div>
-    </dl>
-  </div>
-  {% endfor %}
+  {{ parts.change_list(changes) }}
 </section>
 {% endif %}
 <div class="card stack">
@@ -44,8 +36,8 @@
   <p class="user-text">{{ job.description }}</p>
   {% endif %}
   {{ parts.gallery(job.attachments) }}
-  {{ parts.amount_rows(job_text.price_rows) }}
-  {{ parts.amount_rows(total_rows, "totals divided") }}
+  {{ parts.price_items(job_text.price_rows) }}
+  {{ parts.totals(total_rows, has_divider=true) }}
 </div>
 {% if is_answerable %}
 <form method="post" class="card stack">

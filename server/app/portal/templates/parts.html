@@ -30,14 +30,36 @@
 </section>
 {% endmacro %}
 
-{% macro amount_rows(rows, class_name="") %}
+{% macro totals(rows, has_divider=false) %}
 {% if rows %}
-<dl class="amounts {{ class_name }}">
+<dl class="amounts totals{{ ' divided' if has_divider }}">
   {% for row in rows %}
   <div><dt>{{ row.label }}</dt><dd>{{ row.amount_text }}</dd></div>
   {% endfor %}
 </dl>
 {% endif %}
+{% endmacro %}
+
+{% macro price_items(rows) %}
+{% if rows %}
+<dl class="amounts">
+  {% for row in rows %}
+  <div><dt>{{ row.description }}<p class="caption">{{ row.calculation }}</p></dt><dd>{{ row.amount }}</dd></div>
+  {% endfor %}
+</dl>
+{% endif %}
+{% endmacro %}
+
+{% macro change_list(changes) %}
+{% for change in changes %}
+<div class="change">
+  <strong>{{ text.changes[change.field] }}</strong>
+  <dl>
+    <div><dt>{{ text.changes.before }}</dt><dd class="user-text">{{ change.old_value or "–" }}</dd></div>
+    <div class="warning"><dt>{{ text.changes.now }}</dt><dd class="user-text">{{ change.new_value or "–" }}</dd></div>
+  </dl>
+</div>
+{% endfor %}
 {% endmacro %}
 
 {% macro thumbnail(attachment, alt="") %}
@@ -71,8 +93,10 @@
     </span>
   </summary>
   <div class="stack line-job">
+    <p class="caption">{{ line.text.status }}</p>
     <p class="user-text">{{ line.text.description or text.job.no_description }}</p>
-    {{ amount_rows(line.text.price_rows, "caption") }}
+    {{ price_items(line.text.price_rows) }}
+    {{ change_list(changes_by_job_id.get(line.job_id, [])) }}
     {{ gallery(attachments) }}
   </div>
 </details>

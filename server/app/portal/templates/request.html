@@ -22,14 +22,14 @@
       {% if line.flag %}
       <span class="tag {{ 'error' if line.flag.is_rejection else 'warning' }}">{{ icon("cross" if line.flag.is_rejection else "edit") }}{{ line.flag.label }}</span>
       {% else %}
-      <span class="caption">{{ line.text.status }}{% if line.is_accepted %} · {{ text.request.accepted }}{% endif %}</span>
+      <span class="caption">{{ text.request.accepted if line.is_accepted else line.text.status }}</span>
       {% endif %}
       {% endcall %}
     </li>
     {% endfor %}
   </ul>
   <div class="card stack">
-    {{ parts.amount_rows(total_rows, "totals") }}
+    {{ parts.totals(total_rows) }}
     {% if request.can_approve %}
     <div class="reduced-hint">{{ parts.notice("neutral", "info", text.request.reduced_hint) }}</div>
     <input type="hidden" name="reason" value="{{ reason }}">

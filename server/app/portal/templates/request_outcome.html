@@ -11,13 +11,13 @@
 {{ parts.problem_alert() }}
 {% call parts.outcome(tone, "check" if tone == "success" else "cross", text.outcomes[request.state]) %}
 {% if request.answered_at %}
-<p>{{ text.outcomes.answered_by.format(name=request.answered_by.display_name if request.answered_by else text.layout.deleted_user) }} · {{ format_timestamp(request.answered_at) }}</p>
+<p>{{ text.outcomes.answered_by.format(name=request.answered_by.display_name if request.answered_by else text.layout.deleted_user) }}<br>{{ format_timestamp(request.answered_at) }}</p>
 {% endif %}
 {% if request.reason %}
 <p class="user-text">“{{ request.reason }}”</p>
 {% endif %}
 {% if request.cancelled_at %}
-<p>{{ text.outcomes.cancelled_by.format(name=provider.display_name) }} · {{ format_timestamp(request.cancelled_at) }}</p>
+<p>{{ text.outcomes.cancelled_by.format(name=provider.display_name) }}<br>{{ format_timestamp(request.cancelled_at) }}</p>
 {% endif %}
 {% if request.invoice_number %}
 <p>{{ text.outcomes.invoice.format(number=request.invoice_number) }}</p>
@@ -42,6 +42,6 @@
 </ul>
 <section class="card stack">
   <h2>{{ text.outcomes.approved_total if request.approved_job_ids else text.outcomes.requested_total }}</h2>
-  {{ parts.amount_rows(total_rows, "totals") }}
+  {{ parts.totals(total_rows) }}
 </section>
 {% endblock %}
