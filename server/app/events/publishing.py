@@ -1,14 +1,16 @@
 """What services call inside the transaction of a change.
 
-PostgreSQL delivers a NOTIFY at commit and drops it at rollback.
+PostgreSQL delivers a NOTIFY at commit and drops it at rollback. Every write runs these
+statements, so they go to the session's connection with plain rows, without the ORM's overhead.
 """
 
+from collections.abc import Mapping, Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import text
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.events.channels import (
@@ -26,6 +28,15 @@ CHANGE_SUBJECT_BY_KIND = {
     NotificationKind.JOB_LIKED: ChangeSubject.LIKE,
     NotificationKind.COMMENT_ADDED: ChangeSubject.COMMENT,
 }
+
+_INSERT_NOTIFICATION = (
+    insert(Notification)
+    .on_conflict_do_nothing()
+    .returning(col(Notification.id), col(Notification.recipient_id))
+)
+_NOTIFY = text(
+    "SELECT pg_notify(unnest(CAST(:channels AS text[])), unnest(CAST(:payloads AS text[])))"
+)
 
 
 async def publish_event(
@@ -47,25 +58,27 @@ async def publish_event(
     participants = await list_participants(session, project_id)
     recipients = await filter_recipients(session, participants, kind, actor_id, job_id)
     is_emailed = kind is not NotificationKind.JOB_LIKED
-    notifications = [
-        Notification(
-            recipient_id=recipient.user_id,
-            kind=kind,
-            project_id=project_id,
-            actor_id=actor_id,
-            job_id=job_id,
-            job_event_id=job_event_id,
-            comment_id=comment_id,
-            attachment_id=attachment_id,
-            billing_request_id=billing_request_id,
-            invoice_id=invoice_id,
-            invoice_number=invoice_number,
-            planned_date=planned_date,
-            is_email_pending=is_emailed and recipient.is_delivery_enabled,
-        )
+    rows = [
+        {
+            "recipient_id": recipient.user_id,
+            "kind": kind,
+            "project_id": project_id,
+            "actor_id": actor_id,
+            "job_id": job_id,
+            "job_event_id": job_event_id,
+            "comment_id": comment_id,
+            "attachment_id": attachment_id,
+            "billing_request_id": billing_request_id,
+            "invoice_id": invoice_id,
+            "invoice_number": invoice_number,
+            "planned_date": planned_date,
+            "is_email_pending": is_emailed and recipient.is_delivery_enabled,
+        }
         for recipient in recipients
     ]
-    pushes = await _insert_notifications(session, notifications)
+    payloads = await _insert_notifications(session, rows)
+    device_user_ids = {recipient.user_id for recipient in recipients if recipient.has_device}
+    pushes = [payload for payload in payloads if payload.recipient_id in device_user_ids]
 
     change = ChangePayload(
         project_id=project_id,
@@ -124,25 +137,22 @@ async def delete_like_notifications(session: AsyncSession, actor_id: UUID) -> No
 
 
 async def _insert_notifications(
-    session: AsyncSession, notifications: list[Notification]
+    session: AsyncSession, rows: Sequence[Mapping[str, object]]
 ) -> list[PushPayload]:
     """Return one payload per inserted row. uq_notification_job_liked drops a repeated like's."""
-    if not notifications:
+    if not rows:
         return []
-    statement = (
-        insert(Notification)
-        .on_conflict_do_nothing()
-        .returning(col(Notification.id), col(Notification.recipient_id))
-    )
-    values = [notification.model_dump() for notification in notifications]
+    connection = await session.connection()
     return [
         PushPayload(notification_id=notification_id, recipient_id=recipient_id)
-        for notification_id, recipient_id in await session.exec(statement, params=values)
+        for notification_id, recipient_id in await connection.execute(_INSERT_NOTIFICATION, rows)
     ]
 
 
 async def _notify_workers(session: AsyncSession, payloads: list[Payload]) -> None:
-    notify_calls = [
-        func.pg_notify(payload.channel, payload.model_dump_json()) for payload in payloads
-    ]
-    await session.exec(select(*notify_calls))
+    params = {
+        "channels": [payload.channel for payload in payloads],
+        "payloads": [payload.model_dump_json() for payload in payloads],
+    }
+    connection = await session.connection()
+    await connection.execute(_NOTIFY, params)

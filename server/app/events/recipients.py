@@ -8,10 +8,10 @@ from sqlalchemy import bindparam, union_all
 from sqlalchemy.orm import Mapped
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from app.models.membership import Membership, MembershipStatus
-from app.models.notification import Notification, NotificationKind
+from app.models.notification import Device, Notification, NotificationKind
 from app.models.project import Project
 from app.models.user import User
 
@@ -51,8 +51,16 @@ _IS_ACTIVE_MEMBERSHIP = (col(Membership.project_id) == bindparam("project_id")) 
 )
 _SELECT_PROVIDER_ID = select(Project.owner_id).where(col(Project.id) == bindparam("project_id"))
 _SELECT_CUSTOMER_IDS = select(Membership.user_id).where(_IS_ACTIVE_MEMBERSHIP)
+_HAS_DEVICE = select(Device.id).where(Device.user_id == User.id).exists()
 _SELECT_PARTICIPANTS = (
-    select(User.id, User.notifications_enabled, Membership)
+    Select[UUID, bool, bool, bool | None, bool | None](
+        col(User.id),
+        col(User.notifications_enabled),
+        _HAS_DEVICE,
+        col(Membership.notifications_enabled),
+        col(Membership.can_approve),
+    )
+    .select_from(User)
     .outerjoin(Membership, (col(Membership.user_id) == User.id) & _IS_ACTIVE_MEMBERSHIP)
     .where(col(User.id).in_(union_all(_SELECT_PROVIDER_ID, _SELECT_CUSTOMER_IDS)))
 )
@@ -65,14 +73,20 @@ class Participant:
     user_id: UUID
     # The switch in Settings, which stops pushes and emails.
     is_delivery_enabled: bool
+    has_device: bool
     audience: Audience
 
 
 async def list_participants(session: AsyncSession, project_id: UUID) -> list[Participant]:
-    rows = await session.exec(_SELECT_PARTICIPANTS, params={"project_id": project_id})
+    # Unlike session.exec, the connection does not flush the caller's changes first.
+    await session.flush()
+    connection = await session.connection()
+    rows = await connection.execute(_SELECT_PARTICIPANTS, {"project_id": project_id})
     return [
-        Participant(user_id, is_delivery_enabled, _get_audience(membership))
-        for user_id, is_delivery_enabled, membership in rows
+        Participant(
+            user_id, is_delivery_enabled, has_device, _get_audience(is_enabled, can_approve)
+        )
+        for user_id, is_delivery_enabled, has_device, is_enabled, can_approve in rows
     ]
 
 
@@ -128,9 +142,10 @@ async def _filter_attachment_recipients(
     return [customer for customer in non_uploaders if customer.user_id not in notified_ids]
 
 
-def _get_audience(membership: Membership | None) -> Audience:
-    if membership is None:
+def _get_audience(is_enabled: bool | None, can_approve: bool | None) -> Audience:
+    """The arguments are a membership's switches, or None for the provider, who has none."""
+    if is_enabled is None:
         return Audience.PROVIDER
-    if not membership.notifications_enabled:
+    if not is_enabled:
         return Audience.NOBODY
-    return Audience.CUSTOMERS | Audience.APPROVERS if membership.can_approve else Audience.CUSTOMERS
+    return Audience.CUSTOMERS | Audience.APPROVERS if can_approve else Audience.CUSTOMERS
