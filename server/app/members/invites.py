@@ -80,8 +80,8 @@ async def resend_invite(
     return await _send_invite(session, settings, mailer, user, membership)
 
 
-async def activate_invites(session: AsyncSession, user: User) -> None:
-    """Activate every open invite to the address that `user` has just proved to own."""
+async def activate_invites(session: AsyncSession, user: User) -> list[UUID]:
+    """Activate every open invite to the verified address of `user`, and return the project ids."""
     result = await session.exec(
         update(Membership)
         .where(
@@ -95,8 +95,10 @@ async def activate_invites(session: AsyncSession, user: User) -> None:
         )
         .returning(col(Membership.project_id))
     )
-    for project_id in result.scalars().all():
+    project_ids = list(result.scalars())
+    for project_id in project_ids:
         await publish_change(session, project_id)
+    return project_ids
 
 
 async def queue_reminder_invites(

@@ -19,7 +19,7 @@ from app.members.invites import activate_invites, load_project_and_provider
 from app.models.membership import Membership, MembershipStatus
 from app.portal.forms import InviteForm
 from app.portal.new_link import send_new_link
-from app.portal.rendering import render_customer_page, render_page
+from app.portal.rendering import redirect_to_same_page, render_customer_page, render_page
 from app.portal.visit import Visit, VisitDep
 from app.users.schemas import MAX_DISPLAY_NAME_LENGTH, UserUpdate
 from app.users.service import get_or_create_user, update_profile
@@ -41,8 +41,6 @@ async def submit_invite_form(
         project_id = select(Membership.project_id).where(Membership.id == member_id)
         return await send_new_link(session, visit, form.email, project_id)
 
-    # The row lock orders a double submit, a sign-in and a removal.
-    await session.get(Membership, member_id, with_for_update=True)
     membership = await _authenticate_invite(session, visit, member_id)
     if membership.status is MembershipStatus.INVITED:
         return await _join_project(session, visit, membership, form.display_name)
@@ -71,10 +69,13 @@ async def _join_project(
     project, provider = await load_project_and_provider(session, membership)
     language = visit.browser_language or provider.language
     user = await get_or_create_user(session, membership.email, language)
+    if project.id not in await activate_invites(session, user):
+        # A double submit, a sign-in or a removal committed first.
+        await session.rollback()
+        return redirect_to_same_page(visit)
     # The link covers the invite, so it does not rename an account that is in use.
     if not user.is_profile_complete:
         await update_profile(session, user, profile)
-    await activate_invites(session, user)
 
     if membership.can_approve:
         for request_id in await list_pending_request_ids(session, project.id):

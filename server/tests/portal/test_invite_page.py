@@ -2,13 +2,16 @@ import asyncio
 
 import pytest
 from httpx import AsyncClient
+from sqlmodel import update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.mail.mailer import (
     Email,
 )
 from app.models.job import Job
+from app.models.membership import Membership, MembershipStatus
 from app.models.project import Project
+from app.models.user import User
 from tests.auth.sign_in import EMAIL, sign_in
 from tests.billing.calls import (
     Json,
@@ -17,7 +20,8 @@ from tests.billing.calls import (
 from tests.members.factories import post_invite
 from tests.notifications.fixtures import EmailTask
 from tests.portal.browser import Page, extract_html_urls, extract_text_urls, open_page
-from tests.support.database import dump_all_rows
+from tests.support.database import count_rows, dump_all_rows, is_blocking_another_transaction
+from tests.support.polling import wait_until
 
 
 @pytest.fixture
@@ -141,3 +145,16 @@ async def test_nothing_waits_without_can_approve(
     page = await invite_page.submit_form("join", displayName="Mario Rossi")
 
     assert "Nothing waits for your answer" in page.text
+
+
+async def test_join_during_removal_creates_no_account(
+    session: AsyncSession, invite_page: Page
+) -> None:
+    await session.exec(update(Membership).values(status=MembershipStatus.REMOVED))
+    join_task = asyncio.create_task(invite_page.submit_form("join", displayName="Mario Rossi"))
+    await wait_until(lambda: is_blocking_another_transaction(session))
+
+    await session.commit()
+
+    assert (await join_task).status_code == 403
+    assert await count_rows(session, User, User.email == EMAIL) == 0
