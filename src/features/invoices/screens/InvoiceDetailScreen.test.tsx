@@ -60,7 +60,7 @@ it("says how many jobs in the total have no amount", async () => {
 
   await renderInvoice({ jobs: [job], totalAmount: "0.00" });
 
-  expect(screen.getByText("1 without an amount")).toBeOnTheScreen();
+  expect(screen.getByText("Before VAT · 1 without an amount")).toBeOnTheScreen();
 });
 
 it("offers a customer none of the provider's actions", async () => {

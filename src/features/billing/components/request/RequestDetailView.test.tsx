@@ -31,7 +31,9 @@ it.each(["accepted", "modified", "rejected", "cancelled"] as const)(
     await renderRequest(buildThreeJobRequest(state, { role: "customer" }));
 
     expect(screen.queryByRole("checkbox")).not.toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /invoice|Cancel/ })).not.toBeOnTheScreen();
+    expect(
+      screen.queryByRole("button", { name: /Link invoice|Choose jobs|Cancel/ }),
+    ).not.toBeOnTheScreen();
   },
 );
 
