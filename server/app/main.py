@@ -19,3 +19,5 @@ app = create_app(
 
 # A full garbage collection would otherwise stall the worker to traverse every imported module.
 gc.freeze()
+# At the default of 700 allocations, collections take 7% of a feed page's time.
+gc.set_threshold(10_000)

@@ -22,8 +22,9 @@ class RequestContextMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        # Never reset: each request has its own task, in which uvicorn logs a raised exception.
-        current_request_id.set(secrets.token_hex(REQUEST_ID_BYTES))
+        if scope["type"] != "lifespan":
+            # Never reset: each request has its own task, in which uvicorn logs its exception.
+            current_request_id.set(secrets.token_hex(REQUEST_ID_BYTES))
 
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":

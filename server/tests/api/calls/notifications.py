@@ -6,5 +6,9 @@ from tests.api.scenario import (
 
 CALLS = [
     Call("list_notifications", ANY_USER),
-    Call("mark_notifications_read", ANY_USER, body={"jobId": TODO_JOB_ID}),
+    Call(
+        "mark_notifications_read",
+        ANY_USER,
+        body={"jobId": TODO_JOB_ID, "createdBefore": "2100-01-01T00:00:00Z"},
+    ),
 ]
