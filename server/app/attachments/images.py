@@ -19,7 +19,7 @@ THUMBNAIL_MIME = "image/jpeg"
 # Each decodes in at most 190 MB. The decoders need from 4 (PNG) to 14 (WebP) bytes per pixel.
 MAX_PIXEL_COUNT_BY_FORMAT = {
     "GIF": 32_000_000,
-    "JPEG": 26_000_000,
+    "JPEG": 25_000_000,
     "PNG": 32_000_000,
     "WEBP": 13_000_000,
 }

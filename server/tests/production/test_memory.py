@@ -65,7 +65,7 @@ async def test_memory_stays_low_while_ten_25_mb_videos_upload(
     [
         ("JPEG", (10_000, 8000), {}, 204),
         ("JPEG", (10_000, 8000), {"progressive": True}, 413),
-        ("JPEG", (6500, 4000), {"progressive": True, "subsampling": "4:4:4"}, 204),
+        ("JPEG", (6000, 4000), {"progressive": True, "subsampling": "4:4:4"}, 204),
         ("PNG", (8000, 4000), {"compress_level": 1}, 204),
         ("WEBP", (4000, 3250), {"method": 0}, 204),
         ("WEBP", (4000, 3251), {"method": 0}, 413),
