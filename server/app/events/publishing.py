@@ -1,10 +1,9 @@
 """What services call inside the transaction of a change.
 
 PostgreSQL delivers a NOTIFY at commit and drops it at rollback. Every write runs these
-statements, so they go to the session's connection with plain rows, without the ORM's overhead.
+statements, so they go to the session's connection, which costs less than the ORM.
 """
 
-from collections.abc import Mapping, Sequence
 from datetime import date
 from uuid import UUID
 
@@ -29,15 +28,6 @@ CHANGE_SUBJECT_BY_KIND = {
     NotificationKind.COMMENT_ADDED: ChangeSubject.COMMENT,
 }
 
-_INSERT_NOTIFICATION = (
-    insert(Notification)
-    .on_conflict_do_nothing()
-    .returning(col(Notification.id), col(Notification.recipient_id))
-)
-_NOTIFY = text(
-    "SELECT pg_notify(unnest(CAST(:channels AS text[])), unnest(CAST(:payloads AS text[])))"
-)
-
 
 async def publish_event(
     session: AsyncSession,
@@ -58,25 +48,25 @@ async def publish_event(
     participants = await list_participants(session, project_id)
     recipients = await filter_recipients(session, participants, kind, actor_id, job_id)
     is_emailed = kind is not NotificationKind.JOB_LIKED
-    rows = [
-        {
-            "recipient_id": recipient.user_id,
-            "kind": kind,
-            "project_id": project_id,
-            "actor_id": actor_id,
-            "job_id": job_id,
-            "job_event_id": job_event_id,
-            "comment_id": comment_id,
-            "attachment_id": attachment_id,
-            "billing_request_id": billing_request_id,
-            "invoice_id": invoice_id,
-            "invoice_number": invoice_number,
-            "planned_date": planned_date,
-            "is_email_pending": is_emailed and recipient.is_delivery_enabled,
-        }
+    notifications = [
+        Notification(
+            recipient_id=recipient.user_id,
+            kind=kind,
+            project_id=project_id,
+            actor_id=actor_id,
+            job_id=job_id,
+            job_event_id=job_event_id,
+            comment_id=comment_id,
+            attachment_id=attachment_id,
+            billing_request_id=billing_request_id,
+            invoice_id=invoice_id,
+            invoice_number=invoice_number,
+            planned_date=planned_date,
+            is_email_pending=is_emailed and recipient.is_delivery_enabled,
+        )
         for recipient in recipients
     ]
-    payloads = await _insert_notifications(session, rows)
+    payloads = await _insert_notifications(session, notifications)
     device_user_ids = {recipient.user_id for recipient in recipients if recipient.has_device}
     pushes = [payload for payload in payloads if payload.recipient_id in device_user_ids]
 
@@ -137,22 +127,31 @@ async def delete_like_notifications(session: AsyncSession, actor_id: UUID) -> No
 
 
 async def _insert_notifications(
-    session: AsyncSession, rows: Sequence[Mapping[str, object]]
+    session: AsyncSession, notifications: list[Notification]
 ) -> list[PushPayload]:
     """Return one payload per inserted row. uq_notification_job_liked drops a repeated like's."""
-    if not rows:
+    if not notifications:
         return []
+    statement = (
+        insert(Notification)
+        .on_conflict_do_nothing()
+        .returning(col(Notification.id), col(Notification.recipient_id))
+    )
+    values = [notification.model_dump() for notification in notifications]
     connection = await session.connection()
     return [
         PushPayload(notification_id=notification_id, recipient_id=recipient_id)
-        for notification_id, recipient_id in await connection.execute(_INSERT_NOTIFICATION, rows)
+        for notification_id, recipient_id in await connection.execute(statement, values)
     ]
 
 
 async def _notify_workers(session: AsyncSession, payloads: list[Payload]) -> None:
+    statement = text(
+        "SELECT pg_notify(unnest(CAST(:channels AS text[])), unnest(CAST(:payloads AS text[])))"
+    )
     params = {
         "channels": [payload.channel for payload in payloads],
         "payloads": [payload.model_dump_json() for payload in payloads],
     }
     connection = await session.connection()
-    await connection.execute(_NOTIFY, params)
+    await connection.execute(statement, params)

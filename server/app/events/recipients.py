@@ -52,6 +52,7 @@ _IS_ACTIVE_MEMBERSHIP = (col(Membership.project_id) == bindparam("project_id")) 
 _SELECT_PROVIDER_ID = select(Project.owner_id).where(col(Project.id) == bindparam("project_id"))
 _SELECT_CUSTOMER_IDS = select(Membership.user_id).where(_IS_ACTIVE_MEMBERSHIP)
 _HAS_DEVICE = select(Device.id).where(Device.user_id == User.id).exists()
+# Built once, because every write runs it.
 _SELECT_PARTICIPANTS = (
     Select[UUID, bool, bool, bool | None, bool | None](
         col(User.id),
