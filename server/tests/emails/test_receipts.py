@@ -6,6 +6,7 @@ from app.models.job import Job
 from app.models.membership import Membership
 from app.models.user import User
 from tests.billing.factories import BillingFactory
+from tests.jobs.factories import create_done_job
 from tests.notifications.events import ProjectEvents
 from tests.notifications.fixtures import EmailTask
 from tests.portal.browser import extract_text
@@ -110,3 +111,15 @@ async def test_deleted_account_gets_no_receipt(
     await events.customer_client.delete("/me")
 
     assert [email.to for email in await email_task.collect_emails()] == [provider.email]
+
+
+async def test_receipt_has_description_that_was_approved(
+    session: AsyncSession, email_task: EmailTask, billing_factory: BillingFactory, customer: User
+) -> None:
+    job = await create_done_job(session, billing_factory.project, description="Materials included")
+    await billing_factory.create_request([job], "accepted")
+
+    [email] = await email_task.collect_emails(to=customer.email)
+
+    assert "Materials included" in email.text
+    assert "Materials included" in email.html

@@ -39,6 +39,10 @@
 <tr valign="top" style="color: #566379; font-size: 13px; line-height: 18px;"><td style="padding: 0 12px 4px 0; word-break: break-word;">{{ label }}</td><td align="right" nowrap>{{ amount }}</td></tr>
 {% endmacro %}
 
+{% macro paragraph_row(content) %}
+<tr><td colspan="2" style="padding-bottom: 4px; color: #566379; font-size: 13px; line-height: 18px; white-space: pre-line; word-break: break-word;">{{ content }}</td></tr>
+{% endmacro %}
+
 {% macro totals(total_rows) %}
 {% call rows(has_divider=true) %}
 {% for total_row in total_rows[:-1] %}

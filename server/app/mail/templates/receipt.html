@@ -23,10 +23,13 @@
 {% call parts.rows() %}
 {% for line in section.lines %}
 {{ parts.row(line.title, line.amount) }}
+{% if line.description %}
+{{ parts.paragraph_row(line.description) }}
+{% endif %}
 {% for price_item in line.price_items %}
 {{ parts.detail_row(price_item.label, price_item.value) }}
 {% endfor %}
-{{ parts.detail_row(line.notes | join(" · ")) }}
+{{ parts.paragraph_row(line.notes | join(" · ")) }}
 {% endfor %}
 {% endcall %}
 {% if section.total_rows %}
