@@ -143,12 +143,15 @@ async def _record_answer_events(
     customer: User,
     kind: JobEventKind,
 ) -> None:
+    # The reason of a reduced list concerns its deferred jobs, not the approved ones.
+    is_reduced = request.state is BillingRequestState.MODIFIED
+    reason = None if is_reduced and kind is JobEventKind.BILLING_APPROVED else request.reason
     await record_job_events(
         session,
         jobs,
         customer,
         kind,
-        reason=request.reason,
+        reason=reason,
         billing_request_id=request.id,
         vat_rate=request.vat_rate,
         answer_channel=request.answer_channel,

@@ -62,6 +62,15 @@ async def test_deferral_event_has_customer_and_reason(
     assert (deferral["actor"]["id"], deferral["reason"]) == (str(customer.id), "Next month")
 
 
+async def test_approval_event_of_reduced_list_has_no_reason(
+    customer_client: AsyncClient, done_jobs: list[Job], pending_request: Json
+) -> None:
+    await post_approval(customer_client, pending_request, done_jobs[:2], reason="Next month")
+
+    approval = (await list_events(customer_client, done_jobs[0].id))[-1]
+    assert (approval["kind"], approval["reason"]) == ("billing_approved", None)
+
+
 async def test_cancellation_adds_no_event_to_deferred_job(
     billing_factory: BillingFactory, provider_client: AsyncClient, done_jobs: list[Job]
 ) -> None:
