@@ -48,9 +48,10 @@ MIN_LINE_HEIGHT = 64
 
 def render_approval_record(facts: AnswerFacts, language: Language, time_zone: ZoneInfo) -> bytes:
     texts = RECORD_TEXTS[language]
+    title = texts.approval_title if facts.approved_lines else texts.rejection_title
 
     def draw_page_margins(canvas: Canvas, _document: BaseDocTemplate) -> None:
-        _draw_header(canvas, texts.title)
+        _draw_header(canvas, title)
         _draw_footer(
             canvas,
             texts.footer.format(request_id=facts.request_id),
@@ -70,7 +71,7 @@ def render_approval_record(facts: AnswerFacts, language: Language, time_zone: Zo
         output,
         pagesize=A4,
         pageTemplates=[PageTemplate(frames=[frame], onPage=draw_page_margins)],
-        title=f"{texts.title} · {facts.project_name}",
+        title=f"{title} · {facts.project_name}",
         author="Benestare",
         lang=language,
     )
@@ -100,9 +101,11 @@ def _build_content(answer: AnswerText) -> list[Flowable]:
     if answer.cancellation is not None:
         warning = build_paragraph(answer.cancellation, typography.WARNING)
         content.append(_build_panel([[warning]], [CONTENT_WIDTH], typography.WARNING_PANEL_COLOR))
+    # The first page repeats the total, which a long list pushes to the last one.
+    total_row = answer.sections[0].total_rows[-1]
     detail_rows = [
         [build_paragraph(label, typography.CAPTION), build_paragraph(value, typography.BODY)]
-        for label, value in answer.details
+        for label, value in [*answer.details, total_row]
     ]
     column_widths = [LABEL_COLUMN_WIDTH, CONTENT_WIDTH - LABEL_COLUMN_WIDTH]
     content.append(_build_panel(detail_rows, column_widths, typography.PANEL_COLOR))

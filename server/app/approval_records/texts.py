@@ -8,7 +8,8 @@ from app.models.job import AnswerChannel
 
 @dataclass(frozen=True, kw_only=True)
 class RecordTexts:
-    title: str
+    approval_title: str
+    rejection_title: str
     approved_one: str
     approved_all: str
     approved_one_of_several: str
@@ -39,7 +40,8 @@ class RecordTexts:
 
 RECORD_TEXTS: dict[Language, RecordTexts] = {
     "en": RecordTexts(
-        title="Approval record",
+        approval_title="Approval record",
+        rejection_title="Rejection record",
         approved_one="{name} approved 1 job",
         approved_all="{name} approved all {count} jobs",
         approved_one_of_several="{name} approved 1 of {requested_count} jobs",
@@ -71,7 +73,8 @@ RECORD_TEXTS: dict[Language, RecordTexts] = {
         page_number="Page {number}",
     ),
     "it": RecordTexts(
-        title="Attestato di benestare",
+        approval_title="Attestato di benestare",
+        rejection_title="Attestato di rifiuto",
         approved_one="{name} ha approvato 1 lavoro",
         approved_all="{name} ha approvato tutti i lavori ({count})",
         approved_one_of_several="{name} ha approvato 1 lavoro su {requested_count}",

@@ -59,3 +59,13 @@ def test_record_has_all_of_500_jobs_and_their_total() -> None:
 )
 def test_longest_text_is_not_truncated(fields: dict[str, object], expected_count: int) -> None:
     assert render_text(**fields).count("W") == expected_count
+
+
+def test_rejection_is_titled_rejection_record() -> None:
+    assert "Rejection record" in render_text(lines=[build_line(is_approved=False)])
+
+
+def test_total_precedes_the_lines() -> None:
+    text = render_text(lines=[build_line(), build_line()])
+
+    assert text.index("€640.00") < text.index("Kitchen pendant lights")
