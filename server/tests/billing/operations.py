@@ -35,10 +35,11 @@ def select_line_job_ids(request: Json, line_indexes: list[int]) -> list[str]:
     return [select_item(request["lines"], index)["jobId"] for index in line_indexes]
 
 
-def send_operation(client: httpx.Client, method: str, path: str, **body: object) -> None:
-    """Send a well-formed call, which the server either applies or refuses as a conflict."""
+def send_operation(client: httpx.Client, method: str, path: str, **body: object) -> httpx.Response:
+    """Send a well-formed call, which the server either applies or refuses with 403 or 409."""
     response = client.request(method, path, json=body)
-    assert response.is_success or response.status_code == 409, response.text
+    assert response.is_success or response.status_code in (403, 409), response.text
+    return response
 
 
 class BillingOperations(RuleBasedStateMachine):
@@ -55,14 +56,14 @@ class BillingOperations(RuleBasedStateMachine):
         self.previous_invoices: list[Json] = []
         self.invoices: list[Json] = []
         send_operation(provider, "POST", "/projects", id=self.project_id, name="Project")
-        send_operation(provider, "POST", f"{self.project_path}/members", email=CUSTOMER_EMAIL)
+        self.invite_customer()
 
     def teardown(self) -> None:
         # An archived project is left out of the totals of the next example.
         send_operation(self.provider, "PATCH", self.project_path, archived=True)
 
     def apply_operation(self, client: httpx.Client, method: str, path: str, **body: object) -> None:
-        send_operation(client, method, path, **body)
+        self.last_response = send_operation(client, method, path, **body)
         self.previous_jobs, self.jobs = self.jobs, self.fetch_items("/jobs")
         self.previous_requests, self.requests = self.requests, self.fetch_items("/billing-requests")
         self.previous_invoices, self.invoices = self.invoices, self.fetch_items("/invoices")
@@ -77,10 +78,14 @@ class BillingOperations(RuleBasedStateMachine):
     def list_open_requests(self) -> list[Json]:
         return [request for request in self.requests if request["state"] in OPEN_STATES]
 
+    def get_job_versions(self, job_ids: list[str]) -> dict[str, int]:
+        return {job["id"]: job["version"] for job in self.jobs if job["id"] in job_ids}
+
     def link_invoice(self, job_ids: list[str]) -> None:
         body = {
             "id": str(uuid4()),
             "jobIds": job_ids,
+            "jobVersions": self.get_job_versions(job_ids),
             "externalNumber": uuid4().hex,
             "invoiceDate": "2025-06-30",
         }
@@ -137,7 +142,8 @@ class BillingOperations(RuleBasedStateMachine):
     def create_request(self, indexes: list[int]) -> None:
         path = f"{self.project_path}/billing-requests"
         job_ids = self.select_job_ids(indexes)
-        self.apply_operation(self.provider, "POST", path, id=str(uuid4()), jobIds=job_ids)
+        body = {"jobIds": job_ids, "jobVersions": self.get_job_versions(job_ids)}
+        self.apply_operation(self.provider, "POST", path, id=str(uuid4()), **body)
 
     @precondition(lambda self: self.list_open_requests())
     @rule(index=INDEXES, line_indexes=INDEX_LISTS)
@@ -145,7 +151,17 @@ class BillingOperations(RuleBasedStateMachine):
         request = select_item(self.list_open_requests(), index)
         job_ids = select_line_job_ids(request, line_indexes)
         path = f"/billing-requests/{request['id']}/approve"
-        self.apply_operation(self.customer, "POST", path, jobIds=job_ids)
+        body = {"jobIds": job_ids, "jobVersions": self.get_job_versions(job_ids)}
+        self.apply_operation(self.customer, "POST", path, **body)
+
+    @precondition(lambda self: self.list_open_requests())
+    @rule(index=INDEXES)
+    def approve_request_with_stale_version(self, index: int) -> None:
+        request = select_item(self.list_open_requests(), index)
+        [job_id] = select_line_job_ids(request, [0])
+        path = f"/billing-requests/{request['id']}/approve"
+        self.apply_operation(self.customer, "POST", path, jobIds=[job_id], jobVersions={job_id: 0})
+        assert self.requests == self.previous_requests
 
     @precondition(lambda self: self.list_open_requests())
     @rule(index=INDEXES)
@@ -185,3 +201,23 @@ class BillingOperations(RuleBasedStateMachine):
     @rule(vat_rate=strategies.sampled_from([None, "0", "22"]))
     def set_vat_rate(self, vat_rate: str | None) -> None:
         self.apply_operation(self.provider, "PATCH", self.project_path, vatRate=vat_rate)
+
+    @precondition(lambda self: self.membership is None)
+    @rule()
+    def invite_customer(self) -> None:
+        path = f"{self.project_path}/members"
+        self.apply_operation(self.provider, "POST", path, email=CUSTOMER_EMAIL)
+        self.membership = self.last_response.json()
+
+    @precondition(lambda self: self.membership)
+    @rule()
+    def remove_customer(self) -> None:
+        self.apply_operation(self.provider, "DELETE", f"/members/{self.membership['id']}")
+        self.membership = None
+
+    @precondition(lambda self: self.membership)
+    @rule(can_approve=strategies.booleans())
+    def set_can_approve(self, can_approve: bool) -> None:
+        path = f"/members/{self.membership['id']}"
+        self.apply_operation(self.provider, "PATCH", path, canApprove=can_approve)
+        self.membership = self.last_response.json()

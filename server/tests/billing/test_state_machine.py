@@ -110,6 +110,20 @@ class BillingStateMachine(BillingOperations):
                     assert acceptances_by_job_id[line["jobId"]] == expected
 
     @invariant()
+    def check_only_approver_answers_request(self) -> None:
+        for before, after in self.list_request_changes():
+            if after["answeredAt"] != before["answeredAt"]:
+                assert self.membership is not None
+                assert self.membership["canApprove"]
+
+    @invariant()
+    def check_retry_of_closing_call_returns_unchanged_request(self) -> None:
+        call = self.last_response.request
+        if self.last_response.is_success and call.url.path.startswith("/billing-requests/"):
+            # The stored call has its sender's Authorization header, so either client can resend it.
+            assert self.provider.send(call).json() == self.last_response.json()
+
+    @invariant()
     def check_no_charge_job_is_never_billed(self) -> None:
         for job in self.jobs:
             if not job["isBillable"]:
