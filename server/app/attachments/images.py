@@ -61,11 +61,15 @@ def write_thumbnail(image: Image.Image, output_path: Path) -> None:
     """Write `image` as a small JPEG. Of a very long image, it shows the middle."""
     box = _compute_thumbnail_box(image.size)
     left, top, right, bottom = box
-    size = scale_size((right - left, bottom - top), PHOTO_MAX_EDGE_PIXELS)
-    # NEAREST is the only filter that makes no full-size copy of an image with alpha.
-    image = image.resize(size, Image.Resampling.NEAREST, box)
-    rgb_image = image if image.mode == "RGB" else _convert_to_rgb(image)
-    thumbnail = rgb_image.resize(scale_size(size, THUMBNAIL_MAX_EDGE_PIXELS))
+    box_size = right - left, bottom - top
+    size = scale_size(box_size, THUMBNAIL_MAX_EDGE_PIXELS)
+    if image.mode == "RGB":
+        thumbnail = image.resize(size, box=box)
+    else:
+        # NEAREST is the only filter that makes no full-size copy of an image with alpha.
+        sample_size = scale_size(box_size, 2 * THUMBNAIL_MAX_EDGE_PIXELS)
+        sample = image.resize(sample_size, Image.Resampling.NEAREST, box)
+        thumbnail = _convert_to_rgb(sample).resize(size)
     icc_profile = thumbnail.info.get("icc_profile")
     thumbnail.save(output_path, "JPEG", quality=THUMBNAIL_QUALITY, icc_profile=icc_profile)
 

@@ -10,6 +10,8 @@ from dataclasses import dataclass
 from pathlib import Path
 from tempfile import NamedTemporaryFile
 from typing import IO
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 from anyio import BrokenWorkerProcess, to_process
 
@@ -22,6 +24,8 @@ CONVERSION_TIMEOUT_SECONDS = 60
 
 # Each worker converts one file at a time, in one process that it reuses.
 _converter_lock = asyncio.Lock()
+# Only one file per uploader waits for the converter, so that no backlog delays other uploaders.
+_lock_by_uploader_id: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
 
 
 @dataclass(frozen=True)
@@ -33,10 +37,11 @@ class ProcessedMedia:
 
 
 @asynccontextmanager
-async def process_media(source: IO[bytes]) -> AsyncIterator[ProcessedMedia]:
+async def process_media(source: IO[bytes], uploader_id: UUID) -> AsyncIterator[ProcessedMedia]:
     """Yield the converted `source` in temporary files. Raises like `convert_file`."""
+    uploader_lock = _lock_by_uploader_id.setdefault(uploader_id, asyncio.Lock())
     with NamedTemporaryFile() as content, NamedTemporaryFile() as thumbnail:
-        async with _converter_lock:
+        async with uploader_lock, _converter_lock:
             mime = await _run_converter(source, Path(content.name), Path(thumbnail.name))
         size_bytes = content.seek(0, os.SEEK_END)
         yield ProcessedMedia(mime, size_bytes, content, thumbnail)

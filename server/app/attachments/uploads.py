@@ -52,7 +52,7 @@ async def upload_attachment_content(
 
     object_key = generate_object_key(attachment_id)
     try:
-        media = await _store_media(storage, object_key, source)
+        media = await _store_media(storage, object_key, source, user.id)
         attachment, _access = await lock_attachment(session, user, attachment_id)
         _check_accepts_content(attachment, user)
         replaced_object_key = attachment.object_key
@@ -103,12 +103,12 @@ def _check_accepts_content(attachment: Attachment, user: User) -> None:
 
 
 async def _store_media(
-    storage: FileStorage, object_key: str, source: UploadSource
+    storage: FileStorage, object_key: str, source: UploadSource, uploader_id: UUID
 ) -> ProcessedMedia:
     content_key = build_file_key(object_key, FileVariant.CONTENT)
     thumbnail_key = build_file_key(object_key, FileVariant.THUMBNAIL)
     with report_storage_errors():
-        async with source as file, process_media(file) as media:
+        async with source as file, process_media(file, uploader_id) as media:
             await storage.save_file(content_key, media.content)
             await storage.save_file(thumbnail_key, media.thumbnail)
     return media

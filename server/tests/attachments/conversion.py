@@ -2,11 +2,14 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from uuid import UUID
 
 import pytest
 
 from app.attachments.processing import process_media
 from app.core.errors import ApiError, ErrorCode
+
+UPLOADER_ID = UUID(int=1)
 
 
 @dataclass(frozen=True)
@@ -16,8 +19,8 @@ class ConversionResult:
     thumbnail: bytes
 
 
-async def convert_media(source: bytes) -> ConversionResult:
-    async with process_media(BytesIO(source)) as media:
+async def convert_media(source: bytes, uploader_id: UUID = UPLOADER_ID) -> ConversionResult:
+    async with process_media(BytesIO(source), uploader_id) as media:
         media.content.seek(0)
         media.thumbnail.seek(0)
         return ConversionResult(media.mime, media.content.read(), media.thumbnail.read())
