@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { NotificationRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { colors, radii } from "@/shared/theme";
-import { AmountText, AppText, ListRow } from "@/shared/ui";
+import { AppText, ListRow } from "@/shared/ui";
 
 import { formatPreview } from "../formatPreview";
 import { NotificationIcon } from "./NotificationIcon";
@@ -18,12 +18,13 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatTimeAgo } = useFormatters();
-  const { title, quote, amount, role, owner, projectName, createdAt } = notification;
+  const { quote, amount, role, owner, projectName, createdAt } = notification;
   const isUnread = notification.readAt === null;
+  const title = [notification.title, amount && formatAmount(amount)].filter(Boolean).join(" · ");
   const providerName = role === "customer" && owner.displayName;
   const source = [providerName, projectName, formatTimeAgo(createdAt)].filter(Boolean).join(" · ");
   const preview = quote ? formatPreview(notification) : null;
-  const label = [title, amount && formatAmount(amount), preview, source].filter(Boolean).join(", ");
+  const label = [title, preview, source].filter(Boolean).join(", ");
 
   return (
     <ListRow
@@ -32,9 +33,6 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       titleColor={isUnread ? "onSurface" : "bodyText"}
       titleLineCount={4}
       subtitle={preview ?? source}
-      value={
-        amount !== null && <AmountText amount={amount} variant={isUnread ? "normal" : "muted"} />
-      }
       leading={<NotificationIcon kind={notification.kind} />}
       trailing={isUnread && <View style={styles.unreadDot} />}
       aria-label={isUnread ? `${t("notifications.unread")}: ${label}` : label}

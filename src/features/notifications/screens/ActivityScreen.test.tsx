@@ -115,7 +115,7 @@ test("names the provider and the amount of a customer's request", async () => {
   await renderApp({ path: "/activity" });
 
   expect(await screen.findByText("Marco Ferri · Via Roma flat · Just now")).toBeOnTheScreen();
-  expect(screen.getByText("€1,040.00")).toBeOnTheScreen();
+  expect(screen.getByText(/ · €1,040\.00$/)).toBeOnTheScreen();
 });
 
 test("marks all as read", async () => {

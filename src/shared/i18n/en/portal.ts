@@ -4,6 +4,6 @@ export const portal = {
   signedOutMessage: "Open that page without signing in, or sign in below to see it in the app.",
   notFoundTitle: "Not in this account",
   notFoundMessage:
-    "You’re signed in as {{email}}. If the link was sent to another address, it opens in your browser.",
+    "It was deleted, or its link wasn’t sent to {{email}}. A link for another address opens in your browser.",
   noBrowser: "We couldn’t open a browser on this phone.",
 };

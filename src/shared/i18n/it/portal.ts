@@ -6,6 +6,6 @@ export const portal: typeof english = {
   signedOutMessage: "Apri la pagina senza accedere, oppure accedi qui sotto per vederla nell’app.",
   notFoundTitle: "Non è in questo account",
   notFoundMessage:
-    "Stai usando l’account {{email}}. Se il link è arrivato a un altro indirizzo, aprilo nel browser.",
+    "È stato eliminato, oppure il link non era per {{email}}. Se è arrivato a un altro indirizzo, aprilo nel browser.",
   noBrowser: "Non riusciamo ad aprire un browser su questo telefono.",
 };
