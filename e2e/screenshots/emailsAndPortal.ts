@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import { unwrapResponse } from "@/shared/api/client";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 
@@ -8,7 +6,6 @@ import {
   buildUniqueEmail,
   createAccount,
   createBillingRequest,
-  createComment,
   createDoneJobs,
   createJob,
   createProject,
@@ -16,44 +13,17 @@ import {
   uploadPhoto,
 } from "../support/api";
 import { cancelBillingRequest } from "../support/billing";
-import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
-import { buildEmailUrl, extractFirstLink, waitForEmail } from "../support/inbox";
+import { extractFirstLink } from "../support/inbox";
 import { answerJob, updateJob } from "../support/jobs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestTexts";
-import { API_URL } from "../support/ports";
+import { captureDocument, captureEmail, DESKTOP_WIDTH, submitForm } from "../support/portal";
 
-const DESKTOP_WIDTH = 1280;
-const MIN_HEIGHT = 600;
 const PRICE_ITEMS = [
   { description: "Labour", quantity: "6.5", unitPrice: "45.00" },
   { description: "Consumer unit and breakers", quantity: "1", unitPrice: "410.00" },
   { description: "Discount", quantity: "1", unitPrice: "-22.50" },
 ];
-
-/** Captures the whole document, at the project's width unless `width` is given. */
-async function captureDocument(page: Page, name: string, width?: number) {
-  const viewport = { width: width ?? test.info().project.use.viewport?.width ?? DESKTOP_WIDTH };
-  await page.setViewportSize({ ...viewport, height: MIN_HEIGHT });
-  const height = await page.evaluate(async () => {
-    await document.fonts.ready;
-    return document.documentElement.scrollHeight;
-  });
-  await page.setViewportSize({ ...viewport, height });
-  await captureScreen(page, name);
-}
-
-/** Captures the email to `address` that includes `expectedText`, and returns it. */
-async function captureEmail(page: Page, name: string, address: string, expectedText: string) {
-  const email = await waitForEmail(address, expectedText);
-  await page.goto(buildEmailUrl(email));
-  await captureDocument(page, name);
-  return email;
-}
-
-async function submitForm(page: Page, action: string) {
-  await Promise.all([page.waitForEvent("load"), page.locator(`button[value=${action}]`).click()]);
-}
 
 async function addVatAndPhoneNumber(provider: Account, project: ProjectRead) {
   const params = { path: { project_id: project.id } };
@@ -198,45 +168,4 @@ test("joining from the invite", async ({ page, provider }) => {
   await captureDocument(page, "portal-invite-used");
   await submitForm(page, "send_link");
   await captureEmail(page, "email-waiting", address, job.id);
-});
-
-test("a digest and unsubscribing", async ({ page, provider, customer, project }) => {
-  const job = await createJob(provider, project);
-  await waitForEmail(customer.user.email, job.id);
-  // The email task has just run, so its next run finds all three.
-  const [newJob] = await Promise.all([
-    createJob(provider, project, { title: "Bathroom extractor fan", amount: "140.00" }),
-    createJob(provider, project, { title: "Doorbell under warranty", isBillable: false }),
-    createComment(provider, job, "The power will be off from 9 to 12."),
-  ]);
-  await captureEmail(page, "email-digest", customer.user.email, newJob.id);
-
-  const unsubscribeLink = page.locator("a[href*=unsubscribe]");
-  await page.goto(await unsubscribeLink.evaluate((link: HTMLAnchorElement) => link.href));
-  await captureDocument(page, "portal-unsubscribe");
-  await submitForm(page, "unsubscribe");
-  await captureDocument(page, "portal-unsubscribed");
-  await submitForm(page, "resubscribe");
-  await captureDocument(page, "portal-resubscribed");
-});
-
-test("pages without a valid token", async ({ page, provider, project }) => {
-  const jobUrl = `${API_URL}/portal/jobs/${(await createJob(provider, project)).id}`;
-  await page.goto(jobUrl);
-  await captureDocument(page, "portal-shared-link");
-  await page.goto(`${jobUrl}?token=expired`);
-  await page.getByRole("textbox").fill("giulia@example");
-  await submitForm(page, "send_link");
-  await captureDocument(page, "portal-expired-link-invalid");
-  await page.getByRole("textbox").fill(buildUniqueEmail("Giulia"));
-  await submitForm(page, "send_link");
-  await captureDocument(page, "portal-link-sent");
-  await page.goto(`${API_URL}/portal/jobs/incomplete`);
-  await captureDocument(page, "portal-not-found");
-  await page.goto(`${API_URL}/portal/account-deletion`);
-  await captureDocument(page, "portal-account-deletion");
-});
-
-test("the sign-in code", async ({ page, provider }) => {
-  await captureEmail(page, "email-sign-in-code", provider.user.email, "Benestare");
 });

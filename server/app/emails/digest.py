@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 MAX_LISTED_ENTRIES = 30
@@ -20,7 +20,9 @@ class DigestProject:
 class DigestEntry:
     project: DigestProject
     title: str
-    url: str | None
+    # The job or request that `url` opens. Two tokens for it can differ in their expiry.
+    target_id: UUID | None
+    url: str | None = field(compare=False)
     needs_answer: bool
     amount: str | None = None
     quote: str | None = None
@@ -36,10 +38,12 @@ class Digest:
     omitted_count: int
 
 
-def build_digest(entries: Sequence[DigestEntry], unloaded_count: int = 0) -> Digest:
+def build_digest(
+    entries: Sequence[DigestEntry], unloaded_count: int = 0, limit: int = MAX_LISTED_ENTRIES
+) -> Digest:
     """List what needs an answer first. `unloaded_count` counts items that have no entry."""
     sorted_entries = sorted(entries, key=lambda entry: not entry.needs_answer)
-    listed_entries = sorted_entries[:MAX_LISTED_ENTRIES]
+    listed_entries = sorted_entries[:limit]
     return Digest(
         waiting=_group_by_project([entry for entry in listed_entries if entry.needs_answer]),
         updates=_group_by_project([entry for entry in listed_entries if not entry.needs_answer]),

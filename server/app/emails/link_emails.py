@@ -19,7 +19,7 @@ from app.models.queued_email import QueuedEmail
 async def build_link_email(
     session: AsyncSession, settings: Settings, queued_email: QueuedEmail
 ) -> Email | None:
-    """Return None if the membership has ended since the email was queued."""
+    """Return None if the membership ended or the request closed after the email was queued."""
     membership = await session.get(Membership, queued_email.membership_id)
     if membership is None or membership.status is MembershipStatus.REMOVED:
         return None
@@ -31,6 +31,9 @@ async def build_link_email(
         request = await get_billing_request(
             session, context.customer, queued_email.billing_request_id
         )
+        closed_at = request.answered_at or request.cancelled_at
+        if closed_at is not None and closed_at > queued_email.created_at:
+            return None
         return build_request_email(
             context, request, format_request_title(request, context.language)
         )

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.billing.queries import get_billing_request
 from app.core.config import Settings
 from app.emails.customer_context import load_customer_context
-from app.emails.digest import DigestEntry, DigestProject, build_digest
+from app.emails.digest import Digest, DigestEntry, DigestProject, build_digest
 from app.emails.relevance import JOB_OFFER_KINDS, REQUEST_KINDS, filter_relevant_details
 from app.emails.single_item import build_job_email, build_request_email
 from app.emails.wording import format_job_total, format_total
@@ -27,6 +27,7 @@ from app.notifications.rendering import render_notification
 
 # Further notifications are only counted.
 MAX_LOADED_NOTIFICATIONS = 1000
+MAX_ENTRIES_BELOW_ITEM = 10
 
 
 @dataclass(frozen=True)
@@ -86,30 +87,44 @@ async def _build_single_request_email(
     if update.membership is None or notification.billing_request_id is None:
         return None
     context = await load_customer_context(session, settings, update.membership)
-    other_entries = _build_entries(settings, [item for item in updates if item is not update])
+    other_updates = [item for item in updates if item is not update]
     return build_request_email(
         context,
         await get_billing_request(session, context.customer, notification.billing_request_id),
         title=notification.title,
         is_reminder=notification.kind is NotificationKind.BILLING_REMINDER,
-        digest=build_digest(other_entries, unloaded_count) if other_entries else None,
+        digest=_build_digest_below_item(settings, other_updates, unloaded_count),
     )
 
 
 async def _build_single_job_email(
     session: AsyncSession, settings: Settings, updates: list[_Update]
 ) -> Email | None:
-    """Return None unless `updates` is one new job."""
-    update = updates[0]
+    """Return None unless all of `updates` concern one new job."""
+    update, *later_updates = updates
     notification = render_notification(update.details)
-    is_single_new_job = len(updates) == 1 and notification.kind is NotificationKind.JOB_CREATED
+    is_single_new_job = notification.kind is NotificationKind.JOB_CREATED and all(
+        later_update.job is update.job for later_update in later_updates
+    )
     if not is_single_new_job or update.membership is None or update.job is None:
         return None
     context = await load_customer_context(session, settings, update.membership)
     heading = EMAIL_TEXTS[context.language]["job"]["heading"]
     return build_job_email(
-        context, update.job, notification.title, heading.format(name=context.provider.display_name)
+        context,
+        update.job,
+        title=notification.title,
+        heading=heading.format(name=context.provider.display_name),
+        digest=_build_digest_below_item(settings, later_updates),
     )
+
+
+def _build_digest_below_item(
+    settings: Settings, updates: list[_Update], unloaded_count: int = 0
+) -> Digest | None:
+    if not updates:
+        return None
+    return build_digest(_build_entries(settings, updates), unloaded_count, MAX_ENTRIES_BELOW_ITEM)
 
 
 def _build_digest_email(settings: Settings, updates: list[_Update], unloaded_count: int) -> Email:
@@ -165,6 +180,7 @@ def _build_entry(settings: Settings, update: _Update) -> DigestEntry:
     return DigestEntry(
         project=DigestProject(details.project.id, details.project.name, provider_name),
         title=notification.title,
+        target_id=notification.job_id or notification.billing_request_id,
         url=url,
         needs_answer=is_unanswered and membership is not None and membership.can_approve,
         amount=amount,

@@ -27,8 +27,8 @@ async def filter_relevant_details(
     current_details = [
         details
         for details in details_list
-        if not _is_job_news_outdated(details, answered_job_ids)
-        and not _is_request_news_outdated(details)
+        if not _is_job_notification_outdated(details, answered_job_ids)
+        and not _is_request_notification_outdated(details)
     ]
     # A reminder replaces the request's own notification.
     latest_by_request_id = {
@@ -54,13 +54,15 @@ async def _list_answered_job_ids(
     return set(await session.exec(statement))
 
 
-def _is_job_news_outdated(details: NotificationDetails, answered_job_ids: set[UUID]) -> bool:
+def _is_job_notification_outdated(
+    details: NotificationDetails, answered_job_ids: set[UUID]
+) -> bool:
     job = details.job
     if job is None:
         return False
     match details.notification.kind:
         case NotificationKind.JOB_CREATED:
-            # It is still news to a customer after another customer has answered it.
+            # A customer is still told of a job that another customer has answered.
             return job.acceptance is not JobAcceptance.PENDING and job.id in answered_job_ids
         case NotificationKind.JOB_UPDATED:
             return job.acceptance is not JobAcceptance.PENDING
@@ -77,7 +79,7 @@ def _is_job_news_outdated(details: NotificationDetails, answered_job_ids: set[UU
             return False
 
 
-def _is_request_news_outdated(details: NotificationDetails) -> bool:
+def _is_request_notification_outdated(details: NotificationDetails) -> bool:
     if details.request_summary is None:
         return False
     state = details.request_summary.request.state

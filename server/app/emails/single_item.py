@@ -1,7 +1,6 @@
 """The emails that show one request or one job to a customer, with one button."""
 
 from app.billing.schemas import BillingRequestRead
-from app.core.formatting import build_total_rows
 from app.emails import wording
 from app.emails.customer_context import CustomerContext
 from app.emails.digest import MAX_LISTED_ENTRIES, Digest
@@ -22,14 +21,14 @@ def build_request_email(
     """`title` starts the subject. `digest` lists other updates below the request."""
     language = context.language
     is_pending = request.state is BillingRequestState.PENDING
-    total_rows = build_total_rows(request.requested_amount, request.vat_rate, language)
+    total = wording.describe_total(request.lines, request.vat_rate, language)
     # Gmail clips a message above 100 kB, which would hide the button.
     listed_lines = request.lines[:MAX_LISTED_ENTRIES]
     return render_email(
         "request",
         to=context.customer.email,
         language=language,
-        subject=f"{title} · {total_rows[-1].amount_text} · {context.project.name}",
+        subject=_join_subject(title, total.amount, context),
         heading=wording.format_request_heading(request, language) if is_pending else title,
         provider=context.provider,
         unsubscribe_url=build_unsubscribe_url(context.settings, context.customer.id),
@@ -37,22 +36,23 @@ def build_request_email(
         is_reminder=is_reminder,
         lines=[wording.describe_line(line, context) for line in listed_lines],
         omitted_line_count=len(request.lines) - len(listed_lines),
-        total_rows=total_rows,
+        total=total,
         needs_answer=is_pending and context.membership.can_approve,
         url=build_request_url(context.settings, request.id, context.membership),
         digest=digest,
     )
 
 
-def build_job_email(context: CustomerContext, job: JobRead, title: str, heading: str) -> Email:
-    """`title` starts the subject."""
+def build_job_email(
+    context: CustomerContext, job: JobRead, title: str, heading: str, digest: Digest | None = None
+) -> Email:
+    """`title` starts the subject. `digest` lists other updates below the job."""
     total_rows = wording.build_job_total_rows(job, context.language)
-    subject_start = f"{title} · {total_rows[-1].amount_text}" if total_rows else title
     return render_email(
         "job",
         to=context.customer.email,
         language=context.language,
-        subject=f"{subject_start} · {context.project.name}",
+        subject=_join_subject(title, total_rows[-1].amount_text if total_rows else None, context),
         heading=heading,
         provider=context.provider,
         unsubscribe_url=build_unsubscribe_url(context.settings, context.customer.id),
@@ -61,4 +61,9 @@ def build_job_email(context: CustomerContext, job: JobRead, title: str, heading:
         total_rows=total_rows,
         needs_answer=job.is_awaiting_answer and job.can_approve,
         url=build_job_url(context.settings, job.id, context.membership),
+        digest=digest,
     )
+
+
+def _join_subject(title: str, amount: str | None, context: CustomerContext) -> str:
+    return " · ".join(part for part in (title, amount, context.project.name) if part)

@@ -61,6 +61,7 @@ async def _load_request_entries(
         DigestEntry(
             project=_get_digest_project(context),
             title=wording.format_request_title(request, context.language),
+            target_id=request.id,
             url=build_request_url(context.settings, request.id, context.membership),
             needs_answer=True,
             amount=wording.format_total(
@@ -79,6 +80,7 @@ async def _load_job_entries(
         DigestEntry(
             project=_get_digest_project(context),
             title=job.title,
+            target_id=job.id,
             url=build_job_url(context.settings, job.id, context.membership),
             needs_answer=True,
             amount=wording.format_job_total(job, context.language),

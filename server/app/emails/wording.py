@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 
+from app.billing.amounts import sum_amounts
 from app.billing.schemas import BillingRequestLineRead, BillingRequestRead
 from app.core.formatting import (
     TotalRow,
@@ -17,7 +18,9 @@ from app.emails.customer_context import CustomerContext
 from app.jobs.schemas import JobRead
 from app.mail.rendering import EMAIL_TEXTS
 from app.mail.templating import get_plural_form
+from app.models.notification import NotificationKind
 from app.models.price_item import PriceItem
+from app.notifications.titles import TITLE_CATALOGS
 
 
 @dataclass(frozen=True)
@@ -34,6 +37,28 @@ class JobText:
     status: str
     amount: str
     price_rows: list[PriceRow]
+
+
+@dataclass(frozen=True)
+class TotalText:
+    rows: list[TotalRow]
+    # The total alone, for a subject or a button.
+    amount: str | None
+    # How many lines the total leaves out.
+    note: str | None
+
+
+def describe_total(
+    lines: list[BillingRequestLineRead], vat_rate: Decimal | None, language: Language
+) -> TotalText:
+    net_amount = sum_amounts(line.amount for line in lines)
+    missing_count = sum(line.amount is None for line in lines)
+    note = get_plural_form(EMAIL_TEXTS[language]["request"], "missing_amounts", missing_count)
+    return TotalText(
+        rows=build_total_rows(net_amount, vat_rate, language),
+        amount=format_total(net_amount, vat_rate, language),
+        note=note.format(count=missing_count) if missing_count else None,
+    )
 
 
 def describe_job(job: JobRead, context: CustomerContext) -> JobText:
@@ -88,14 +113,17 @@ def format_job_total(job: JobRead, language: Language) -> str:
     return total_rows[-1].amount_text
 
 
-def format_total(net_amount: Decimal, vat_rate: Decimal | None, language: Language) -> str:
+def format_total(net_amount: Decimal, vat_rate: Decimal | None, language: Language) -> str | None:
+    """Return None for a sum of 0, which would make jobs without an amount look free."""
+    if net_amount == 0:
+        return None
     return build_total_rows(net_amount, vat_rate, language)[-1].amount_text
 
 
 def format_request_title(request: BillingRequestRead, language: Language) -> str:
-    job_count = request.requested_job_count
-    template = get_plural_form(EMAIL_TEXTS[language]["request"], "subject", job_count)
-    return template.format(count=job_count)
+    catalog = TITLE_CATALOGS[language]
+    template = catalog.templates[NotificationKind.BILLING_REQUESTED]
+    return template.format(jobs=catalog.format_job_count(request.requested_job_count))
 
 
 def format_request_heading(request: BillingRequestRead, language: Language) -> str:

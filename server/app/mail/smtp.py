@@ -20,8 +20,10 @@ SMTP_TIMEOUT_SECONDS = 10.0
 DATA_TIMEOUT_SECONDS = 600
 QUIT_TIMEOUT_SECONDS = 1
 MIN_PERMANENT_REPLY_CODE = 500
-# Some servers ask for a login or STARTTLS only in their reply to RCPT.
+SERVICE_CLOSING_REPLY_CODE = 421
+# Many servers report a missing login, a refused sender or a policy only in their reply to RCPT.
 AUTHENTICATION_REQUIRED_REPLY_CODE = 530
+SENDER_AND_POLICY_STATUS_CODES = ("5.1.7", "5.1.8", "5.7.")
 
 SMTP_ERRORS = (SMTPException, OSError)
 
@@ -80,6 +82,8 @@ async def _transfer_message(client: SMTP, recipient: str, content: bytes) -> Non
     except SMTP_ERRORS as error:
         if _is_permanent_recipient_refusal(error):
             raise RecipientRefusedError(_describe_error(error)) from error
+        if isinstance(error, SMTPResponseException) and error.code == SERVICE_CLOSING_REPLY_CODE:
+            raise MailServerUnavailableError(_describe_error(error)) from error
         raise MailDeliveryError(_describe_error(error)) from error
 
 
@@ -88,6 +92,7 @@ def _is_permanent_recipient_refusal(error: Exception) -> bool:
         isinstance(error, SMTPRecipientRefused)
         and error.code >= MIN_PERMANENT_REPLY_CODE
         and error.code != AUTHENTICATION_REQUIRED_REPLY_CODE
+        and not error.message.startswith(SENDER_AND_POLICY_STATUS_CODES)
     )
 
 

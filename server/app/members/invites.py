@@ -80,8 +80,8 @@ async def resend_invite(
     return await _send_invite(session, settings, mailer, user, membership)
 
 
-async def activate_invites(session: AsyncSession, user: User) -> list[UUID]:
-    """Activate every open invite to the verified address of `user`, and return the project ids."""
+async def activate_invites(session: AsyncSession, user: User) -> list[Membership]:
+    """Activate every open invite to the verified address of `user`, and return the memberships."""
     result = await session.exec(
         update(Membership)
         .where(
@@ -93,12 +93,12 @@ async def activate_invites(session: AsyncSession, user: User) -> list[UUID]:
             invite_failed=False,
             invite_failure=None,
         )
-        .returning(col(Membership.project_id))
+        .returning(Membership)
     )
-    project_ids = list(result.scalars())
-    for project_id in project_ids:
-        await publish_change(session, project_id)
-    return project_ids
+    memberships = list(result.scalars())
+    for membership in memberships:
+        await publish_change(session, membership.project_id)
+    return memberships
 
 
 async def queue_reminder_invites(

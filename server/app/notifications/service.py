@@ -1,5 +1,7 @@
 """The Activity list and its read state."""
 
+from uuid import UUID
+
 from sqlalchemy import ColumnElement, func, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -7,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.core.clock import get_current_time
 from app.core.pagination import PageQuery
 from app.events.publishing import publish_read
-from app.models.notification import Notification
+from app.models.notification import Notification, NotificationKind
 from app.models.project import Project
 from app.models.user import User
 from app.notifications.details import list_details
@@ -40,13 +42,28 @@ async def mark_notifications_read(
     session: AsyncSession, user: User, notification_filter: NotificationFilter
 ) -> None:
     """Mark the user's matching notifications as read. Other users' ids match nothing."""
-    conditions = [
-        col(Notification.recipient_id) == user.id,
-        _build_filter_condition(notification_filter),
-    ]
+    conditions = [_build_filter_condition(notification_filter)]
     if notification_filter.created_before is not None:
         conditions.append(col(Notification.created_at) <= notification_filter.created_before)
-    statement = build_unread_update(*conditions).values(
+    await _mark_matching_read(session, user, *conditions)
+
+
+async def mark_page_notifications_read(
+    session: AsyncSession, user: User, job_ids: list[UUID], billing_request_id: UUID | None = None
+) -> None:
+    """Mark what a portal page has shown as read, which excludes comments."""
+    is_shown = col(Notification.job_id).in_(job_ids) & (
+        col(Notification.kind) != NotificationKind.COMMENT_ADDED
+    )
+    if billing_request_id is not None:
+        is_shown |= col(Notification.billing_request_id) == billing_request_id
+    await _mark_matching_read(session, user, is_shown)
+
+
+async def _mark_matching_read(
+    session: AsyncSession, user: User, *conditions: ColumnElement[bool]
+) -> None:
+    statement = build_unread_update(col(Notification.recipient_id) == user.id, *conditions).values(
         read_at=get_current_time(), is_email_pending=False
     )
     if (await session.exec(statement)).rowcount > 0:

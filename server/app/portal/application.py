@@ -15,8 +15,8 @@ from app.links.tokens import InvalidLinkError
 from app.links.urls import PORTAL_PATH
 from app.portal import account_pages, association, invite_pages, job_pages, request_pages
 from app.portal.new_link import render_new_link_form
+from app.portal.page_request import get_page_request
 from app.portal.rendering import render_message
-from app.portal.visit import get_visit
 
 MAX_FORM_BODY_BYTES = 256 * 1024
 PAGE_ROUTERS = (request_pages.router, job_pages.router, invite_pages.router, account_pages.router)
@@ -48,7 +48,7 @@ def mount_portal(api: FastAPI) -> None:
 def _register_error_pages(portal: FastAPI) -> None:
     @portal.exception_handler(InvalidLinkError)
     async def handle_invalid_link(request: Request, _error: InvalidLinkError) -> Response:
-        return render_new_link_form(await get_visit(request), status_code=403)
+        return render_new_link_form(await get_page_request(request), status_code=403)
 
     @portal.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> Response:
@@ -76,8 +76,8 @@ def _register_error_pages(portal: FastAPI) -> None:
 
 
 async def _render_error_page(request: Request, status_code: int) -> Response:
-    visit = await get_visit(request)
+    page_request = await get_page_request(request)
     if status_code in (403, 404):
-        return render_message(visit, "not_found", icon="search", status_code=status_code)
+        return render_message(page_request, "not_found", icon="search", status_code=status_code)
     section = "unavailable" if status_code >= 500 else "invalid_form"
-    return render_message(visit, section, icon="warning", status_code=status_code)
+    return render_message(page_request, section, icon="warning", status_code=status_code)

@@ -1,5 +1,6 @@
 """The pages' forms. Typed fields are checked later, so that a page can show them with an error."""
 
+from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -23,14 +24,13 @@ class NewLinkForm(ApiModel):
 class InviteForm(NewLinkForm):
     action: Literal["join", "send_link"]
     display_name: str = ""
-    # Set on the page of a valid link, which has no `email` field.
-    to_own_address: bool = False
 
 
 class JobForm(NewLinkForm):
     action: Literal["accept", "reject", "send_link"]
     # Versions start at 1, so a form without one is stale.
     version: int = 0
+    vat_rate: Decimal | None = None
     reason: TextAreaValue = ""
 
 

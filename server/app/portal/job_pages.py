@@ -8,22 +8,23 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import SessionDep
-from app.core.errors import ApiError
+from app.core.errors import ApiError, ErrorCode
 from app.emails.customer_context import CustomerContext
 from app.emails.wording import build_job_total_rows, describe_job
 from app.jobs.history import list_job_events
 from app.jobs.queries import get_job
 from app.jobs.schemas import JobAnswer
 from app.jobs.service import accept_job, reject_job
-from app.links.urls import build_job_path
-from app.models.job import AnswerChannel, Job
+from app.links.urls import build_job_path, build_request_path
+from app.models.job import AnswerChannel, Job, JobAcceptance
+from app.notifications.service import mark_page_notifications_read
 from app.portal.attachments import create_attachment_response
 from app.portal.forms import JobForm, is_valid_reason
 from app.portal.job_changes import ANSWER_KINDS, load_changes_by_job_id
 from app.portal.new_link import send_new_link
+from app.portal.page_request import PageRequest, PageRequestDep, authenticate_customer
 from app.portal.problems import STATUS_BY_PROBLEM, Problem, convert_to_problem
 from app.portal.rendering import redirect_to_same_page, render_customer_page
-from app.portal.visit import Visit, VisitDep, authenticate_customer
 from app.storage.dependencies import FileStorageDep
 from app.storage.keys import FileVariant
 
@@ -31,36 +32,39 @@ router = APIRouter()
 
 
 @router.get("/jobs/{job_id}")
-async def show_job(session: SessionDep, visit: VisitDep, job_id: UUID) -> Response:
-    context = await authenticate_customer(session, visit, build_job_path(job_id))
-    return await _render_job(session, visit, context, job_id)
+async def show_job(session: SessionDep, page_request: PageRequestDep, job_id: UUID) -> Response:
+    context = await authenticate_customer(session, page_request, build_job_path(job_id))
+    return await _render_job(session, page_request, context, job_id)
 
 
 @router.post("/jobs/{job_id}")
 async def submit_job_form(
-    session: SessionDep, visit: VisitDep, job_id: UUID, form: Annotated[JobForm, Form()]
+    session: SessionDep,
+    page_request: PageRequestDep,
+    job_id: UUID,
+    form: Annotated[JobForm, Form()],
 ) -> Response:
     if form.action == "send_link":
         project_id = select(Job.project_id).where(Job.id == job_id)
-        return await send_new_link(session, visit, form.email, project_id, job_id=job_id)
+        return await send_new_link(session, page_request, form.email, project_id, job_id=job_id)
 
-    context = await authenticate_customer(session, visit, build_job_path(job_id))
+    context = await authenticate_customer(session, page_request, build_job_path(job_id))
     problem = await _record_answer(session, context, job_id, form)
     if problem is not None:
-        return await _render_job(session, visit, context, job_id, form.reason, problem)
-    return redirect_to_same_page(visit)
+        return await _render_job(session, page_request, context, job_id, form.reason, problem)
+    return redirect_to_same_page(page_request)
 
 
 @router.get("/attachments/jobs/{job_id}/{attachment_id}/{variant}")
 async def download_job_attachment(
     session: SessionDep,
     storage: FileStorageDep,
-    visit: VisitDep,
+    page_request: PageRequestDep,
     job_id: UUID,
     attachment_id: UUID,
     variant: FileVariant,
 ) -> Response:
-    context = await authenticate_customer(session, visit, build_job_path(job_id))
+    context = await authenticate_customer(session, page_request, build_job_path(job_id))
     return await create_attachment_response(
         session, storage, context.customer, [job_id], attachment_id, variant
     )
@@ -75,15 +79,21 @@ async def _record_answer(
     body = JobAnswer(version=form.version, reason=form.reason)
     try:
         async with session.begin_nested():
-            await answer_job(session, context.customer, job_id, body, AnswerChannel.EMAIL_LINK)
+            job = await answer_job(
+                session, context.customer, job_id, body, AnswerChannel.EMAIL_LINK
+            )
+            # The project's rate is not part of the job's version, but it is part of the total.
+            if job.vat_rate != form.vat_rate:
+                raise ApiError(ErrorCode.VERSION_CONFLICT, f"vatRate={form.vat_rate} is stale")
     except ApiError as error:
         return convert_to_problem(error)
+    await mark_page_notifications_read(session, context.customer, [job_id])
     return None
 
 
 async def _render_job(
     session: AsyncSession,
-    visit: Visit,
+    page_request: PageRequest,
     context: CustomerContext,
     job_id: UUID,
     reason: str = "",
@@ -92,9 +102,11 @@ async def _render_job(
     job = await get_job(session, context.customer, job_id)
     events = await list_job_events(session, context.customer, job_id)
     answers = [event for event in events if event.kind in ANSWER_KINDS]
+    if answers and job.acceptance is not JobAcceptance.PENDING:
+        job = job.model_copy(update={"vat_rate": answers[-1].vat_rate})
     changes_by_job_id = await load_changes_by_job_id(session, [job_id], context.language)
     return render_customer_page(
-        visit,
+        page_request,
         context,
         "job",
         STATUS_BY_PROBLEM[problem],
@@ -103,6 +115,7 @@ async def _render_job(
         total_rows=build_job_total_rows(job, context.language),
         answer=answers[-1] if answers else None,
         changes=changes_by_job_id.get(job_id),
+        request_path=job.billing_request_id and build_request_path(job.billing_request_id),
         reason=reason,
         problem=problem,
     )

@@ -10,34 +10,35 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from app.billing.amounts import sum_amounts
 from app.billing.schemas import BillingRequestLineRead, BillingRequestRead
-from app.core.formatting import TotalRow, build_total_rows, format_amount
+from app.core.formatting import format_amount
 from app.emails.customer_context import CustomerContext
-from app.emails.wording import JobText, describe_line, format_request_heading
+from app.emails.wording import (
+    JobText,
+    TotalText,
+    describe_line,
+    describe_total,
+    format_request_heading,
+)
 from app.mail.templating import get_plural_form
 from app.models.billing_request import BillingRequestLine, BillingRequestState
 from app.models.job import Job, JobAcceptance
 from app.portal.attachments import load_attachments_by_job_id
 from app.portal.forms import RequestForm
 from app.portal.job_changes import load_changes_by_job_id
+from app.portal.page_request import PageRequest
 from app.portal.problems import STATUS_BY_PROBLEM, Problem
 from app.portal.rendering import PORTAL_TEXTS, render_customer_page
-from app.portal.visit import Visit
-
-
-@dataclass(frozen=True)
-class Flag:
-    is_rejection: bool
-    label: str
 
 
 @dataclass(frozen=True)
 class LineView:
     job_id: UUID
     text: JobText
-    is_accepted: bool
-    flag: Flag | None
+    # Who last answered the job, and how.
+    answer: str | None
+    is_flagged: bool
+    is_rejected: bool
     is_checked: bool
     invoice_number: str | None
 
@@ -54,7 +55,7 @@ def select_covered_job_ids(context: CustomerContext, request_id: UUID) -> Select
 
 async def render_request(
     session: AsyncSession,
-    visit: Visit,
+    page_request: PageRequest,
     context: CustomerContext,
     request: BillingRequestRead,
     form: RequestForm | None = None,
@@ -68,7 +69,7 @@ async def render_request(
     # A job equals its line only while the request is pending.
     flagged_job_ids = [line.job_id for line in request.lines if is_pending and line.is_flagged]
     return render_customer_page(
-        visit,
+        page_request,
         context,
         "request" if is_pending else "request_outcome",
         STATUS_BY_PROBLEM[problem],
@@ -77,14 +78,14 @@ async def render_request(
         lines=_build_line_views(context, request, checked_job_ids),
         attachments_by_job_id=await load_attachments_by_job_id(session, covered_job_ids),
         changes_by_job_id=await load_changes_by_job_id(session, flagged_job_ids, context.language),
-        total_rows=_build_total_rows(context, request, counted_job_ids),
+        total=_describe_total(context, request, counted_job_ids),
         reason="" if form is None else form.reason,
         problem=problem,
     )
 
 
 def render_confirmation(
-    visit: Visit,
+    page_request: PageRequest,
     context: CustomerContext,
     request: BillingRequestRead,
     form: RequestForm,
@@ -93,14 +94,14 @@ def render_confirmation(
     counted_job_ids = form.job_ids if form.is_approval else request.requested_job_ids
     lines = _build_line_views(context, request, form.job_ids)
     return render_customer_page(
-        visit,
+        page_request,
         context,
         "confirmation",
         STATUS_BY_PROBLEM[problem],
         heading=_format_confirmation_heading(context, lines, form.is_approval),
         is_approval=form.is_approval,
         lines=lines,
-        total_rows=_build_total_rows(context, request, counted_job_ids),
+        total=_describe_total(context, request, counted_job_ids),
         job_versions=json.dumps({str(line.job_id): line.job_version for line in request.lines}),
         reason=form.reason,
         problem=problem,
@@ -119,12 +120,12 @@ def _format_confirmation_heading(
     return template.format(count=checked_count, requested_count=len(lines))
 
 
-def _build_total_rows(
+def _describe_total(
     context: CustomerContext, request: BillingRequestRead, job_ids: Sequence[UUID]
-) -> list[TotalRow]:
+) -> TotalText:
     counted_ids = set(job_ids)
-    net_amount = sum_amounts(line.amount for line in request.lines if line.job_id in counted_ids)
-    return build_total_rows(net_amount, request.vat_rate, context.language)
+    lines = [line for line in request.lines if line.job_id in counted_ids]
+    return describe_total(lines, request.vat_rate, context.language)
 
 
 def _build_line_views(
@@ -135,8 +136,9 @@ def _build_line_views(
         LineView(
             job_id=line.job_id,
             text=describe_line(line, context),
-            is_accepted=line.acceptance is JobAcceptance.ACCEPTED,
-            flag=_describe_flag(context, line) if line.is_flagged else None,
+            answer=_describe_last_answer(context, line),
+            is_flagged=line.is_flagged,
+            is_rejected=line.last_answer is JobAcceptance.REJECTED,
             is_checked=line.job_id in checked_ids,
             invoice_number=line.invoice_number,
         )
@@ -144,13 +146,22 @@ def _build_line_views(
     ]
 
 
-def _describe_flag(context: CustomerContext, line: BillingRequestLineRead) -> Flag:
+def _describe_last_answer(context: CustomerContext, line: BillingRequestLineRead) -> str | None:
+    if line.last_answer is None:
+        return None
+    texts = PORTAL_TEXTS[context.language]
     author = line.last_answered_by
     is_own_answer = author is not None and author.id == context.customer.id
-    text = PORTAL_TEXTS[context.language]["own_flags" if is_own_answer else "flags"]
-    if line.last_answer == JobAcceptance.REJECTED:
-        return Flag(is_rejection=True, label=text["rejected"])
-    if line.accepted_amount in (None, line.amount):
-        return Flag(is_rejection=False, label=text["changed"])
-    accepted_amount = format_amount(line.accepted_amount, context.language)
-    return Flag(is_rejection=False, label=text["changed_amount"].format(amount=accepted_amount))
+    template = texts["own_answers" if is_own_answer else "other_answers"][_get_answer_key(line)]
+    return template.format(
+        name=texts["layout"]["deleted_user"] if author is None else author.display_name,
+        amount=format_amount(line.accepted_amount, context.language),
+    )
+
+
+def _get_answer_key(line: BillingRequestLineRead) -> str:
+    if line.last_answer is JobAcceptance.REJECTED:
+        return "rejected"
+    if not line.is_flagged:
+        return "accepted"
+    return "changed" if line.accepted_amount in (None, line.amount) else "changed_amount"

@@ -74,9 +74,7 @@ PROJECT_CALLS = [
         f"{REQUEST_ATTACHMENTS_PATH}/{CUSTOMER_ATTACHMENT_ID}/content",
     ),
     PortalCall("show_invite", INVITE_PATH),
-    PortalCall(
-        "submit_invite_form", INVITE_PATH, form={"action": "send_link", "toOwnAddress": "true"}
-    ),
+    PortalCall("submit_invite_form", INVITE_PATH, form={"action": "join"}),
 ]
 CALLS = [
     *PROJECT_CALLS,

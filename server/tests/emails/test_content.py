@@ -271,3 +271,13 @@ async def test_email_of_one_comment_has_its_text_and_link(
 
     assert_in_both_parts(email, "Marco Bianchi commented on Replace the fuse box", MARKUP)
     assert f"/portal/jobs/{job.id}?token=" in email.text
+
+
+async def test_new_job_that_was_then_planned_keeps_its_own_email(
+    email_task: EmailTask, events: ProjectEvents
+) -> None:
+    await events.plan_job()
+
+    [email] = await email_task.collect_emails()
+
+    assert email.subject == "New job: Hallway dimmer · Office rewiring"

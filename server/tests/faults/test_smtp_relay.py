@@ -143,6 +143,7 @@ async def test_refusal_is_logged_without_address(
     ("rcpt_reply", "data_reply"),
     [
         ("450 4.2.0 Greylisted", OK_REPLY),
+        ("553 5.7.1 Sender address rejected", OK_REPLY),
         ("530 5.7.0 Authentication required", OK_REPLY),
         (OK_REPLY, "451 4.3.0 Try later"),
         (OK_REPLY, "550 5.4.5 Daily quota exceeded"),
@@ -190,3 +191,15 @@ async def test_data_acknowledged_after_command_timeout_is_sent_once(
     await email_task.run_with_mailer(mailer, RETRY_TIME_SECONDS)
 
     assert len(relay.emails) == 1
+
+
+@pytest.mark.usefixtures("second_customer_client")
+async def test_run_ends_when_relay_closes_its_service(
+    email_task: EmailTask, events: ProjectEvents, relay: SecureRelay, relay_mailer: SmtpMailer
+) -> None:
+    relay.rcpt_reply = "421 4.3.2 Shutting down"
+    await events.create_job()
+
+    await email_task.run_with_mailer(relay_mailer)
+
+    assert relay.login_count == 1

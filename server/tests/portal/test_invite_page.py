@@ -15,12 +15,15 @@ from app.models.user import User
 from tests.auth.sign_in import EMAIL, sign_in
 from tests.billing.calls import (
     Json,
+    post_cancellation,
     post_request,
 )
+from tests.jobs.factories import create_done_job
 from tests.members.factories import post_invite
 from tests.notifications.fixtures import EmailTask
 from tests.portal.browser import Page, extract_html_urls, extract_text_urls, open_page
 from tests.support.database import count_rows, dump_all_rows, is_blocking_another_transaction
+from tests.support.factories import create_invite, create_project
 from tests.support.polling import wait_until
 
 
@@ -158,3 +161,44 @@ async def test_join_during_removal_creates_no_account(
 
     assert (await join_task).status_code == 403
     assert await count_rows(session, User, User.email == EMAIL) == 0
+
+
+async def test_join_emails_pending_request_of_another_invite(
+    session: AsyncSession,
+    invite_page: Page,
+    email_task: EmailTask,
+    provider: User,
+    provider_client: AsyncClient,
+) -> None:
+    bakery = await create_project(session, provider, name="Bakery")
+    await create_invite(session, bakery, EMAIL)
+    await post_request(provider_client, bakery, [await create_done_job(session, bakery)])
+
+    await invite_page.submit_form("join", displayName="Mario Rossi")
+
+    [email] = await email_task.collect_emails(to=EMAIL)
+    assert email.subject == "Invoicing request: 1 job · €100.00 · Bakery"
+
+
+async def test_request_closed_after_joining_is_not_emailed_as_waiting(
+    invite_page: Page,
+    email_task: EmailTask,
+    provider_client: AsyncClient,
+    project: Project,
+    done_jobs: list[Job],
+) -> None:
+    request = (await post_request(provider_client, project, done_jobs)).json()
+    await invite_page.submit_form("join", displayName="Mario Rossi")
+
+    await post_cancellation(provider_client, request)
+
+    [email] = await email_task.collect_emails(to=EMAIL)
+    assert email.subject == "Invoicing request cancelled"
+
+
+async def test_emailing_what_waits_is_rate_limited(invite_page: Page) -> None:
+    await invite_page.submit_form("join", displayName="Mario Rossi")
+
+    pages = [await invite_page.submit_form("send_link") for _ in range(6)]
+
+    assert [page.status_code for page in pages] == [200] * 5 + [429]

@@ -1,5 +1,6 @@
 import asyncio
 import re
+from uuid import uuid4
 
 import pytest
 from httpx import AsyncClient
@@ -13,6 +14,8 @@ from tests.billing.calls import (
 )
 from tests.notifications.events import (
     PRICE_ITEMS,
+    list_notifications,
+    post_json,
 )
 from tests.portal.browser import Page
 from tests.support.database import count_rows
@@ -144,3 +147,36 @@ async def test_changes_list_only_price_items_that_differ(
 
     page = await job_page.reload_page()
     assert "Price items Before Discount 1 × \N{MINUS SIGN}€22.50 Now –" in page.text
+
+
+async def test_page_opened_before_vat_change_cannot_accept(
+    job_page: Page, job: Job, provider_client: AsyncClient
+) -> None:
+    await provider_client.patch(f"/projects/{job.project_id}", json={"vatRate": "22"})
+
+    page = await job_page.submit_form("accept")
+
+    assert (page.status_code, page.actions) == (409, ["accept", "reject"])
+
+
+async def test_answered_job_keeps_vat_rate_of_its_answer(
+    job_page: Page, job: Job, provider_client: AsyncClient
+) -> None:
+    await provider_client.patch(f"/projects/{job.project_id}", json={"vatRate": "22"})
+    await (await job_page.reload_page()).submit_form("accept")
+
+    await provider_client.patch(f"/projects/{job.project_id}", json={"vatRate": "4"})
+
+    assert "Total €122.00" in (await job_page.reload_page()).text
+
+
+async def test_answer_marks_notifications_read_except_comments(
+    job_page: Page, job: Job, provider_client: AsyncClient, customer_client: AsyncClient
+) -> None:
+    await upload_attachment(provider_client, job)
+    await post_json(provider_client, f"/jobs/{job.id}/comments", id=str(uuid4()), body="Monday?")
+
+    await job_page.submit_form("accept")
+
+    items = await list_notifications(customer_client)
+    assert [item["kind"] for item in items if item["readAt"] is None] == ["comment_added"]

@@ -167,7 +167,7 @@ async def test_job_rejected_during_confirmation_is_shown_before_approval(
     page = await confirmation.submit_form("confirm")
 
     assert (page.status_code, page.actions) == (409, ["approve", "reject"])
-    assert "This job was rejected" in page.text
+    assert "Paolo Rossi rejected this job" in page.text
 
 
 async def test_confirmation_after_cancellation_shows_outcome(
@@ -239,3 +239,30 @@ async def test_request_of_500_jobs_can_be_approved(
     outcome = await confirmation.submit_form("confirm")
 
     assert "Approved in full" in outcome.text
+
+
+async def test_confirmation_does_not_present_missing_amount_as_zero(
+    session: AsyncSession,
+    anonymous_client: AsyncClient,
+    settings: Settings,
+    billing_factory: BillingFactory,
+    membership: Membership,
+) -> None:
+    job = await create_done_job(session, billing_factory.project, amount=None)
+    request = await billing_factory.create_request([job])
+    page = await open_page(anonymous_client, build_request_url(settings, request["id"], membership))
+
+    confirmation = await page.submit_form("approve")
+
+    assert "Plus 1 job without an amount" in confirmation.text
+    assert "Approve €" not in confirmation.text
+
+
+async def test_outcome_marks_approved_job_that_invoice_left_out(
+    request_page: Page, billing_factory: BillingFactory, done_jobs: list[Job]
+) -> None:
+    await (await request_page.submit_form("approve")).submit_form("confirm")
+
+    await billing_factory.create_invoice(done_jobs[:2])
+
+    assert "Video intercom €540.00 Left out" in (await request_page.reload_page()).text

@@ -25,4 +25,7 @@
 {% endif %}
 {{ parts.button(text.job.answer if needs_answer else text.job.view, url) }}
 {{ parts.note(text.layout.personal_link) }}
+{% if digest %}
+{{ parts.digest_sections(digest, text, has_updates_title=true) }}
+{% endif %}
 {% endblock %}

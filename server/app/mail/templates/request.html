@@ -13,7 +13,10 @@
 {% endfor %}
 {% endcall %}
 {{ parts.more(omitted_line_count, text) }}
-{{ parts.totals(total_rows) }}
+{{ parts.totals(total.rows) }}
+{% if total.note %}
+{{ parts.caption(total.note, "right") }}
+{% endif %}
 {{ parts.button(text.request.answer if needs_answer else text.request.view, url) }}
 {{ parts.note(text.layout.personal_link) }}
 {% if digest %}

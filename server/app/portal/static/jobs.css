@@ -86,6 +86,11 @@
   object-fit: cover;
 }
 
+.icon-box.placeholder {
+  width: 44px;
+  height: 44px;
+}
+
 .gallery {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(30%, 1fr));
@@ -157,12 +162,17 @@
   letter-spacing: -0.3px;
 }
 
+.total-note {
+  margin-top: -10px;
+  text-align: right;
+}
+
 /* Without a script the total cannot follow the checkboxes, so a hint replaces it. */
 .reduced-hint {
   display: none;
 }
 
-.checklist:has([type="checkbox"]:not(:checked)) .totals {
+.checklist:has([type="checkbox"]:not(:checked)) :is(.totals, .total-note) {
   display: none;
 }
 

@@ -23,10 +23,13 @@
     <div><dt>{{ line.text.title }}</dt><dd>{{ line.text.amount }}</dd></div>
     {% endfor %}
   </dl>
-  {% for line in checked_lines if is_approval and line.flag %}
-  {{ parts.notice("error" if line.flag.is_rejection else "warning", "warning", line.text.title ~ " · " ~ line.flag.label) }}
+  {% for line in checked_lines if is_approval and line.is_flagged %}
+  {{ parts.notice("error" if line.is_rejected else "warning", "warning", line.text.title ~ " · " ~ line.answer) }}
+  {% if loop.last %}
+  <p class="caption">{{ text.confirmation.accepts_flagged }}</p>
+  {% endif %}
   {% endfor %}
-  {{ parts.totals(total_rows, has_divider=true) }}
+  {{ parts.totals(total.rows, total.note, has_divider=true) }}
   {{ parts.reason_field() }}
   {% for line in checked_lines %}
   <input type="hidden" name="jobIds" value="{{ line.job_id }}">
@@ -34,7 +37,7 @@
   <input type="hidden" name="jobVersions" value="{{ job_versions }}">
   <input type="hidden" name="answer" value="{{ 'approve' if is_approval else 'reject' }}">
   {% if is_approval %}
-  <button class="button" name="action" value="confirm">{{ text.confirmation.approve.format(amount=total_rows[-1].amount_text) }}</button>
+  <button class="button" name="action" value="confirm">{{ text.confirmation.approve.format(amount=total.amount) if total.amount else text.confirmation.approve_without_amount }}</button>
   {% else %}
   <button class="button destructive" name="action" value="confirm">{{ text.confirmation.reject }}</button>
   {% endif %}

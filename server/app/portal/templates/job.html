@@ -43,6 +43,9 @@
 <form method="post" class="card stack">
   {{ parts.reason_field() }}
   <input type="hidden" name="version" value="{{ job.version }}">
+  {% if job.vat_rate is not none %}
+  <input type="hidden" name="vatRate" value="{{ job.vat_rate }}">
+  {% endif %}
   <div class="actions">
     <button class="button" name="action" value="accept">{{ text.job.accept }}</button>
     <button class="button error" name="action" value="reject">{{ text.layout.reject }}</button>
@@ -51,7 +54,13 @@
 {% elif job.is_awaiting_answer %}
 {{ parts.notice("info", "info", text.layout.read_only) }}
 {% elif job.billing_status == "requested" %}
-{{ parts.notice("info", "info", text.job.in_request) }}
+<div class="card stack">
+  <p>{{ text.job.in_request }}</p>
+  <a class="button neutral" href="{{ request_path }}">{{ email_text.request.view }}</a>
+</div>
+{% endif %}
+{% if job.comment_count %}
+{{ parts.app_card(text.job.comments.format(count=job.comment_count), text.job.comments_message, app_url) }}
 {% endif %}
 {% endblock %}
 {% block footer_note %}{{ text.layout.answering_as.format(name=customer.display_name) if is_answerable else super() }}{% endblock %}

@@ -13,7 +13,8 @@
   {% for entry in entries %}
   <li class="link-row">
     <div>
-      <a href="{{ entry.url }}">{{ entry.title }}</a>
+      {# This page answers a POST, so the browser could not come back to it. #}
+      <a href="{{ entry.url }}" target="_blank" rel="noreferrer">{{ entry.title }}</a>
       <p class="caption">{{ entry.amount }}</p>
     </div>
     {{ icon("chevron") }}

@@ -6,7 +6,7 @@
 <form method="post" class="card stack">
   {{ parts.state_header("warning" if has_token else "primary", "clock" if has_token else "mail", heading, text.new_link.message) }}
   {# type="email" would refuse a pasted "Name <address>", which the server accepts. #}
-  {% call(attributes) parts.field("email", text.new_link.email_label, error_key and text.new_link[error_key]) %}
+  {% call(attributes) parts.field("email", text.new_link.email_label, is_invalid and text.new_link.invalid_email) %}
   <input{{ attributes }} value="{{ email_input }}" inputmode="email" autocomplete="email" autocapitalize="none" spellcheck="false" required>
   {% endcall %}
   <button class="button" name="action" value="send_link">{{ text.new_link.action }}</button>

@@ -30,13 +30,16 @@
 </section>
 {% endmacro %}
 
-{% macro totals(rows, has_divider=false) %}
+{% macro totals(rows, note=none, has_divider=false) %}
 {% if rows %}
 <dl class="amounts totals{{ ' divided' if has_divider }}">
   {% for row in rows %}
   <div><dt>{{ row.label }}</dt><dd>{{ row.amount_text }}</dd></div>
   {% endfor %}
 </dl>
+{% endif %}
+{% if note %}
+<p class="caption total-note">{{ note }}</p>
 {% endif %}
 {% endmacro %}
 
@@ -83,10 +86,14 @@
 
 {# A request's line, which expands to its job. The caller supplies the tag or caption. #}
 {% macro line_details(line) %}
-{% set attachments = attachments_by_job_id[line.job_id] %}
+{% set attachments = attachments_by_job_id.get(line.job_id) %}
 <details>
   <summary>
-    {% if attachments %}{{ thumbnail(attachments[0]) }}{% endif %}
+    {% if attachments %}
+    {{ thumbnail(attachments[0]) }}
+    {% elif attachments_by_job_id %}
+    <span class="icon-box neutral placeholder">{{ icon("document") }}</span>
+    {% endif %}
     <span class="line-text">
       <span class="line-title"><strong>{{ line.text.title }}</strong> <b>{{ line.text.amount }}</b></span>
       <span class="line-status">{{ caller() }}<span class="expander">{{ icon("chevron") }}</span></span>

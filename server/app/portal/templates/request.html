@@ -19,17 +19,17 @@
       </label>
       {% endif %}
       {% call parts.line_details(line) %}
-      {% if line.flag %}
-      <span class="tag {{ 'error' if line.flag.is_rejection else 'warning' }}">{{ icon("cross" if line.flag.is_rejection else "edit") }}{{ line.flag.label }}</span>
+      {% if line.is_flagged %}
+      <span class="tag {{ 'error' if line.is_rejected else 'warning' }}">{{ icon("cross" if line.is_rejected else "edit") }}{{ line.answer }}</span>
       {% else %}
-      <span class="caption">{{ text.request.accepted if line.is_accepted else line.text.status }}</span>
+      <span class="caption">{{ line.answer or line.text.status }}</span>
       {% endif %}
       {% endcall %}
     </li>
     {% endfor %}
   </ul>
   <div class="card stack">
-    {{ parts.totals(total_rows) }}
+    {{ parts.totals(total.rows, total.note) }}
     {% if request.can_approve %}
     <div class="reduced-hint">{{ parts.notice("neutral", "info", text.request.reduced_hint) }}</div>
     <input type="hidden" name="reason" value="{{ reason }}">

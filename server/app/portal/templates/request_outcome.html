@@ -31,6 +31,8 @@
     <span class="tag info">{{ text.outcomes.invoice.format(number=line.invoice_number) }}</span>
     {% elif not request.approved_job_ids %}
     <span class="caption">{{ line.text.status }}</span>
+    {% elif line.is_checked and not request.cancelled_at and line.job_id not in request.held_job_ids %}
+    <span class="tag neutral">{{ text.outcomes.omitted_line }}</span>
     {% elif line.is_checked %}
     <span class="tag success">{{ icon("check") }}{{ text.outcomes.approved_line }}</span>
     {% else %}
@@ -42,6 +44,6 @@
 </ul>
 <section class="card stack">
   <h2>{{ text.outcomes.approved_total if request.approved_job_ids else text.outcomes.requested_total }}</h2>
-  {{ parts.totals(total_rows) }}
+  {{ parts.totals(total.rows, total.note) }}
 </section>
 {% endblock %}

@@ -15,7 +15,7 @@ from app.models.membership import MembershipStatus
 
 
 @dataclass(frozen=True)
-class Visit:
+class PageRequest:
     settings: Settings
     path: str
     # Empty in a shared link and in a provider's link.
@@ -24,8 +24,8 @@ class Visit:
     client_ip: str
 
 
-async def get_visit(request: Request) -> Visit:
-    return Visit(
+async def get_page_request(request: Request) -> PageRequest:
+    return PageRequest(
         settings=await get_settings(request),
         path=request.scope["path"],
         token=request.query_params.get("token", ""),
@@ -34,17 +34,19 @@ async def get_visit(request: Request) -> Visit:
     )
 
 
-VisitDep = Annotated[Visit, Depends(get_visit)]
+PageRequestDep = Annotated[PageRequest, Depends(get_page_request)]
 
 
 async def authenticate_customer(
-    session: AsyncSession, visit: Visit, page_path: str
+    session: AsyncSession, page_request: PageRequest, page_path: str
 ) -> CustomerContext:
     """Raises InvalidLinkError unless the token was issued to a customer for `page_path`."""
-    membership = await authenticate_link_token(session, visit.settings, visit.token, page_path)
+    membership = await authenticate_link_token(
+        session, page_request.settings, page_request.token, page_path
+    )
     if membership.status is not MembershipStatus.ACTIVE:
         raise InvalidLinkError(f"membership_id={membership.id} has status={membership.status}")
-    return await load_customer_context(session, visit.settings, membership)
+    return await load_customer_context(session, page_request.settings, membership)
 
 
 def _parse_accept_language(header: str) -> Language | None:
