@@ -46,26 +46,37 @@ async def send_sign_in_code(
     address_hit_ids = await consume_sign_in_limits(session, settings, client_ip, body.email)
     user = await find_user_by_email(session, body.email)
     language = body.language if user is None else user.language
+    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+    new_code = SignInCode(
+        email=body.email,
+        code_hash=hash_code(settings, body.email, code),
+        language=body.language,
+        expires_at=get_current_time() + timedelta(minutes=CODE_TTL_MINUTES),
+    )
+    previous_code = await session.get(SignInCode, body.email)
+    # Stored first, because a mail server can deliver an email long before it acknowledges it.
+    await _store_code(session, new_code)
     # The commit releases the connection before the SMTP call.
     await session.commit()
 
-    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     email = build_sign_in_code_email(
         to=body.email, language=language, code=code, ttl_minutes=CODE_TTL_MINUTES
     )
     try:
         await mailer.send_email(email)
     except RecipientRefusedError as error:
+        await _withdraw_code(session, new_code, previous_code)
+        await session.commit()
         raise InvalidFieldError("email", "The SMTP server refuses this address") from error
     except MailDeliveryError as error:
         logger.warning("Sign-in email failed: %s", error)
-        # Retries during an outage must not lock the address out. The IP's hit still bounds them.
-        await delete_rate_limit_hits(session, address_hit_ids)
+        is_untried = await _withdraw_code(session, new_code, previous_code)
+        # Retries during an outage must not lock the address out, nor give anyone more guesses.
+        if is_untried:
+            await delete_rate_limit_hits(session, address_hit_ids)
         await session.commit()
         message = "The SMTP server did not accept the email"
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, message) from error
-    # Stored after the send, so that a failed resend keeps the delivered code valid.
-    await _store_code(session, settings, body, code)
 
 
 async def verify_sign_in_code(
@@ -101,17 +112,25 @@ def hash_code(settings: Settings, email: str, code: str) -> str:
     return compute_keyed_hash(settings, "sign_in_code", email, code)
 
 
-async def _store_code(
-    session: AsyncSession, settings: Settings, body: SignInCodeCreate, code: str
-) -> None:
-    values = SignInCode(
-        email=body.email,
-        code_hash=hash_code(settings, body.email, code),
-        language=body.language,
-        expires_at=get_current_time() + timedelta(minutes=CODE_TTL_MINUTES),
-    ).model_dump()
+async def _store_code(session: AsyncSession, code: SignInCode) -> None:
+    values = code.model_dump()
     statement = insert(SignInCode).values(values)
     await session.exec(statement.on_conflict_do_update(index_elements=["email"], set_=values))
+
+
+async def _withdraw_code(
+    session: AsyncSession, code: SignInCode, previous_code: SignInCode | None
+) -> bool:
+    """Replace `code` by `previous_code`. Return whether it was still stored and never tried."""
+    statement = (
+        delete(SignInCode)
+        .where(col(SignInCode.email) == code.email, col(SignInCode.code_hash) == code.code_hash)
+        .returning(col(SignInCode.failed_attempt_count))
+    )
+    failed_attempt_count: int | None = (await session.exec(statement)).scalar_one_or_none()
+    if failed_attempt_count is not None and previous_code is not None:
+        await _store_code(session, previous_code)
+    return failed_attempt_count == 0
 
 
 def _is_code_usable(stored_code: SignInCode) -> bool:

@@ -1,4 +1,5 @@
 import asyncio
+from unittest.mock import Mock
 
 import pytest
 from fastapi import FastAPI
@@ -13,6 +14,7 @@ from app.sign_in.service import hash_code
 from tests.auth.sign_in import (
     EMAIL,
     INCORRECT_CODE,
+    extract_code,
     post_code_request,
     request_code,
     sign_in,
@@ -74,12 +76,12 @@ async def test_code_request_returns_422_for_invalid_address(anonymous_client: As
     "email",
     ["o'neil+work@example.com", "niccolò@example.com", "mario@caffè.example.com"],
 )
-async def test_code_request_delivers_to_unusual_valid_address(
+async def test_unusual_valid_address_signs_in(
     anonymous_client: AsyncClient, sent_emails: list[Email], email: str
 ) -> None:
-    await post_code_request(anonymous_client, email)
+    response = await sign_in(anonymous_client, sent_emails, email)
 
-    assert [sent_email.to for sent_email in sent_emails] == [email]
+    assert response.json()["user"]["email"] == email
 
 
 @pytest.mark.usefixtures("unavailable_smtp")
@@ -235,3 +237,18 @@ async def test_code_email_uses_language_of_the_account(
     await post_code_request(anonymous_client, user.email, language="en")
 
     assert "codice" in sent_emails[0].subject
+
+
+async def test_code_works_before_the_mail_server_acknowledges_it(
+    app: FastAPI, anonymous_client: AsyncClient
+) -> None:
+    statuses = []
+
+    async def verify_emailed_code(email: Email) -> None:
+        statuses.append((await verify_code(anonymous_client, extract_code(email))).status_code)
+
+    app.state.mailer = Mock(send_email=verify_emailed_code)
+
+    await post_code_request(anonymous_client)
+
+    assert statuses == [200]

@@ -1,11 +1,13 @@
+from unittest.mock import Mock
+
 import pytest
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
 
 from app.core.config import Settings
-from app.mail.mailer import Email
+from app.mail.mailer import Email, MailDeliveryError
 from app.mail.smtp import SmtpMailer
-from tests.auth.sign_in import post_code_request, request_code, verify_code
+from tests.auth.sign_in import INCORRECT_CODE, post_code_request, request_code, verify_code
 from tests.support.assertions import assert_error
 from tests.support.clock import advance_clock
 
@@ -105,3 +107,17 @@ async def test_failed_sends_count_toward_ip_limit(anonymous_client: AsyncClient)
         assert_error(await post_code_request(anonymous_client), 503, "mail_unavailable")
 
     assert_error(await post_code_request(anonymous_client), 429, "rate_limited")
+
+
+async def test_unsent_code_counts_if_it_was_guessed_at(
+    app: FastAPI, anonymous_client: AsyncClient
+) -> None:
+    async def guess_code_and_fail(_email: Email) -> None:
+        await verify_code(anonymous_client, INCORRECT_CODE)
+        raise MailDeliveryError
+
+    app.state.mailer = Mock(send_email=guess_code_and_fail)
+
+    responses = [await post_code_request(anonymous_client) for _ in range(6)]
+
+    assert [response.status_code for response in responses] == [503] * 5 + [429]
