@@ -1,22 +1,19 @@
 import type { Page } from "@playwright/test";
+import type { TFunction } from "i18next";
 
 import { unwrapResponse } from "@/shared/api/client";
 import type { JobRead } from "@/shared/api/schema.generated";
 
 import { type Account, createComment, createJob } from "./support/api";
+import { sendComment } from "./support/comments";
 import { expect, getVisibleText, test } from "./support/fixtures";
 
 const BODY = "How long will the power be off?";
 
-async function sendComment(page: Page, body: string) {
-  await page.getByRole("textbox", { name: "Write a comment" }).fill(body);
-  await page.getByRole("button", { name: "Send comment" }).click();
-}
-
-async function sendCommentOffline(page: Page, body: string) {
+async function sendCommentOffline(page: Page, t: TFunction, body: string) {
   await expect(page.getByRole("textbox", { name: "Write a comment" })).toBeVisible();
   await page.context().setOffline(true);
-  await sendComment(page, body);
+  await sendComment(page, t, body);
 }
 
 async function listCommentBodies(account: Account, job: JobRead) {
@@ -31,12 +28,13 @@ test("an offline comment is pending, then sent, and the provider is notified", a
   provider,
   customer,
   project,
+  t,
 }) => {
   const job = await createJob(provider, project);
   const providerPage = await openApp(provider, "/activity");
   const page = await openApp(customer, `/jobs/${job.id}`);
 
-  await sendCommentOffline(page, BODY);
+  await sendCommentOffline(page, t, BODY);
 
   await expect(getVisibleText(page, BODY)).toBeVisible();
   await expect(getVisibleText(page, "Pending")).toBeVisible();
@@ -56,6 +54,7 @@ test("a comment whose response is lost is stored once, before the next one", asy
   provider,
   customer,
   project,
+  t,
 }) => {
   const job = await createJob(provider, project);
   const page = await openApp(customer, `/jobs/${job.id}`);
@@ -67,8 +66,8 @@ test("a comment whose response is lost is stored once, before the next one", asy
     return postCount === 1 ? route.abort() : route.fulfill({ response });
   });
 
-  await sendComment(page, "First");
-  await sendComment(page, "Second");
+  await sendComment(page, t, "First");
+  await sendComment(page, t, "Second");
 
   await expect.poll(() => listCommentBodies(provider, job)).toEqual(["Second", "First"]);
   expect(postCount).toBe(3);
@@ -79,10 +78,11 @@ test("a comment on a job that was deleted meanwhile keeps its text in Not sent y
   provider,
   customer,
   project,
+  t,
 }) => {
   const job = await createJob(provider, project);
   const page = await openApp(customer, `/jobs/${job.id}`);
-  await sendCommentOffline(page, BODY);
+  await sendCommentOffline(page, t, BODY);
   await provider.api.DELETE("/jobs/{job_id}", { params: { path: { job_id: job.id } } });
 
   await page.context().setOffline(false);
@@ -136,6 +136,7 @@ test("discarding a pending comment deletes the copy whose response was lost", as
   provider,
   customer,
   project,
+  t,
 }) => {
   const job = await createJob(provider, project);
   const page = await openApp(customer, `/jobs/${job.id}`);
@@ -143,7 +144,7 @@ test("discarding a pending comment deletes the copy whose response was lost", as
     if (route.request().method() === "POST") await route.fetch();
     await route.abort();
   });
-  await sendComment(page, BODY);
+  await sendComment(page, t, BODY);
   await expect.poll(() => listCommentBodies(provider, job)).toEqual([BODY]);
 
   await page.getByRole("button", { name: "Discard pending comment" }).click();

@@ -27,12 +27,14 @@ for (const total of [1, 2, 3, 4, 10]) {
     const job = await createJob(provider, project);
     await uploadPhotos(provider, job, total);
     const page = await openApp(provider, `/projects/${project.id}`);
-    await getButton(page, t("attachments.photo.label", { position: 1, total })).waitFor();
+    const firstPhoto = getButton(page, t("attachments.photo.label", { position: 1, total }));
+    await firstPhoto.waitFor();
     await captureScreen(page, `attachments-feed-grid-${total}`);
 
     await getVisibleText(page, job.title).click();
     await getButton(page, t("attachments.add")).waitFor();
-    await captureScreen(page, `attachments-detail-grid-${total}`);
+    await firstPhoto.evaluate((photo) => photo.scrollIntoView({ block: "center" }));
+    await captureScreen(page, `attachments-timeline-grid-${total}`);
   });
 }
 
@@ -93,7 +95,7 @@ test("uploads", async ({ provider, project, openApp, t }) => {
     uploadThroughput: SLOW_UPLOAD_BYTES_PER_SECOND,
   });
   await attachFiles(page, t, [...listPhotoPaths(4).slice(2), VIDEO_PATH]);
-  await page.locator('[role="progressbar"][aria-valuenow]:not([aria-valuenow="0"])').waitFor();
+  await getVisibleText(page, t("attachments.uploads.running", { count: 3 })).waitFor();
   await captureScreen(page, "attachments-uploads-running");
 
   await page.route(CONTENT_URL_PATTERN, (route) => route.abort());
@@ -101,9 +103,9 @@ test("uploads", async ({ provider, project, openApp, t }) => {
   await captureScreen(page, "attachments-uploads-interrupted");
 });
 
-test("viewer", async ({ provider, project, openApp, t }) => {
+test("viewer", async ({ provider, customer, project, openApp, t }) => {
   const job = await createJob(provider, project);
-  await uploadPhotos(provider, job, 9);
+  await uploadPhotos(customer, job, 9);
   const page = await openApp(provider, `/jobs/${job.id}`);
   await attachFiles(page, t, VIDEO_PATH);
   const getPhotoLabel = (position: number) => t("attachments.photo.label", { position, total: 10 });

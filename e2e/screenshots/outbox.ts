@@ -63,6 +63,7 @@ test("sending and retry", async ({ openApp, provider, project, t }) => {
   await attachFiles(page, t, listPhotoPaths(1));
   await getVisibleText(page, t("errors.codes.storage_quota_exceeded")).waitFor();
   await sendComment(page, t, "The power is back on in the kitchen.");
+  await page.getByText(t("outbox.refusedToasts.upload")).waitFor({ state: "hidden" });
   await captureScreen(page, "outbox-job-refused");
 
   await page.goto("/not-sent");

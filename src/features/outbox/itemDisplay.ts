@@ -9,3 +9,8 @@ export function getDisplayKind(item: VisibleQueueItem): DisplayKind {
   if (item.kind === "like" && !item.isLiked) return "unlike";
   return item.kind;
 }
+
+/** Whether discarding `item` loses a text or a file. */
+export function hasContent({ kind }: VisibleQueueItem): boolean {
+  return kind === "comment" || kind === "upload";
+}

@@ -11,7 +11,7 @@ import { AppButton, AppText, ButtonRow, ContentCard, QuotedText } from "@/shared
 
 import { QueueItemIcon } from "./QueueItemIcon";
 import { SaveCopyButton } from "./SaveCopyButton";
-import { getDisplayKind } from "../itemDisplay";
+import { getDisplayKind, hasContent } from "../itemDisplay";
 
 interface RefusedItemCardProps {
   item: VisibleQueueItem;
@@ -45,8 +45,8 @@ export function RefusedItemCard({ item, onDiscard }: RefusedItemCardProps): Reac
       <ButtonRow>
         <AppButton
           compact
-          variant="danger"
-          label={t("outbox.discard")}
+          variant={hasContent(item) ? "danger" : "neutral"}
+          label={t(hasContent(item) ? "outbox.discard" : "ui.dismiss")}
           onPress={() => onDiscard(item)}
         />
         {item.kind === "comment" && (

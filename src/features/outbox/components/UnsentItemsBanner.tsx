@@ -17,6 +17,12 @@ interface UnsentItemsBannerProps {
   lastUpdatedAt?: number;
 }
 
+interface Appearance {
+  tone: Tone;
+  icon: IconName;
+  status?: string;
+}
+
 function formatSummary(t: TFunction, changeCount: number, draftCount: number): string {
   const changes = t("outbox.summary.changeCount", { count: changeCount });
   const drafts = t("outbox.summary.draftCount", { count: draftCount });
@@ -24,12 +30,10 @@ function formatSummary(t: TFunction, changeCount: number, draftCount: number): s
   return t("outbox.summary.single", { items: changeCount > 0 ? changes : drafts });
 }
 
-function getAppearance(
-  hasRefusedItem: boolean,
-  isConnected: boolean,
-): { tone: Tone; icon: IconName } {
-  if (hasRefusedItem) return { tone: "error", icon: "error-outline" };
-  return { tone: "warning", icon: isConnected ? "schedule" : "cloud-off" };
+function getAppearance(t: TFunction, hasRefusedItem: boolean, isConnected: boolean): Appearance {
+  if (!isConnected) return { tone: "warning", icon: "cloud-off", status: t("ui.offline") };
+  if (!hasRefusedItem) return { tone: "warning", icon: "schedule" };
+  return { tone: "error", icon: "error-outline", status: t("outbox.sections.refused") };
 }
 
 /** Home's line that counts the unsent changes and drafts, and opens "Not sent yet". */
@@ -43,8 +47,8 @@ export function UnsentItemsBanner({ lastUpdatedAt }: UnsentItemsBannerProps): Re
   if (items.length + drafts.length === 0) return <OfflineBanner lastUpdatedAt={lastUpdatedAt} />;
 
   const summary = formatSummary(t, items.length, drafts.length);
-  const message = isConnected ? summary : `${t("ui.offline")} · ${summary}`;
-  const { tone, icon } = getAppearance(!items.every(isPendingItem), isConnected);
+  const { tone, icon, status } = getAppearance(t, !items.every(isPendingItem), isConnected);
+  const message = status ? `${status} · ${summary}` : summary;
 
   return (
     <Touchable

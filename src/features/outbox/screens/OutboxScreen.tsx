@@ -20,6 +20,7 @@ import {
 
 import { PendingItemRow } from "../components/PendingItemRow";
 import { RefusedItemCard } from "../components/RefusedItemCard";
+import { hasContent } from "../itemDisplay";
 import { useIsConnected } from "../useIsConnected";
 
 export function OutboxScreen({ navigation }: RootScreenProps<"Outbox">): ReactElement {
@@ -32,8 +33,7 @@ export function OutboxScreen({ navigation }: RootScreenProps<"Outbox">): ReactEl
   const refusedItems = items.filter((item) => !isPendingItem(item));
 
   function requestDiscard(item: VisibleQueueItem): void {
-    const hasContent = item.kind === "comment" || item.kind === "upload";
-    if (hasContent) setItemToDiscard(item);
+    if (hasContent(item)) setItemToDiscard(item);
     else discardQueueItem(item);
   }
 
