@@ -103,6 +103,7 @@ test("editor of an existing job", async ({ openApp, provider, customer, project,
   await captureScreen(page, "jobs-editor-conflict");
 
   await provider.api.DELETE("/jobs/{job_id}", { params: { path: { job_id: job.id } } });
+  await page.reload();
   await expect(page.getByText(t("jobs.detail.deletedTitle"))).toBeVisible();
   await captureScreen(page, "jobs-editor-deleted");
 });

@@ -28,3 +28,13 @@ export function formatPriceWithVat(price: JobPrice, language: Language): string 
     rate: formatVatRate(vatRate, language),
   });
 }
+
+/** Like `formatNetPrice`, with the VAT rate if there is one: "€680.00 + 22% VAT". */
+export function formatPriceWithRate(price: JobPrice, language: Language): string {
+  const t = i18n.getFixedT(language);
+  const { amount, isBillable, vatRate } = price;
+  const netText = formatNetPrice(price, language);
+  if (amount === null || isBillable === false || vatRate === null) return netText;
+  if (isVatExempt(vatRate)) return t("jobs.price.vatExempt", { amount: netText });
+  return t("jobs.price.plusVat", { amount: netText, rate: formatVatRate(vatRate, language) });
+}

@@ -9,11 +9,13 @@ import { showToast } from "@/shared/ui";
 import type { JobAnswer, JobAnswerKind, JobVersion } from "./api/jobCalls";
 import { useAnswerJobMutation } from "./api/jobMutations";
 
-/** `onFinished` is called once an answer is recorded or refused, not after a transient error. */
-export function useSendAnswer(
-  job: JobVersion,
-  onFinished: () => void,
-): (kind: JobAnswerKind, reason: string) => Promise<void> {
+interface AnswerSender {
+  sendAnswer: (kind: JobAnswerKind, reason: string) => Promise<void>;
+  /** True after an answer that received no response, until the server confirms or refuses one. */
+  hasUnconfirmedAnswer: boolean;
+}
+
+export function useSendAnswer(job: JobVersion, onRecorded: () => void): AnswerSender {
   const { t } = useTranslation();
   const answerMutation = useAnswerJobMutation();
   const commentDraft = useCommentDraft(job.id);
@@ -31,25 +33,20 @@ export function useSendAnswer(
     }
   }
 
-  function finishAnswer(): void {
-    setUnconfirmedAnswers([]);
-    onFinished();
-  }
-
-  return async (kind, reason) => {
+  async function sendAnswer(kind: JobAnswerKind, reason: string): Promise<void> {
     const answer = { job, kind, reason };
     await answerMutation.mutateAsync(
       { answer, unconfirmedAnswers },
       {
         onSuccess: ({ recordedAnswer }) => {
           reportResult(answer, recordedAnswer);
-          finishAnswer();
+          onRecorded();
         },
-        onError: (error) => {
-          if (isTransientError(error)) setUnconfirmedAnswers([...unconfirmedAnswers, answer]);
-          else finishAnswer();
-        },
+        onSettled: (_result, error) =>
+          setUnconfirmedAnswers(isTransientError(error) ? [...unconfirmedAnswers, answer] : []),
       },
     );
-  };
+  }
+
+  return { sendAnswer, hasUnconfirmedAnswer: unconfirmedAnswers.length > 0 };
 }

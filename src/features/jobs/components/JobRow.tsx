@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AttachmentThumbnail } from "@/features/attachments/components/AttachmentThumbnail";
 import type { JobRead } from "@/shared/api/schema.generated";
@@ -7,7 +8,7 @@ import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { useQueuedCompletion } from "@/shared/offline/queueSelectors";
 import { sizes } from "@/shared/theme";
-import { ListRow, Tag, TagRow, TonalIcon } from "@/shared/ui";
+import { AppText, ListRow, Tag, TagRow, TonalIcon } from "@/shared/ui";
 import { useRerenderEveryMinute } from "@/shared/utils/useRerenderEveryMinute";
 
 import { getAcceptanceStep, getLockReason } from "../jobRules";
@@ -31,43 +32,58 @@ function renderLeading({ job, variant }: JobRowProps): ReactElement {
   return <TonalIcon icon="handyman" tone="info" />;
 }
 
-function useDateText({ doneAt, plannedDate, createdAt }: JobRead): string {
+function RowDate({ job }: JobRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayPhrase, formatShortWeekday } = useFormatters();
+  const { doneAt, plannedDate, createdAt } = job;
   useRerenderEveryMinute();
 
-  if (doneAt) return t("jobs.tags.done", { day: formatDayPhrase(doneAt) });
-  if (plannedDate) return t("jobs.tags.planned", { day: formatShortWeekday(plannedDate) });
-  return t("jobs.list.posted", { day: formatDayPhrase(createdAt) });
+  function getDateText(): string {
+    if (doneAt) return t("jobs.tags.done", { day: formatDayPhrase(doneAt) });
+    if (plannedDate) return t("jobs.tags.planned", { day: formatShortWeekday(plannedDate) });
+    return t("jobs.list.posted", { day: formatDayPhrase(createdAt) });
+  }
+
+  return (
+    <AppText variant="caption" style={styles.date}>
+      {getDateText()}
+    </AppText>
+  );
+}
+
+function RowDetails({ job }: JobRowProps): ReactElement {
+  const { t } = useTranslation();
+  const queuedCompletion = useQueuedCompletion(job.id);
+  const step = getAcceptanceStep(job) ?? getLockReason(job);
+
+  return (
+    <TagRow>
+      {queuedCompletion && <QueuedCompletionTag />}
+      {step && <StepTag step={step} invoiceNumber={job.invoiceNumber} />}
+      {job.projectArchived && <Tag icon="archive" label={t("jobs.tags.archived")} />}
+      <RowDate job={job} />
+    </TagRow>
+  );
 }
 
 export const JobRow = memo(function JobRow({ job, variant }: JobRowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const dateText = useDateText(job);
-  const queuedCompletion = useQueuedCompletion(job.id);
-  const step = getAcceptanceStep(job) ?? getLockReason(job);
   const isWaiting = variant === "waiting";
-  const subtitleParts = isWaiting
-    ? [job.owner.displayName, job.projectName, job.plannedDate && dateText]
-    : [job.projectName, dateText];
 
   return (
     <ListRow
       title={job.title}
       titleLineCount={3}
-      subtitle={subtitleParts.filter(Boolean).join(" · ")}
+      subtitle={isWaiting ? `${job.owner.displayName} · ${job.projectName}` : job.projectName}
       leading={renderLeading({ job, variant })}
       value={<JobAmount job={job} />}
       onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
     >
-      {!isWaiting && (
-        <TagRow>
-          {queuedCompletion && <QueuedCompletionTag />}
-          {step && <StepTag step={step} invoiceNumber={job.invoiceNumber} />}
-          {job.projectArchived && <Tag icon="archive" label={t("jobs.tags.archived")} />}
-        </TagRow>
-      )}
+      {isWaiting ? job.plannedDate !== null && <RowDate job={job} /> : <RowDetails job={job} />}
     </ListRow>
   );
+});
+
+const styles = StyleSheet.create({
+  date: { flexShrink: 1, alignSelf: "center" },
 });

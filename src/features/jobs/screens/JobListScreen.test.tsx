@@ -70,9 +70,9 @@ describe("row", () => {
     ["Accepted", { acceptance: "accepted" }],
     ["Archived", { projectArchived: true }],
     ["No charge", { isBillable: false }],
-    ["Via Roma flat · Posted today", { createdAt: now }],
-    ["Via Roma flat · Done today", { status: "done", doneAt: now }],
-    [/^Via Roma flat · Planned for Tue 12 Jan/, { plannedDate: "2027-01-12" }],
+    ["Posted today", { createdAt: now }],
+    ["Done today", { status: "done", doneAt: now }],
+    [/^Planned for Tue 12 Jan/, { plannedDate: "2027-01-12" }],
   ])("shows %s", async (expectedText, overrides) => {
     mockJobList([buildJob(overrides)]);
 

@@ -13,7 +13,6 @@ import {
   NextPageRow,
   PageSection,
   PullToRefresh,
-  QueryFallback,
   Screen,
   SearchField,
   useListContentStyle,
@@ -22,6 +21,7 @@ import {
 
 import { useFallbackJobs, useJobsQuery } from "../api/jobQueries";
 import { useTotalsQuery } from "../api/useTotalsQuery";
+import { JobListFallback } from "../components/JobListFallback";
 import { JobRow } from "../components/JobRow";
 import { EmptyJobList } from "../components/list/EmptyJobList";
 import { JobListHeader } from "../components/list/JobListHeader";
@@ -61,7 +61,14 @@ export function JobListScreen({ route }: RootScreenProps<"JobList">): ReactEleme
   );
 
   function renderListFooter(): ReactElement {
-    if (!loadedJobs) return <QueryFallback query={query} skeleton={<ListSkeleton />} />;
+    if (!loadedJobs)
+      return (
+        <JobListFallback
+          query={query}
+          hasFallbackJobs={jobs.length > 0}
+          skeleton={<ListSkeleton />}
+        />
+      );
     if (loadedJobs.length > 0) return <NextPageRow query={query} />;
     return (
       <EmptyJobList kind={kind} searchText={searchText} onClearSearch={() => setInputText("")} />

@@ -6,6 +6,7 @@ export const jobs = {
     noCharge: "No charge",
     beforeVat: "{{amount}} before VAT",
     withVat: "{{amount}} with {{rate}} VAT",
+    plusVat: "{{amount}} + {{rate}} VAT",
     vatExempt: "{{amount}}, no VAT due",
   },
   fields: {
@@ -55,6 +56,8 @@ export const jobs = {
     showAll: "Show all jobs",
   },
   list: {
+    onlyTodoJobs:
+      "Only the jobs to do are saved on this phone. The others will load when you’re back online.",
     posted: "Posted {{day}}",
     missingAmounts_one: "{{count}} job has no amount",
     missingAmounts_other: "{{count}} jobs have no amount",
@@ -240,6 +243,7 @@ export const jobs = {
   },
   answer: {
     question: "Do you accept this job?",
+    notNeeded: "This job no longer needs an answer.",
     alreadySent: "Your first answer was already sent.",
     alreadySentWithoutReason:
       "Your first answer was already sent. You can send the new text as a comment.",

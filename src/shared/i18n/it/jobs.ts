@@ -8,6 +8,7 @@ export const jobs: typeof english = {
     noCharge: "Senza addebito",
     beforeVat: "{{amount}} IVA esclusa",
     withVat: "{{amount}} con IVA {{rate}}",
+    plusVat: "{{amount}} + IVA {{rate}}",
     vatExempt: "{{amount}}, IVA non dovuta",
   },
   fields: {
@@ -26,7 +27,7 @@ export const jobs: typeof english = {
     queuedDone: "Completato, da inviare",
     planned: "Previsto per {{day}}",
     archived: "Archiviato",
-    pending: "In attesa di risposta",
+    pending: "Da accettare",
     accepted: "Accettato",
     rejected: "Rifiutato",
     requested: "In attesa di benestare",
@@ -62,6 +63,8 @@ export const jobs: typeof english = {
     showAll: "Mostra tutti i lavori",
   },
   list: {
+    onlyTodoJobs:
+      "Sul telefono ci sono solo i lavori da fare. Vedrai gli altri quando torni online.",
     posted: "Pubblicato {{day}}",
     missingAmounts_one: "{{count}} lavoro è senza importo",
     missingAmounts_other: "{{count}} lavori sono senza importo",
@@ -252,6 +255,7 @@ export const jobs: typeof english = {
   },
   answer: {
     question: "Accetti questo lavoro?",
+    notNeeded: "Questo lavoro non aspetta più una risposta.",
     alreadySent: "La tua prima risposta era già stata inviata.",
     alreadySentWithoutReason:
       "La tua prima risposta era già stata inviata. Puoi mandare il nuovo testo come commento.",

@@ -80,10 +80,13 @@ it("shows the total with VAT in the question and in its confirmation", async () 
   );
 });
 
-it("shows what changed since the last answer, old beside new", async () => {
+it.each([
+  ["that awaits an answer", {}],
+  ["in a pending request", { billingStatus: "requested", isAwaitingAnswer: false }],
+] as const)("shows old beside new for a changed job %s", async (_description, overrides) => {
   mockJobEvents(buildSnapshotEvent(customerJob, { kind: "accepted", actor: CUSTOMER }));
 
-  await renderJobDetail({ ...editedJob, lastAnswer: "accepted" });
+  await renderJobDetail({ ...editedJob, lastAnswer: "accepted", ...overrides });
 
   expect(await screen.findByText("Changed since you accepted it")).toBeOnTheScreen();
   expect(screen.getByHintText("Old value")).toHaveTextContent("Materials included");
@@ -122,16 +125,27 @@ describe("change while the job is open", () => {
     expect(requests[0]?.body.version).toBe(editedJob.version);
   });
 
-  it("is shown after a version conflict", async () => {
+  it("is shown beside the entered note after a version conflict", async () => {
     mockJobWrites(buildErrorResponse(409, "version_conflict"));
     await renderJobDetail(customerJob);
+    await pressButton("Accept");
+    await fillField("Note (optional)", "Monday, please");
     mockJob(editedJob);
 
-    await pressButton("Accept");
     await pressButton("Accept job");
 
-    await screen.findByText("Updated by someone else");
     expect(await screen.findByText("This job has just changed")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("Monday, please");
+  });
+
+  it("disables an open sheet when another customer has answered", async () => {
+    const services = await renderJobDetail(customerJob);
+    await pressButton("Reject");
+
+    await publishJobChange(services, { ...answeredJob, acceptance: "accepted" });
+
+    expect(await screen.findByText("This job no longer needs an answer.")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Reject job" })).toBeDisabled();
   });
 });
 

@@ -4,7 +4,7 @@ import { z } from "zod";
 
 import { MAX_LENGTHS } from "@/shared/api/limits.generated";
 import type { JobRead } from "@/shared/api/schema.generated";
-import { FormikField, FormSheet, useSheetForm } from "@/shared/ui";
+import { FormikField, FormSheet, InlineNotice, useSheetForm } from "@/shared/ui";
 import { buildOptionalTextSchema } from "@/shared/utils/validation";
 
 import { UnreviewedChanges } from "./UnreviewedChanges";
@@ -31,13 +31,15 @@ export function AnswerSheet({
   onClose,
 }: AnswerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const sendAnswer = useSendAnswer(job, onClose);
+  const { sendAnswer, hasUnconfirmedAnswer } = useSendAnswer(job, onClose);
   const form = useSheetForm(visible, {
     initialValues: { reason: "" },
     schema: z.object({ reason: buildOptionalTextSchema(t, MAX_LENGTHS.JobAnswer.reason) }),
     onSubmit: ({ reason }) => sendAnswer(kind, reason),
   });
   const isReviewed = unreviewedChanges.length === 0;
+  const mayBeOwnAnswer = hasUnconfirmedAnswer || form.isSubmitting || !visible;
+  const isObsolete = !job.isAwaitingAnswer && !mayBeOwnAnswer;
 
   return (
     <FormSheet
@@ -46,9 +48,12 @@ export function AnswerSheet({
       form={form}
       submitLabel={t(`jobs.answer.${kind}.confirm`)}
       submitVariant={kind === "accept" ? "primary" : "dangerSolid"}
-      submitDisabled={!isReviewed}
+      submitDisabled={!isReviewed || isObsolete}
       onClose={onClose}
     >
+      {isObsolete && (
+        <InlineNotice tone="warning" icon="info-outline" message={t("jobs.answer.notNeeded")} />
+      )}
       {isReviewed ? (
         <JobSummary job={job} />
       ) : (

@@ -7,6 +7,7 @@ import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, QuotedText } from "@/shared/ui";
 
 import { getLockReason } from "../../jobRules";
+import { ChangesSinceAnswer } from "../answer/ChangesSinceAnswer";
 import { JobLockNotice } from "../JobLockNotice";
 import { JobStatusActions } from "./JobStatusActions";
 import { HighPriorityTag } from "../post/HighPriorityTag";
@@ -24,6 +25,9 @@ export function JobPost({ job, onCommentPress }: JobPostProps): ReactElement {
   const { t } = useTranslation();
   const isProvider = job.role === "provider";
   const lockReason = getLockReason(job);
+  // The answer prompt shows the changes itself.
+  const hasAnswerPrompt = job.canApprove && job.isAwaitingAnswer;
+  const showsChanges = !isProvider && job.acceptance === "pending" && !hasAnswerPrompt;
 
   return (
     <ContentCard>
@@ -47,6 +51,7 @@ export function JobPost({ job, onCommentPress }: JobPostProps): ReactElement {
       )}
       <PriceItemList job={job} />
       <JobFooter job={job} onCommentPress={onCommentPress} />
+      {showsChanges && <ChangesSinceAnswer job={job} />}
       {lockReason && <JobLockNotice job={job} lockReason={lockReason} />}
       {isProvider && <JobStatusActions job={job} />}
     </ContentCard>

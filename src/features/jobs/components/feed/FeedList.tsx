@@ -9,7 +9,6 @@ import {
   CardSkeleton,
   NextPageRow,
   PullToRefresh,
-  QueryFallback,
   useListContentStyle,
   VirtualList,
 } from "@/shared/ui";
@@ -17,6 +16,7 @@ import { parseDate } from "@/shared/utils/dates";
 
 import { JobCard } from "./JobCard";
 import type { JobsQuery } from "../../api/jobQueries";
+import { JobListFallback } from "../JobListFallback";
 
 interface FeedListProps {
   query: JobsQuery;
@@ -63,7 +63,14 @@ export function FeedList({
   }
 
   function renderFooter(): ReactElement {
-    if (!query.data) return <QueryFallback query={query} skeleton={<CardSkeleton hasPhoto />} />;
+    if (!query.data)
+      return (
+        <JobListFallback
+          query={query}
+          hasFallbackJobs={jobs.length > 0}
+          skeleton={<CardSkeleton hasPhoto />}
+        />
+      );
     if (jobs.length === 0) return emptyState;
     return <NextPageRow query={query} />;
   }

@@ -10,7 +10,7 @@ import { type IconName, QuotedText } from "@/shared/ui";
 
 import { TimelineEntry } from "./TimelineEntry";
 import { isAnswerEvent, listJobChanges } from "../../jobChanges";
-import { formatNetPrice, formatPriceWithVat } from "../../jobPrice";
+import { formatNetPrice, formatPriceWithRate } from "../../jobPrice";
 import type { EventItem } from "../../timeline/buildTimeline";
 import { useEventTitle } from "../../timeline/useEventTitle";
 import { JobChangeList } from "../JobChangeList";
@@ -43,12 +43,11 @@ export function EventRow({ item, onOpenSnapshot }: EventRowProps): ReactElement 
   const { formatDayPhrase } = useFormatters();
   const { event, previousSnapshot, time } = item;
   const title = useEventTitle(event);
-  const { kind, amount, vatRate, doneAt, answerChannel, reason } = event;
+  const { kind, amount, doneAt, answerChannel, reason } = event;
 
   const changes =
     kind === "edited" && previousSnapshot ? listJobChanges(previousSnapshot, event, language) : [];
-  const formatPrice =
-    isAnswerEvent(event) && vatRate !== null ? formatPriceWithVat : formatNetPrice;
+  const formatPrice = isAnswerEvent(event) ? formatPriceWithRate : formatNetPrice;
   const captionParts = [
     amount !== null && changes.length === 0 && formatPrice(event, language),
     doneAt && !isSameDay(doneAt, time) && t("jobs.tags.done", { day: formatDayPhrase(doneAt) }),

@@ -40,7 +40,7 @@ describe("events", () => {
     ["Posted by you", { kind: "created" }],
     ["Rejected by Deleted user", { kind: "rejected", actor: null }],
     ["“Not needed”", { kind: "rejected", reason: "Not needed" }],
-    ["€103.70 with 22% VAT", { kind: "accepted", amount: "85.00", vatRate: "22.00" }],
+    ["€85.00 + 22% VAT", { kind: "accepted", amount: "85.00", vatRate: "22.00" }],
     ["From an email link", { kind: "accepted", answerChannel: "email_link" }],
     [/^Done 1 Jul/, { kind: "done", doneAt: "2025-07-01T10:00:00Z" }],
     ["Giulia Conti approved invoicing", { kind: "billing_approved", actor: CUSTOMER }],

@@ -17,6 +17,7 @@ interface TimelineEntryProps {
 }
 
 const ICON_SIZE = 28;
+const CHEVRON_SIZE = 18;
 
 export function TimelineEntry({
   icon,
@@ -28,16 +29,21 @@ export function TimelineEntry({
   children,
 }: TimelineEntryProps): ReactElement {
   const { formatTime } = useFormatters();
+  const timeLabel = (
+    <View style={styles.time}>
+      <AppText variant="caption">{formatTime(time)}</AppText>
+      <View style={styles.chevron}>
+        {onPress && <AppIcon name="chevron-right" size={CHEVRON_SIZE} color={colors.outline} />}
+      </View>
+    </View>
+  );
   const summary = (
     <>
       <TonalIcon icon={icon} tone={tone} shape="circle" size={ICON_SIZE} />
-      <SplitRow end={<AppText variant="caption">{formatTime(time)}</AppText>} style={styles.text}>
-        <View style={styles.titleRow}>
-          <AppText variant="bodySmall" color="onSurface" style={styles.title}>
-            {title}
-          </AppText>
-          {onPress && <AppIcon name="chevron-right" size={18} color={colors.outline} />}
-        </View>
+      <SplitRow end={timeLabel} minStartWidth={100} style={styles.text}>
+        <AppText variant="bodySmall" color="onSurface">
+          {title}
+        </AppText>
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
       </SplitRow>
     </>
@@ -71,7 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.box,
   },
   text: { flex: 1 },
-  titleRow: { flexDirection: "row", alignItems: "center" },
-  title: { flexShrink: 1 },
+  time: { flexDirection: "row", alignItems: "center" },
+  chevron: { width: CHEVRON_SIZE, marginRight: -6 },
   details: { marginTop: 6, marginLeft: ICON_SIZE + spacing.gap },
 });
