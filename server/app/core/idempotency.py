@@ -1,13 +1,12 @@
 """Recognizes the retry of a write whose response was lost."""
 
 from collections.abc import Callable
-from functools import cache
 from hashlib import sha256
 from typing import TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,8 +23,9 @@ async def insert_once(session: AsyncSession, row: RowT, is_retry: Callable[[RowT
     """
     model = type(row)
     values = dict(row)
+    statement = insert(model).on_conflict_do_nothing(index_elements=["id"])
     connection = await session.connection()
-    result = await connection.execute(_build_insert(model), values)
+    result = await connection.execute(statement.execution_options(preserve_rowcount=True), values)
     if result.rowcount == 1:
         return True
 
@@ -40,9 +40,3 @@ def compute_write_hash(operation: str, user_id: UUID, body: BaseModel) -> str:
     """Return a hash that is equal only for the same operation, caller and body."""
     write = f"{operation} {user_id} {body.model_dump_json(exclude_unset=True)}"
     return sha256(write.encode()).hexdigest()
-
-
-@cache
-def _build_insert(model: type[SQLModel]) -> Insert:
-    statement = insert(model).on_conflict_do_nothing(index_elements=["id"])
-    return statement.execution_options(preserve_rowcount=True)

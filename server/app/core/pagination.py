@@ -1,7 +1,7 @@
 """Keyset pagination in descending order. A cursor encodes the sort key of a page's last item."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic, Protocol, TypeVar
 from uuid import UUID
@@ -31,6 +31,11 @@ class PageQuery(ApiModel):
 
     cursor: str | None = None
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+    @property
+    def row_limit(self) -> int:
+        """One row more than the page holds, which shows whether a next page exists."""
+        return self.limit + 1
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -69,12 +74,16 @@ async def fetch_id_page(
     sort_key_type: TypeAdapter[SortKey] = TIMESTAMP_AND_ID,
 ) -> IdPage:
     """Return the ids of the page that follows the cursor. Raises 422 for a malformed cursor."""
-    connection = await session.connection()
-    rows = (await connection.execute(limit_to_page(sort_keys, page_query, sort_key_type))).all()
-    page_rows = rows[: page_query.limit]
-    has_next_page = len(rows) > page_query.limit
-    next_cursor = _encode_cursor(tuple(page_rows[-1])) if has_next_page else None
-    return IdPage(ids=[row[-1] for row in page_rows], next_cursor=next_cursor)
+    rows = (await session.exec(limit_to_page(sort_keys, page_query, sort_key_type))).all()
+    return build_id_page(rows, page_query)
+
+
+def build_id_page(sort_keys: Sequence[tuple[Any, ...]], page_query: PageQuery) -> IdPage:
+    """`sort_keys` are those of up to `page_query.row_limit` rows, in descending order."""
+    page_keys = sort_keys[: page_query.limit]
+    has_next_page = len(sort_keys) > page_query.limit
+    next_cursor = _encode_cursor(tuple(page_keys[-1])) if has_next_page else None
+    return IdPage(ids=[key[-1] for key in page_keys], next_cursor=next_cursor)
 
 
 def limit_to_page(
@@ -86,8 +95,7 @@ def limit_to_page(
         last_sort_key = _decode_cursor(page_query.cursor, sort_key_type)
         sort_keys = sort_keys.where(tuple_(*sort_columns) < last_sort_key)
     descending_columns = [column.desc() for column in sort_columns]
-    # The extra row shows whether a next page exists.
-    return sort_keys.order_by(*descending_columns).limit(page_query.limit + 1)
+    return sort_keys.order_by(*descending_columns).limit(page_query.row_limit)
 
 
 def _encode_cursor(sort_key: SortKey) -> str:

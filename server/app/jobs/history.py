@@ -22,9 +22,10 @@ _KINDS_WITH_SNAPSHOT = frozenset(
         JobEventKind.ACCEPTED,
         JobEventKind.REJECTED,
         JobEventKind.BILLING_APPROVED,
+        JobEventKind.BILLING_DEFERRED,
+        JobEventKind.BILLING_REJECTED,
     }
 )
-_INSERT_EVENT = insert(JobEvent)
 
 
 async def list_job_events(session: AsyncSession, user: User, job_id: UUID) -> list[JobEventRead]:
@@ -72,7 +73,7 @@ async def record_job_events(
         for event_id, job in zip(event_ids, jobs, strict=True)
     ]
     connection = await session.connection()
-    await connection.execute(_INSERT_EVENT, rows)
+    await connection.execute(insert(JobEvent), rows)
     return event_ids
 
 

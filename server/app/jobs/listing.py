@@ -6,8 +6,8 @@ from sqlalchemy import ColumnElement, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.pagination import Page
-from app.jobs.queries import read_visible_jobs
+from app.core.pagination import Page, build_id_page
+from app.jobs.queries import read_newest_jobs, read_visible_jobs
 from app.jobs.schemas import JobFilter, JobQuery, JobRead, JobSummaryRead
 from app.jobs.search import build_search_conditions, disable_generic_plans
 from app.models.job import Job, JobStatus
@@ -30,6 +30,8 @@ async def list_jobs(session: AsyncSession, user: User, job_query: JobQuery) -> P
 
     Raises like `authorize_project` for `job_query.project_id`.
     """
+    if feed_page := await _read_first_feed_page(session, user, job_query):
+        return feed_page
     if job_query.query:
         await disable_generic_plans(session)
     all_sort_keys = _BY_DONE_AT if job_query.status is JobStatus.DONE else _BY_CREATED_AT
@@ -60,6 +62,24 @@ async def summarize_jobs(session: AsyncSession, user: User, filters: JobFilter) 
     return JobSummaryRead(
         job_count=job_count, amount=amount or Decimal(0), missing_amount_count=missing_amount_count
     )
+
+
+async def _read_first_feed_page(
+    session: AsyncSession, user: User, job_query: JobQuery
+) -> Page[JobRead] | None:
+    """Answer the app's most frequent call with one statement.
+
+    Returns None for any other query, and for an empty page, which still needs authorizing.
+    """
+    has_cursor_or_filter = bool(
+        job_query.model_dump(exclude_defaults=True, exclude={"project_id", "limit"})
+    )
+    if job_query.project_id is None or has_cursor_or_filter:
+        return None
+    jobs = await read_newest_jobs(session, user, job_query.project_id, job_query.row_limit)
+    if not jobs:
+        return None
+    return build_id_page([(job.created_at, job.id) for job in jobs], job_query).to_page(jobs)
 
 
 def _build_filter_conditions(user: User, filters: JobFilter) -> list[ColumnElement[bool]]:

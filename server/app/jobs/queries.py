@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, func
+from sqlalchemy import ARRAY, Integer, Uuid, and_, any_, bindparam, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -19,10 +19,15 @@ from app.models.comment import Comment
 from app.models.invoice import Invoice
 from app.models.job import Job
 from app.models.job_like import JobLike
+from app.models.membership import Membership, MembershipStatus
 from app.models.project import Project
 from app.models.user import User
-from app.projects.access import build_not_found_error, build_visibility_condition, get_role
-from app.projects.approval import HAS_APPROVER, IS_AWAITING_ANSWER, build_approver_condition
+from app.projects.access import (
+    build_not_found_error,
+    get_role,
+    is_participant,
+)
+from app.projects.approval import HAS_APPROVER, IS_AWAITING_ANSWER
 
 _USER_ID = bindparam("user_id", type_=Uuid())
 
@@ -40,7 +45,7 @@ _IS_REQUEST_UNANSWERABLE = and_(
 
 
 class _JobRow(NamedTuple):
-    """A row of _SELECT_VISIBLE_JOBS. The defaults describe a new job, as its provider sees it."""
+    """A row of _SELECT_JOBS. The defaults describe a new job, as its provider sees it."""
 
     job: Job
     project_name: str
@@ -50,6 +55,7 @@ class _JobRow(NamedTuple):
     provider_name: str
     provider_phone_number: str | None
     is_awaiting_answer: bool
+    membership_status: MembershipStatus | None = None
     can_approve: bool = False
     request_state: BillingRequestState | None = None
     is_request_unanswerable: bool = False
@@ -61,8 +67,26 @@ class _JobRow(NamedTuple):
 
 
 # A constant with parameters, because SQLAlchemy needs longer to build it than to run it.
-_SELECT_VISIBLE_JOBS = (
-    Select[*tuple[object, ...]](
+_SELECT_JOBS = (
+    Select[
+        Job,
+        str,
+        bool,
+        Decimal | None,
+        UUID,
+        str,
+        str | None,
+        bool,
+        MembershipStatus | None,
+        bool,
+        BillingRequestState | None,
+        bool,
+        str | None,
+        int,
+        bool,
+        int,
+        list[object] | None,
+    ](
         Job,
         col(Project.name),
         col(Project.archived),
@@ -71,7 +95,8 @@ _SELECT_VISIBLE_JOBS = (
         col(User.display_name),
         col(User.phone_number),
         IS_AWAITING_ANSWER,
-        build_approver_condition(_USER_ID),
+        col(Membership.status),
+        col(Membership.can_approve).is_(True),
         col(BillingRequest.state),
         _IS_REQUEST_UNANSWERABLE,
         col(Invoice.external_number),
@@ -84,8 +109,25 @@ _SELECT_VISIBLE_JOBS = (
     .join(User, col(User.id) == Project.owner_id)
     .outerjoin(BillingRequest, col(BillingRequest.id) == Job.billing_request_id)
     .outerjoin(Invoice, col(Invoice.id) == Job.invoice_id)
-    .where(col(Job.id) == any_(bindparam("job_ids", type_=ARRAY(Uuid()))))
-    .where(build_visibility_condition(_USER_ID))
+    .outerjoin(
+        Membership,
+        and_(col(Membership.project_id) == Project.id, col(Membership.user_id) == _USER_ID),
+    )
+)
+_SELECT_JOBS_BY_ID = _SELECT_JOBS.where(
+    col(Job.id) == any_(bindparam("job_ids", type_=ARRAY(Uuid())))
+)
+
+_NEWEST_FIRST = (col(Job.created_at).desc(), col(Job.id).desc())
+_NEWEST_JOB_IDS = func.array(
+    select(Job.id)
+    .where(Job.project_id == bindparam("project_id"))
+    .order_by(*_NEWEST_FIRST)
+    .limit(bindparam("job_count", type_=Integer()))
+    .scalar_subquery()
+)
+_SELECT_NEWEST_JOBS = _SELECT_JOBS.where(col(Job.id) == any_(_NEWEST_JOB_IDS)).order_by(
+    *_NEWEST_FIRST
 )
 
 
@@ -105,8 +147,17 @@ async def read_visible_jobs(
     """Read those of `job_ids` that `user` may see, in no particular order."""
     if not job_ids:
         return []
-    rows = await session.exec(_SELECT_VISIBLE_JOBS, params={"job_ids": job_ids, "user_id": user.id})
-    return [_build_job_read(_JobRow._make(row), user) for row in rows]
+    rows = await session.exec(_SELECT_JOBS_BY_ID, params={"job_ids": job_ids, "user_id": user.id})
+    return _build_visible_jobs([_JobRow(*row) for row in rows], user)
+
+
+async def read_newest_jobs(
+    session: AsyncSession, user: User, project_id: UUID, job_count: int
+) -> list[JobRead]:
+    """Read a project's newest jobs, or none if `user` may not see the project."""
+    params = {"project_id": project_id, "job_count": job_count, "user_id": user.id}
+    rows = await session.exec(_SELECT_NEWEST_JOBS, params=params)
+    return _build_visible_jobs([_JobRow(*row) for row in rows], user)
 
 
 def build_new_job_read(job: Job, project: Project, provider: User) -> JobRead:
@@ -122,6 +173,14 @@ def build_new_job_read(job: Job, project: Project, provider: User) -> JobRead:
         is_awaiting_answer=job.is_billable or job.done_at is None,
     )
     return _build_job_read(row, provider)
+
+
+def _build_visible_jobs(rows: list[_JobRow], user: User) -> list[JobRead]:
+    return [
+        _build_job_read(row, user)
+        for row in rows
+        if is_participant(user, row.provider_id, row.membership_status)
+    ]
 
 
 def _build_job_read(row: _JobRow, user: User) -> JobRead:

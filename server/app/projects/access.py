@@ -1,10 +1,9 @@
 """Authorization. Every read or write of a project's data goes through this module."""
 
 from dataclasses import dataclass
-from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, union_all
+from sqlalchemy import ColumnElement, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -80,11 +79,7 @@ async def lock_project(
     return _check_access(project, user, membership, required_role)
 
 
-# Every list needs this condition, and SQLAlchemy is slow to build it.
-@lru_cache
-def build_visibility_condition(
-    user_id: UUID | BindParameter[UUID], role: Role | None = None
-) -> ColumnElement[bool]:
+def build_visibility_condition(user_id: UUID, role: Role | None = None) -> ColumnElement[bool]:
     """Return the condition on `Project` for the projects that a user sees in `role`, or in any."""
     if role is Role.PROVIDER:
         return col(Project.owner_id) == user_id
@@ -100,6 +95,13 @@ def build_visibility_condition(
 
 def select_visible_project_ids(user_id: UUID) -> SelectOfScalar[UUID]:
     return select(Project.id).where(build_visibility_condition(user_id)).order_by(col(Project.id))
+
+
+def is_participant(
+    user: User, provider_id: UUID, membership_status: MembershipStatus | None
+) -> bool:
+    """Return whether `user`, whose membership has `membership_status`, may see a project."""
+    return user.id == provider_id or membership_status == MembershipStatus.ACTIVE
 
 
 def get_role(provider_id: UUID, user_id: UUID) -> Role:
@@ -133,19 +135,14 @@ def _check_access(
     project: Project, user: User, membership: Membership | None, required_role: Role | None
 ) -> ProjectAccess:
     role = get_role(project.owner_id, user.id)
-    if role is Role.CUSTOMER:
-        _check_active(membership)
+    if role is Role.CUSTOMER and membership is None:
+        raise build_not_found_error()
+    if membership is not None and not is_participant(user, project.owner_id, membership.status):
+        message = f"The caller's membership of project_id={project.id} has ended"
+        raise ApiError(ErrorCode.MEMBERSHIP_REMOVED, message)
     if required_role is not None and role is not required_role:
         message = f"The call requires role={required_role}, but the caller has role={role}"
         raise ApiError(ErrorCode.FORBIDDEN, message)
     return ProjectAccess(
         project, role, can_approve=membership is not None and membership.can_approve
     )
-
-
-def _check_active(membership: Membership | None) -> None:
-    if membership is None:
-        raise build_not_found_error()
-    if membership.status is not MembershipStatus.ACTIVE:
-        message = f"The caller's membership of project_id={membership.project_id} has ended"
-        raise ApiError(ErrorCode.MEMBERSHIP_REMOVED, message)

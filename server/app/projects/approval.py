@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement
+from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, or_, select
 
 from app.models.job import Job, JobAcceptance
@@ -31,7 +31,7 @@ HAS_APPROVER = (
 )
 
 
-def build_approver_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+def build_approver_condition(user_id: UUID) -> ColumnElement[bool]:
     """Return the condition on `Project` for the projects in which a user can approve."""
     project_ids = select(Membership.project_id).where(
         col(Membership.user_id) == user_id,

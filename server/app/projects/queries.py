@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, true
+from sqlalchemy import true
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -24,8 +24,6 @@ from app.models.user import User
 from app.projects.access import build_not_found_error, build_visibility_condition, get_role
 from app.projects.approval import HAS_APPROVER, IS_AWAITING_ANSWER, build_approver_condition
 from app.projects.schemas import ProjectRead
-
-_USER_ID = bindparam("user_id", type_=Uuid())
 
 _IS_DONE = col(Job.status) == JobStatus.DONE
 _IS_TO_INVOICE = _IS_DONE & col(Job.is_billable)
@@ -63,7 +61,7 @@ _NEWEST_JOB_CREATED_AT = (
 
 
 class _ProjectRow(NamedTuple):
-    """A row of _SELECT_PROJECTS."""
+    """A row of `_select_projects`."""
 
     project: Project
     provider: User
@@ -80,43 +78,48 @@ class _ProjectRow(NamedTuple):
     approved_request_count: int
 
 
-_SELECT_PROJECTS = (
-    Select[Project, User, bool, bool, int, int, int, int, int, Decimal, int, int, int](
-        Project,
-        User,
-        build_approver_condition(_USER_ID),
-        HAS_APPROVER,
-        _MEMBERSHIP_COUNT,
-        _INVOICE_COUNT,
-        _JOB_COUNT,
-        _UNINVOICED_JOB_COUNTS.c.todo_count,
-        _UNINVOICED_JOB_COUNTS.c.to_invoice_count,
-        _UNINVOICED_JOB_COUNTS.c.to_invoice_amount,
-        _UNINVOICED_JOB_COUNTS.c.pending_count,
-        _REQUEST_COUNTS.c.pending_count,
-        _REQUEST_COUNTS.c.approved_count,
-    )
-    .join_from(Project, User)
-    .join(_UNINVOICED_JOB_COUNTS, true())
-    .join(_REQUEST_COUNTS, true())
-)
-_SELECT_VISIBLE_PROJECTS = _SELECT_PROJECTS.where(build_visibility_condition(_USER_ID)).order_by(
-    func.coalesce(_NEWEST_JOB_CREATED_AT, Project.created_at).desc(), col(Project.id).desc()
-)
+_ProjectSelect = Select[Project, User, bool, bool, int, int, int, int, int, Decimal, int, int, int]
 
 
 async def read_visible_projects(session: AsyncSession, user: User) -> list[ProjectRead]:
-    rows = await session.exec(_SELECT_VISIBLE_PROJECTS, params={"user_id": user.id})
-    return [_build_project_read(_ProjectRow(*row), user) for row in rows]
+    last_activity_at = func.coalesce(_NEWEST_JOB_CREATED_AT, Project.created_at)
+    statement = (
+        _select_projects(user)
+        .where(build_visibility_condition(user.id))
+        .order_by(last_activity_at.desc(), col(Project.id).desc())
+    )
+    return [_build_project_read(_ProjectRow(*row), user) for row in await session.exec(statement)]
 
 
 async def read_project(session: AsyncSession, user: User, project_id: UUID) -> ProjectRead:
     """Read a project that the caller has authorized `user` for."""
-    statement = _SELECT_PROJECTS.where(Project.id == project_id)
-    row = (await session.exec(statement, params={"user_id": user.id})).one_or_none()
+    row = (await session.exec(_select_projects(user).where(Project.id == project_id))).one_or_none()
     if row is None:
         raise build_not_found_error()
     return _build_project_read(_ProjectRow(*row), user)
+
+
+def _select_projects(user: User) -> _ProjectSelect:
+    return (
+        _ProjectSelect(
+            Project,
+            User,
+            build_approver_condition(user.id),
+            HAS_APPROVER,
+            _MEMBERSHIP_COUNT,
+            _INVOICE_COUNT,
+            _JOB_COUNT,
+            _UNINVOICED_JOB_COUNTS.c.todo_count,
+            _UNINVOICED_JOB_COUNTS.c.to_invoice_count,
+            _UNINVOICED_JOB_COUNTS.c.to_invoice_amount,
+            _UNINVOICED_JOB_COUNTS.c.pending_count,
+            _REQUEST_COUNTS.c.pending_count,
+            _REQUEST_COUNTS.c.approved_count,
+        )
+        .join_from(Project, User)
+        .join(_UNINVOICED_JOB_COUNTS, true())
+        .join(_REQUEST_COUNTS, true())
+    )
 
 
 def _build_project_read(row: _ProjectRow, user: User) -> ProjectRead:

@@ -1,5 +1,7 @@
+from decimal import Decimal
 from uuid import uuid4
 
+import pytest
 import time_machine
 from httpx import AsyncClient
 from sqlmodel import select
@@ -163,3 +165,22 @@ async def test_events_of_500_jobs_are_returned_in_the_order_of_the_jobs(
 
     title_by_event_id = dict((await session.exec(select(JobEvent.id, JobEvent.title))).all())
     assert [title_by_event_id[event_id] for event_id in event_ids] == [job.title for job in jobs]
+
+
+@pytest.mark.parametrize(
+    "kind",
+    [JobEventKind.BILLING_APPROVED, JobEventKind.BILLING_DEFERRED, JobEventKind.BILLING_REJECTED],
+)
+async def test_answer_to_a_request_keeps_a_snapshot(
+    session: AsyncSession,
+    provider_client: AsyncClient,
+    customer: User,
+    job: Job,
+    kind: JobEventKind,
+) -> None:
+    await record_job_events(session, [job], customer, kind, vat_rate=Decimal(22))
+    await session.commit()
+
+    [event] = await list_events(provider_client, job.id)
+
+    assert (event["title"], event["amount"], event["vatRate"]) == (job.title, "100.00", "22.00")

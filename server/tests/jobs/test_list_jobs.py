@@ -147,6 +147,7 @@ async def test_list_is_empty_for_removed_customer(
     assert await list_job_titles(removed_customer_client) == []
 
 
+@pytest.mark.usefixtures("job")
 async def test_feed_returns_404_for_non_member(
     non_member_client: AsyncClient, project: Project
 ) -> None:
@@ -202,3 +203,14 @@ async def test_feed_with_jobs_is_refused_to_removed_customer_in_any_role(
     )
 
     assert_error(response, 403, "membership_removed")
+
+
+@pytest.mark.parametrize("job_count", [3, 4, 7])
+async def test_feed_pages_hold_each_job_once_when_creation_times_are_equal(
+    session: AsyncSession, provider_client: AsyncClient, project: Project, job_count: int
+) -> None:
+    jobs = [await create_job(session, project, created_at=MONDAY) for _ in range(job_count)]
+
+    job_ids = await list_all_job_ids(provider_client, projectId=project.id, limit=3)
+
+    assert job_ids == sorted((str(job.id) for job in jobs), reverse=True)
