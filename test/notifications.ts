@@ -9,8 +9,6 @@ import type { FakeServices } from "./fakes/createFakeServices";
 import { renderApp } from "./renderApp";
 import { http, server } from "./server";
 
-export { buildNotification } from "./factories";
-
 export function mockNotifications(
   notifications: NotificationRead[],
   unreadCount = notifications.filter(({ readAt }) => readAt === null).length,
