@@ -11,7 +11,7 @@ const BACKGROUND_COLOR = sharedConfig.backgroundColor;
 const PRIMARY_COLOR = "#0f766e";
 const APPLICATION_ID = "app.benestare.mobile";
 /** The stores require a higher number for each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 /** The links in emails that open in the app. The server's association files list the same paths. */
 const APP_LINK_PATH_PREFIXES = ["/portal/jobs/", "/portal/billing-requests/"];

@@ -40,7 +40,6 @@ export { FieldLayout } from "./forms/FieldLayout";
 export { FieldRow } from "./forms/FieldRow";
 export { FilterChips } from "./forms/FilterChips";
 export { Form } from "./forms/Form";
-export { FormField } from "./forms/FormField";
 export { FormikField } from "./forms/FormikField";
 export { FormSheet } from "./forms/FormSheet";
 export { SearchField } from "./forms/SearchField";

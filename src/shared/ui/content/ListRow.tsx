@@ -24,10 +24,13 @@ export interface ListRowProps extends Pick<
   /** Truncates the title after this many lines. By default the whole title shows. */
   titleLineCount?: number;
   subtitle?: string | null;
+  /** 0 shows the whole subtitle. */
   subtitleLineCount?: number;
   leading?: ReactNode;
   /** An amount or tag beside the text. It moves below the text when the row is narrow. */
   value?: ReactNode;
+  /** Puts `value` beside the title only, so that the subtitle and `children` get the full width. */
+  valueBesideTitle?: boolean;
   /** Stays at the end of the row. It may hold controls only when the row has no `onPress`. */
   trailing?: ReactNode;
   chevron?: boolean;
@@ -38,6 +41,8 @@ export interface ListRowProps extends Pick<
   children?: ReactNode;
 }
 
+const MIN_TITLE_WIDTH = 96;
+
 export function ListRow({
   title,
   titleVariant = "bodyStrong",
@@ -47,6 +52,7 @@ export function ListRow({
   subtitleLineCount = 3,
   leading,
   value,
+  valueBesideTitle = false,
   trailing,
   chevron = false,
   onPress,
@@ -54,20 +60,37 @@ export function ListRow({
   children,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const titleText = (
+    <AppText variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
+      {title}
+    </AppText>
+  );
+  const details = (
+    <>
+      {subtitle ? (
+        <AppText variant="caption" numberOfLines={subtitleLineCount}>
+          {subtitle}
+        </AppText>
+      ) : null}
+      {children ? <View style={styles.details}>{children}</View> : null}
+    </>
+  );
   const content = (
     <>
       {leading}
-      <SplitRow end={value} style={styles.text}>
-        <AppText variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" numberOfLines={subtitleLineCount}>
-            {subtitle}
-          </AppText>
-        ) : null}
-        {children ? <View style={styles.details}>{children}</View> : null}
-      </SplitRow>
+      {valueBesideTitle ? (
+        <View style={styles.text}>
+          <SplitRow end={value} minStartWidth={MIN_TITLE_WIDTH} style={styles.titleRow}>
+            {titleText}
+          </SplitRow>
+          {details}
+        </View>
+      ) : (
+        <SplitRow end={value} style={styles.text}>
+          {titleText}
+          {details}
+        </SplitRow>
+      )}
       {trailing}
       {chevron && <AppIcon name="chevron-right" color={colors.outline} />}
     </>
@@ -95,5 +118,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   text: { flex: 1 },
+  titleRow: { alignItems: "flex-start" },
   details: { marginTop: spacing.tiny },
 });

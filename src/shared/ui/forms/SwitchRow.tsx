@@ -18,6 +18,7 @@ export function SwitchRow({
   return (
     <ListRow
       {...rowProps}
+      subtitleLineCount={0}
       role="switch"
       aria-label={rowProps.title}
       aria-checked={checked}

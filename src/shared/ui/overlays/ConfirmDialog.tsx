@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, radii, spacing } from "@/shared/theme";
+import { colors, radii, spacing, type Tone } from "@/shared/theme";
 
 import { ModalLayer } from "./ModalLayer";
 import type { IconName } from "../base/AppIcon";
@@ -17,6 +17,7 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   icon?: IconName;
+  iconTone?: Tone;
   confirmLabel: string;
   confirmDisabled?: boolean;
   cancelLabel?: string;
@@ -39,6 +40,7 @@ export function ConfirmDialog({
   cancelLabel,
   destructive = false,
   icon = destructive ? "warning-amber" : "help-outline",
+  iconTone = destructive ? "error" : "primary",
   loading = false,
   requiresConnection = false,
   onConfirm,
@@ -65,7 +67,7 @@ export function ConfirmDialog({
       <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, { maxHeight }]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.icon}>
-            <TonalIcon icon={icon} tone={destructive ? "error" : "primary"} size={56} />
+            <TonalIcon icon={icon} tone={iconTone} size={56} />
           </View>
           <View style={styles.group}>
             <AppText role="heading" variant="title" align="center">
