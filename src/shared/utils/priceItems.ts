@@ -1,9 +1,13 @@
 import type { PriceItem } from "@/shared/api/schema.generated";
-import type { Formatters } from "@/shared/i18n/formatters";
 
 import { toCents } from "./amounts";
 
 type PriceFactors = Pick<PriceItem, "quantity" | "unitPrice">;
+
+interface Formatters {
+  formatQuantity: (quantity: string) => string;
+  formatAmount: (amount: string) => string;
+}
 
 export const SINGLE_QUANTITY = "1.00";
 

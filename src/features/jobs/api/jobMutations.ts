@@ -6,7 +6,6 @@ import type { JobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import { enqueueUploads } from "@/shared/offline/queueActions";
 
-import { deleteJobDraft } from "../drafts/jobDraftStore";
 import {
   answerJob,
   deleteJob,
@@ -17,6 +16,7 @@ import {
   updateJob,
 } from "./jobCalls";
 import { type JobSubmission, submitJobForm } from "./submitJobForm";
+import { deleteJobDraft } from "../drafts/jobDraftStore";
 
 type JobMutation<Variables> = UseMutationResult<JobRead, Error, Variables>;
 

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { AttachmentThumbnail } from "@/features/attachments/components/AttachmentThumbnail";
 import type { JobRead } from "@/shared/api/schema.generated";
@@ -44,11 +43,7 @@ function RowDate({ job }: JobRowProps): ReactElement {
     return t("jobs.list.posted", { day: formatDayPhrase(createdAt) });
   }
 
-  return (
-    <AppText variant="caption" style={styles.date}>
-      {getDateText()}
-    </AppText>
-  );
+  return <AppText variant="caption">{getDateText()}</AppText>;
 }
 
 function RowDetails({ job }: JobRowProps): ReactElement {
@@ -82,8 +77,4 @@ export const JobRow = memo(function JobRow({ job, variant }: JobRowProps): React
       {isWaiting ? job.plannedDate !== null && <RowDate job={job} /> : <RowDetails job={job} />}
     </ListRow>
   );
-});
-
-const styles = StyleSheet.create({
-  date: { flexShrink: 1, alignSelf: "center" },
 });

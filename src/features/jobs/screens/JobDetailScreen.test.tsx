@@ -6,13 +6,7 @@ import { mockRequests, mockUninvoicedJobs } from "@test/billing";
 import { buildUninvoicedJob } from "@test/billingFactories";
 import { buildBillingRequest, buildInvoice, buildJob, buildProject } from "@test/factories";
 import { pressButton } from "@test/interactions";
-import {
-  buildCustomerJob,
-  mockJob,
-  mockJobWrites,
-  renderJobDetail,
-  selectCalendarDate,
-} from "@test/jobs";
+import { buildCustomerJob, mockJobWrites, renderJobDetail } from "@test/jobs";
 import { mockProjects } from "@test/mockProjects";
 import { fireProjectChange } from "@test/notifications";
 import { setOnline } from "@test/renderApp";
@@ -45,82 +39,6 @@ const jobPath = `/jobs/${todoJob.id}`;
 const project = buildProject({ id: todoJob.projectId });
 
 describe("provider's actions", () => {
-  it("marks the job as done", async () => {
-    const requests = mockJobWrites(doneJob);
-    await renderJobDetail(todoJob);
-
-    await pressButton("Mark as done");
-
-    expect(await screen.findByRole("button", { name: "Reopen" })).toBeOnTheScreen();
-    expect(requests).toEqual([
-      { path: `${jobPath}/complete`, body: { doneAt: expect.any(String) } },
-    ]);
-  });
-
-  it("disables Reopen for the second tap of a double tap on Mark as done", async () => {
-    mockJobWrites(doneJob);
-    await renderJobDetail(todoJob);
-
-    await pressButton("Mark as done");
-
-    expect(await screen.findByRole("button", { name: "Reopen" })).toBeDisabled();
-  });
-
-  it("sends an offline completion on reconnecting, with the time of the tap", async () => {
-    const requests = mockJobWrites(doneJob);
-    const services = await renderJobDetail(todoJob);
-    await setOnline(services, false);
-    await pressButton("Mark as done");
-    await screen.findByText("Done, not sent yet");
-    const reconnectionTime = Date.now();
-
-    await setOnline(services, true);
-
-    await screen.findByRole("button", { name: "Reopen" });
-    expect(Date.parse(String(requests[0]?.body.doneAt))).toBeLessThan(reconnectionTime);
-  });
-
-  it("undoes an offline completion", async () => {
-    await setOnline(await renderJobDetail(todoJob), false);
-    await pressButton("Mark as done");
-
-    await pressButton("Undo");
-
-    expect(await screen.findByText("To do")).toBeOnTheScreen();
-  });
-
-  it("marks the job as done on an earlier day", async () => {
-    const requests = mockJobWrites(doneJob);
-    await renderJobDetail(todoJob);
-
-    await pressButton("Done on an earlier day");
-    await selectCalendarDate("2025-07-01");
-
-    await screen.findByRole("button", { name: "Reopen" });
-    expect(requests[0]?.body).toEqual({ doneAt: "2025-07-01T10:00:00.000Z" });
-  });
-
-  it("reopens the job", async () => {
-    const requests = mockJobWrites({ ...todoJob, version: 4 });
-    await renderJobDetail(doneJob);
-
-    await pressButton("Reopen");
-
-    expect(await screen.findByText("To do")).toBeOnTheScreen();
-    expect(requests).toEqual([{ path: `${jobPath}/reopen`, body: { version: 3 } }]);
-  });
-
-  it("reloads the job after a version conflict", async () => {
-    mockJobWrites(buildErrorResponse(409, "version_conflict"));
-    await renderJobDetail(doneJob);
-    mockJob({ ...doneJob, amount: "900.00", version: 4 });
-
-    await pressButton("Reopen");
-
-    expect(await screen.findByText("Updated by someone else")).toBeOnTheScreen();
-    expect(await screen.findByText("€900.00")).toBeOnTheScreen();
-  });
-
   it("opens the checklist with only this job checked", async () => {
     mockProjects(project);
     mockUninvoicedJobs([

@@ -1,6 +1,8 @@
+import { jobEditor } from "./jobEditor";
 import type { jobs as english } from "../en/jobs";
 
 export const jobs: typeof english = {
+  ...jobEditor,
   newJob: "Nuovo lavoro",
   search: "Cerca lavori",
   callProvider: "Chiama {{name}}",
@@ -109,92 +111,6 @@ export const jobs: typeof english = {
     noResultsTitle: "Nessun lavoro trovato",
     noResultsMessage: "Nessun titolo o descrizione contiene “{{searchText}}”.",
     clearSearch: "Mostra tutti i lavori",
-  },
-  editor: {
-    editTitle: "Modifica lavoro",
-    title: "Titolo",
-    titlePlaceholder: "Di che lavoro si tratta?",
-    titleRequired: "Scrivi un titolo.",
-    description: "Descrizione",
-    descriptionPlaceholder: "Dettagli per il cliente (facoltativi)",
-    priority: "Priorità",
-    amount: "Importo, IVA esclusa",
-    plannedDate: "Previsto per",
-    optional: "Facoltativo",
-    amountErrors: {
-      negative: "L’importo non può essere negativo.",
-      notANumber: "Scrivi un numero, ad esempio 120,50.",
-      misplacedSeparator: "Controlla punti, virgole e spazi. Scrivilo così: 1250,50.",
-      ambiguousSeparator:
-        "Dopo la virgola vanno i decimali. Per {{digits}}, scrivilo senza virgola.",
-      tooManyDecimals: "Usa al massimo due decimali.",
-      tooLarge: "Il limite è 99.999.999,99.",
-    },
-    alreadyDone: "Già fatto",
-    alreadyDoneHint: "Pubblicalo come completato",
-    noChargeHint: "Per i lavori che non fatturi",
-    recipientCount_one: "{{count}} cliente riceverà una notifica",
-    recipientCount_other: "{{count}} clienti riceveranno una notifica",
-    noRecipients: "Nessun cliente riceverà una notifica",
-    invitePending: "Il cliente lo vedrà al suo primo accesso",
-    publish: "Pubblica lavoro",
-    published: "Lavoro pubblicato",
-    save: "Salva modifiche",
-    saved: "Modifiche salvate",
-    draftSaved: "Bozza salvata",
-    draftRestored: "Ecco la tua bozza.",
-    draftUnconfirmed:
-      "Forse questo lavoro è già pubblicato. Se lo pubblichi di nuovo, salvi le tue modifiche.",
-    draftAlreadyPublished:
-      "Questo lavoro è già pubblicato. Se salvi, lo aggiorni con la tua bozza.",
-    discard: "Scarta",
-    discardTitle: "Scartare la bozza?",
-    discardMessage: "Quello che hai inserito qui andrà perso.",
-    discardConfirm: "Scarta bozza",
-    conflictMessage:
-      "Quello che hai scritto è ancora qui. Confrontalo con il lavoro com’è adesso, poi salva di nuovo.",
-    acceptanceResetHints: {
-      accepted: "Se cambi testo o importo, va riaccettato.",
-      rejected: "Se lo modifichi, torna da accettare.",
-    },
-  },
-  drafts: {
-    continue: "Riprendi una bozza",
-    startNew: "Oppure inizia un nuovo lavoro",
-    untitled: "Lavoro senza titolo",
-    edit: "Modifiche non salvate",
-    unconfirmed: "Forse già inviato",
-    fileCount_one: "{{count}} allegato",
-    fileCount_other: "{{count}} allegati",
-  },
-  priceItems: {
-    charge: {
-      action: "Nuova voce",
-      title: "Voce di prezzo",
-      placeholder: "Manodopera, materiali…",
-      unitPrice: "Prezzo unitario",
-    },
-    discount: {
-      action: "Sconto",
-      title: "Sconto o acconto",
-      placeholder: "Sconto, acconto già fatturato…",
-      unitPrice: "Importo da togliere",
-    },
-    description: "Voce",
-    quantity: "Quantità",
-    basePrice: "Prezzo",
-    add: "Aggiungi",
-    remove: "Togli la voce",
-    limitReached: "Un lavoro ha al massimo {{maxCount}} voci.",
-    errors: {
-      descriptionRequired: "Scrivi di che voce si tratta.",
-      quantityRequired: "Scrivi una quantità.",
-      quantityTooSmall: "La quantità deve essere maggiore di 0.",
-      amountRequired: "Scrivi un importo.",
-      negativeSum: "Il totale non può essere negativo. Riduci lo sconto o aggiungi una voce.",
-      sumTooLarge: "Il totale non può superare 99.999.999,99 €.",
-      checkSum: "Controlla il totale delle voci di prezzo.",
-    },
   },
   noCharge: {
     mark: {
