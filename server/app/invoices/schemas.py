@@ -15,6 +15,7 @@ from app.core.schemas import (
     Text,
     UserSummary,
 )
+from app.models.job import JobAcceptance
 from app.models.price_item import PriceItem
 from app.models.project import Role
 from app.projects.paging import ProjectPageQuery
@@ -75,6 +76,7 @@ class InvoiceJobRead(ApiModel):
     amount: Amount | None
     price_items: list[PriceItem]
     done_at: datetime
+    acceptance: JobAcceptance
 
 
 class InvoiceRead(ApiModel):

@@ -8,7 +8,7 @@ from app.models.invoice import Invoice
 from app.models.job import Job
 from app.models.project import Project
 from app.models.user import User
-from tests.billing.calls import Json
+from tests.billing.calls import Json, answer_job
 from tests.billing.factories import BillingFactory
 from tests.support.assertions import assert_error
 from tests.support.database import count_rows, record_statements
@@ -36,6 +36,16 @@ async def test_customer_lists_invoices_without_note(
     customer_client: AsyncClient, invoice: Json
 ) -> None:
     assert await list_invoices(customer_client) == [invoice | {"role": "customer", "note": None}]
+
+
+async def test_invoice_marks_rejected_job(
+    billing_factory: BillingFactory, customer_client: AsyncClient, done_jobs: list[Job]
+) -> None:
+    await answer_job(customer_client, done_jobs[0], "reject")
+
+    invoice = await billing_factory.create_invoice(done_jobs[:1])
+
+    assert invoice["jobs"][0]["acceptance"] == "rejected"
 
 
 async def test_list_invoices_pages_by_date_then_creation(
