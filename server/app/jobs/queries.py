@@ -114,6 +114,8 @@ _SELECT_JOBS = (
         and_(col(Membership.project_id) == Project.id, col(Membership.user_id) == _USER_ID),
     )
 )
+# PostgreSQL would plan _SELECT_JOBS_BY_ID again on every call with a single id.
+_SELECT_JOB = _SELECT_JOBS.where(col(Job.id) == bindparam("job_id"))
 _SELECT_JOBS_BY_ID = _SELECT_JOBS.where(
     col(Job.id) == any_(bindparam("job_ids", type_=ARRAY(Uuid())))
 )
@@ -133,7 +135,8 @@ _SELECT_NEWEST_JOBS = _SELECT_JOBS.where(col(Job.id) == any_(_NEWEST_JOB_IDS)).o
 
 async def get_job(session: AsyncSession, user: User, job_id: UUID) -> JobRead:
     """Raises like `authorize_job`."""
-    jobs = await read_visible_jobs(session, user, [job_id])
+    rows = await session.exec(_SELECT_JOB, params={"job_id": job_id, "user_id": user.id})
+    jobs = _build_visible_jobs([_JobRow(*row) for row in rows], user)
     if jobs:
         return jobs[0]
     # This tells a removed customer why the job is not visible.
