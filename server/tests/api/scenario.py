@@ -51,6 +51,7 @@ REMOVED_MEMBERSHIP_ID = UUID(int=14)
 OTHER_PROJECT_ID = UUID(int=15)
 OTHER_PROJECT_MEMBERSHIP_ID = UUID(int=16)
 ANSWERED_REQUEST_ID = UUID(int=17)
+APPROVED_JOB_ID = UUID(int=18)
 PROVIDER_ID = UUID(int=21)
 CUSTOMER_ID = UUID(int=22)
 REMOVED_CUSTOMER_ID = UUID(int=23)
@@ -121,7 +122,7 @@ def build_project_rows() -> list[SQLModel]:
         BillingRequest(
             id=ANSWERED_REQUEST_ID,
             project_id=PROJECT_ID,
-            state=BillingRequestState.REJECTED,
+            state=BillingRequestState.MODIFIED,
             answered_at=get_current_time(),
             answered_by_id=CUSTOMER_ID,
             answer_channel=AnswerChannel.APP,
@@ -141,6 +142,7 @@ def build_jobs() -> list[Job]:
         Job(id=TODO_JOB_ID, project_id=PROJECT_ID, title="Fuse box"),
         build_done_job(id=DONE_JOB_ID),
         build_done_job(id=REQUESTED_JOB_ID, billing_request_id=REQUEST_ID),
+        build_done_job(id=APPROVED_JOB_ID, billing_request_id=ANSWERED_REQUEST_ID),
         build_done_job(id=INVOICED_JOB_ID, invoice_id=INVOICE_ID),
     ]
 
@@ -149,6 +151,7 @@ def build_job_rows() -> list[SQLModel]:
     return [
         build_line(REQUEST_ID, REQUESTED_JOB_ID),
         build_line(ANSWERED_REQUEST_ID, DONE_JOB_ID),
+        build_line(ANSWERED_REQUEST_ID, APPROVED_JOB_ID, is_approved=True),
         AnswerSnapshot(
             billing_request_id=ANSWERED_REQUEST_ID,
             provider_name="Provider",
@@ -216,10 +219,11 @@ def build_done_job(**fields: object) -> Job:
     )
 
 
-def build_line(request_id: UUID, job_id: UUID) -> BillingRequestLine:
+def build_line(request_id: UUID, job_id: UUID, is_approved: bool = False) -> BillingRequestLine:
     return BillingRequestLine(
         billing_request_id=request_id,
         job_id=job_id,
+        is_approved=is_approved,
         title="Sockets",
         amount=Decimal(100),
         done_at=get_current_time(),
