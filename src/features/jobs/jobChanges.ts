@@ -18,7 +18,13 @@ const FIELD_NAMES = [
 ] as const;
 
 const ANSWER_KINDS: JobEventKind[] = ["accepted", "rejected", "billing_approved"];
-const SNAPSHOT_KINDS: JobEventKind[] = ["created", "edited", ...ANSWER_KINDS];
+const SNAPSHOT_KINDS: JobEventKind[] = [
+  "created",
+  "edited",
+  "billing_deferred",
+  "billing_rejected",
+  ...ANSWER_KINDS,
+];
 
 type FieldName = (typeof FIELD_NAMES)[number];
 
