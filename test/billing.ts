@@ -77,7 +77,7 @@ export async function renderChecklist(
   jobs: UninvoicedJobRead[],
   { members = [buildMember()], billingRequestId }: ChecklistOptions = {},
 ) {
-  const project = buildProject();
+  const project = buildProject({ hasApprover: members.some((member) => member.canApprove) });
   mockProjects(project);
   mockUninvoicedJobs(jobs);
   server.use(

@@ -43,7 +43,7 @@ test("request as its customer", async ({ openApp, provider, customer, t }) => {
   await captureScreen(page, "billing-answer-all");
   await tapButton(page, t("billing.answer.accepted.action"));
   await captureScreen(page, "billing-answer-all-confirmation");
-  await tapButton(page, t("ui.cancel"));
+  await tapButton(page, t("ui.close"));
 
   for (const job of jobs) await page.getByRole("checkbox", { name: job.title }).tap();
   await captureScreen(page, "billing-answer-none");

@@ -16,7 +16,7 @@ export function useFollowUpAction(request: BillingRequestRead): ComponentProps<t
 
   if (isUnanswerable(request)) {
     return {
-      label: t("billing.ask.invite"),
+      label: t("billing.noApprover.invite"),
       onPress: () => navigation.navigate("Members", { projectId: request.projectId }),
     };
   }

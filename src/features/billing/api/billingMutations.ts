@@ -83,10 +83,7 @@ export function useCreateRequestMutation(): RequestMutation<NewRequest> {
   return useMutation({ mutationFn: (newRequest) => createRequest(api, newRequest) });
 }
 
-export function useAnswerRequestMutation(
-  requestId: string,
-  { onJobChanged }: { onJobChanged: () => void },
-): RequestMutation<RequestAnswer> {
+export function useAnswerRequestMutation(requestId: string): RequestMutation<RequestAnswer> {
   const { t } = useTranslation();
   const api = useApiClient();
   const queryClient = useQueryClient();
@@ -110,7 +107,6 @@ export function useAnswerRequestMutation(
       applyChange(request, t("billing.answer.done", { name: request.owner.displayName }));
     },
     onError: (error) => {
-      if (hasErrorCode(error, "version_conflict")) onJobChanged();
       if (hasErrorCode(error, "invalid_state")) void reportClosedRequest(error);
     },
   });

@@ -89,7 +89,7 @@ it("offers an invite for a project in which nobody can approve", async () => {
   await renderProjects([{ ...flatProject, approverStatus: "none" }]);
 
   expect(await screen.findByRole("button", { name: /Invite a customer/ })).toBeOnTheScreen();
-  expect(screen.queryByRole("checkbox")).not.toBeOnTheScreen();
+  expect(screen.getByRole("checkbox")).toBeDisabled();
 });
 
 it("shows the progress while a call is running", async () => {

@@ -103,6 +103,12 @@ it("leads from a requested job to the cancellation of its request", async () => 
   expect(await screen.findByRole("button", { name: "Cancel request" })).toBeOnTheScreen();
 });
 
+it("says that nobody can answer a requested job", async () => {
+  await renderChecklist([requestedJob], { members: [] });
+
+  expect(await screen.findByText("Nobody can answer")).toBeOnTheScreen();
+});
+
 it("explains why permission cannot be asked for approved jobs", async () => {
   await renderChecklist(approvedJobs);
 

@@ -72,7 +72,12 @@ export function InvoicingChecklistScreen({
         lastUpdatedAt={jobsQuery.dataUpdatedAt}
       >
         {hasJobs ? (
-          <JobChecklist jobs={jobs} selection={selection} onRefresh={jobsQuery.refetch} />
+          <JobChecklist
+            jobs={jobs}
+            selection={selection}
+            hasApprover={project?.hasApprover}
+            onRefresh={jobsQuery.refetch}
+          />
         ) : (
           <EmptyState
             variant="page"

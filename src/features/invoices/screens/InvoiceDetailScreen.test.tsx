@@ -5,6 +5,7 @@ import { HttpResponse } from "msw";
 
 import type { InvoiceRead, InvoiceUpdate } from "@/shared/api/schema.generated";
 import { toCalendarDate } from "@/shared/utils/dates";
+import { buildUninvoicedJob } from "@test/billingFactories";
 import { buildInvoice, buildNotification, buildProject } from "@test/factories";
 import { fillField, pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
@@ -50,17 +51,15 @@ it("shows the date, note and jobs", async () => {
 });
 
 it("says how many jobs in the total have no amount", async () => {
-  const job = {
-    id: "job-1",
-    title: "Earth wiring check",
-    amount: null,
-    priceItems: [],
-    doneAt: "2027-01-04T09:00:00Z",
-  };
-
-  await renderInvoice({ jobs: [job], totalAmount: "0.00" });
+  await renderInvoice({ jobs: [buildUninvoicedJob({ amount: null })], totalAmount: "0.00" });
 
   expect(screen.getByText("Before VAT · 1 without an amount")).toBeOnTheScreen();
+});
+
+it("marks a rejected job", async () => {
+  await renderInvoice({ jobs: [buildUninvoicedJob({ acceptance: "rejected" })] });
+
+  expect(screen.getByText("Rejected")).toBeOnTheScreen();
 });
 
 it("offers a customer none of the provider's actions", async () => {

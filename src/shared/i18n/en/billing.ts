@@ -69,7 +69,7 @@ export const billing = {
     projectCount_other: "{{count}} projects with work to invoice",
     rejectedJobs_one: "{{count}} was rejected",
     rejectedJobs_other: "{{count}} were rejected",
-    onlyInvited: "seen on joining",
+    onlyInvited: "customer not joined yet",
     missingAmounts_one: "{{count}} job has no amount",
     missingAmounts_other: "{{count}} jobs have no amount",
     sentProjects_one: "{{count}} project already asked",
@@ -105,6 +105,7 @@ export const billing = {
       provider: "No member of this project can approve. Invite a customer, or cancel the request.",
       customer: "No member of this project can approve. Your provider can change that.",
     },
+    invite: "Invite",
     jobMessage: "Nobody can answer this job’s request. Invite a customer, or cancel the request.",
   },
   lastAnswer: {

@@ -55,6 +55,7 @@ export const invoices = {
     total: "Total",
     note: "Note, only for you",
     request: "Invoicing request",
+    rejectedJob: "Rejected",
     requestHint: "See what was approved",
   },
   correct: {

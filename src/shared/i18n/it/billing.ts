@@ -111,6 +111,7 @@ export const billing: typeof english.billing = {
         "Nessun membro del progetto può approvare. Invita un cliente o annulla la richiesta.",
       customer: "Nessun membro del progetto può approvare. Parlane con il tuo fornitore.",
     },
+    invite: "Invita",
     jobMessage:
       "Nessuno può rispondere alla richiesta per questo lavoro. Invita un cliente o annullala.",
   },

@@ -59,6 +59,7 @@ export const invoices: typeof english = {
     total: "Totale",
     note: "Nota, solo per te",
     request: "Richiesta di fatturazione",
+    rejectedJob: "Rifiutato",
     requestHint: "Vedi il benestare",
   },
   correct: {

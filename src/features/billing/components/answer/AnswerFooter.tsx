@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formatTotal } from "@/features/invoices/totalText";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
-import { useFormatters } from "@/shared/i18n/useFormatters";
+import { useLanguage } from "@/shared/i18n/useLanguage";
 import { AppButton, ButtonRow, ConnectionHint, FooterBar, InlineNotice } from "@/shared/ui";
-import { sumJobs, toCents } from "@/shared/utils/amounts";
+import { sumJobs, toAmount, toCents } from "@/shared/utils/amounts";
 
 import type { RequestAnswer } from "../../api/billingMutations";
 import { getVatDisplay } from "../../requestRules";
@@ -19,12 +20,14 @@ interface AnswerFooterProps {
 
 export function AnswerFooter({ request, onAnswer }: AnswerFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCents } = useFormatters();
+  const language = useLanguage();
   const { uncheckedJobIds } = useAnswerDraft(request.id);
 
   const checkedLines = request.lines.filter((line) => !uncheckedJobIds.includes(line.jobId));
   const total = sumJobs(checkedLines);
   const deferredCents = toCents(request.requestedAmount) - toCents(total.amount);
+  const vatDisplay = getVatDisplay(request);
+  const deferredText = formatTotal(toAmount(deferredCents), vatDisplay, language).figureText;
   const approvalState = uncheckedJobIds.length === 0 ? "accepted" : "modified";
 
   return (
@@ -35,12 +38,8 @@ export function AnswerFooter({ request, onAnswer }: AnswerFooterProps): ReactEle
       <SumRow
         title={describeJobCount(t, checkedLines.length, request.lines.length)}
         total={total}
-        vatDisplay={getVatDisplay(request)}
-        note={
-          deferredCents > 0
-            ? t("billing.request.laterAmount", { amount: formatCents(deferredCents) })
-            : null
-        }
+        vatDisplay={vatDisplay}
+        note={deferredCents > 0 ? t("billing.request.laterAmount", { amount: deferredText }) : null}
       />
       <ButtonRow narrowFirst>
         <AppButton

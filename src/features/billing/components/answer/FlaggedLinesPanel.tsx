@@ -7,7 +7,7 @@ import { colors, radii, spacing } from "@/shared/theme";
 import { AmountText, AppText, SplitRow } from "@/shared/ui";
 
 import { FlagCountNotice } from "./FlagCountNotice";
-import { isFlagged } from "../../requestRules";
+import { getLineFlag } from "../../requestRules";
 import { LineFlagTag } from "../request/LineFlagTag";
 
 interface FlaggedLinesPanelProps {
@@ -20,7 +20,10 @@ const MAX_LISTED_LINE_COUNT = 20;
 /** Repeats the flags in the confirmation of an approval. */
 export function FlaggedLinesPanel({ lines }: FlaggedLinesPanelProps): ReactElement | null {
   const { t } = useTranslation();
-  const flaggedLines = lines.filter(isFlagged);
+  const flaggedLines = [
+    ...lines.filter((line) => getLineFlag(line) === "rejected"),
+    ...lines.filter((line) => getLineFlag(line) === "changed"),
+  ];
   const unlistedCount = flaggedLines.length - MAX_LISTED_LINE_COUNT;
   if (flaggedLines.length === 0) return null;
 
@@ -28,6 +31,9 @@ export function FlaggedLinesPanel({ lines }: FlaggedLinesPanelProps): ReactEleme
     <View style={styles.panel}>
       <FlagCountNotice lines={flaggedLines} />
       <View style={styles.lines}>
+        <AppText variant="caption">
+          {t("billing.answer.acceptsFlagged", { count: flaggedLines.length })}
+        </AppText>
         {flaggedLines.slice(0, MAX_LISTED_LINE_COUNT).map((line) => (
           <View key={line.jobId} style={styles.line}>
             <SplitRow end={<AmountText amount={line.amount} />}>
@@ -43,9 +49,6 @@ export function FlaggedLinesPanel({ lines }: FlaggedLinesPanelProps): ReactEleme
             {t("invoices.list.moreJobs", { count: unlistedCount })}
           </AppText>
         )}
-        <AppText variant="caption">
-          {t("billing.answer.acceptsFlagged", { count: flaggedLines.length })}
-        </AppText>
       </View>
     </View>
   );

@@ -5,8 +5,7 @@ import { Screen } from "@/shared/ui";
 
 import { AnswerFooter } from "./AnswerFooter";
 import { AnswerLineList } from "./AnswerLineList";
-import { AnswerReasonSheet } from "./AnswerReasonSheet";
-import { FullApprovalDialog } from "./FullApprovalDialog";
+import { AnswerSheet } from "./AnswerSheet";
 import type { RequestAnswer } from "../../api/billingMutations";
 
 interface RequestAnswerViewProps {
@@ -32,8 +31,6 @@ export function RequestAnswerView({
     setIsConfirming(true);
   }
 
-  const Confirmation = answer.state === "accepted" ? FullApprovalDialog : AnswerReasonSheet;
-
   return (
     <Screen
       body="plain"
@@ -42,7 +39,7 @@ export function RequestAnswerView({
       lastUpdatedAt={lastUpdatedAt}
     >
       <AnswerLineList request={request} onRefresh={onRefresh} />
-      <Confirmation
+      <AnswerSheet
         visible={isConfirming}
         request={request}
         answer={answer}

@@ -73,6 +73,7 @@ export function BulkRequestDialog({
       {...dialogProps}
       requiresConnection={canRetry}
       icon="sync-problem"
+      iconTone="warning"
       title={t("billing.bulk.failedTitle", { count: failures.length })}
       message={t("billing.bulk.failedMessage", { count: items.length - failures.length })}
       confirmLabel={t(canRetry ? "common.retry" : "invoices.outdatedJobs.action")}

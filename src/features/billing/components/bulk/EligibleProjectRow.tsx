@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { joinCaptionParts } from "@/features/invoices/captions";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { AmountText, AppText, CheckableRow, ListRow, Tag, TonalIcon } from "@/shared/ui";
+import { AmountText, AppText, CheckableRow, Tag } from "@/shared/ui";
 import { sumJobs } from "@/shared/utils/amounts";
 
 import { type ProjectSelection, updateProjectChoice } from "../../bulkSelection";
@@ -21,7 +21,9 @@ export function EligibleProjectRow({ selection }: EligibleProjectRowProps): Reac
   const rowProps = {
     title: project.name,
     titleLineCount: 2,
-    value: <AmountText amount={amount} />,
+    value: jobs.length > 0 && <AmountText amount={amount} />,
+    checked: isChecked,
+    onChange: setChecked,
   };
 
   function describeProject(): string {
@@ -43,29 +45,25 @@ export function EligibleProjectRow({ selection }: EligibleProjectRowProps): Reac
 
   if (project.approverStatus === "none") {
     return (
-      <ListRow
+      <CheckableRow
         {...rowProps}
-        chevron
-        leading={<TonalIcon icon="lock" tone="neutral" size={24} />}
-        titleColor="onSurfaceVariant"
-        onPress={() => navigation.navigate("Members", { projectId: project.id })}
+        locked
+        onOpen={() => navigation.navigate("Members", { projectId: project.id })}
       >
         <AppText variant="label" color="primary">
           {t("billing.ask.invite")}
         </AppText>
-      </ListRow>
+      </CheckableRow>
     );
   }
 
   return (
     <CheckableRow
       {...rowProps}
-      checked={isChecked}
       subtitle={joinCaptionParts(
         describeJobCount(t, jobs.length, project.jobs.length),
         describeProject(),
       )}
-      onChange={setChecked}
       onOpen={openJobs}
     >
       {missingAmountCount > 0 && (

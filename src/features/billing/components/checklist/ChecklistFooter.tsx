@@ -10,6 +10,7 @@ import {
   FooterBar,
   InlineNotice,
   TextButton,
+  useIsCompactLayout,
 } from "@/shared/ui";
 import { sumJobs } from "@/shared/utils/amounts";
 
@@ -31,6 +32,7 @@ export function ChecklistFooter({
 }: ChecklistFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isCompact = useIsCompactLayout();
   const hasEligibleJob = selectedJobs.some(isEligible);
   const approvedRequestId = hasEligibleJob ? null : selectedJobs[0]?.billingRequestId;
 
@@ -55,9 +57,10 @@ export function ChecklistFooter({
         total={sumJobs(selectedJobs)}
         vatDisplay={{ vatRate }}
       />
-      <ButtonRow>
+      <ButtonRow narrowFirst={isCompact}>
         <AppButton
           requiresConnection
+          compact={isCompact}
           variant={approvedRequestId ? "primary" : "tonal"}
           label={t("invoices.link.title")}
           disabled={selectedJobs.length === 0}
@@ -65,6 +68,7 @@ export function ChecklistFooter({
         />
         <AppButton
           requiresConnection
+          compact={isCompact}
           variant={approvedRequestId ? "tonal" : "primary"}
           label={t("billing.ask.action")}
           disabled={!hasEligibleJob}

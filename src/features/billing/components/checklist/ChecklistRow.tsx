@@ -21,6 +21,7 @@ export function ChecklistRow({ job, checked, onChange }: ChecklistRowProps): Rea
 
   return (
     <CheckableRow
+      valueBesideTitle
       checked={checked}
       title={job.title}
       titleLineCount={4}

@@ -14,10 +14,17 @@ import { SelectionHeader } from "../SelectionHeader";
 interface JobChecklistProps {
   jobs: UninvoicedJobRead[];
   selection: JobSelection;
+  /** Whether a member can answer the requests of the project. */
+  hasApprover?: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
-export function JobChecklist({ jobs, selection, onRefresh }: JobChecklistProps): ReactElement {
+export function JobChecklist({
+  jobs,
+  selection,
+  hasApprover = true,
+  onRefresh,
+}: JobChecklistProps): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
 
@@ -32,7 +39,11 @@ export function JobChecklist({ jobs, selection, onRefresh }: JobChecklistProps):
             onChange={(checked) => selection.setJobSelected(job, checked)}
           />
         ) : (
-          <RequestedJobRow job={job} billingRequestId={pendingRequestId} />
+          <RequestedJobRow
+            job={job}
+            billingRequestId={pendingRequestId}
+            hasApprover={hasApprover}
+          />
         )}
       </CardListItem>
     );

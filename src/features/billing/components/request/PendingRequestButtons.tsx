@@ -35,7 +35,7 @@ export function PendingRequestButtons({
         <AppButton
           {...followUpAction}
           compact={compact}
-          icon={isUnanswerable(request) ? undefined : "notifications-none"}
+          icon={isUnanswerable(request) ? "group-add" : "notifications-none"}
         />
       </ButtonRow>
       <ConnectionHint />

@@ -51,9 +51,20 @@ it("offers Invite and Cancel, and no reminder, when nobody can answer", async ()
   await renderRequest(buildThreeJobRequest("pending", { approverStatus: "none" }));
 
   expect(screen.getByText("Nobody can answer")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Invite a customer" })).toBeEnabled();
+  expect(screen.getByRole("button", { name: "Invite" })).toBeEnabled();
   expect(screen.getByRole("button", { name: "Cancel request" })).toBeEnabled();
   expect(screen.queryByRole("button", { name: "Remind" })).not.toBeOnTheScreen();
+});
+
+it("keeps the flag of a rejected job unless the answer approved it", async () => {
+  const request = buildThreeJobRequest("modified");
+  const lines = request.lines.map((line) => ({ ...line, lastAnswer: "rejected" as const }));
+
+  await renderRequest({ ...request, lines });
+
+  expect(screen.getByRole("button", { name: /This job was rejected/ })).toHaveTextContent(
+    /Video intercom/,
+  );
 });
 
 it("replaces Bill later with the number once the job is invoiced", async () => {

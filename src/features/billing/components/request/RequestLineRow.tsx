@@ -33,15 +33,15 @@ export function RequestLineRow({
   const currentUser = useCurrentUser();
 
   const isIncluded = outcome === "included";
-  const isPending = request.state === "pending";
-  const hasFlag = isPending && isFlagged(line);
+  // Approving a line accepts its job, so the flag no longer applies.
+  const hasFlag = isFlagged(line) && !request.approvedJobIds?.includes(line.jobId);
   const isInvoicedElsewhere =
     line.invoiceNumber !== null && !request.heldJobIds.includes(line.jobId);
   const hasTag = hasFlag || isInvoicedElsewhere || !isIncluded;
 
   function describeLine(): string {
     const doneText = t("invoices.jobDone", { day: formatDayPhrase(line.doneAt) });
-    if (!isPending || line.acceptance !== "accepted") return doneText;
+    if (request.state !== "pending" || line.acceptance !== "accepted") return doneText;
     const answererKey = getAnswererKey(line, currentUser.id);
     const name = line.lastAnsweredBy?.displayName;
     return joinCaptionParts(doneText, t(`billing.lastAnswer.${answererKey}.accepted`, { name }));
@@ -57,6 +57,7 @@ export function RequestLineRow({
     titleColor: isIncluded ? "onSurface" : "onSurfaceVariant",
     subtitle: hasTag ? null : describeLine(),
     value: <AmountText amount={line.amount} variant={isIncluded ? "normal" : "struck"} />,
+    valueBesideTitle: true,
     children: hasTag && (
       <TagRow>
         {hasFlag && <LineFlagTag line={line} />}
