@@ -232,6 +232,7 @@ export function buildInvoice(overrides: Partial<InvoiceRead> = {}): InvoiceRead 
         id: randomUUID(),
         title: "Balcony lighting",
         amount: "210.00",
+        acceptance: "accepted",
         priceItems: [],
         doneAt: TIMESTAMP,
       },

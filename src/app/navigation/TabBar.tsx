@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   // A tab with a long label takes width from the others instead of truncating it.
   labelWidth: { flexGrow: 1, flexShrink: 1, minWidth: "19%" },
   selectedTab: { backgroundColor: tones.primary.fill },
-  badge: { position: "absolute", top: 1, left: "50%", marginLeft: 3 },
+  badge: { position: "absolute", top: 1, alignSelf: "center", transform: [{ translateX: 12 }] },
 });

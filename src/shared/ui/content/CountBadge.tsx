@@ -12,6 +12,7 @@ interface CountBadgeProps {
 }
 
 const MAX_DISPLAYED_COUNT = 99;
+const MAX_FONT_SCALES = { primary: COMPACT_MAX_FONT_SCALE, alert: 1 };
 
 /** Renders nothing when `count` is 0. */
 export function CountBadge({ count, variant = "primary" }: CountBadgeProps): ReactElement | null {
@@ -21,7 +22,7 @@ export function CountBadge({ count, variant = "primary" }: CountBadgeProps): Rea
 
   return (
     <View style={[styles.badge, styles[variant]]}>
-      <AppText variant="tag" color="onPrimary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <AppText variant="tag" color="onPrimary" maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>
     </View>
