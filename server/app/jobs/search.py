@@ -10,9 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.models.job import Job
 
 _SEARCH_TEXT = Job.metadata.tables["job"].c.search_text
-# NFKC has already turned an acute accent that stands for an apostrophe into a space.
-_WORD_SEPARATORS = re.compile(r"[\s'’‘`\N{MODIFIER LETTER APOSTROPHE}\"“”«»]+")
-_PUNCTUATION = ".,;:!?()"
+# Other punctuation separates words. LIKE's special characters must occur as typed.
+_WORD = re.compile(r"[\w%\\]+")
 _LIKE_SPECIAL_CHARACTERS = re.compile(r"[\\%_]")
 
 
@@ -33,9 +32,9 @@ async def disable_generic_plans(session: AsyncSession) -> None:
 
 
 def _split_words(query: str) -> list[str]:
-    tokens = _WORD_SEPARATORS.split(unicodedata.normalize("NFKC", query))
-    words = (token.strip(_PUNCTUATION) for token in tokens)
-    return [word for word in words if word]
+    """A query of symbols only, such as an emoji, is split at spaces."""
+    normalized_query = unicodedata.normalize("NFKC", query)
+    return _WORD.findall(normalized_query) or normalized_query.split()
 
 
 def _build_pattern(word: str) -> str:

@@ -8,14 +8,17 @@ down_revision = "0008"
 
 # A generated column needs an IMMUTABLE function, which unaccent is not. The RETURN form binds
 # unaccent and its dictionary at creation, so it also works under pg_restore's empty search_path.
-# translate turns U+00D7 into x, and deletes apostrophes and invisible characters.
+# The inner translate turns U+00D7 into x and U+00B0 into o, and deletes apostrophes and invisible
+# characters. The outer one joins the parts of a word such as "Wi-Fi" or "S.r.l.".
 CREATE_FUNCTION = r"""
     CREATE OR REPLACE FUNCTION normalize_search_text(value text) RETURNS text
     LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-    RETURN lower(unaccent('unaccent', normalize(
-        translate(value, U&'\00D7\0027\0060\00B4\02BC\2018\2019\00AD\200B\200E\200F\FEFF', 'x'),
+    RETURN translate(lower(unaccent('unaccent', normalize(
+        translate(
+            value, U&'\00D7\00B0\0027\0060\00B4\02BC\2018\2019\00AD\200B\200E\200F\FEFF', 'xo'
+        ),
         NFKC
-    )))
+    ))), '.-/', '')
 """
 
 
