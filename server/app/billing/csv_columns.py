@@ -23,6 +23,7 @@ COMPLETION_DATE = CsvColumn(
 )
 AMOUNT = CsvColumn(col(Job.amount), {"en": "Amount", "it": "Importo"})
 VAT_RATE = CsvColumn(col(BillingRequest.vat_rate), {"en": "VAT rate", "it": "Aliquota IVA"})
+INVOICE_VAT_RATE = CsvColumn(col(Invoice.vat_rate), {"en": "VAT rate", "it": "Aliquota IVA"})
 APPROVED_BY = CsvColumn(
     col(AnswerSnapshot.answered_by_name), {"en": "Approved by", "it": "Approvato da"}
 )

@@ -35,6 +35,7 @@ COLUMNS_BY_ROLE = {
         csv_columns.JOB,
         csv_columns.COMPLETION_DATE,
         csv_columns.AMOUNT,
+        csv_columns.INVOICE_VAT_RATE,
         csv_columns.APPROVED_BY,
         csv_columns.APPROVAL_DATE,
     ],

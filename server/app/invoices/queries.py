@@ -25,7 +25,6 @@ from app.invoices.schemas import (
     InvoiceRead,
     LastLinkedInvoiceRead,
 )
-from app.models.billing_request import BillingRequest
 from app.models.invoice import Invoice
 from app.models.job import Job
 from app.models.project import Project, Role
@@ -34,7 +33,6 @@ from app.projects.access import authorize_project, build_not_found_error, get_ro
 from app.projects.paging import fetch_visible_id_page
 
 _SORT_KEY_TYPE: TypeAdapter[SortKey] = TypeAdapter(tuple[date, TimestampInput, UUID])
-_VAT_RATE = func.coalesce(col(BillingRequest.vat_rate), col(Project.vat_rate))
 
 
 def build_year_condition(year: int) -> ColumnElement[bool]:
@@ -74,11 +72,10 @@ async def list_monthly_totals(
             month,
             func.count(col(Invoice.id).distinct()).label("invoice_count"),
             func.coalesce(func.sum(Job.amount), 0).label("amount"),
-            func.bool_and(_VAT_RATE.is_not_distinct_from(0)).label("is_vat_exempt"),
+            func.bool_and(col(Invoice.vat_rate).is_not_distinct_from(0)).label("is_vat_exempt"),
         )
         .join_from(Invoice, Project)
         .join(Job, col(Job.invoice_id) == Invoice.id)
-        .outerjoin(BillingRequest, col(BillingRequest.id) == Invoice.billing_request_id)
         .where(await build_project_filter(session, user, query.role, query.project_id))
         .group_by(year, month)
         .order_by(year.desc(), month.desc())
@@ -121,15 +118,14 @@ async def _read_invoices(
     session: AsyncSession, user: User, invoice_ids: Sequence[UUID]
 ) -> list[InvoiceRead]:
     rows = await session.exec(
-        select(Invoice, Project, User, _VAT_RATE)
+        select(Invoice, Project, User)
         .join_from(Invoice, Project)
         .join(User, col(User.id) == Project.owner_id)
-        .outerjoin(BillingRequest, col(BillingRequest.id) == Invoice.billing_request_id)
         .where(col(Invoice.id).in_(invoice_ids))
     )
     jobs_by_invoice_id = await _read_invoiced_jobs(session, invoice_ids)
     invoices = []
-    for invoice, project, provider, vat_rate in rows:
+    for invoice, project, provider in rows:
         role = get_role(provider.id, user.id)
         jobs = jobs_by_invoice_id[invoice.id]
         invoices.append(
@@ -145,7 +141,7 @@ async def _read_invoices(
                 billing_request_id=invoice.billing_request_id,
                 jobs=jobs,
                 total_amount=sum_amounts(job.amount for job in jobs),
-                vat_rate=vat_rate,
+                vat_rate=invoice.vat_rate,
                 created_at=invoice.created_at,
             )
         )

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date
+from decimal import Decimal
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -21,10 +22,11 @@ from app.invoices.queries import (
 from app.invoices.schemas import InvoiceCreate, InvoiceRead, InvoiceUpdate
 from app.jobs.billing_status import BillingStatus
 from app.jobs.history import record_job_events
+from app.models.billing_request import BillingRequest
 from app.models.invoice import Invoice
 from app.models.job import Job, JobEventKind
 from app.models.notification import NotificationKind
-from app.models.project import Role
+from app.models.project import Project, Role
 from app.models.user import User
 from app.projects.access import lock_project
 
@@ -39,7 +41,7 @@ async def link_invoice(
     A retry with a stored `body.id` returns the stored invoice.
     Raises `id_conflict`, `version_conflict`, `job_not_eligible` or `duplicate_invoice_number`.
     """
-    await lock_project(session, user, project_id, Role.PROVIDER)
+    project = (await lock_project(session, user, project_id, Role.PROVIDER)).project
     request_ids = await _list_holding_request_ids(session, project_id, body.job_ids)
     invoice = Invoice(
         id=body.id,
@@ -47,6 +49,7 @@ async def link_invoice(
         external_number=body.external_number,
         invoice_date=body.invoice_date,
         note=body.note,
+        vat_rate=await _resolve_vat_rate(session, project, request_ids),
         billing_request_id=request_ids[0] if len(request_ids) == 1 else None,
     )
     await _check_unused_number(session, invoice, body.external_number, body.invoice_date)
@@ -158,6 +161,17 @@ async def _check_unused_number(
             f"in year={invoice_date.year}"
         )
         raise ApiError(ErrorCode.DUPLICATE_INVOICE_NUMBER, message)
+
+
+async def _resolve_vat_rate(
+    session: AsyncSession, project: Project, request_ids: list[UUID]
+) -> Decimal | None:
+    """Return the rate of the requests, None if they differ, or the project's if there are none."""
+    if not request_ids:
+        return project.vat_rate
+    statement = select(BillingRequest.vat_rate).where(col(BillingRequest.id).in_(request_ids))
+    vat_rates = set(await session.exec(statement))
+    return vat_rates.pop() if len(vat_rates) == 1 else None
 
 
 async def _list_holding_request_ids(

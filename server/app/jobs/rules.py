@@ -1,10 +1,12 @@
 """The conditions under which a job may change."""
 
 from datetime import datetime, timedelta
+from decimal import Decimal
 
 from app.core.clock import get_current_time
 from app.core.errors import ApiError, ErrorCode, InvalidFieldError
 from app.models.job import Job, JobAcceptance, JobStatus
+from app.models.project import Project
 
 MAX_CLOCK_SKEW_MINUTES = 5
 
@@ -12,6 +14,13 @@ MAX_CLOCK_SKEW_MINUTES = 5
 def check_version(job: Job, version: int) -> None:
     if version != job.version:
         message = f"version={version} is stale: job_id={job.id} has version={job.version}"
+        raise ApiError(ErrorCode.VERSION_CONFLICT, message)
+
+
+def check_vat_rate(project: Project, vat_rate: Decimal | None) -> None:
+    """The project's rate is not part of a job's version, but it is part of the job's total."""
+    if vat_rate != project.vat_rate:
+        message = f"vatRate={vat_rate} is stale: the project has vat_rate={project.vat_rate}"
         raise ApiError(ErrorCode.VERSION_CONFLICT, message)
 
 

@@ -29,6 +29,7 @@ from app.models.job import (
 from app.models.price_item import PriceItem
 from app.models.project import Role
 from app.projects.paging import ProjectFilter, ProjectPageQuery
+from app.projects.schemas import VatRateInput
 
 MAX_TITLE_LENGTH = 120
 MAX_DESCRIPTION_LENGTH = 4000
@@ -79,6 +80,11 @@ class JobCompletion(ApiModel):
 
 class JobAnswer(JobChange):
     reason: Reason = None
+    vat_rate: VatRateInput | None = Field(
+        default=None,
+        description="The project's rate that the caller saw. If it is sent, also as null, any "
+        "other rate gets version_conflict.",
+    )
 
 
 class JobFilter(ProjectFilter):

@@ -203,6 +203,8 @@ async def _answer_job(
         return await get_job(session, user, job_id)
     access.check_can_approve()
     rules.check_version(job, body.version)
+    if "vat_rate" in body.model_fields_set:
+        rules.check_vat_rate(access.project, body.vat_rate)
     rules.check_unanswered(job)
 
     job.record_answer(answer, body.reason)

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import Index, text
@@ -27,6 +28,8 @@ class Invoice(SQLModel, table=True):
     external_number: str
     invoice_date: date
     note: str | None = None
+    # Fixed at linking, so that a later change of the project's rate does not alter the invoice.
+    vat_rate: Decimal | None = Field(default=None, max_digits=5, decimal_places=2)
     billing_request_id: UUID | None = Field(
         default=None, foreign_key="billing_request.id", ondelete="SET NULL", index=True
     )

@@ -1,6 +1,5 @@
 """The pages' forms. Typed fields are checked later, so that a page can show them with an error."""
 
-from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -8,6 +7,7 @@ from pydantic import AfterValidator, Field, Json, TypeAdapter, ValidationError
 
 from app.billing.schemas import MAX_BILLED_JOB_COUNT, JobVersions
 from app.core.schemas import ApiModel, Reason
+from app.projects.schemas import VatRateInput
 
 # A browser counts a line break as one character for maxlength, but submits it as two.
 TextAreaValue = Annotated[str, AfterValidator(lambda text: text.replace("\r\n", "\n"))]
@@ -30,7 +30,7 @@ class JobForm(NewLinkForm):
     action: Literal["accept", "reject", "send_link"]
     # Versions start at 1, so a form without one is stale.
     version: int = 0
-    vat_rate: Decimal | None = None
+    vat_rate: VatRateInput | None = None
     reason: TextAreaValue = ""
 
 

@@ -8,7 +8,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import SessionDep
-from app.core.errors import ApiError, ErrorCode
+from app.core.errors import ApiError
 from app.emails.customer_context import CustomerContext
 from app.emails.wording import build_job_total_rows, describe_job
 from app.jobs.history import list_job_events
@@ -76,15 +76,10 @@ async def _record_answer(
     if not is_valid_reason(form.reason):
         return Problem.INVALID_REASON
     answer_job = accept_job if form.action == "accept" else reject_job
-    body = JobAnswer(version=form.version, reason=form.reason)
+    body = JobAnswer(version=form.version, reason=form.reason, vat_rate=form.vat_rate)
     try:
         async with session.begin_nested():
-            job = await answer_job(
-                session, context.customer, job_id, body, AnswerChannel.EMAIL_LINK
-            )
-            # The project's rate is not part of the job's version, but it is part of the total.
-            if job.vat_rate != form.vat_rate:
-                raise ApiError(ErrorCode.VERSION_CONFLICT, f"vatRate={form.vat_rate} is stale")
+            await answer_job(session, context.customer, job_id, body, AnswerChannel.EMAIL_LINK)
     except ApiError as error:
         return convert_to_problem(error)
     await mark_page_notifications_read(session, context.customer, [job_id])

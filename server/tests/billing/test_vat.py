@@ -8,7 +8,9 @@ from app.models.job import Job
 from app.models.project import Project
 from tests.billing.calls import Json, edit_project, post_approval
 from tests.billing.factories import BillingFactory, create_many_done_jobs
+from tests.jobs.calls import post_answer
 from tests.jobs.inspection import list_events
+from tests.support.assertions import assert_error
 
 
 @pytest.mark.parametrize(
@@ -81,3 +83,50 @@ async def test_invoice_has_rate_of_request(
     invoice = await billing_factory.create_invoice(done_jobs)
 
     assert invoice["vatRate"] == "22.00"
+
+
+@pytest.mark.parametrize("vat_rate", ["22.00", None])
+async def test_invoice_without_request_keeps_project_rate_as_linked(
+    billing_factory: BillingFactory,
+    provider_client: AsyncClient,
+    project: Project,
+    done_jobs: list[Job],
+    vat_rate: str | None,
+) -> None:
+    await edit_project(provider_client, project, vatRate=vat_rate)
+    invoice = await billing_factory.create_invoice(done_jobs)
+
+    await edit_project(provider_client, project, vatRate="0")
+
+    assert (await provider_client.get(f"/invoices/{invoice['id']}")).json()["vatRate"] == vat_rate
+
+
+async def test_invoice_of_requests_with_different_rates_has_no_rate(
+    billing_factory: BillingFactory,
+    provider_client: AsyncClient,
+    project: Project,
+    done_jobs: list[Job],
+) -> None:
+    await edit_project(provider_client, project, vatRate="22")
+    await billing_factory.create_request(done_jobs[:1], "accepted")
+    await edit_project(provider_client, project, vatRate="10")
+    await billing_factory.create_request(done_jobs[1:], "accepted")
+
+    invoice = await billing_factory.create_invoice(done_jobs)
+
+    assert invoice["vatRate"] is None
+
+
+@pytest.mark.parametrize("shown_vat_rate", ["0", None])
+async def test_job_answer_returns_409_for_stale_rate(
+    provider_client: AsyncClient,
+    customer_client: AsyncClient,
+    project: Project,
+    done_jobs: list[Job],
+    shown_vat_rate: str | None,
+) -> None:
+    await edit_project(provider_client, project, vatRate="22")
+
+    response = await post_answer(customer_client, done_jobs[0], "accept", vatRate=shown_vat_rate)
+
+    assert_error(response, 409, "version_conflict")

@@ -260,6 +260,7 @@ async def test_customer_export_names_provider_and_approval_without_note(
             "Job": "Kitchen pendant lights",
             "Completion date": "2025-06-20",
             "Amount": "320.00",
+            "VAT rate": "",
             "Approved by": "Giulia Rossi",
             "Approval date": request["answeredAt"][:10],
         }
