@@ -97,6 +97,24 @@ test("request that nobody can answer yet", async ({ openApp, provider, customer,
   await captureScreen(customerPage, "billing-request-cannot-approve");
 });
 
+test("request that closes with an unsent reason", async ({
+  openApp,
+  provider,
+  customer,
+  project,
+  t,
+}) => {
+  const jobs = await createDoneJobs(provider, project);
+  const request = await createBillingRequest(provider, project, jobs);
+  const page = await openApp(customer, `/billing-requests/${request.id}`);
+  await tapButton(page, t("billing.answer.rejected.action"));
+  await page.getByLabel(t("billing.answer.reason")).fill("Too dear, we agreed 500 on the phone");
+
+  await rejectBillingRequest(customer, request, "Too dear");
+  await page.getByText(t("billing.answer.unsent.byCurrentUser")).waitFor();
+  await captureScreen(page, "billing-request-unsent-reason");
+});
+
 test("reminder that would reach nobody", async ({ openApp, provider, customer, project, t }) => {
   const request = await createBillingRequest(
     provider,

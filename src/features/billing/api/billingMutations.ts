@@ -19,6 +19,7 @@ import { useCurrentUser } from "@/shared/session/useSession";
 import { showToast } from "@/shared/ui";
 
 import { useShareRequestMutation } from "./sharingMutations";
+import { deleteAnswerDraft } from "../answerDrafts";
 
 export interface NewRequest {
   /** Every retry sends the same id. */
@@ -36,6 +37,11 @@ export interface RequestAnswer {
 }
 
 type RequestMutation<Variables> = UseMutationResult<BillingRequestRead, Error, Variables>;
+
+/** An answer or cancellation is idempotent, so repeating it recovers a lost response. */
+function isFirstNetworkError(failureCount: number, error: Error): boolean {
+  return failureCount === 0 && hasErrorCode(error, "network_error");
+}
 
 export function createRequest(
   api: ApiClient,
@@ -101,8 +107,10 @@ export function useAnswerRequestMutation(requestId: string): RequestMutation<Req
 
   return useMutation({
     mutationFn: (answer) => answerRequest(api, requestId, answer),
+    retry: isFirstNetworkError,
     meta: { handledErrorCodes: ["invalid_state"] },
     onSuccess: (request) => {
+      deleteAnswerDraft(requestId);
       if (request.approvedJobIds !== null) void notificationAsync(NotificationFeedbackType.Success);
       applyChange(request, t("billing.answer.done", { name: request.owner.displayName }));
     },
@@ -123,6 +131,7 @@ export function useCancelRequestMutation(
   return useMutation({
     mutationFn: (body) =>
       unwrapResponse(api.POST("/billing-requests/{request_id}/cancel", { params, body })),
+    retry: isFirstNetworkError,
     onSuccess: (request) => applyChange(request, t("billing.cancel.done")),
   });
 }

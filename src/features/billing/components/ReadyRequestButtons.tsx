@@ -21,20 +21,21 @@ export function ReadyRequestButtons({
   const navigation = useRootNavigation();
   const copyMutation = useCopyRequestLinesMutation(request);
   const isNarrow = useIsCompactLayout();
+  const hasIcons = !isNarrow && !compact;
 
   return (
     <ButtonRow narrowFirst={isNarrow}>
       <AppButton
         compact={compact}
         variant="tonal"
-        icon={isNarrow ? undefined : "content-copy"}
+        icon={hasIcons ? "content-copy" : undefined}
         label={t("invoices.copy.action")}
         loading={copyMutation.isPending}
         onPress={copyMutation.mutate}
       />
       <AppButton
         compact={compact}
-        icon={isNarrow ? undefined : "link"}
+        icon={hasIcons ? "link" : undefined}
         label={t("invoices.link.title")}
         onPress={() =>
           navigation.push("InvoicingChecklist", {

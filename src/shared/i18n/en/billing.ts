@@ -200,6 +200,13 @@ export const billing = {
     },
     acceptsFlagged_one: "By approving, you accept this job as it is now.",
     acceptsFlagged_other: "By approving, you accept these jobs as they are now.",
+    unsent: {
+      byCurrentUser: "Your first answer had already arrived, so your later changes weren’t sent.",
+      byOther: "This request was closed before you sent your answer.",
+      copy: "Copy text",
+      copied: "Copied. You can paste it into a job’s comments.",
+      dismiss: "Dismiss",
+    },
     alreadySent: "Your first answer was already sent, so this change wasn’t saved.",
     noneChecked: "Check at least one job, or reject the request.",
     accepted: {

@@ -207,6 +207,14 @@ export const billing: typeof english.billing = {
     },
     acceptsFlagged_one: "Approvando, accetti questo lavoro così com’è ora.",
     acceptsFlagged_other: "Approvando, accetti questi lavori così come sono ora.",
+    unsent: {
+      byCurrentUser:
+        "La tua prima risposta era già arrivata: le modifiche successive non sono partite.",
+      byOther: "La richiesta è stata chiusa prima che tu inviassi la tua risposta.",
+      copy: "Copia testo",
+      copied: "Copiato. Puoi incollarlo nei commenti di un lavoro.",
+      dismiss: "Scarta",
+    },
     alreadySent: "La tua prima risposta era già partita: questa modifica non è stata salvata.",
     noneChecked: "Spunta almeno un lavoro, oppure rifiuta la richiesta.",
     accepted: {

@@ -7,10 +7,10 @@ import { useLanguage } from "@/shared/i18n/useLanguage";
 import { AppButton, ButtonRow, ConnectionHint, FooterBar, InlineNotice } from "@/shared/ui";
 import { sumJobs, toAmount, toCents } from "@/shared/utils/amounts";
 
+import { useAnswerDraft } from "../../answerDrafts";
 import type { RequestAnswer } from "../../api/billingMutations";
 import { getVatDisplay } from "../../requestRules";
 import { describeJobCount } from "../../requestTexts";
-import { useAnswerDraft } from "../../useAnswerDraft";
 import { SumRow } from "../SumRow";
 
 interface AnswerFooterProps {

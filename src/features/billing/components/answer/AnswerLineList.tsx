@@ -8,7 +8,7 @@ import { CardListItem, PullToRefresh, useListContentStyle, VirtualList } from "@
 
 import { AnswerIntroCard } from "./AnswerIntroCard";
 import { FlagCountNotice } from "./FlagCountNotice";
-import { updateAnswerDraft, useAnswerDraft } from "../../useAnswerDraft";
+import { updateAnswerDraft, useAnswerDraft } from "../../answerDrafts";
 import { RequestLineRow } from "../request/RequestLineRow";
 
 interface AnswerLineListProps {

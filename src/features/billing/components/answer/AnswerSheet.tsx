@@ -10,9 +10,9 @@ import { sumJobs } from "@/shared/utils/amounts";
 import { buildOptionalTextSchema } from "@/shared/utils/validation";
 
 import { FlaggedLinesPanel } from "./FlaggedLinesPanel";
+import { updateAnswerDraft, useAnswerDraft } from "../../answerDrafts";
 import { type RequestAnswer, useAnswerRequestMutation } from "../../api/billingMutations";
 import { getVatDisplay } from "../../requestRules";
-import { updateAnswerDraft, useAnswerDraft } from "../../useAnswerDraft";
 import { SumPanel } from "../SumPanel";
 
 interface AnswerSheetProps {

@@ -5,10 +5,11 @@ import { HttpResponse } from "msw";
 import type { BillingRequestRead, BillingRequestState } from "@/shared/api/schema.generated";
 import { mockRequests, renderRequest, toggleRow } from "@test/billing";
 import { buildThreeJobRequest, JOB_IDS } from "@test/billingFactories";
-import { buildJob, buildProject, buildUser, CUSTOMER } from "@test/factories";
+import { buildJob, buildUser, CUSTOMER } from "@test/factories";
+import type { FakeServices } from "@test/fakes/createFakeServices";
 import { fillField, pressButton } from "@test/interactions";
-import { mockProjects } from "@test/mockProjects";
-import { renderApp, setOnline } from "@test/renderApp";
+import { fireProjectChange } from "@test/notifications";
+import { renderApp, restartApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
 jest.mock("expo-haptics");
@@ -120,9 +121,10 @@ it("disables the main button when no job is checked", async () => {
 });
 
 describe("with a reason in the Reject dialog", () => {
+  let services: FakeServices;
+
   beforeEach(async () => {
-    mockProjects(buildProject({ role: "customer", pendingRequestCount: 1 }));
-    await renderRequest(pendingRequest);
+    services = await renderRequest(pendingRequest);
     await pressButton("Reject");
     await enterReason("Too dear");
   });
@@ -169,11 +171,31 @@ describe("with a reason in the Reject dialog", () => {
     expect(bodies[0]).not.toHaveProperty("reason");
   });
 
-  it("keeps it when the screen is opened again", async () => {
-    await pressButton("Close");
-    await pressButton("Back");
+  it("confirms the rejection although its first response is lost", async () => {
+    mockAnswer(REJECT_PATH, "rejected");
+    server.use(
+      http.post(REJECT_PATH, ({ response }) => response.untyped(HttpResponse.error()), {
+        once: true,
+      }),
+    );
 
-    await pressButton("Review request");
+    await pressButton("Reject request");
+
+    expect(await screen.findByText("Answer sent to Marco Ferri")).toBeOnTheScreen();
+  });
+
+  it("keeps it in view when the request turns out to be answered", async () => {
+    mockRequests(buildAnsweredRequest("rejected", { reason: "No" }));
+
+    await fireProjectChange(services, pendingRequest.projectId);
+
+    expect(await screen.findByText(/^Your first answer had already arrived/)).toBeOnTheScreen();
+    expect(screen.getByText("“Too dear”")).toBeOnTheScreen();
+  });
+
+  it("keeps it across a restart", async () => {
+    await restartApp(services, `/billing-requests/${pendingRequest.id}`);
+
     await pressButton("Reject");
 
     expect(await screen.findByDisplayValue("Too dear")).toBeOnTheScreen();

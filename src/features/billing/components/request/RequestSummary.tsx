@@ -12,6 +12,7 @@ import {
   useShareRequestMutation,
 } from "../../api/sharingMutations";
 import { isUnanswerable } from "../../requestRules";
+import { UnsentAnswerCard } from "../answer/UnsentAnswerCard";
 
 interface RequestSummaryProps {
   request: BillingRequestRead;
@@ -27,6 +28,7 @@ export function RequestSummary({ request }: RequestSummaryProps): ReactElement {
 
   return (
     <View style={styles.summary}>
+      {request.state !== "pending" && <UnsentAnswerCard request={request} />}
       <RequestStatusCard request={request} />
       {isShareable && (
         <SharingRow
