@@ -10,9 +10,11 @@ import { useRootNavigation } from "@/shared/navigation/routes";
 import type { AppButton } from "@/shared/ui";
 import { toCents } from "@/shared/utils/amounts";
 
+import { useEligibleProjectsQuery } from "./api/billingQueries";
+
 interface ChooseJobsControls {
   chooseJobsAction: ComponentProps<typeof AppButton>;
-  /** Null unless several projects have work. */
+  /** Null unless several projects have jobs that can be requested. */
   bulkRequestAction: ComponentProps<typeof AppButton> | null;
   pickerProps: ComponentProps<typeof ProjectPickerSheet>;
 }
@@ -32,6 +34,11 @@ export function useChooseJobs(projectId?: string): ChooseJobsControls {
   const projects = allProjects.filter(hasUninvoicedWork);
   const onlyProject = projects.length === 1 ? projects[0] : undefined;
   const targetProjectId = projectId ?? onlyProject?.id;
+  const hasSeveralProjects = projectId === undefined && projects.length > 1;
+  // Until the eligible projects have loaded, every project with uninvoiced work counts as one.
+  const { data: eligibleProjects = projects } = useEligibleProjectsQuery({
+    enabled: hasSeveralProjects,
+  });
 
   function chooseJobs(): void {
     if (targetProjectId === undefined) {
@@ -45,10 +52,9 @@ export function useChooseJobs(projectId?: string): ChooseJobsControls {
     label: t("billing.bulk.action"),
     onPress: () => navigation.navigate("BulkRequest"),
   };
-  const hasSeveralProjects = projectId === undefined && projects.length > 1;
 
   return {
-    bulkRequestAction: hasSeveralProjects ? bulkRequestAction : null,
+    bulkRequestAction: hasSeveralProjects && eligibleProjects.length > 1 ? bulkRequestAction : null,
     chooseJobsAction: {
       label: t("invoices.chooseJobs"),
       disabled: projectId === undefined && projects.length === 0,

@@ -13,8 +13,21 @@ function findYearIndex(digitGroups: string[], invoiceYear: string): number {
     digitGroups.lastIndexOf(invoiceYear),
     digitGroups.findIndex((group) => FOUR_DIGIT_YEAR.test(group)),
     digitGroups.lastIndexOf(invoiceYear.slice(-2)),
+    digitGroups.lastIndexOf(String(Number(invoiceYear) - 1).slice(-2)),
   ];
   return candidateIndexes.find((index) => index !== -1) ?? -1;
+}
+
+/** Returns the index of the longest, then greatest, group that is not the year, or -1. */
+function findCounterIndex(digitGroups: string[], yearIndex: number): number {
+  const [counter] = digitGroups
+    .map((digits, index) => ({ digits, index }))
+    .filter(({ index }) => index !== yearIndex)
+    .sort(
+      (first, second) =>
+        second.digits.length - first.digits.length || second.digits.localeCompare(first.digits),
+    );
+  return counter?.index ?? -1;
 }
 
 function replaceDigitGroups(text: string, digitGroups: string[]): string {
@@ -35,9 +48,8 @@ export function getNextInvoiceNumber(
   const lastYear = String(getYear(parseDate(lastInvoice.invoiceDate)));
   const nextYear = String(getYear(parseDate(nextInvoiceDate)));
   const digitGroups: string[] = lastInvoice.externalNumber.match(DIGIT_GROUP) ?? [];
-  const lastIndex = digitGroups.length - 1;
   const yearIndex = findYearIndex(digitGroups, lastYear);
-  const counterIndex = yearIndex === lastIndex ? lastIndex - 1 : lastIndex;
+  const counterIndex = findCounterIndex(digitGroups, yearIndex);
   const year = digitGroups[yearIndex];
   const counter = digitGroups[counterIndex];
   if (counter === undefined) return null;

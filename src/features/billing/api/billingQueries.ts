@@ -64,10 +64,13 @@ export function useUninvoicedJobsQuery(projectId: string): UseQueryResult<Uninvo
   });
 }
 
-export function useEligibleProjectsQuery(): UseQueryResult<EligibleProjectRead[]> {
+export function useEligibleProjectsQuery({ enabled = true } = {}): UseQueryResult<
+  EligibleProjectRead[]
+> {
   const api = useApiClient();
   return useScreenQuery({
     queryKey: queryKeys.eligibleProjects(),
     queryFn: () => unwrapResponse(api.GET("/eligible-projects")),
+    enabled,
   });
 }

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { mockRequests } from "@test/billing";
-import { buildThreeJobRequest } from "@test/billingFactories";
+import { buildEligibleProject, buildThreeJobRequest } from "@test/billingFactories";
 import { buildInvoice, buildPage, buildProject } from "@test/factories";
 import { pressButton } from "@test/interactions";
 import { buildFileResponse, buildInvoiceMonth, CSV_CONTENT } from "@test/invoices";
@@ -225,6 +225,18 @@ it("asks for the project when several of the user's own have uninvoiced work", a
 
   expect(await screen.findByRole("button", { name: /Bakery refit/ })).toBeOnTheScreen();
   expect(screen.queryByText("Office garden")).not.toBeOnTheScreen();
+});
+
+it("does not offer to ask all customers when only one project has a job to request", async () => {
+  mockProjects({ ...flatProject, uninvoicedCount: 2 }, { ...bakeryProject, uninvoicedCount: 1 });
+  server.use(
+    http.get("/eligible-projects", ({ response }) => response(200).json([buildEligibleProject()])),
+  );
+
+  await renderBillingTab();
+
+  await screen.findByRole("button", { name: "Choose jobs to invoice" });
+  await waitFor(() => expect(screen.queryByText("Ask all customers")).not.toBeOnTheScreen());
 });
 
 it("shows no sum in the project picker for jobs without an amount", async () => {

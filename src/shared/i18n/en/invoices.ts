@@ -6,7 +6,8 @@ export const invoices = {
   outdatedJobs: { message: "A job has just changed. Check the total again.", action: "Review" },
   vat: {
     exempt: "No VAT due",
-    netCaption: "Before VAT · {{amount}} with VAT",
+    netCaption: "Before VAT · {{amount}}\u00a0with\u00a0VAT",
+    surcharge: "+\u00a0{{rate}}\u00a0VAT",
     grossCaption: "{{amount}} + {{rate}} VAT",
   },
   year: {

@@ -1,3 +1,4 @@
+import { bulk } from "./billingBulk";
 import type * as english from "../en/billing";
 
 export const billing: typeof english.billing = {
@@ -6,7 +7,7 @@ export const billing: typeof english.billing = {
   viewRequest: "Vedi richiesta",
   states: {
     pending: "In attesa",
-    accepted: "Accettata",
+    accepted: "Approvata",
     modified: "Ridotta",
     rejected: "Rifiutata",
     cancelled: "Annullata",
@@ -67,43 +68,7 @@ export const billing: typeof english.billing = {
       "Invita un cliente, oppure attiva “Può approvare” per un membro. Puoi comunque collegare una fattura senza chiedere.",
     invite: "Invita un cliente",
   },
-  bulk: {
-    action: "Chiedi a tutti i clienti",
-    projectCount_one: "{{count}} progetto da fatturare",
-    projectCount_other: "{{count}} progetti da fatturare",
-    rejectedJobs_one: "{{count}} rifiutato",
-    rejectedJobs_other: "{{count}} rifiutati",
-    onlyInvited: "la vedrà appena entra",
-    missingAmounts_one: "{{count}} lavoro senza importo",
-    missingAmounts_other: "{{count}} lavori senza importo",
-    sentProjects_one: "Già chiesto per {{count}} progetto",
-    sentProjects_other: "Già chiesto per {{count}} progetti",
-    sentAmount: "{{amount}} in attesa di risposta",
-    selection_zero: "Nessun progetto scelto",
-    selection_one: "{{jobs}} in {{count}} progetto",
-    selection_other: "{{jobs}} in {{count}} progetti",
-    send_zero: "Invia le richieste",
-    send_one: "Invia {{count}} richiesta",
-    send_other: "Invia {{count}} richieste",
-    confirmTitle_one: "Inviare {{count}} richiesta?",
-    confirmTitle_other: "Inviare {{count}} richieste?",
-    confirmMessage_one: "Il cliente può approvarla, rifiutarla o rimandare alcuni lavori.",
-    confirmMessage_other: "Parte una richiesta per progetto. Ogni cliente vede solo i suoi lavori.",
-    confirm: "Invia",
-    progress: "Invio {{position}} di {{totalCount}}…",
-    done_one: "{{count}} richiesta inviata",
-    done_other: "{{count}} richieste inviate",
-    failedTitle_one: "{{count}} richiesta non è partita",
-    failedTitle_other: "{{count}} richieste non sono partite",
-    failedMessage_zero: "La tua selezione resta com’è.",
-    failedMessage_one: "L’altra è partita e non verrà inviata di nuovo.",
-    failedMessage_other: "Le altre {{count}} sono partite e non verranno inviate di nuovo.",
-    jobsTitle: "Scegli i lavori",
-    jobsDone: "Fatto",
-    emptyTitle: "Non c’è altro da chiedere",
-    emptyMessage:
-      "Un progetto compare qui quando ha un lavoro completato che non è in nessuna richiesta.",
-  },
+  bulk,
   noApprover: {
     title: "Nessuno può rispondere",
     descriptions: {
@@ -142,7 +107,7 @@ export const billing: typeof english.billing = {
     viewInvoice: "Vedi fattura",
     outcomes: { deferred: "Più avanti", omitted: "Fuori fattura" },
     invoicedLater: "Fatturato dopo · {{number}}",
-    partialJobCount_zero: "Nessun lavoro",
+    partialJobCount_zero: "Nessun lavoro scelto",
     partialJobCount_one: "{{count}} lavoro su {{totalCount}}",
     partialJobCount_other: "{{count}} lavori su {{totalCount}}",
     laterAmount: "{{amount}} più avanti",

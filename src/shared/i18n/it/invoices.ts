@@ -11,7 +11,8 @@ export const invoices: typeof english = {
   },
   vat: {
     exempt: "IVA non dovuta",
-    netCaption: "IVA esclusa · {{amount}} con IVA",
+    netCaption: "IVA esclusa · {{amount}}\u00a0con\u00a0IVA",
+    surcharge: "+\u00a0IVA\u00a0{{rate}}",
     grossCaption: "{{amount}} + IVA {{rate}}",
   },
   year: {

@@ -1,19 +1,24 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
+import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { AmountText, InitialsAvatar, ListRow } from "@/shared/ui";
+import { AmountText, AppText, InitialsAvatar, ListRow } from "@/shared/ui";
+import { formatVatRate, isVatDue } from "@/shared/utils/vat";
 
 interface WaitingRequestRowProps {
   request: BillingRequestRead;
 }
 
+/** Shows the net amount, so that the rows add up to the total above them. */
 export function WaitingRequestRow({ request }: WaitingRequestRowProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useRootNavigation();
-  const { id, owner, projectName, total } = request;
+  const { id, owner, projectName, total, vatRate } = request;
 
   return (
     <ListRow
@@ -25,8 +30,21 @@ export function WaitingRequestRow({ request }: WaitingRequestRowProps): ReactEle
         t("common.jobCount", { count: total.jobCount }),
         describeMissingAmounts(t, total),
       )}
-      value={<AmountText amount={total.amount} />}
+      value={
+        <View style={styles.amount}>
+          <AmountText amount={total.amount} />
+          {isVatDue(vatRate) && (
+            <AppText variant="caption">
+              {t("invoices.vat.surcharge", { rate: formatVatRate(vatRate, language) })}
+            </AppText>
+          )}
+        </View>
+      }
       onPress={() => navigation.navigate("BillingRequest", { billingRequestId: id })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { alignItems: "flex-end" },
+});

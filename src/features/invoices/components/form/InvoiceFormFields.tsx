@@ -8,7 +8,7 @@ import { DateField, FieldRow, FormikField } from "@/shared/ui";
 import { getMaxInvoiceYear } from "../../invoiceSchema";
 
 interface InvoiceFormFieldsProps {
-  /** Notices about the number and date, shown below them. */
+  /** Notices about the number and date, shown above them, where the keyboard covers nothing. */
   children: ReactNode;
 }
 
@@ -18,6 +18,7 @@ export function InvoiceFormFields({ children }: InvoiceFormFieldsProps): ReactEl
 
   return (
     <>
+      {children}
       <FieldRow>
         <FormikField
           name="externalNumber"
@@ -37,7 +38,6 @@ export function InvoiceFormFields({ children }: InvoiceFormFieldsProps): ReactEl
           onChange={(calendarDate) => void dateHelpers.setValue(calendarDate)}
         />
       </FieldRow>
-      {children}
       <FormikField
         name="note"
         label={t("invoices.form.note")}

@@ -42,7 +42,7 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
         <TonalIcon icon="receipt-long" tone="primary" />
         <View style={styles.fill}>
           <View style={styles.titleRow}>
-            <AppText variant="bodyBold" numberOfLines={2} style={styles.title}>
+            <AppText variant="bodyBold" style={styles.title}>
               {title}
             </AppText>
             <AppText variant="bodyBold">{totalAmount}</AppText>
