@@ -55,7 +55,10 @@ class UserSummary(ApiModel):
 
 def _parse_amount(value: object) -> Decimal:
     if not re.fullmatch(AMOUNT_INPUT_PATTERN, str(value)):
-        raise ValueError("amount must be from 0 to 99999999.99, with at most two decimals")
+        raise ValueError(
+            f"value must be a non-negative decimal with at most {MAX_AMOUNT_INTEGER_DIGITS} "
+            f"integer digits and {AMOUNT_DECIMAL_DIGITS} decimals"
+        )
     return Decimal(str(value)).quantize(Decimal("0.01"))
 
 
