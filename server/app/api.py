@@ -24,7 +24,9 @@ from app.projects.router import router as projects_router
 from app.sign_in.router import router as sign_in_router
 from app.users.router import router as users_router
 
-MAX_JSON_BODY_BYTES = 1024 * 1024
+# A body is parsed before authentication, into up to 25 times its size. 500 jobIds with their
+# jobVersions take 41 kB.
+MAX_JSON_BODY_BYTES = 128 * 1024
 
 # Routes are matched in this order, so the most frequent calls come first.
 ROUTERS = (

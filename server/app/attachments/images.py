@@ -86,11 +86,23 @@ def _limit_decoded_size(image: Image.Image, max_pixel_count: int) -> None:
         # A progressive JPEG is buffered at its full size, whatever the scale of the output.
         check_pixel_count(image.size, max_pixel_count)
     if max(image.size) > PHOTO_MAX_EDGE_PIXELS:
-        width, height = scale_size(image.size, PHOTO_MIN_LONG_EDGE_PIXELS)
-        min_size = max(width, PHOTO_MIN_SHORT_EDGE_PIXELS), max(height, PHOTO_MIN_SHORT_EDGE_PIXELS)
-        # Decodes a JPEG at 1/2, 1/4 or 1/8 scale. Other formats ignore it.
-        image.draft(None, min_size)
+        divisor = _select_size_divisor(image.size, max_pixel_count)
+        # Only the JPEG decoder can reduce an image. The others ignore this.
+        image.draft(None, (image.width // divisor, image.height // divisor))
     check_pixel_count(image.size, max_pixel_count)
+
+
+def _select_size_divisor(size: tuple[int, int], max_pixel_count: int) -> int:
+    """Return the largest of 1, 2, 4 and 8 that keeps both minimums, or that the limit requires."""
+    for divisor in (1, 2, 4):
+        short_edge, long_edge = sorted(edge // divisor for edge in size)
+        is_half_legible = (
+            short_edge >= 2 * PHOTO_MIN_SHORT_EDGE_PIXELS
+            and long_edge >= 2 * PHOTO_MIN_LONG_EDGE_PIXELS
+        )
+        if not is_half_legible and short_edge * long_edge <= max_pixel_count:
+            return divisor
+    return 8
 
 
 def _compute_thumbnail_box(size: tuple[int, int]) -> tuple[int, int, int, int]:

@@ -105,6 +105,9 @@ def _open_video(source_path: Path, mime: str) -> Iterator[InputContainer]:
     try:
         # With `format` named, FFmpeg cannot pick a demuxer that opens other files or URLs.
         with av.open(source_path, "r", format=ffmpeg_format, options=DECODER_OPTIONS) as container:
+            # A file that was cut before the end of its index still opens.
+            if not any(_has_known_codec(stream) for stream in container.streams):
+                raise _build_damaged_error(mime)
             _check_video_stream(container)
             yield container
     except MemoryError:

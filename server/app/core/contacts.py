@@ -3,9 +3,11 @@
 import re
 import unicodedata
 
-# An address in angle brackets, after a name. A separator after an "@" would start a second address.
-NAMED_ADDRESS_PATTERN = re.compile(r"[^<>@]*(?:@[^<>,;\r\n]*)?<([^<>]*)>")
-ADDRESS_DELIMITERS = ' \t\r\n,;."“”'
+# What sets an address apart from a name or a label. A space or a comma does not: in
+# "anna neri@example.com" it is a typing error, and the rest is another person's address.
+PART_SEPARATOR_PATTERN = re.compile(r'[<>()\[\]«»"“”]|mailto:|:\s')
+MAILTO_QUERY_PATTERN = re.compile(r"\?(subject|body)=\S*")
+OUTER_PUNCTUATION = " ,;.'‘’"
 PHONE_NUMBER_PATTERN = re.compile(r"\(?\+?[0-9 ()./-]+")
 MIN_PHONE_DIGIT_COUNT = 5
 # E.164's 15 digits, after a call prefix such as 00.
@@ -13,11 +15,16 @@ MAX_PHONE_DIGIT_COUNT = 17
 
 
 def extract_email_address(text: str) -> str:
-    """Return the address in `text`, such as "Anna <anna@example.com>", without validating it."""
-    address = _remove_format_characters(text).strip().strip(ADDRESS_DELIMITERS)
-    if match := NAMED_ADDRESS_PATTERN.fullmatch(address):
-        address = match[1].strip()
-    return address.lower().removeprefix("mailto:")
+    """Return the address in `text`, such as "Anna <anna@example.com>", without validating it.
+
+    Raises ValueError unless `text` holds exactly one.
+    """
+    normalized_text = " ".join(_remove_format_characters(text).lower().split())
+    parts = PART_SEPARATOR_PATTERN.split(MAILTO_QUERY_PATTERN.sub("", normalized_text))
+    addresses = {part.strip(OUTER_PUNCTUATION) for part in parts if "@" in part}
+    if len(addresses) != 1:
+        raise ValueError(f"email must hold exactly one address, but has {len(addresses)}")
+    return addresses.pop()
 
 
 def clean_phone_number(text: str) -> str | None:

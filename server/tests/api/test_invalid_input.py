@@ -124,9 +124,9 @@ async def test_malformed_json_returns_422(provider_client: AsyncClient, content:
 
 
 @pytest.mark.parametrize(
-    ("size_bytes", "expected_status"), [(1024 * 1024, 200), (1024 * 1024 + 1, 413)]
+    ("size_bytes", "expected_status"), [(128 * 1024, 200), (128 * 1024 + 1, 413)]
 )
-async def test_json_body_is_limited_to_1_mib(
+async def test_json_body_is_limited_to_128_kib(
     provider_client: AsyncClient, size_bytes: int, expected_status: int
 ) -> None:
     content = b"{}".ljust(size_bytes)
@@ -138,7 +138,7 @@ async def test_json_body_is_limited_to_1_mib(
 
 async def test_body_limit_applies_without_content_length(provider_client: AsyncClient) -> None:
     async def stream_body() -> AsyncIterator[bytes]:
-        yield b"{}".ljust(1024 * 1024 + 1)
+        yield b"{}".ljust(128 * 1024 + 1)
 
     response = await provider_client.patch("/me", content=stream_body(), headers=JSON_HEADERS)
 

@@ -172,6 +172,7 @@ async def test_photo_with_malformed_exif_is_accepted() -> None:
         ((4000, 3000), (2000, 1500)),
         pytest.param((1080, 12_000), (1080, 12_000), id="scrolling_screenshot"),
         pytest.param((16_000, 3600), (8000, 1800), id="panorama"),
+        pytest.param((14_000, 2000), (7000, 1000), id="narrow_and_over_the_pixel_limit"),
     ],
 )
 async def test_jpeg_is_reduced_while_it_stays_legible(

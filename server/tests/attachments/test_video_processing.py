@@ -130,15 +130,25 @@ async def test_video_with_an_unknown_audio_codec_keeps_its_video_stream() -> Non
         pytest.param(build_video("avi", video_codec="mpeg4"), id="avi"),
         pytest.param(build_video("matroska"), id="matroska"),
         pytest.param(build_audio_only_mp4(), id="audio_only"),
-        pytest.param(build_video().replace(b"avc1", b"zzzz"), id="unknown_video_codec"),
+        pytest.param(
+            build_video(audio_codec="aac").replace(b"avc1", b"zzzz"), id="unknown_video_codec"
+        ),
     ],
 )
 async def test_unsupported_video_is_refused(content: bytes) -> None:
     assert await get_refusal_code(content) is ErrorCode.UNSUPPORTED_MEDIA_TYPE
 
 
-async def test_truncated_video_is_refused_as_damaged() -> None:
-    assert await get_refusal_code(build_video()[:600]) is ErrorCode.DAMAGED_FILE
+@pytest.mark.parametrize("ffmpeg_format", ["mp4", "mov"])
+@pytest.mark.parametrize("retained_share", [0.3, 0.6, 0.7])
+async def test_truncated_video_is_refused_as_damaged(
+    ffmpeg_format: str, retained_share: float
+) -> None:
+    video = build_video(ffmpeg_format)
+
+    assert (
+        await get_refusal_code(video[: int(len(video) * retained_share)]) is ErrorCode.DAMAGED_FILE
+    )
 
 
 @pytest.mark.parametrize(

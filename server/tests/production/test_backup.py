@@ -86,3 +86,14 @@ async def test_deletion_completes_after_the_backup(app: FastAPI, media_directory
     await retry_file_deletions(app.state.session_factory, app.state.file_storage)
 
     assert list_files(media_directory) == []
+
+
+async def test_backup_without_the_media_volume_fails_and_writes_nothing(
+    database_url: str, tmp_path: Path
+) -> None:
+    backup = await start_documented_commands(
+        "pg_dump", tmp_path, DATABASE_URL=database_url, MEDIA_DIRECTORY=str(tmp_path)
+    )
+
+    assert await backup.wait() != 0
+    assert await asyncio.to_thread(os.listdir, tmp_path) == []

@@ -19,8 +19,9 @@ from tests.support.server_process import ServerProcess, run_server_process
 MAX_MEMORY_BYTES = 250_000_000
 MAX_ERROR_BYTES = 10_000
 SAMPLE_INTERVAL_SECONDS = 0.02
-INVALID_ITEMS = [0] * 500_000
-UNKNOWN_KEYS = {f"{index:x}": 0 for index in range(100_000)}
+# Both nearly fill MAX_JSON_BODY_BYTES.
+INVALID_ITEMS = [{}] * 40_000
+UNKNOWN_KEYS = {f"{index:x}": 0 for index in range(14_000)}
 
 
 @pytest.fixture(scope="module")
@@ -99,15 +100,18 @@ async def test_memory_stays_low_while_a_large_photo_uploads(
         ("/notifications/read", UNKNOWN_KEYS),
     ],
 )
-async def test_large_invalid_body_gets_a_small_error_in_little_memory(
+async def test_large_invalid_bodies_get_small_errors_in_little_memory(
     worker: ServerProcess,
     client: AsyncClient,
     project: Project,
     path_template: str,
     body: dict[str, object],
 ) -> None:
-    call = asyncio.create_task(client.post(path_template.format(id=project.id), json=body))
+    path = path_template.format(id=project.id)
 
-    assert await measure_peak_memory_bytes(worker, call) < MAX_MEMORY_BYTES
-    assert_error(call.result(), 422, "validation_failed")
-    assert len(call.result().content) < MAX_ERROR_BYTES
+    calls = asyncio.gather(*(client.post(path, json=body) for _ in range(16)))
+
+    assert await measure_peak_memory_bytes(worker, calls) < MAX_MEMORY_BYTES
+    for response in calls.result():
+        assert_error(response, 422, "validation_failed")
+        assert len(response.content) < MAX_ERROR_BYTES

@@ -2,6 +2,7 @@
 
 import asyncio
 import shutil
+import socket
 from collections.abc import AsyncIterator
 from functools import partial
 from pathlib import Path
@@ -12,6 +13,7 @@ import pytest
 from httpx import AsyncClient
 
 from app.attachments.limits import MAX_ATTACHMENT_BYTES
+from dev.smtp_catcher import LOOPBACK_HOST
 from tests.support.assertions import assert_error
 from tests.support.network import reserve_closed_port
 from tests.support.proxy import LOG_FILE_NAME, run_proxy
@@ -78,3 +80,18 @@ async def test_excessive_request_rate_gets_the_error_body_of_the_api(
             break
 
     assert_error(response, 429, "rate_limited")
+
+
+async def test_session_cannot_exceed_32_concurrent_calls(tmp_path: Path) -> None:
+    headers = {"Authorization": "Bearer token"}
+    with socket.create_server((LOOPBACK_HOST, 0)) as unresponsive_upstream:
+        async with (
+            run_proxy(unresponsive_upstream.getsockname()[1], tmp_path) as base_url,
+            AsyncClient(base_url=base_url, headers=headers, timeout=60, trust_env=False) as client,
+        ):
+            calls = [asyncio.create_task(client.get("/jobs")) for _ in range(33)]
+            first_response = await next(asyncio.as_completed(calls))
+            unresponsive_upstream.close()
+            await asyncio.gather(*calls)
+
+    assert_error(first_response, 429, "rate_limited")
