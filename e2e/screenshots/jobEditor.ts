@@ -45,6 +45,11 @@ test("editor of a new job", async ({ openApp, provider, project, language, t }) 
   await publishButton.click();
   await captureScreen(page, "jobs-editor-submitting");
 
+  await tapButton(page, t("ui.close"));
+  await newJobButton.click();
+  await page.getByRole("button", { name: "Replace the fuse box" }).click();
+  await captureScreen(page, "jobs-editor-still-sending");
+
   await (await pendingRoute).abort();
   await tapButton(page, t("ui.close"));
   await newJobButton.click();

@@ -27,6 +27,10 @@ export interface JobAnswerResult {
   recordedAnswer: JobAnswer;
 }
 
+export function fetchJob(api: ApiClient, jobId: string): Promise<JobRead> {
+  return unwrapResponse(api.GET("/jobs/{job_id}", { params: { path: { job_id: jobId } } }));
+}
+
 export function createJob(api: ApiClient, projectId: string, body: JobCreate): Promise<JobRead> {
   const params = { path: { project_id: projectId } };
   return unwrapResponse(api.POST("/projects/{project_id}/jobs", { params, body }));

@@ -1,10 +1,14 @@
-import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+import {
+  useIsMutating,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from "@tanstack/react-query";
 
 import type { ApiErrorCode } from "@/shared/api/ApiError";
 import { cacheJob } from "@/shared/api/jobCache";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
-import { enqueueUploads } from "@/shared/offline/queueActions";
 
 import {
   answerJob,
@@ -16,25 +20,32 @@ import {
   updateJob,
 } from "./jobCalls";
 import { type JobSubmission, submitJobForm } from "./submitJobForm";
-import { deleteJobDraft } from "../drafts/jobDraftStore";
+import { deleteJobDraft, finishJobDraft } from "../drafts/jobDraftStore";
 
 type JobMutation<Variables> = UseMutationResult<JobRead, Error, Variables>;
 
-/** Queues the form's files and deletes its draft on success, even if the editor has closed. */
+export const SUBMIT_JOB_MUTATION_KEY = ["submitJob"];
+
+/** Finishes the draft of `jobId` on success, even if the editor has closed. */
 export function useSubmitJobMutation(
+  jobId: string,
   handledErrorCodes: ApiErrorCode[] = [],
 ): JobMutation<JobSubmission> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: [...SUBMIT_JOB_MUTATION_KEY, jobId],
     mutationFn: (submission) => submitJobForm(api, submission),
     meta: { handledErrorCodes },
-    onSuccess: (job, { formState }) => {
+    onSuccess: (job) => {
       cacheJob(queryClient, job);
-      enqueueUploads(job, formState.values.files);
-      deleteJobDraft(formState.base.jobId);
+      finishJobDraft(jobId, job);
     },
   });
+}
+
+export function useIsJobSubmitting(jobId: string): boolean {
+  return useIsMutating({ mutationKey: [...SUBMIT_JOB_MUTATION_KEY, jobId] }) > 0;
 }
 
 export function useSetBillableMutation(): JobMutation<{ job: JobVersion; isBillable: boolean }> {

@@ -21,7 +21,9 @@ import { useApiClient } from "@/shared/api/useApiClient";
 import { usePagedQuery } from "@/shared/api/usePagedQuery";
 import { useScreenQuery } from "@/shared/api/useScreenQuery";
 
+import { useConfirmDrafts } from "../drafts/useConfirmDrafts";
 import { matchesFilters, TODO_FILTERS } from "../jobFilters";
+import { fetchJob } from "./jobCalls";
 
 const PREFETCHED_JOB_COUNT = 200;
 
@@ -42,16 +44,16 @@ export function useJobsQuery(filters: JobFilters, minItemCount?: number): JobsQu
 
 /** Keeps the provider's to-do jobs cached, so that they open offline without an earlier visit. */
 export function usePrefetchTodoJobs(): void {
-  useJobsQuery(TODO_FILTERS, PREFETCHED_JOB_COUNT);
+  const { data: jobs } = useJobsQuery(TODO_FILTERS, PREFETCHED_JOB_COUNT);
+  useConfirmDrafts(jobs);
 }
 
-/** Returns the prefetched to-do jobs that match `filters` while `query` cannot load its own. */
+/** Returns the prefetched to-do jobs that match `filters` until `query` has loaded its own. */
 export function useFallbackJobs(query: JobsQuery, filters: JobFilters): JobRead[] {
   const todoList = useQueryClient().getQueryData<InfiniteData<PageJobRead>>(
     queryKeys.jobs(TODO_FILTERS),
   );
-  const isUnavailable = query.isPaused || (query.isError && !isGoneError(query.error));
-  if (!todoList || !isUnavailable || filters.query) return [];
+  if (!todoList || query.data || isGoneError(query.error) || filters.query) return [];
   return flattenPages(todoList).filter((job) => matchesFilters(job, filters));
 }
 
@@ -72,8 +74,7 @@ export function useJobQuery(jobId: string): UseQueryResult<JobRead> {
   const queryClient = useQueryClient();
   return useScreenQuery({
     queryKey: queryKeys.job(jobId),
-    queryFn: () =>
-      unwrapResponse(api.GET("/jobs/{job_id}", { params: { path: { job_id: jobId } } })),
+    queryFn: () => fetchJob(api, jobId),
     // A listed job opens at once, offline too. Its list may be out of date, hence the refetch.
     initialData: () => findCachedJob(queryClient, jobId)?.item,
     initialDataUpdatedAt: () => findCachedJob(queryClient, jobId)?.fetchedAt,

@@ -6,6 +6,7 @@ import { buildFormBase, getEditedVersion } from "./formBase";
 const job = buildJob({ version: 1 });
 const base = buildFormBase(job, "en");
 const unconfirmedWrite = {
+  jobId: job.id,
   version: 1,
   content: { ...job, title: "Own edit" },
   status: "todo",

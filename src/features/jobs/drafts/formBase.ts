@@ -26,8 +26,8 @@ export function getEditedVersion(
   { base, unconfirmedWrite }: Pick<JobDraft, "base" | "unconfirmedWrite">,
   language: Language,
 ): number {
-  const matchesBase =
-    job.acceptance === base.acceptance && isDeepEqual(toFormValues(job, language), base.values);
+  const isAcceptanceChanged = base.acceptance !== undefined && base.acceptance !== job.acceptance;
+  const matchesBase = !isAcceptanceChanged && isDeepEqual(toFormValues(job, language), base.values);
   const matchesWrite = unconfirmedWrite !== null && isSameContent(job, unconfirmedWrite.content);
   return matchesBase || matchesWrite ? job.version : base.version;
 }

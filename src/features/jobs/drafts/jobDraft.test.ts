@@ -13,10 +13,10 @@ function buildVersion0Draft(version: number) {
   return { base: { jobId: "job-id", version, values: version0Values }, values: version0Values };
 }
 
-it("rekeys a new job's draft by its job id, with defaults for the newer fields", () => {
+it("keeps a new job's draft in its project, with defaults for the newer fields", () => {
   const drafts = migrateVersion0Drafts({ "project-id": buildVersion0Draft(0) });
 
-  expect(jobDraftSchema.parse(drafts["job-id"])).toMatchObject({
+  expect(jobDraftSchema.parse(Object.values(drafts)[0])).toMatchObject({
     projectId: "project-id",
     values: { ...version0Values, plannedDate: null, priceItems: [], isBillable: true },
   });

@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 
 import { jobContentSchema } from "../jobContent";
@@ -9,11 +10,18 @@ export const UNPUBLISHED_VERSION = 0;
 const jobFormBaseSchema = z.object({
   jobId: z.string(),
   version: z.number(),
-  acceptance: z.enum(["pending", "accepted", "rejected"]),
+  /** Absent in a draft from version 0. */
+  acceptance: z.enum(["pending", "accepted", "rejected"]).optional(),
   values: jobFormValuesSchema,
+  /**
+   * The id that a new job's draft had in version 0, which did not record its writes. The id may be
+   * unused, or belong to this job, or to another job whose draft was typed over.
+   */
+  version0JobId: z.string().optional(),
 });
 
 const jobWriteSchema = z.object({
+  jobId: z.string(),
   version: z.number(),
   content: jobContentSchema,
   /** Sent only with a creation. */
@@ -51,10 +59,15 @@ export function migrateVersion0Drafts(storedState: unknown): Record<string, unkn
   for (const [key, storedDraft] of Object.entries(storedDrafts)) {
     const draft = version0DraftSchema.safeParse(storedDraft).data;
     if (!draft) continue;
-    const baseValues = { ...EMPTY_JOB_FORM_VALUES, ...draft.base.values };
-    draftsByJobId[draft.base.jobId] = {
-      projectId: draft.base.version === UNPUBLISHED_VERSION ? key : "",
-      base: { ...draft.base, acceptance: "pending", values: baseValues },
+    const isNewJob = draft.base.version === UNPUBLISHED_VERSION;
+    const base = {
+      ...draft.base,
+      ...(isNewJob && { jobId: randomUUID(), version0JobId: draft.base.jobId }),
+      values: { ...EMPTY_JOB_FORM_VALUES, ...draft.base.values },
+    };
+    draftsByJobId[base.jobId] = {
+      projectId: isNewJob ? key : "",
+      base,
       values: { ...EMPTY_JOB_FORM_VALUES, ...draft.values },
       unconfirmedWrite: null,
     };

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { useShallow } from "zustand/react/shallow";
 
+import type { JobRead } from "@/shared/api/schema.generated";
+import { enqueueUploads } from "@/shared/offline/queueActions";
 import type { PickedMedia } from "@/shared/services/media";
 import { createPersistedUserStore } from "@/shared/session/userStores";
 
@@ -52,4 +54,10 @@ export function readUnconfirmedWrite(jobId: string): JobWrite | null {
 
 export function deleteJobDraft(jobId: string): void {
   useJobDraftStore.setState({ [jobId]: undefined });
+}
+
+/** Queues the files of a draft that was saved as `job`, and deletes the draft. */
+export function finishJobDraft(draftId: string, job: JobRead): void {
+  enqueueUploads(job, readJobDraft(draftId)?.values.files ?? []);
+  deleteJobDraft(draftId);
 }

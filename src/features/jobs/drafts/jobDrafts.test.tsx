@@ -38,21 +38,44 @@ async function publishWithoutResponse() {
 
 beforeEach(() => mockProjects(project));
 
-it("locks the form while it is submitted", async () => {
-  const pendingResponse = createDeferred();
-  server.use(
-    http.post("/projects/{project_id}/jobs", async ({ response }) => {
-      await pendingResponse.promise;
-      return response(201).json(job);
-    }),
-  );
-  await startNewJob();
+describe("during a slow publication", () => {
+  /** Returns the function that lets the server respond. */
+  async function startSlowPublication() {
+    const pendingResponse = createDeferred();
+    server.use(
+      http.post("/projects/{project_id}/jobs", async ({ request, response }) => {
+        const publishedJob = { ...job, id: (await request.json()).id };
+        await pendingResponse.promise;
+        mockJob(publishedJob);
+        return response(201).json(publishedJob);
+      }),
+    );
+    await renderApp({ path: feedPath });
+    await pressButton("New job");
+    await fillField("Title", job.title);
+    await pressButton("Publish job");
+    return pendingResponse.resolve;
+  }
 
-  await pressButton("Publish job");
+  it("locks the form", async () => {
+    const sendResponse = await startSlowPublication();
 
-  expect(screen.getByLabelText(AMOUNT_LABEL)).toBeDisabled();
-  pendingResponse.resolve();
-  await screen.findByText("Job published");
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toBeDisabled();
+    sendResponse();
+    await screen.findByText("Job published");
+  });
+
+  it("reopens the draft only after the response, as an edit", async () => {
+    const sendResponse = await startSlowPublication();
+    await pressButton("Close");
+    await pressButton("New job");
+    await pressButton(draftRowName);
+    await screen.findByText(/^This job is still being sent/);
+
+    sendResponse();
+
+    expect(await screen.findByRole("button", { name: "Save changes" })).toBeOnTheScreen();
+  });
 });
 
 describe("after a lost response", () => {
@@ -67,7 +90,7 @@ describe("after a lost response", () => {
     await screen.findByText("Job published");
     expect(requests.slice(1)).toMatchObject([
       requests[0],
-      { path: `/jobs/${requests[0]?.body.id}`, body: { version: 1, amount: "300.00" } },
+      { path: `/jobs/${job.id}`, body: { version: 1, amount: "300.00" } },
     ]);
   });
 
@@ -98,15 +121,30 @@ describe("after a lost response", () => {
     expect(requests[1]?.body.id).not.toBe(requests[0]?.body.id);
   });
 
-  it("opens the draft as an edit once its job is in the feed", async () => {
+  /** Loses a publication's response, enters `amountText`, and opens the feed that lists the job. */
+  async function findPublishedJob(amountText: string) {
     const requests = mockJobWrites(HttpResponse.error());
     const services = await startNewJob();
     await publishWithoutResponse();
+    await fillField(AMOUNT_LABEL, amountText);
     const publishedJob = { ...job, id: String(requests[0]?.body.id) };
     mockJobList([publishedJob]);
     mockJob(publishedJob);
     await restartApp(services, feedPath);
     await screen.findByText(job.title);
+  }
+
+  it("deletes an unchanged draft once its job is in the feed", async () => {
+    await findPublishedJob("");
+
+    await pressButton("New job");
+
+    await screen.findByLabelText("Title");
+    expect(screen.queryByText("Continue a draft")).toBeNull();
+  });
+
+  it("opens a changed draft as an edit once its job is in the feed", async () => {
+    await findPublishedJob("300");
     await pressButton("New job");
 
     await pressButton(draftRowName);

@@ -9,6 +9,7 @@ import { mockMembers } from "@test/members";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse } from "@test/server";
+import { writeStoredState } from "@test/storedState";
 
 const AMOUNT_LABEL = "Amount, before VAT";
 
@@ -126,6 +127,28 @@ it("duplicates a job's text and prices under a new id", async () => {
   expect(requests[0]?.body.id).not.toBe(job.id);
 });
 
+it.each([
+  { draftTitle: job.title, expectedIdCount: 1 },
+  { draftTitle: "Doorbell", expectedIdCount: 2 },
+])(
+  "uses $expectedIdCount ids for a 1.0 draft titled $draftTitle that has a published job's id",
+  async ({ draftTitle, expectedIdCount }) => {
+    const base = { jobId: job.id, version: 0, values: {} };
+    await writeStoredState("jobDrafts", 0, {
+      [project.id]: { base, values: { title: draftTitle } },
+    });
+    const requests = mockJobWrites(job, buildJob({ title: draftTitle, amount: null }));
+    await renderApp({ path: newJobPath });
+    await pressButton(new RegExp(draftTitle));
+
+    await pressButton("Publish job");
+
+    await screen.findByText("Job published");
+    expect(requests.every(({ path }) => path === `${feedPath}/jobs`)).toBe(true);
+    expect(new Set(requests.map(({ body }) => body.id)).size).toBe(expectedIdCount);
+  },
+);
+
 describe("existing job", () => {
   const pricedJob: JobRead = { ...job, amount: "250.00" };
   const repricedJob: JobRead = { ...job, amount: "900.00", version: 2 };
@@ -176,12 +199,28 @@ describe("existing job", () => {
     await fillField("Title", "Hob line");
     await pressButton("Save changes");
     await screen.findByText("We couldn’t reach the server.");
+    mockJob({ ...job, title: "Hob line", version: 2 });
 
     await fillField("Title", job.title);
     await pressButton("Save changes");
 
     await screen.findByText("Changes saved");
     expect(requests[2]?.body).toMatchObject({ version: 2, title: job.title });
+  });
+
+  it("does not resend a reverted edit that never arrived", async () => {
+    const requests = mockJobWrites(HttpResponse.error());
+    mockJob(pricedJob);
+    await renderApp({ path: editPath });
+    await fillField(AMOUNT_LABEL, "2500");
+    await pressButton("Save changes");
+    await screen.findByText("We couldn’t reach the server.");
+
+    await fillField(AMOUNT_LABEL, "250");
+    await pressButton("Save changes");
+
+    await screen.findByText("Changes saved");
+    expect(requests).toHaveLength(1);
   });
 
   it("says why a locked job cannot be saved", async () => {

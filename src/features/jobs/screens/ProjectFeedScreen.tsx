@@ -18,6 +18,7 @@ import { useRefreshProject } from "../api/useRefreshProject";
 import { EmptyFeed } from "../components/feed/EmptyFeed";
 import { FeedHeader } from "../components/feed/FeedHeader";
 import { FeedList } from "../components/feed/FeedList";
+import { useConfirmDrafts } from "../drafts/useConfirmDrafts";
 import { FEED_FILTERS, type FeedFilterName } from "../jobFilters";
 
 export function ProjectFeedScreen({
@@ -31,6 +32,7 @@ export function ProjectFeedScreen({
   const filters = { projectId, ...FEED_FILTERS[filterName] };
   const jobsQuery = useJobsQuery(filters);
   const fallbackJobs = useFallbackJobs(jobsQuery, filters);
+  useConfirmDrafts(jobsQuery.data);
   const refreshProject = useRefreshProject();
   const project = projectQuery.data;
 

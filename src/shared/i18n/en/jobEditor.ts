@@ -29,6 +29,7 @@ export const jobEditor = {
     published: "Job published",
     save: "Save changes",
     saved: "Changes saved",
+    stillSending: "This job is still being sent. You can edit it in a moment.",
     draftSaved: "Draft saved",
     draftRestored: "We kept your draft.",
     draftUnconfirmed:

@@ -32,6 +32,7 @@ export const jobEditor: typeof english = {
     published: "Lavoro pubblicato",
     save: "Salva modifiche",
     saved: "Modifiche salvate",
+    stillSending: "Stiamo ancora inviando questo lavoro. Tra un attimo potrai modificarlo.",
     draftSaved: "Bozza salvata",
     draftRestored: "Ecco la tua bozza.",
     draftUnconfirmed:

@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 
 import { findCachedJob } from "@/shared/api/jobCache";
+import { queryKeys } from "@/shared/api/queryKeys";
 
 import { ExistingJobEditor } from "./ExistingJobEditor";
 import { NewJobEditor } from "./NewJobEditor";
@@ -14,7 +15,11 @@ interface DraftEditorProps {
 /** A new job's draft outlives a publication whose response was lost. It then opens as an edit. */
 export function DraftEditor({ projectId, draftId }: DraftEditorProps): ReactElement {
   const queryClient = useQueryClient();
-  const [isPublished] = useState(() => findCachedJob(queryClient, draftId) !== undefined);
+  const [isPublished] = useState(() =>
+    Boolean(
+      queryClient.getQueryData(queryKeys.job(draftId)) ?? findCachedJob(queryClient, draftId),
+    ),
+  );
 
   if (isPublished) return <ExistingJobEditor jobId={draftId} />;
   return <NewJobEditor projectId={projectId} draftId={draftId} />;

@@ -32,7 +32,7 @@ export function ExistingJobForm({ job, refetchJob }: ExistingJobFormProps): Reac
   const language = useLanguage();
   const navigation = useRootNavigation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const submitMutation = useSubmitJobMutation(["version_conflict"]);
+  const submitMutation = useSubmitJobMutation(job.id, ["version_conflict"]);
   const [conflictingJob, setConflictingJob] = useState<JobRead | null>(null);
   const { form, inputRefs, base, restoredDraft, submitForm, discardDraft, rebaseForm } = useJobForm(
     {

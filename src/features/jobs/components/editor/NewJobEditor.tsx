@@ -48,13 +48,13 @@ export function NewJobEditor({
   const navigation = useRootNavigation();
   const { data: project } = useProjectQuery(projectId);
   const recipientHint = useRecipientHint(projectId);
-  const submitMutation = useSubmitJobMutation();
   const { form, inputRefs, base, restoredDraft, submitForm, discardDraft } = useJobForm({
     projectId,
     draftId,
     createBase: () => createUnpublishedBase(initialValues ?? EMPTY_JOB_FORM_VALUES),
     onSubmit: publishJob,
   });
+  const submitMutation = useSubmitJobMutation(base.jobId);
   const draftMessageKey = restoredDraft?.unconfirmedWrite ? "draftUnconfirmed" : "draftRestored";
 
   async function publishJob(content: JobContent, formState: JobFormState): Promise<void> {
