@@ -63,12 +63,14 @@ export function parseAmount(input: string, language: Language): ParsedAmount {
 export function buildAmountSchema(
   t: TFunction,
   language: Language,
+  exampleAmount = "120.50",
 ): z.ZodType<string | null, string> {
   return z.string().transform((text, context) => {
     const result = parseAmount(text, language);
     if (result.isValid) return result.amount;
     const digits = text.replace(/\D/g, "");
-    context.addIssue(t(`jobs.editor.amountErrors.${result.error}`, { digits }));
+    const example = formatAmountInput(exampleAmount, language);
+    context.addIssue(t(`jobs.editor.amountErrors.${result.error}`, { digits, example }));
     return z.NEVER;
   });
 }

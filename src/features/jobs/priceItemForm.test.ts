@@ -32,7 +32,8 @@ it.each<[string, Partial<PriceItemFormValues>]>([
   ["The quantity must be above 0.", { quantity: "-1" }],
   ["Use at most two decimals.", { quantity: "0.125" }],
   ["Enter an amount.", { unitPrice: "" }],
-  ["Enter a number, such as 120.50.", { unitPrice: "45/h" }],
+  ["Enter only a number, such as 6.5.", { quantity: "6.5 h" }],
+  ["Enter only a number, such as 120.50.", { unitPrice: "45/h" }],
 ])("reports %j for %j", (expectedMessage, overrides) => {
   const schema = buildPriceItemSchema(t, "en", "charge");
 

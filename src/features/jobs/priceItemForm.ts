@@ -27,7 +27,7 @@ export function buildPriceItemSchema(
       MAX_LENGTHS.PriceItemInput.description,
       t("jobs.priceItems.errors.descriptionRequired"),
     ),
-    quantity: buildAmountSchema(t, language).pipe(
+    quantity: buildAmountSchema(t, language, "6.5").pipe(
       z
         .string(t("jobs.priceItems.errors.quantityRequired"))
         .refine((quantity) => toCents(quantity) > 0, t("jobs.priceItems.errors.quantityTooSmall")),

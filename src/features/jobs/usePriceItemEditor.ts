@@ -45,6 +45,9 @@ export function usePriceItemEditor(): PriceItemEditor {
   const { values, setValues, setFieldTouched } = useFormikContext<JobFormValues>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [edit, setEdit] = useState(NEW_ITEM_EDIT);
+  const [unsavedValuesByKind, setUnsavedValuesByKind] = useState<
+    Partial<Record<PriceItemKind, PriceItemFormValues>>
+  >({});
   const { priceItems, amountText } = values;
 
   function startEdit(newEdit: Partial<PriceItemEdit>): void {
@@ -54,7 +57,10 @@ export function usePriceItemEditor(): PriceItemEditor {
 
   // An amount that was already entered becomes the first item's unit price.
   function addCharge(): void {
-    const initialValues = { ...NEW_ITEM_EDIT.initialValues, unitPrice: amountText };
+    const initialValues = unsavedValuesByKind.charge ?? {
+      ...NEW_ITEM_EDIT.initialValues,
+      unitPrice: amountText,
+    };
     startEdit({ initialValues, itemsBefore: priceItems });
   }
 
@@ -70,7 +76,7 @@ export function usePriceItemEditor(): PriceItemEditor {
       result.amount === null
         ? priceItems
         : [{ description, quantity: SINGLE_QUANTITY, unitPrice: result.amount }];
-    const initialValues = {
+    const initialValues = unsavedValuesByKind.discount ?? {
       ...NEW_ITEM_EDIT.initialValues,
       description: t("jobs.priceItems.discount.action"),
     };
@@ -91,7 +97,19 @@ export function usePriceItemEditor(): PriceItemEditor {
   function finishEdit(replacementItems: PriceItem[]): void {
     const newItems = [...edit.itemsBefore, ...replacementItems, ...edit.itemsAfter];
     void setValues({ ...values, priceItems: newItems, amountText: "" });
+    if (edit.isNewItem) setUnsavedValues(undefined);
     setIsSheetOpen(false);
+  }
+
+  // A tap outside the sheet is also how the keypad is dismissed, so a new item keeps its input.
+  function closeSheet(sheetValues: PriceItemFormValues): void {
+    if (edit.isNewItem && !isDeepEqual(sheetValues, edit.initialValues))
+      setUnsavedValues(sheetValues);
+    setIsSheetOpen(false);
+  }
+
+  function setUnsavedValues(unsavedValues: PriceItemFormValues | undefined): void {
+    setUnsavedValuesByKind({ ...unsavedValuesByKind, [edit.kind]: unsavedValues });
   }
 
   return {
@@ -104,7 +122,7 @@ export function usePriceItemEditor(): PriceItemEditor {
       initialValues: edit.initialValues,
       onSave: (item) => finishEdit([item]),
       onRemove: edit.isNewItem ? undefined : () => finishEdit([]),
-      onClose: () => setIsSheetOpen(false),
+      onClose: closeSheet,
     },
   };
 }

@@ -6,7 +6,7 @@ import { setCommentDraft, useCommentDraft } from "@/features/comments/commentDra
 import { isTransientError } from "@/shared/api/ApiError";
 import { showToast } from "@/shared/ui";
 
-import type { JobAnswer, JobAnswerKind, JobVersion } from "./api/jobCalls";
+import type { JobAnswer, JobAnswerKind } from "./api/jobCalls";
 import { useAnswerJobMutation } from "./api/jobMutations";
 
 interface AnswerSender {
@@ -15,7 +15,7 @@ interface AnswerSender {
   hasUnconfirmedAnswer: boolean;
 }
 
-export function useSendAnswer(job: JobVersion, onRecorded: () => void): AnswerSender {
+export function useSendAnswer(job: JobAnswer["job"], onRecorded: () => void): AnswerSender {
   const { t } = useTranslation();
   const answerMutation = useAnswerJobMutation();
   const commentDraft = useCommentDraft(job.id);

@@ -11,7 +11,8 @@ export type JobVersion = Pick<JobRead, "id" | "version">;
 export type JobAnswerKind = "accept" | "reject";
 
 export interface JobAnswer {
-  job: JobVersion;
+  /** The version and VAT rate that the customer saw. */
+  job: Pick<JobRead, "id" | "version" | "vatRate">;
   kind: JobAnswerKind;
   reason: string;
 }
@@ -57,7 +58,7 @@ export function reopenJob(api: ApiClient, { id, version }: JobVersion): Promise<
 
 function sendAnswer(api: ApiClient, { job, kind, reason }: JobAnswer): Promise<JobRead> {
   const params = { path: { job_id: job.id } };
-  const body = { version: job.version, reason };
+  const body = { version: job.version, vatRate: job.vatRate, reason };
   return unwrapResponse(api.POST(`/jobs/{job_id}/${kind}`, { params, body }));
 }
 

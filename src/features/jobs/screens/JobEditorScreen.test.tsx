@@ -127,6 +127,18 @@ it("duplicates a job's text and prices under a new id", async () => {
   expect(requests[0]?.body.id).not.toBe(job.id);
 });
 
+it("opens the new job after publishing a duplicate", async () => {
+  mockJobWrites(buildJob({ title: "Hob line", amount: null }));
+  await renderJobDetail(job);
+  await pressButton("Job actions");
+  await pressButton("Duplicate");
+  await fillField("Title", "Hob line");
+
+  await pressButton("Publish job");
+
+  expect(await screen.findByRole("heading", { name: "Hob line" })).toBeOnTheScreen();
+});
+
 it.each([
   { draftTitle: job.title, expectedIdCount: 1 },
   { draftTitle: "Doorbell", expectedIdCount: 2 },

@@ -12,7 +12,7 @@ export const jobEditor = {
     optional: "Optional",
     amountErrors: {
       negative: "The amount can’t be negative.",
-      notANumber: "Enter a number, such as 120.50.",
+      notANumber: "Enter only a number, such as {{example}}.",
       misplacedSeparator: "Check the dots, commas and spaces. Write it like 1250.50.",
       ambiguousSeparator: "A dot starts the decimals. For {{digits}}, write it without the dot.",
       tooManyDecimals: "Use at most two decimals.",

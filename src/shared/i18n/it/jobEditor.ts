@@ -14,7 +14,7 @@ export const jobEditor: typeof english = {
     optional: "Facoltativo",
     amountErrors: {
       negative: "L’importo non può essere negativo.",
-      notANumber: "Scrivi un numero, ad esempio 120,50.",
+      notANumber: "Scrivi solo un numero, ad esempio {{example}}.",
       misplacedSeparator: "Controlla punti, virgole e spazi. Scrivilo così: 1250,50.",
       ambiguousSeparator:
         "Dopo la virgola vanno i decimali. Per {{digits}}, scrivilo senza virgola.",

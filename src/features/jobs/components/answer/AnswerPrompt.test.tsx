@@ -22,15 +22,17 @@ const editedJob = { ...customerJob, version: 4, description: "Materials NOT incl
 const answeredJob = { ...customerJob, version: 5, isAwaitingAnswer: false };
 const jobPath = `/jobs/${customerJob.id}`;
 
-it("accepts the version on screen", async () => {
+it("accepts the version and VAT rate on screen", async () => {
   const requests = mockJobWrites({ ...answeredJob, acceptance: "accepted" });
-  await renderJobDetail(customerJob);
+  await renderJobDetail({ ...customerJob, vatRate: "22.00" });
 
   await pressButton("Accept");
   await pressButton("Accept job");
 
   expect(await screen.findByText("Accepted")).toBeOnTheScreen();
-  expect(requests).toEqual([{ path: `${jobPath}/accept`, body: { version: 3, reason: "" } }]);
+  expect(requests).toEqual([
+    { path: `${jobPath}/accept`, body: { version: 3, vatRate: "22.00", reason: "" } },
+  ]);
 });
 
 it("confirms an acceptance with haptics", async () => {
@@ -54,7 +56,7 @@ it("rejects with a reason", async () => {
 
   expect(await screen.findByText("Rejected")).toBeOnTheScreen();
   expect(requests).toEqual([
-    { path: `${jobPath}/reject`, body: { version: 3, reason: "Not needed" } },
+    { path: `${jobPath}/reject`, body: { version: 3, vatRate: null, reason: "Not needed" } },
   ]);
 });
 

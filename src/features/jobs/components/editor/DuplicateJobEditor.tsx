@@ -21,5 +21,5 @@ export function DuplicateJobEditor({ sourceJobId }: DuplicateJobEditorProps): Re
   if (!sourceJob) return <EditorFallback title={t("jobs.newJob")} jobQuery={query} />;
 
   const values = toFormValues({ ...sourceJob, priority: "normal", plannedDate: null }, language);
-  return <NewJobEditor projectId={sourceJob.projectId} initialValues={values} />;
+  return <NewJobEditor projectId={sourceJob.projectId} sourceValues={values} />;
 }

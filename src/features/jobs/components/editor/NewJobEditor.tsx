@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useMembersQuery } from "@/features/members/api/memberQueries";
 import { useProjectQuery } from "@/features/projects/api/projectQueries";
+import type { JobRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { Form, HeaderCard, Screen, showToast } from "@/shared/ui";
 
@@ -23,7 +24,8 @@ interface NewJobEditorProps {
   projectId: string;
   /** The draft to continue. Without it, the job gets a new id. */
   draftId?: string;
-  initialValues?: JobFormValues;
+  /** The values of the job that is duplicated. */
+  sourceValues?: JobFormValues;
 }
 
 function useRecipientHint(projectId: string): string | null {
@@ -42,7 +44,7 @@ function useRecipientHint(projectId: string): string | null {
 export function NewJobEditor({
   projectId,
   draftId,
-  initialValues,
+  sourceValues,
 }: NewJobEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -51,7 +53,7 @@ export function NewJobEditor({
   const { form, inputRefs, base, restoredDraft, submitForm, discardDraft } = useJobForm({
     projectId,
     draftId,
-    createBase: () => createUnpublishedBase(initialValues ?? EMPTY_JOB_FORM_VALUES),
+    createBase: () => createUnpublishedBase(sourceValues ?? EMPTY_JOB_FORM_VALUES),
     onSubmit: publishJob,
   });
   const submitMutation = useSubmitJobMutation(base.jobId);
@@ -62,8 +64,10 @@ export function NewJobEditor({
     await submitMutation.mutateAsync(submission, { onSuccess: closeEditor });
   }
 
-  function closeEditor(): void {
-    navigation.goBack();
+  function closeEditor(job: JobRead): void {
+    // The screen below a duplicate shows its source, which would be mistaken for the new job.
+    if (sourceValues) navigation.popTo("JobDetail", { jobId: job.id });
+    else navigation.goBack();
     showToast({ message: t("jobs.editor.published") });
   }
 
@@ -85,7 +89,7 @@ export function NewJobEditor({
         {restoredDraft && (
           <DraftNotice message={t(`jobs.editor.${draftMessageKey}`)} onDiscard={discardDraft} />
         )}
-        {!restoredDraft && !initialValues && (
+        {!restoredDraft && !sourceValues && (
           <ProjectDrafts projectId={projectId} excludedJobId={base.jobId} />
         )}
         <JobFields inputRefs={inputRefs} vatRate={project?.vatRate ?? null} />

@@ -60,6 +60,17 @@ it("proposes the entered amount as the first item's unit price", async () => {
   expect(await screen.findByLabelText("Unit price")).toHaveDisplayValue("410");
 });
 
+it("keeps a new item's input while its sheet is closed", async () => {
+  await renderApp({ path: newJobPath });
+  await pressButton("Add a line");
+  await fillField("Item", "Labour");
+  await pressButton("Close");
+
+  await pressButton("Add a line");
+
+  expect(await screen.findByLabelText("Item")).toHaveDisplayValue("Labour");
+});
+
 it("updates the sum when an item is edited", async () => {
   await openEditor();
   await pressButton(/Labour/);

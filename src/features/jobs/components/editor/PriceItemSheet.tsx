@@ -20,7 +20,7 @@ export interface PriceItemSheetProps {
   onSave: (item: PriceItem) => void;
   /** Absent for a new item. */
   onRemove?: () => void;
-  onClose: () => void;
+  onClose: (unsavedValues: PriceItemFormValues) => void;
 }
 
 export function PriceItemSheet({
@@ -60,7 +60,7 @@ export function PriceItemSheet({
       form={form}
       requiresConnection={false}
       submitLabel={t(isNewItem ? "jobs.priceItems.add" : "common.save")}
-      onClose={onClose}
+      onClose={() => onClose(form.values)}
     >
       <FormikField
         name="description"

@@ -12,6 +12,8 @@ interface PriceItemListProps {
   job: Pick<JobEventRead, "priceItems" | "isBillable">;
 }
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** Renders nothing for a job that has no price items or is not billable. */
 export function PriceItemList({ job }: PriceItemListProps): ReactElement | null {
   const formatters = useFormatters();
@@ -20,7 +22,8 @@ export function PriceItemList({ job }: PriceItemListProps): ReactElement | null 
   return (
     <InsetBox>
       {job.priceItems.map((item, index) => {
-        const labelParts = [item.description, formatPriceItemFactors(item, formatters)];
+        const factorsText = formatPriceItemFactors(item, formatters);
+        const labelParts = [item.description, factorsText?.replaceAll(" ", NO_BREAK_SPACE)];
         const totalText = formatters.formatCents(getPriceItemCents(item));
         return (
           <SplitRow key={index} end={<AppText variant="bodySmall">{totalText}</AppText>}>
