@@ -1,10 +1,11 @@
 """Seeds an electrician's past months, by calling the services with the clock set back."""
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 
 from app.core.config import Settings
 from app.core.database import SessionFactory
 from app.models.notification import Notification
+from app.models.queued_email import QueuedEmail
 from app.models.user import User
 from app.notifications.schemas import NotificationFilter
 from app.notifications.service import mark_notifications_read
@@ -50,6 +51,9 @@ async def seed_demo_data(
         await seed_project(context, demo_project)
     for user in context.users.values():
         await _mark_old_notifications_read(context, user)
+    # The receipts of the past answers would fill the terminal at the first start.
+    async with session_factory.begin() as session:
+        await session.exec(delete(QueuedEmail))
 
 
 async def _seed_user(context: SeedContext, demo_user: DemoUser) -> User:

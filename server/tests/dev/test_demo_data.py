@@ -27,6 +27,7 @@ from app.models.billing_request import BillingRequest, BillingRequestState
 from app.models.job import AnswerChannel, Job, JobAcceptance, JobEvent, JobEventKind
 from app.models.membership import Membership
 from app.models.project import Project, Role
+from app.models.queued_email import QueuedEmail
 from app.models.user import User
 from app.notifications.service import list_notifications
 from app.projects.service import list_projects
@@ -165,3 +166,7 @@ async def test_demo_invoices_span_six_months(seeded_session: AsyncSession) -> No
     provider = await get_user(seeded_session, MARCO)
 
     assert len(await list_monthly_totals(seeded_session, provider, InvoiceMonthQuery())) >= 6
+
+
+async def test_demo_data_leaves_no_email_queued(seeded_session: AsyncSession) -> None:
+    assert await count_rows(seeded_session, QueuedEmail) == 0
