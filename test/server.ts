@@ -39,6 +39,7 @@ export const server = setupServer(
   http.get("/invoices/last-linked", ({ response }) =>
     response(200).json({ externalNumber: null, invoiceDate: null }),
   ),
+  http.get("/eligible-projects", ({ response }) => response(200).json([])),
   http.get("/invoices", ({ response }) => response(200).json(buildPage([]))),
   http.get("/notifications", ({ response }) =>
     response(200).json({ ...buildPage([]), unreadCount: 0 }),

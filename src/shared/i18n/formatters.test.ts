@@ -6,6 +6,7 @@ afterEach(() => jest.useRealTimers());
 it.each([
   ["en", "1040.00", "€1,040.00"],
   ["it", "1040.00", "1.040,00\u00a0€"],
+  ["it", "-22.50", "−22,50\u00a0€"],
   ["en", "0.07", "€0.07"],
   ["en", "49999999995.01", "€49,999,999,995.01"],
 ] as const)("formatAmount in %s writes %s as %s", (language, amount, expected) => {
@@ -33,4 +34,14 @@ it.each([
 
 it("reads a calendar date as local midnight", () => {
   expect(FORMATTERS.en.formatTime("2027-01-01")).toBe("00:00");
+});
+
+it.each([
+  ["formatWeekday", "2027-01-08", "Venerdì 8 gennaio"],
+  ["formatWeekday", "2026-12-29", "Martedì 29 dicembre 2026"],
+  ["formatShortWeekday", "2027-01-12", "mar 12 gen"],
+  ["formatShortWeekday", "2028-01-12", "mer 12 gen 2028"],
+  ["formatQuantity", "6.50", "6,5"],
+] as const)("%s in Italian writes %s as %s", (formatterName, value, expected) => {
+  expect(FORMATTERS.it[formatterName](value)).toBe(expected);
 });

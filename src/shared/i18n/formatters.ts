@@ -18,6 +18,7 @@ import { i18n } from "./i18n";
 import type { Language } from "./language";
 
 const DATE_LOCALES = { en: enGB, it };
+const MINUS_SIGN = "\u2212";
 const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
 // Italian elides the article before these day numbers: "l’8 gen", but "il 9 gen".
 const ELIDED_DAYS_OF_MONTH = [1, 8, 11];
@@ -72,7 +73,7 @@ function createFormatters(language: Language): Formatters {
   }
 
   function formatCents(cents: number): string {
-    return currencyFormat.format(cents / 100);
+    return currencyFormat.format(cents / 100).replace("-", MINUS_SIGN);
   }
 
   function formatDay(value: DateInput): string {

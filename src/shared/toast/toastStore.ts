@@ -34,6 +34,11 @@ export function expireToastAction(): void {
   useToastStore.setState({ isActionExpired: true });
 }
 
+export function hasToastAction(): boolean {
+  const { toast, isActionExpired } = useToastStore.getState();
+  return toast?.action !== undefined && !isActionExpired;
+}
+
 /** Does nothing unless the current toast has an action. */
 export function replaceToastActionHandler(onPress: () => void): void {
   const { toast } = useToastStore.getState();

@@ -2,3 +2,8 @@
 export function countCodePoints(text: string): number {
   return Array.from(text.trim()).length;
 }
+
+/** Joins the parts that are present, as in "Via Roma flat · 2 jobs". */
+export function joinCaptionParts(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

@@ -1,4 +1,4 @@
-import { useLinkingURL } from "expo-linking";
+import { clearInitialURL, useLinkingURL } from "expo-linking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,6 +12,12 @@ export function PortalLinkCard(): ReactElement | null {
   const portalPath = findPortalPath(useLinkingURL());
   const openPortalPage = useOpenPortalPage();
 
+  function openInBrowser(path: string): void {
+    // On iOS, a kept URL would open after sign-in instead of a link that arrives later.
+    clearInitialURL();
+    openPortalPage(path);
+  }
+
   if (!portalPath) return null;
 
   return (
@@ -21,7 +27,7 @@ export function PortalLinkCard(): ReactElement | null {
         variant="tonal"
         icon="open-in-new"
         label={t("portal.openInBrowser")}
-        onPress={() => openPortalPage(portalPath)}
+        onPress={() => openInBrowser(portalPath)}
       />
     </ContentCard>
   );

@@ -6,6 +6,7 @@ import type { NotificationRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { colors, radii } from "@/shared/theme";
 import { AppText, ListRow } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { formatPreview } from "../formatPreview";
 import { NotificationIcon } from "./NotificationIcon";
@@ -18,11 +19,17 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatTimeAgo } = useFormatters();
-  const { quote, amount, role, owner, projectName, createdAt } = notification;
+  const { quote, role, owner, projectName, createdAt } = notification;
   const isUnread = notification.readAt === null;
-  const title = [notification.title, amount && formatAmount(amount)].filter(Boolean).join(" · ");
-  const providerName = role === "customer" && owner.displayName;
-  const source = [providerName, projectName, formatTimeAgo(createdAt)].filter(Boolean).join(" · ");
+  const isCustomer = role === "customer";
+  // A customer answers for the total with VAT, and the provider works with net amounts.
+  const amount = (isCustomer ? notification.grossAmount : null) ?? notification.amount;
+  const title = joinCaptionParts([notification.title, amount && formatAmount(amount)]);
+  const source = joinCaptionParts([
+    isCustomer && owner.displayName,
+    projectName,
+    formatTimeAgo(createdAt),
+  ]);
   const preview = quote ? formatPreview(notification) : null;
   const label = [title, preview, source].filter(Boolean).join(", ");
 
@@ -38,7 +45,11 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       aria-label={isUnread ? `${t("notifications.unread")}: ${label}` : label}
       onPress={onPress}
     >
-      {preview ? <AppText variant="caption">{source}</AppText> : null}
+      {preview ? (
+        <AppText variant="caption" numberOfLines={2}>
+          {source}
+        </AppText>
+      ) : null}
     </ListRow>
   );
 }

@@ -107,15 +107,20 @@ test("loads a page that failed on Retry", async () => {
   expect(await screen.findByText("On the second page")).toBeOnTheScreen();
 });
 
-test("names the provider and the amount of a customer's request", async () => {
+test("names the provider and the total with VAT of a customer's request", async () => {
   mockNotifications([
-    buildNotification({ kind: "billing_requested", role: "customer", amount: "1040.00" }),
+    buildNotification({
+      kind: "billing_requested",
+      role: "customer",
+      amount: "1040.00",
+      grossAmount: "1268.80",
+    }),
   ]);
 
   await renderApp({ path: "/activity" });
 
   expect(await screen.findByText("Marco Ferri · Via Roma flat · Just now")).toBeOnTheScreen();
-  expect(screen.getByText(/ · €1,040\.00$/)).toBeOnTheScreen();
+  expect(screen.getByText(/ · €1,268\.80$/)).toBeOnTheScreen();
 });
 
 test("marks all as read", async () => {

@@ -39,7 +39,7 @@ export const projects = {
     exempt: "None due",
     other: "Other",
     unsetHint: "Customers see amounts before VAT only.",
-    exemptHint: "Amounts are final, with no mention of VAT.",
+    exemptHint: "Amounts are final. Customers see “No VAT due”.",
     rateHint: "You enter amounts before VAT. Customers also see the total with VAT.",
     otherRate: "VAT rate (%)",
     otherRatePlaceholder: "For example: 5.5",

@@ -41,7 +41,7 @@ export const projects: typeof english = {
     exempt: "Non dovuta",
     other: "Altra",
     unsetHint: "I clienti vedono solo gli importi IVA esclusa.",
-    exemptHint: "Gli importi sono finali e l’IVA non compare.",
+    exemptHint: "Gli importi sono finali. I clienti vedono “IVA non dovuta”.",
     rateHint: "Tu scrivi gli importi IVA esclusa. I clienti vedono anche il totale con IVA.",
     otherRate: "Aliquota IVA (%)",
     otherRatePlaceholder: "Ad esempio: 5",
