@@ -71,7 +71,16 @@ test("sources, refusal and permission", async ({ customer, provider, project, op
   await getButton(page, t("attachments.permission.dismiss")).click();
   await page.evaluate((key) => localStorage.removeItem(key), MEDIA_PERMISSION_DENIED_KEY);
 
+  await getButton(page, t("attachments.add")).click();
+  const recorder = page.waitForEvent("filechooser");
+  await getVisibleText(page, t("attachments.sources.videoCamera")).click();
+  await (await recorder).setFiles(await writeOversizedVideo());
+  await getButton(page, t("outbox.saveCopy")).waitFor();
+  await captureScreen(page, "attachments-sources-oversized-recording");
+  await getButton(page, t("ui.cancel")).click();
+
   await attachFiles(page, t, await writeOversizedVideo());
+  await page.getByText("30 MB").waitFor();
   await captureScreen(page, "attachments-sources-oversized");
 
   await uploadPhotos(provider, job, 10);

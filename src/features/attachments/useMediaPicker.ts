@@ -1,25 +1,36 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { MediaSource } from "@/shared/services/media";
+import type { MediaSource, PickedMedia } from "@/shared/services/media";
 import { useServices } from "@/shared/services/useServices";
 
 import { type CheckedSelection, checkSelection } from "./mediaRules";
 
-interface MediaPickerControls {
+/** A video that was recorded in the app and cannot be attached. It exists nowhere else. */
+interface RefusedRecording {
+  file: PickedMedia;
+  reason: string;
+}
+
+/** Render `MediaPickerDialogs` with it. */
+export interface MediaPickerControls {
   pickMedia: (source: MediaSource, maxCount: number) => Promise<CheckedSelection>;
   /** True while the picker is open or its files are being converted. */
   isPicking: boolean;
-  /** The source whose permission was denied, until `dismissDenial` is called. */
+  /** The source whose permission was denied. */
   deniedSource: MediaSource | null;
-  dismissDenial: () => void;
+  refusedRecording: RefusedRecording | null;
+  closeDialog: () => void;
 }
+
+const EMPTY_SELECTION: CheckedSelection = { acceptedFiles: [], refusalMessage: null };
 
 export function useMediaPicker(): MediaPickerControls {
   const { t } = useTranslation();
   const { mediaPicker, crashReporter } = useServices();
   const [isPicking, setIsPicking] = useState(false);
   const [deniedSource, setDeniedSource] = useState<MediaSource | null>(null);
+  const [refusedRecording, setRefusedRecording] = useState<RefusedRecording | null>(null);
 
   async function pickMedia(source: MediaSource, maxCount: number): Promise<CheckedSelection> {
     setIsPicking(true);
@@ -27,9 +38,16 @@ export function useMediaPicker(): MediaPickerControls {
       const isGranted = await mediaPicker.requestPermission(source);
       if (!isGranted) {
         setDeniedSource(source);
-        return { acceptedFiles: [], refusalMessage: null };
+        return EMPTY_SELECTION;
       }
-      return checkSelection(await mediaPicker.pickMedia(source, maxCount), maxCount, t);
+      const result = await mediaPicker.pickMedia(source, maxCount);
+      const selection = checkSelection(result, maxCount, t);
+      const [file] = result.files;
+      if (source === "videoCamera" && file && selection.refusalMessage) {
+        setRefusedRecording({ file, reason: selection.refusalMessage });
+        return EMPTY_SELECTION;
+      }
+      return selection;
     } catch (error) {
       crashReporter.reportError(error);
       const reason = source === "library" ? "unreadable" : "cameraFailed";
@@ -39,5 +57,10 @@ export function useMediaPicker(): MediaPickerControls {
     }
   }
 
-  return { pickMedia, isPicking, deniedSource, dismissDenial: () => setDeniedSource(null) };
+  function closeDialog(): void {
+    setDeniedSource(null);
+    setRefusedRecording(null);
+  }
+
+  return { pickMedia, isPicking, deniedSource, refusedRecording, closeDialog };
 }

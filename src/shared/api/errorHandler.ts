@@ -15,8 +15,8 @@ export interface ErrorHandlerOptions {
 
 export interface FailedCall {
   error: unknown;
-  /** True when the screen renders this error itself, so no toast is needed. */
-  isShownByScreen: boolean;
+  /** Shows no toast, for example because the screen renders this error itself. */
+  isSilent: boolean;
   retry: () => void;
 }
 
@@ -41,7 +41,7 @@ function isStaleDataError(error: unknown): boolean {
 export function handleFailedCall(
   queryClient: QueryClient,
   options: ErrorHandlerOptions,
-  { error, isShownByScreen, retry }: FailedCall,
+  { error, isSilent, retry }: FailedCall,
 ): void {
   if (options.signal?.aborted) return;
   if (!(error instanceof ApiError)) options.onUnexpectedError(error);
@@ -58,7 +58,7 @@ export function handleFailedCall(
     );
   }
 
-  if (isShownByScreen) return;
+  if (isSilent) return;
   const retryAction = { label: i18n.t("common.retry"), onPress: retry };
   showToast({
     message: getErrorMessage(error),

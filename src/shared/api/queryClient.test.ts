@@ -115,3 +115,20 @@ it.each([
 
   expect(queryClient.getQueryState(queryKey)?.isInvalidated).toBe(expected);
 });
+
+it("a refetch without a response shows no toast beside the banner", async () => {
+  const { queryClient } = createTestClient();
+
+  await failJobQuery(queryClient, buildError("network_error"));
+
+  expect(getToast()).toBeFalsy();
+});
+
+it("a failed refetch leaves the Retry toast of a failed write", async () => {
+  const { queryClient } = createTestClient();
+  await failMutation(queryClient, buildError("mail_unavailable"));
+
+  await failJobQuery(queryClient, buildError("internal_error"));
+
+  expect(getToast()?.message).toBe("We couldn’t send the email.");
+});

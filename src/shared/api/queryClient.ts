@@ -1,6 +1,12 @@
-import { MutationCache, noop, QueryCache, QueryClient } from "@tanstack/react-query";
+import {
+  MutationCache,
+  noop,
+  QueryCache,
+  QueryClient,
+  type QueryState,
+} from "@tanstack/react-query";
 
-import { dismissToast } from "@/shared/toast/toastStore";
+import { dismissToast, hasToastAction } from "@/shared/toast/toastStore";
 
 import { type ApiErrorCode, hasErrorCode, isGoneError, isTransientError } from "./ApiError";
 import { type ErrorHandlerOptions, handleFailedCall } from "./errorHandler";
@@ -11,6 +17,7 @@ import type { AppQueryKey } from "./queryKeys";
 const STALE_TIME_MS = 30_000;
 const QUERY_RETRY_COUNT = 1;
 const QUERY_RETRY_DELAY_MS = 300;
+const UNREACHABLE_REFETCH_INTERVAL_MS = 10_000;
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -18,7 +25,7 @@ declare module "@tanstack/react-query" {
     mutationMeta: {
       /** Codes that the screen shows itself, for example under a field. */
       handledErrorCodes?: ApiErrorCode[];
-      /** By default a successful mutation invalidates every query. */
+      /** By default a successful mutation refreshes the cache. */
       skipInvalidation?: boolean;
     };
   }
@@ -27,6 +34,12 @@ declare module "@tanstack/react-query" {
 interface QueryClientOptions extends ErrorHandlerOptions {
   /** Called after a successful mutation, unless it has `skipInvalidation`. */
   onMutationSuccess?: () => void;
+}
+
+/** Polls a query that got no response. A failed next page has its own Retry row instead. */
+function getRefetchIntervalMs({ error, fetchMeta }: QueryState): number | false {
+  const shouldPoll = hasErrorCode(error, "network_error") && !fetchMeta?.fetchMore;
+  return shouldPoll && UNREACHABLE_REFETCH_INTERVAL_MS;
 }
 
 export function createQueryClient(options: QueryClientOptions): QueryClient {
@@ -39,9 +52,13 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
         if (jobId) removeListedJob(queryClient, jobId);
         query.setState({ data: undefined });
       }
+      // Without data the screen shows the error, and the offline banner covers a network error.
+      const isShownByScreen =
+        query.state.data === undefined || hasErrorCode(error, "network_error");
       handleFailedCall(queryClient, options, {
         error,
-        isShownByScreen: query.state.data === undefined,
+        // This Retry only refetches, so it must not replace that of a failed write.
+        isSilent: isShownByScreen || hasToastAction(),
         retry: () => void queryClient.refetchQueries({ type: "active" }),
       });
     },
@@ -58,7 +75,7 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
     onError: (error, variables, _onMutateResult, mutation) => {
       handleFailedCall(queryClient, options, {
         error,
-        isShownByScreen: hasErrorCode(error, ...(mutation.meta?.handledErrorCodes ?? [])),
+        isSilent: hasErrorCode(error, ...(mutation.meta?.handledErrorCodes ?? [])),
         // A failed retry reaches this callback again, so its rejection needs no handling.
         retry: () => void mutation.execute(variables).catch(noop),
       });
@@ -75,6 +92,7 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
         gcTime: Infinity,
         retry: (failureCount, error) => failureCount < QUERY_RETRY_COUNT && isTransientError(error),
         retryDelay: QUERY_RETRY_DELAY_MS,
+        refetchInterval: ({ state }) => getRefetchIntervalMs(state),
         refetchOnWindowFocus: "always",
         refetchOnReconnect: "always",
       },

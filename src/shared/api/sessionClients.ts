@@ -36,7 +36,7 @@ export function createSessionClients(services: AppServices, session: Session): S
   const scheduler = createRefreshScheduler({ api, queryClient, isPushEnabled }, signal);
 
   function handleBackgroundError(error: unknown): void {
-    const failedCall = { error, isShownByScreen: true, retry: noop };
+    const failedCall = { error, isSilent: true, retry: noop };
     handleFailedCall(queryClient, errorHandlerOptions, failedCall);
   }
 

@@ -60,12 +60,15 @@ export function retryQueueItem(item: QueueItem): void {
   updateQueueItem(item.id, { errorCode: null });
 }
 
-/** A comment or an upload is withdrawn even if it is in flight or has been sent meanwhile. */
+/** Except for a like, `item` is also undone on the server, which may have received it. */
 export function discardQueueItem(item: VisibleQueueItem): void {
   removeQueueItem(item.id);
   const withdrawal = { ...buildBaseItem(), jobId: item.jobId };
   if (item.kind === "comment") {
     prependItem({ ...withdrawal, kind: "commentWithdrawal", commentId: item.id });
+  }
+  if (item.kind === "completion") {
+    prependItem({ ...withdrawal, kind: "completionWithdrawal", doneAt: item.doneAt });
   }
   if (item.kind === "upload") {
     prependItem({ ...withdrawal, kind: "uploadWithdrawal", attachmentId: item.attachmentId });

@@ -26,11 +26,16 @@ export const queueItemSchema = z.discriminatedUnion("kind", [
     media: pickedMediaSchema,
     attachmentId: z.string(),
   }),
-  // A withdrawal deletes what an attempt without a response may have stored for a discarded item.
+  // A withdrawal undoes what an attempt without a response may have stored for a discarded item.
   baseItemSchema.extend({
     kind: z.literal("commentWithdrawal"),
     jobId: z.string(),
     commentId: z.string(),
+  }),
+  baseItemSchema.extend({
+    kind: z.literal("completionWithdrawal"),
+    jobId: z.string(),
+    doneAt: z.string(),
   }),
   baseItemSchema.extend({
     kind: z.literal("uploadWithdrawal"),

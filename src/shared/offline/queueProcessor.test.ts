@@ -171,15 +171,18 @@ it("removes a refused read mark", async () => {
   expect(listQueueItems()).toEqual([]);
 });
 
-it("sets aside an item that causes a server error at every attempt", async () => {
-  sendItem.mockRejectedValue(buildError("internal_error"));
+it.each<ApiErrorCode>(["internal_error", "rate_limited"])(
+  "refuses an item that gets %s at every attempt",
+  async (errorCode) => {
+    sendItem.mockRejectedValue(buildError(errorCode));
 
-  enqueueComment(JOB, "First");
-  await jest.advanceTimersByTimeAsync(100_000);
+    enqueueComment(JOB, "First");
+    await jest.advanceTimersByTimeAsync(100_000);
 
-  expect(sendItem).toHaveBeenCalledTimes(MAX_SERVER_ERROR_COUNT);
-  expect(listQueueItems()).toMatchObject([{ body: "First", errorCode: "internal_error" }]);
-});
+    expect(sendItem).toHaveBeenCalledTimes(MAX_SERVER_ERROR_COUNT);
+    expect(listQueueItems()).toMatchObject([{ body: "First", errorCode }]);
+  },
+);
 
 it("sends a comment while an earlier upload is in flight", async () => {
   deferNextSend();

@@ -20,11 +20,14 @@ export const MAX_SERVER_ERROR_COUNT = 5;
 const OUTAGE_ERROR_CODES: ApiErrorCode[] = [
   "network_error",
   "database_unavailable",
-  "rate_limited",
   "unauthenticated",
 ];
 // The item itself can cause these, so unlimited retries could block the items behind it forever.
-const SERVER_ERROR_CODES: ApiErrorCode[] = ["internal_error", "storage_unavailable"];
+const SERVER_ERROR_CODES: ApiErrorCode[] = [
+  "internal_error",
+  "storage_unavailable",
+  "rate_limited",
+];
 
 interface QueueProcessorOptions {
   /** Must be idempotent: an item whose response is lost is sent again. */

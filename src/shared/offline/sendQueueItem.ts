@@ -17,6 +17,9 @@ import type {
 } from "./queueItems";
 import { sendUpload } from "./sendUpload";
 
+// The server lowers a `doneAt` that lies ahead of its own clock.
+const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+
 async function sendComment(
   { api, queryClient, scheduleRefresh }: SessionClients,
   { id, jobId, body }: QueuedComment,
@@ -55,6 +58,24 @@ async function sendCompletion(
   scheduleRefresh({ type: "mutation" });
 }
 
+/** Reopens the job if the completion with `doneAt` has reached the server. */
+async function withdrawCompletion(
+  { api, queryClient, scheduleRefresh }: SessionClients,
+  jobId: string,
+  doneAt: string,
+): Promise<void> {
+  const params = { path: { job_id: jobId } };
+  const job = await unwrapResponse(api.GET("/jobs/{job_id}", { params }));
+  const isSameCompletion =
+    job.doneAt !== null &&
+    Math.abs(Date.parse(job.doneAt) - Date.parse(doneAt)) < MAX_CLOCK_SKEW_MS;
+  if (!isSameCompletion) return;
+
+  const body = { version: job.version };
+  cacheJob(queryClient, await unwrapResponse(api.POST("/jobs/{job_id}/reopen", { params, body })));
+  scheduleRefresh({ type: "mutation" });
+}
+
 async function sendNotificationRead(
   { api, queryClient }: SessionClients,
   filter: ReadFilter,
@@ -66,7 +87,7 @@ async function sendNotificationRead(
   void queryClient.invalidateQueries({ queryKey, fetchStatus: "fetching" });
 }
 
-function sendSingleCall(
+function sendItemWithoutFile(
   clients: SessionClients,
   item: Exclude<QueueItem, QueuedUpload>,
 ): Promise<void> {
@@ -79,6 +100,8 @@ function sendSingleCall(
       return sendCompletion(clients, item);
     case "commentWithdrawal":
       return deleteComment(clients, item.jobId, item.commentId);
+    case "completionWithdrawal":
+      return withdrawCompletion(clients, item.jobId, item.doneAt);
     case "uploadWithdrawal":
       return deleteAttachment(clients, item.jobId, item.attachmentId);
     case "notificationRead":
@@ -89,5 +112,5 @@ function sendSingleCall(
 export function sendQueueItem(clients: SessionClients, item: QueueItem): Promise<void> {
   // A transfer can take minutes, so an upload delays refreshes only during its confirmation.
   if (item.kind === "upload") return sendUpload(clients, item);
-  return clients.trackWrite(sendSingleCall(clients, item));
+  return clients.trackWrite(sendItemWithoutFile(clients, item));
 }

@@ -9,7 +9,8 @@ import { buildAttachment, buildJob } from "@test/factories";
 import { createFakeServices, type FakeServices } from "@test/fakes/createFakeServices";
 import { API_URL, buildErrorResponse, http, server } from "@test/server";
 
-import { enqueueCompletion, enqueueUploads } from "./queueActions";
+import { discardQueueItem, enqueueCompletion, enqueueUploads } from "./queueActions";
+import { isVisibleItem } from "./queueItems";
 import { listQueueItems } from "./queueStore";
 import { startSessionQueue } from "./startSessionQueue";
 
@@ -76,6 +77,33 @@ it("sends a completion with the time of the tap and no version", async () => {
 
   await waitUntilQueueIsEmpty();
   expect(bodies).toEqual([{ doneAt: "2027-01-08T10:30:00.000Z" }]);
+});
+
+it.each([
+  { outcome: "reopens a job that received it", doneAt: "2027-01-08T10:29:58Z", expectedCount: 1 },
+  { outcome: "leaves a job that is to do", doneAt: null, expectedCount: 0 },
+  {
+    outcome: "leaves another phone's completion",
+    doneAt: "2027-01-07T16:00:00Z",
+    expectedCount: 0,
+  },
+])("discarding a completion $outcome", async ({ doneAt, expectedCount }) => {
+  let reopenCount = 0;
+  server.use(
+    http.get("/jobs/{job_id}", ({ response }) => response(200).json({ ...job, doneAt })),
+    http.post("/jobs/{job_id}/reopen", ({ response }) => {
+      reopenCount += 1;
+      return response(200).json(job);
+    }),
+  );
+  onlineManager.setOnline(false);
+  enqueueCompletion(job, "2027-01-08T10:30:00.000Z");
+  listQueueItems().filter(isVisibleItem).forEach(discardQueueItem);
+
+  onlineManager.setOnline(true);
+
+  await waitUntilQueueIsEmpty();
+  expect(reopenCount).toBe(expectedCount);
 });
 
 it("sends a file to the upload URL with the session token", async () => {

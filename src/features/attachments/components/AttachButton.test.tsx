@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import {
   attachFromLibrary,
@@ -94,4 +94,17 @@ it("says so when the camera fails to open", async () => {
   await pressButton("Take a photo");
 
   expect(await screen.findByText("We couldn’t open the camera.")).toBeOnTheScreen();
+});
+
+it("offers to save a recording that is too large", async () => {
+  const { services, attachButton } = await openJob();
+  const recording = buildPickedMedia({ mime: "video/mp4", sizeBytes: 30 * MEGABYTE });
+  services.mediaPicker.pickMedia.mockResolvedValue({ files: [recording], unreadableCount: 0 });
+  await userEvent.press(attachButton);
+  await pressButton(/^Record a video/);
+
+  await pressButton("Save a copy");
+
+  const expectedFile = expect.objectContaining({ fileName: recording.fileName });
+  await waitFor(() => expect(services.fileSharer.shareFile).toHaveBeenCalledWith(expectedFile));
 });

@@ -11,7 +11,7 @@ import { MAX_ATTACHMENT_MEGABYTES } from "../mediaRules";
 import { MEDIA_SOURCES } from "../mediaSources";
 import { useJobUploads } from "../useJobUploads";
 import { useMediaPicker } from "../useMediaPicker";
-import { PermissionDialog } from "./PermissionDialog";
+import { MediaPickerDialogs } from "./MediaPickerDialogs";
 
 interface AttachButtonProps {
   job: JobRead;
@@ -22,13 +22,13 @@ interface AttachButtonProps {
 export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const uploads = useJobUploads(job);
-  const { pickMedia, isPicking, deniedSource, dismissDenial } = useMediaPicker();
+  const picker = useMediaPicker();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const remainingCount = MAX_ATTACHMENTS_PER_JOB - job.attachments.length - uploads.length;
   const isAtLimit = remainingCount <= 0;
 
   async function attachMedia(source: MediaSource): Promise<void> {
-    const { acceptedFiles, refusalMessage } = await pickMedia(source, remainingCount);
+    const { acceptedFiles, refusalMessage } = await picker.pickMedia(source, remainingCount);
     if (refusalMessage) showToast({ message: refusalMessage });
     if (acceptedFiles.length === 0) return;
     enqueueUploads(job, acceptedFiles);
@@ -50,7 +50,7 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
         icon="add-a-photo"
         label={t("attachments.add")}
         color="primary"
-        loading={isPicking}
+        loading={picker.isPicking}
         onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet
@@ -60,7 +60,7 @@ export function AttachButton({ job, onUploadsStarted }: AttachButtonProps): Reac
         actions={actions}
         onClose={() => setIsSheetOpen(false)}
       />
-      {deniedSource && <PermissionDialog deniedSource={deniedSource} onClose={dismissDenial} />}
+      <MediaPickerDialogs picker={picker} />
     </>
   );
 }

@@ -14,8 +14,8 @@ import { useJobUploads } from "../useJobUploads";
 import { useMediaPicker } from "../useMediaPicker";
 import { DeleteAttachmentDialog } from "./DeleteAttachmentDialog";
 import { JobUploads } from "./JobUploads";
+import { MediaPickerDialogs } from "./MediaPickerDialogs";
 import { MEDIA_TILE_SIZE, MediaTile } from "./MediaTile";
-import { PermissionDialog } from "./PermissionDialog";
 import { PickedMediaPreview } from "./PickedMediaPreview";
 import { PlayBadge } from "./PlayBadge";
 import { PreparingOverlay } from "./PreparingOverlay";
@@ -32,7 +32,7 @@ interface MediaFieldProps {
 export function MediaField({ value, onChange, job }: MediaFieldProps): ReactElement {
   const { t } = useTranslation();
   const uploads = useJobUploads(job);
-  const { pickMedia, isPicking, deniedSource, dismissDenial } = useMediaPicker();
+  const picker = useMediaPicker();
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
   const [attachmentToDelete, setAttachmentToDelete] = useState<AttachmentRead | null>(null);
   const attachments = job?.attachments ?? [];
@@ -40,7 +40,7 @@ export function MediaField({ value, onChange, job }: MediaFieldProps): ReactElem
   const remainingCount = MAX_ATTACHMENTS_PER_JOB - fileCount;
 
   async function addFiles(source: MediaSource): Promise<void> {
-    const selection = await pickMedia(source, remainingCount);
+    const selection = await picker.pickMedia(source, remainingCount);
     setRefusalMessage(selection.refusalMessage);
     if (selection.acceptedFiles.length > 0) onChange([...value, ...selection.acceptedFiles]);
   }
@@ -93,8 +93,8 @@ export function MediaField({ value, onChange, job }: MediaFieldProps): ReactElem
           ))}
       </View>
       {job && <JobUploads job={job} />}
-      {isPicking && <PreparingOverlay />}
-      {deniedSource && <PermissionDialog deniedSource={deniedSource} onClose={dismissDenial} />}
+      {picker.isPicking && <PreparingOverlay />}
+      <MediaPickerDialogs picker={picker} />
       {attachmentToDelete && (
         <DeleteAttachmentDialog
           attachment={attachmentToDelete}

@@ -27,7 +27,7 @@ export function PendingItemRow({ item, onDiscard }: PendingItemRowProps): ReactE
   return (
     <ListRow
       title={title}
-      subtitle={[item.jobTitle, time].filter(Boolean).join(" · ")}
+      subtitle={[item.jobTitle, time].filter(Boolean).join("\u00a0·\u00a0")}
       leading={<QueueItemIcon item={item} />}
       trailing={
         <IconButton

@@ -26,7 +26,8 @@ export function QueueItemIcon({ item }: QueueItemIconProps): ReactElement {
       </View>
     );
   }
-  return <TonalIcon {...ICON_BY_KIND[item.kind]} />;
+  const { icon, tone } = ICON_BY_KIND[item.kind];
+  return <TonalIcon icon={icon} tone={item.errorCode ? "neutral" : tone} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useJobDraftSummaries } from "@/features/jobs/drafts/useJobDraftSummaries";
+import { useIsOnline } from "@/shared/api/useIsOnline";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { isPendingItem } from "@/shared/offline/queueItems";
 import { useUnsentItems } from "@/shared/offline/queueSelectors";
@@ -30,8 +31,18 @@ function formatSummary(t: TFunction, changeCount: number, draftCount: number): s
   return t("outbox.summary.single", { items: changeCount > 0 ? changes : drafts });
 }
 
-function getAppearance(t: TFunction, hasRefusedItem: boolean, isConnected: boolean): Appearance {
-  if (!isConnected) return { tone: "warning", icon: "cloud-off", status: t("ui.offline") };
+function useAppearance(hasRefusedItem: boolean): Appearance {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
+
+  if (!isConnected) {
+    return {
+      tone: "warning",
+      icon: "cloud-off",
+      status: t(isOnline ? "ui.serverUnreachable" : "ui.offline"),
+    };
+  }
   if (!hasRefusedItem) return { tone: "warning", icon: "schedule" };
   return { tone: "error", icon: "error-outline", status: t("outbox.sections.refused") };
 }
@@ -40,14 +51,13 @@ function getAppearance(t: TFunction, hasRefusedItem: boolean, isConnected: boole
 export function UnsentItemsBanner({ lastUpdatedAt }: UnsentItemsBannerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isConnected = useIsConnected();
   const items = useUnsentItems();
   const drafts = useJobDraftSummaries();
+  const { tone, icon, status } = useAppearance(!items.every(isPendingItem));
 
   if (items.length + drafts.length === 0) return <OfflineBanner lastUpdatedAt={lastUpdatedAt} />;
 
   const summary = formatSummary(t, items.length, drafts.length);
-  const { tone, icon, status } = getAppearance(t, !items.every(isPendingItem), isConnected);
   const message = status ? `${status} · ${summary}` : summary;
 
   return (

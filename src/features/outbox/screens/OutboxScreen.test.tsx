@@ -37,7 +37,7 @@ it("opens from the line on Home that counts the changes", async () => {
   expect(screen.getByText("Photo")).toBeOnTheScreen();
 });
 
-it("says Offline on Home when there is a network but no server", async () => {
+it("says on Home that there is a network but no server", async () => {
   server.use(
     http.get("/projects", ({ response }) => response.untyped(HttpResponse.error())),
     http.post("/jobs/{job_id}/comments", ({ response }) => response.untyped(HttpResponse.error())),
@@ -46,7 +46,7 @@ it("says Offline on Home when there is a network but no server", async () => {
 
   await renderApp();
 
-  expect(await screen.findByText("Offline · 1 change not sent")).toBeOnTheScreen();
+  expect(await screen.findByText("Can’t reach the server · 1 change not sent")).toBeOnTheScreen();
 });
 
 it("opens a draft after a restart", async () => {
