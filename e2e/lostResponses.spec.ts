@@ -5,10 +5,12 @@ import { unwrapResponse } from "@/shared/api/client";
 import { createBillingRequest, createDoneJobs, createInvoice, createJob } from "./support/api";
 import { attachFiles, listPhotoPaths } from "./support/attachments";
 import { expect, getVisibleText, tapButton, test } from "./support/fixtures";
+import { blockApi, restoreConnection } from "./support/offline";
 import { API_URL } from "./support/ports";
 
 const WRITE_URL_PATTERN = `${API_URL}/{projects,jobs,billing-requests,invoices}/**`;
 const SLOW_RESPONSE_DELAY_MS = 1000;
+const QUERY_RETRY_WAIT_MS = 600;
 
 /** The next write reaches the server, and its response is discarded. */
 async function loseNextResponse(page: Page, urlPattern = WRITE_URL_PATTERN) {
@@ -36,6 +38,56 @@ async function tapAndLoseResponse(page: Page, buttonName: string) {
   await tapButton(page, buttonName);
   await expect(page.getByText("We couldn’t reach the server.")).toBeVisible();
 }
+
+/** The write reaches the server. From then on, no call gets a response. */
+async function tapAndCutConnection(page: Page, buttonName: string) {
+  await page.route(WRITE_URL_PATTERN, async function cutAfterWrite(route) {
+    if (route.request().method() === "GET") return route.continue();
+    await blockApi(page);
+    await route.fetch();
+    await route.abort();
+    await page.unroute(WRITE_URL_PATTERN, cutAfterWrite);
+  });
+  const failedRefetch = page.waitForEvent("requestfailed", (request) => request.method() === "GET");
+  await tapButton(page, buttonName);
+  await failedRefetch;
+  await page.waitForTimeout(QUERY_RETRY_WAIT_MS);
+}
+
+test("Retry publishes the amount that was corrected while the connection was cut", async ({
+  openApp,
+  provider,
+  project,
+}) => {
+  const page = await openApp(provider, `/projects/${project.id}/job-editor`);
+  await page.getByLabel("Title").fill("Fix gate");
+  await page.getByLabel("Amount, before VAT").fill("30");
+  await tapAndCutConnection(page, "Publish job");
+  await page.getByLabel("Amount, before VAT").fill("300");
+  await restoreConnection(page);
+
+  await tapButton(page, "Retry");
+
+  await expect(page.getByText("Job published")).toBeVisible();
+  const { items } = await unwrapResponse(provider.api.GET("/jobs"));
+  expect(items).toMatchObject([{ amount: "300.00" }]);
+});
+
+test("Retry confirms an Unlink that arrived before the connection was cut", async ({
+  openApp,
+  provider,
+  project,
+}) => {
+  const invoice = await createInvoice(provider, project, await createDoneJobs(provider, project));
+  const page = await openApp(provider, `/invoices/${invoice.id}`);
+  await tapButton(page, "Unlink");
+  await tapAndCutConnection(page, "Unlink invoice");
+  await restoreConnection(page);
+
+  await tapButton(page, "Retry");
+
+  await expect(page.getByText(`Invoice ${invoice.externalNumber} unlinked`)).toBeVisible();
+});
 
 test("a changed retry publishes one job", async ({ openApp, provider, project }) => {
   const page = await openApp(provider, `/projects/${project.id}`);

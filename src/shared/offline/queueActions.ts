@@ -45,6 +45,13 @@ export function enqueueCompletion(job: JobReference, doneAt: string): void {
   appendOnlyItemOfKind({ ...buildJobItem(job), kind: "completion", doneAt });
 }
 
+/** Call it after a reopening: the retry of a completion without a response would undo that. */
+export function removeQueuedCompletion(jobId: string): void {
+  updateQueue((items) =>
+    items.filter((item) => item.kind !== "completion" || item.jobId !== jobId),
+  );
+}
+
 export function enqueueUploads(job: JobReference, files: readonly PickedMedia[]): void {
   for (const media of files) {
     appendItem({ ...buildJobItem(job), kind: "upload", media, attachmentId: randomUUID() });
