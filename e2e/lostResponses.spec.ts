@@ -158,9 +158,9 @@ test("a retried approval is confirmed", async ({ openApp, provider, customer, pr
   const request = await createBillingRequest(provider, project, jobs);
   const page = await openApp(customer, `/billing-requests/${request.id}`);
   await tapButton(page, "Accept all");
-  await tapAndLoseResponse(page, "Approve");
+  await loseNextResponse(page);
 
-  await tapButton(page, "Retry");
+  await tapButton(page, "Approve");
 
   await expect(page.getByText("Answer sent to Marco Ferri")).toBeVisible();
 });

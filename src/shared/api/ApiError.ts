@@ -44,3 +44,8 @@ export function isTransientError(error: unknown): boolean {
 export function isGoneError(error: unknown): boolean {
   return hasErrorCode(error, "not_found", "membership_removed");
 }
+
+/** The `retry` option of an idempotent mutation: repeating it once recovers a lost response. */
+export function isFirstNetworkError(failureCount: number, error: Error): boolean {
+  return failureCount === 0 && hasErrorCode(error, "network_error");
+}
