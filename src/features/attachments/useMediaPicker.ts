@@ -50,7 +50,7 @@ export function useMediaPicker(): MediaPickerControls {
       return selection;
     } catch (error) {
       crashReporter.reportError(error);
-      const reason = source === "library" ? "unreadable" : "cameraFailed";
+      const reason = source === "library" ? "libraryFailed" : "cameraFailed";
       return { acceptedFiles: [], refusalMessage: t(`attachments.refusals.${reason}`) };
     } finally {
       setIsPicking(false);

@@ -39,7 +39,8 @@ export const attachments = {
   },
   deleteMessage: "It disappears from the job for everyone. You can’t undo this.",
   refusals: {
-    unreadable: "We couldn’t open a file that you chose. Try another one.",
+    unreadable: "A file that you chose is damaged or can’t be read. Choose another one.",
+    libraryFailed: "We couldn’t open a file that you chose. Try another one.",
     recordingMessage:
       "Record a shorter one to attach. Save a copy of this one, or it will be lost.",
     cameraFailed: "We couldn’t open the camera.",

@@ -42,7 +42,8 @@ export const attachments: typeof english = {
   },
   deleteMessage: "Sparisce dal lavoro per tutti. Non si può annullare.",
   refusals: {
-    unreadable: "Non riusciamo ad aprire un file che hai scelto. Provane un altro.",
+    unreadable: "Un file che hai scelto è danneggiato o illeggibile. Scegline un altro.",
+    libraryFailed: "Non riusciamo ad aprire un file che hai scelto. Provane un altro.",
     recordingMessage:
       "Registrane uno più breve da allegare. Salva una copia di questo, altrimenti andrà perso.",
     cameraFailed: "Non riusciamo ad aprire la fotocamera.",
