@@ -1,9 +1,11 @@
 """The periodic tasks. Every worker runs all of them, and each task claims its own rows."""
 
-from collections.abc import AsyncIterator
+import logging
+from collections.abc import AsyncIterator, Coroutine
 from contextlib import asynccontextmanager
 from datetime import UTC
 from functools import partial
+from typing import Any
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
@@ -49,16 +51,24 @@ async def run_scheduler(
         partial(close_expired_sockets, session_factory, socket_registry),
     )
 
+    # APScheduler warns when it skips a task whose last run has not ended, which is intended.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     # With the default misfire_grace_time, a run that is one second late would be skipped.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    scheduler.add_job(email_task, "interval", seconds=EMAIL_INTERVAL_SECONDS)
-    scheduler.add_job(reminder_task, "interval", seconds=REMINDER_INTERVAL_SECONDS)
-    scheduler.add_job(purge_task, "interval", seconds=PURGE_INTERVAL_SECONDS)
+    _add_task(scheduler, email_task, EMAIL_INTERVAL_SECONDS)
+    _add_task(scheduler, reminder_task, REMINDER_INTERVAL_SECONDS)
+    _add_task(scheduler, purge_task, PURGE_INTERVAL_SECONDS)
     for cleanup_task in cleanup_tasks:
-        scheduler.add_job(cleanup_task, "interval", seconds=CLEANUP_INTERVAL_SECONDS)
+        _add_task(scheduler, cleanup_task, CLEANUP_INTERVAL_SECONDS)
 
     scheduler.start()
     try:
         yield
     finally:
         scheduler.shutdown()
+
+
+def _add_task(
+    scheduler: AsyncIOScheduler, task: partial[Coroutine[Any, Any, None]], interval_seconds: int
+) -> None:
+    scheduler.add_job(task, "interval", seconds=interval_seconds, name=task.func.__name__)

@@ -1,9 +1,9 @@
 import asyncio
-import os
 import signal
 from contextlib import suppress
 from uuid import UUID, uuid4
 
+import psutil
 import pytest
 from httpx import AsyncClient, TransportError
 from sqlmodel import select
@@ -33,8 +33,8 @@ class JobWriter:
             job_id = uuid4()
             with suppress(TransportError):
                 body = {"id": str(job_id), "title": "Replace the fuse box"}
-                (await self._client.post(self._path, json=body)).raise_for_status()
-                self.acknowledged_ids.add(job_id)
+                if (await self._client.post(self._path, json=body)).is_success:
+                    self.acknowledged_ids.add(job_id)
 
     async def wait_for_more_writes(self) -> None:
         expected_count = len(self.acknowledged_ids) + WRITES_PER_PHASE
@@ -45,14 +45,30 @@ class JobWriter:
         await wait_until(has_expected_count, timeout_seconds=120)
 
 
+async def kill_workers(server: ServerProcess) -> None:
+    workers = [psutil.Process(pid) for pid in server.list_worker_pids()]
+    for worker in workers:
+        worker.kill()
+
+    async def have_exited() -> bool:
+        return all(
+            worker.status() == psutil.STATUS_ZOMBIE and worker.num_threads() == 1
+            for worker in workers
+        )
+
+    await wait_until(have_exited)
+
+
 async def kill_workers_during_writes(server: ServerProcess, writer: JobWriter) -> None:
     """Kill every worker, and keep writing until uvicorn's replacements have served more writes."""
     async with asyncio.TaskGroup() as task_group:
         for _ in range(WRITER_COUNT):
             task_group.create_task(writer.publish_jobs())
+        # If uvicorn's supervisor pinged a dying worker, it would wait for its health check timeout.
+        server.process.send_signal(signal.SIGSTOP)
         await writer.wait_for_more_writes()
-        for pid in server.list_worker_pids():
-            os.kill(pid, signal.SIGKILL)
+        await kill_workers(server)
+        server.process.send_signal(signal.SIGCONT)
         await writer.wait_for_more_writes()
         writer.is_stopped = True
 

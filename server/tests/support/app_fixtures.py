@@ -1,9 +1,12 @@
 """The application under test, its services, and in-process HTTP clients."""
 
+import os
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
+from contextlib import suppress
 from pathlib import Path
 
 import pytest
+from anyio import BrokenWorkerProcess, to_process
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -118,3 +121,14 @@ def create_client(app: FastAPI, session: AsyncSession, settings: Settings) -> Cl
         return build_client(app, await create_token(session, settings, user))
 
     return create_signed_in_client
+
+
+@pytest.fixture(scope="session", autouse=True)
+async def empty_process_pool() -> None:
+    """Create anyio's process pool, which converts uploads, and leave no process in it.
+
+    anyio kills the pool's processes when the root task that first used it ends. Each test is a
+    root task, so the next test could otherwise get a dying process.
+    """
+    with suppress(BrokenWorkerProcess):
+        await to_process.run_sync(os._exit, 0)
