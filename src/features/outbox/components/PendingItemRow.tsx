@@ -8,6 +8,7 @@ import type { VisibleQueueItem } from "@/shared/offline/queueItems";
 import { useUploadProgress } from "@/shared/offline/uploadAttemptStore";
 import { spacing } from "@/shared/theme";
 import { AppText, IconButton, ListRow, ProgressBar } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { QueueItemIcon } from "./QueueItemIcon";
 import { getDisplayKind } from "../itemDisplay";
@@ -27,7 +28,7 @@ export function PendingItemRow({ item, onDiscard }: PendingItemRowProps): ReactE
   return (
     <ListRow
       title={title}
-      subtitle={[item.jobTitle, time].filter(Boolean).join("\u00a0·\u00a0")}
+      subtitle={joinCaptionParts([item.jobTitle, time])}
       leading={<QueueItemIcon item={item} />}
       trailing={
         <IconButton

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useJobDraftSummaries } from "@/features/jobs/drafts/useJobDraftSummaries";
+import { useIsConnected } from "@/shared/api/useIsConnected";
 import { useIsOnline } from "@/shared/api/useIsOnline";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { isPendingItem } from "@/shared/offline/queueItems";
@@ -11,7 +12,6 @@ import { useUnsentItems } from "@/shared/offline/queueSelectors";
 import { radii, sizes, spacing, type Tone, tones } from "@/shared/theme";
 import { AppIcon, AppText, type IconName, OfflineBanner, Touchable } from "@/shared/ui";
 
-import { useIsConnected } from "../useIsConnected";
 
 interface UnsentItemsBannerProps {
   /** For the `OfflineBanner`, which shows instead when nothing is unsent. */

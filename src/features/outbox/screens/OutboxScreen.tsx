@@ -5,6 +5,7 @@ import { DiscardUploadDialog } from "@/features/attachments/components/DiscardUp
 import { DiscardCommentDialog } from "@/features/comments/components/DiscardCommentDialog";
 import { JobDraftRow } from "@/features/jobs/components/JobDraftRow";
 import { useJobDraftSummaries } from "@/features/jobs/drafts/useJobDraftSummaries";
+import { useIsConnected } from "@/shared/api/useIsConnected";
 import type { RootScreenProps } from "@/shared/navigation/routes";
 import { discardQueueItem } from "@/shared/offline/queueActions";
 import { isPendingItem, type VisibleQueueItem } from "@/shared/offline/queueItems";
@@ -21,7 +22,6 @@ import {
 import { PendingItemRow } from "../components/PendingItemRow";
 import { RefusedItemCard } from "../components/RefusedItemCard";
 import { hasContent } from "../itemDisplay";
-import { useIsConnected } from "../useIsConnected";
 
 export function OutboxScreen({ navigation }: RootScreenProps<"Outbox">): ReactElement {
   const { t } = useTranslation();
