@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing import csv_columns
 from app.billing.access import build_project_filter
-from app.billing.csv_files import select_columns, write_csv
+from app.billing.csv_files import export_csv, select_columns
 from app.billing.schemas import ExportQuery
 from app.models.billing_request import APPROVED_STATES, AnswerSnapshot, BillingRequest
 from app.models.job import Job
@@ -38,4 +38,4 @@ async def export_approved_jobs(session: AsyncSession, user: User, query: ExportQ
         .where(col(BillingRequest.state).in_(APPROVED_STATES))
         .order_by(col(Project.name), col(Project.id), col(Job.done_at), col(Job.id))
     )
-    return await write_csv(session, statement, COLUMNS, user.language, ZoneInfo(query.time_zone))
+    return await export_csv(session, user, statement, COLUMNS, ZoneInfo(query.time_zone))

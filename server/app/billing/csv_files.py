@@ -8,6 +8,8 @@ from datetime import date, datetime
 from decimal import Decimal
 from io import BytesIO, TextIOWrapper
 from typing import NamedTuple
+from uuid import UUID
+from weakref import WeakValueDictionary
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import SQLColumnExpression
@@ -17,6 +19,7 @@ from sqlmodel.sql.expression import Select
 from app.core.formatting import format_price_item, format_spreadsheet_number
 from app.core.language import Language
 from app.models.price_item import PriceItem
+from app.models.user import User
 
 CSV_MEDIA_TYPE = "text/csv"
 CSV_RESPONSE = {"content": {CSV_MEDIA_TYPE: {"schema": {"type": "string"}}}}
@@ -30,6 +33,9 @@ NUMERIC_TEXT_PATTERN = re.compile(r"[0-9][0-9/.,: -]*")
 CellValue = str | Decimal | datetime | date | list[PriceItem] | None
 CsvSelect = Select[*tuple[CellValue, ...]]
 
+# An export holds a pooled connection throughout, so a worker runs one at a time for each user.
+_EXPORT_LOCKS_BY_USER_ID: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+
 
 class CsvColumn(NamedTuple):
     expression: SQLColumnExpression[CellValue]
@@ -40,14 +46,27 @@ def select_columns(columns: Sequence[CsvColumn]) -> CsvSelect:
     return CsvSelect(*(column.expression for column in columns))
 
 
-async def write_csv(
+async def export_csv(
+    session: AsyncSession,
+    user: User,
+    statement: CsvSelect,
+    columns: Sequence[CsvColumn],
+    time_zone: ZoneInfo,
+) -> bytes:
+    """Return a header row, then the rows of `statement`, which `select_columns` began."""
+    # The commit releases the connection before the wait.
+    await session.commit()
+    async with _EXPORT_LOCKS_BY_USER_ID.setdefault(user.id, asyncio.Lock()):
+        return await _write_csv(session, statement, columns, user.language, time_zone)
+
+
+async def _write_csv(
     session: AsyncSession,
     statement: CsvSelect,
     columns: Sequence[CsvColumn],
     language: Language,
     time_zone: ZoneInfo,
 ) -> bytes:
-    """Return a header row, then the rows of `statement`, which `select_columns` began."""
     output = BytesIO()
     # Excel decodes a CSV file as UTF-8 only if it starts with a byte order mark.
     text_output = TextIOWrapper(output, encoding="utf-8-sig", newline="", write_through=True)

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing import csv_columns
 from app.billing.access import build_project_filter
-from app.billing.csv_files import select_columns, write_csv
+from app.billing.csv_files import export_csv, select_columns
 from app.invoices.queries import build_year_condition
 from app.invoices.schemas import InvoiceExportQuery
 from app.models.billing_request import AnswerSnapshot, BillingRequest
@@ -58,4 +58,4 @@ async def export_invoices(session: AsyncSession, user: User, query: InvoiceExpor
     )
     if query.year is not None:
         statement = statement.where(build_year_condition(query.year))
-    return await write_csv(session, statement, columns, user.language, ZoneInfo(query.time_zone))
+    return await export_csv(session, user, statement, columns, ZoneInfo(query.time_zone))
