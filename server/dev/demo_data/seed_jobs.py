@@ -2,7 +2,7 @@
 
 from contextlib import nullcontext
 from dataclasses import asdict
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from io import BytesIO
 from pathlib import Path
@@ -28,6 +28,8 @@ from dev.demo_data.definitions import (
 )
 
 PHOTO_DIRECTORY = Path(__file__).parent.parent / "photos"
+# A photo that is posted with its job then follows the job in the timeline.
+UPLOAD_DURATION = timedelta(seconds=5)
 
 
 async def seed_job(
@@ -97,7 +99,7 @@ async def _seed_photo(context: SeedContext, job_id: UUID, photo: DemoPhoto) -> N
     content = (PHOTO_DIRECTORY / photo.file_name).read_bytes()
     body = AttachmentCreate(id=uuid4(), mime="image/jpeg", size_bytes=len(content))
     source = nullcontext(BytesIO(content))
-    async with context.open_session_at(photo.at) as session:
+    async with context.open_session_at(photo.at + UPLOAD_DURATION) as session:
         await create_attachment(session, context.settings, user, job_id, body)
         await upload_attachment_content(
             session, context.settings, context.file_storage, user, body.id, source
