@@ -7,7 +7,7 @@ from sqlmodel import col, delete, select, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import SessionFactory
-from app.events.publishing import delete_like_notifications, publish_change
+from app.events.publishing import publish_change
 from app.models.attachment import Attachment
 from app.models.comment import Comment
 from app.models.job import Job
@@ -34,15 +34,21 @@ async def purge_account(
     session_factory: SessionFactory, storage: FileStorage, user_id: UUID
 ) -> None:
     """Delete the account's rows and files. Returns early if another worker is doing so."""
-    claim_statement = (
-        select(User.id).where(User.id == user_id).with_for_update(key_share=True, skip_locked=True)
-    )
     async with session_factory() as session:
-        while (await session.exec(claim_statement)).first() is not None:
+        # Each commit releases the lock, so each batch takes it again.
+        while await _try_lock_user(session, user_id):
             # A batch that timed out once would time out on every retry.
             await (await session.connection()).execute(text("SET LOCAL statement_timeout = 0"))
             attachment_ids = await _delete_next_batch(session, user_id)
             await commit_and_delete_files(session, storage, attachment_ids)
+
+
+async def _try_lock_user(session: AsyncSession, user_id: UUID) -> bool:
+    """Return False if the row is gone, or if another worker has locked it."""
+    statement = (
+        select(User.id).where(User.id == user_id).with_for_update(key_share=True, skip_locked=True)
+    )
+    return (await session.exec(statement)).first() is not None
 
 
 async def _delete_next_batch(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
@@ -65,9 +71,9 @@ async def _delete_next_batch(session: AsyncSession, user_id: UUID) -> Sequence[U
 async def _delete_contributions(
     session: AsyncSession, user_id: UUID, project_id: UUID
 ) -> Sequence[UUID]:
+    # The lock of `lock_project`, which would refuse a user whose membership has ended.
     await session.get(Project, project_id, with_for_update={"key_share": True})
     job_ids = select(Job.id).where(Job.project_id == project_id)
-    await delete_like_notifications(session, user_id)
     await session.exec(
         delete(JobLike).where(col(JobLike.user_id) == user_id, col(JobLike.job_id).in_(job_ids))
     )

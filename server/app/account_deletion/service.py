@@ -5,7 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.billing.answer_snapshots import erase_answerer_identity
 from app.core.clock import get_current_time
-from app.events.publishing import publish_change, publish_session_end
+from app.events.publishing import delete_like_notifications, publish_change, publish_session_end
 from app.models.membership import Membership, MembershipStatus
 from app.models.project import Project
 from app.models.sign_in import SessionToken, SignInCode
@@ -29,6 +29,7 @@ async def delete_account(session: AsyncSession, user: User) -> None:
     # The code goes first: this waits for a sign-in that uses it, whose token is then deleted too.
     await session.exec(delete(SignInCode).where(col(SignInCode.email) == user.email))
     await session.exec(delete(SessionToken).where(col(SessionToken.user_id) == user.id))
+    await delete_like_notifications(session, user.id)
     await erase_answerer_identity(session, user.id)
     # Unique, and refused as input because .invalid is a reserved domain.
     erased_email = f"{user.id}@deleted.invalid"

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from app.attachments.limits import check_pixel_count
 from app.core.errors import ApiError, ErrorCode
@@ -23,6 +23,9 @@ MAX_PIXEL_COUNT_BY_FORMAT = {
     "PNG": 32_000_000,
     "WEBP": 13_000_000,
 }
+# Turning an image upright copies it.
+MAX_ROTATED_PIXEL_COUNT = 22_000_000
+WEBP_EDGE_MASK = 2**14 - 1
 # The metadata that affects rendering, and the frame timestamp that Pillow needs for a WebP.
 RETAINED_INFO_KEYS = ("icc_profile", "transparency", "timestamp")
 
@@ -35,12 +38,16 @@ def decode_photo(source_path: Path, pillow_format: str) -> Image.Image:
 
     Raises `payload_too_large` for too many pixels, and `damaged_file` for bad data.
     """
+    if pillow_format == "WEBP":
+        # Pillow allocates a WebP's buffers when it opens the file, before its size is known.
+        check_pixel_count(_read_webp_size(source_path), MAX_PIXEL_COUNT_BY_FORMAT["WEBP"])
     try:
         with Image.open(source_path, formats=[pillow_format]) as image:
             _limit_decoded_size(image, MAX_PIXEL_COUNT_BY_FORMAT[pillow_format])
             image.load()
             # Pillow keeps the parsed tags. Without the raw ones, it rewrites no malformed tag.
-            image.getexif()
+            if image.getexif().get(ExifTags.Base.Orientation, 1) != 1:
+                check_pixel_count(image.size, MAX_ROTATED_PIXEL_COUNT)
             image.info = {key: image.info[key] for key in RETAINED_INFO_KEYS if key in image.info}
             ImageOps.exif_transpose(image, in_place=True)
     except (ApiError, MemoryError):
@@ -81,26 +88,42 @@ def scale_size(size: tuple[int, int], max_edge_pixels: int) -> tuple[int, int]:
     return max(1, round(width * scale)), max(1, round(height * scale))
 
 
+def _read_webp_size(source_path: Path) -> tuple[int, int]:
+    """Read the size from an extended, lossless or lossy header."""
+    with source_path.open("rb") as source:
+        header = source.read(30)
+    chunk_type = header[12:16]
+    if chunk_type == b"VP8X":
+        return int.from_bytes(header[24:27], "little") + 1, int.from_bytes(
+            header[27:30], "little"
+        ) + 1
+    if chunk_type == b"VP8L":
+        bits = int.from_bytes(header[21:25], "little")
+        return (bits & WEBP_EDGE_MASK) + 1, (bits >> 14 & WEBP_EDGE_MASK) + 1
+    bits = int.from_bytes(header[26:30], "little")
+    return bits & WEBP_EDGE_MASK, bits >> 16 & WEBP_EDGE_MASK
+
+
 def _limit_decoded_size(image: Image.Image, max_pixel_count: int) -> None:
     if image.info.get("progressive"):
         # A progressive JPEG is buffered at its full size, whatever the scale of the output.
         check_pixel_count(image.size, max_pixel_count)
     if max(image.size) > PHOTO_MAX_EDGE_PIXELS:
-        divisor = _select_size_divisor(image.size, max_pixel_count)
+        divisor = _select_size_divisor(image.size)
         # Only the JPEG decoder can reduce an image. The others ignore this.
         image.draft(None, (image.width // divisor, image.height // divisor))
     check_pixel_count(image.size, max_pixel_count)
 
 
-def _select_size_divisor(size: tuple[int, int], max_pixel_count: int) -> int:
-    """Return the largest of 1, 2, 4 and 8 that keeps both minimums, or that the limit requires."""
+def _select_size_divisor(size: tuple[int, int]) -> int:
+    """Return the largest of 1, 2, 4 and 8 that keeps both minimums, or that memory requires."""
     for divisor in (1, 2, 4):
         short_edge, long_edge = sorted(edge // divisor for edge in size)
         is_half_legible = (
             short_edge >= 2 * PHOTO_MIN_SHORT_EDGE_PIXELS
             and long_edge >= 2 * PHOTO_MIN_LONG_EDGE_PIXELS
         )
-        if not is_half_legible and short_edge * long_edge <= max_pixel_count:
+        if not is_half_legible and short_edge * long_edge <= MAX_ROTATED_PIXEL_COUNT:
             return divisor
     return 8
 

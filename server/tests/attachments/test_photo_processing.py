@@ -1,11 +1,16 @@
 from io import BytesIO
+from pathlib import Path
 
 import pytest
 from PIL import ExifTags, Image, ImageCms
 from PIL.PngImagePlugin import PngInfo
 
-from app.attachments.images import THUMBNAIL_MAX_EDGE_PIXELS
-from app.core.errors import ErrorCode
+from app.attachments.images import (
+    MAX_PIXEL_COUNT_BY_FORMAT,
+    THUMBNAIL_MAX_EDGE_PIXELS,
+    decode_photo,
+)
+from app.core.errors import ApiError, ErrorCode
 from tests.attachments.conversion import convert_media, get_refusal_code
 from tests.attachments.sample_media import (
     HEIGHT,
@@ -124,6 +129,29 @@ async def test_thumbnail_of_a_16_bit_photo_keeps_its_brightness() -> None:
     result = await convert_media(encode_image(Image.new("I;16", (8, 8), 0x8000), "PNG"))
 
     assert Image.open(BytesIO(result.thumbnail)).getpixel((0, 0)) == (128, 128, 128)
+
+
+@pytest.mark.parametrize(
+    "save_options",
+    [{}, {"lossless": True}, {"exif": build_exif()}],
+    ids=["lossy", "lossless", "extended"],
+)
+def test_size_of_a_webp_is_checked_before_it_is_opened(
+    tmp_path: Path, monkeypatch: pytest.MonkeyPatch, save_options: dict[str, object]
+) -> None:
+    monkeypatch.setitem(MAX_PIXEL_COUNT_BY_FORMAT, "WEBP", 1)
+    (tmp_path / "header").write_bytes(build_photo("WEBP", **save_options)[:30])
+
+    with pytest.raises(ApiError, match=f"width={WIDTH} times height={HEIGHT} exceeds"):
+        decode_photo(tmp_path / "header", "WEBP")
+
+
+async def test_large_png_that_needs_rotating_is_refused() -> None:
+    photo = encode_image(
+        Image.new("1", (8000, 4000)), "PNG", exif=build_exif(EXIF_ROTATE_CLOCKWISE)
+    )
+
+    assert await get_refusal_code(photo) is ErrorCode.PAYLOAD_TOO_LARGE
 
 
 @pytest.mark.parametrize("pillow_format", ["GIF", "PNG"])

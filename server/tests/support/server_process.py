@@ -23,9 +23,6 @@ from tests.support.polling import wait_until
 
 WORKER_COUNT = 2
 START_TIMEOUT_SECONDS = 120
-# Long enough for a worker to start on a loaded machine. uvicorn also waits this long before it
-# replaces a worker that was killed during a check.
-HEALTH_CHECK_TIMEOUT_SECONDS = 20
 REQUEST_TIMEOUT_SECONDS = 120
 
 
@@ -98,7 +95,6 @@ async def run_server_process(
         f"--host={LOOPBACK_HOST}",
         "--port=0",
         f"--workers={worker_count}",
-        f"--timeout-worker-healthcheck={HEALTH_CHECK_TIMEOUT_SECONDS}",
     ]
     with log_path.open("w") as log_file:
         process = await asyncio.create_subprocess_exec(
