@@ -163,6 +163,12 @@ test("Home with 30 projects", async ({ openApp, provider, project, t }) => {
   await scrollDown(page, 340);
   await captureScreen(page, "home-many-projects");
 
+  await tapButton(page, t("home.newJob.action"));
+  await captureScreen(page, "home-new-job-many-projects");
+  await page.getByRole("searchbox").fill("school");
+  await captureScreen(page, "home-new-job-no-match");
+  await tapButton(page, t("ui.close"));
+
   await scrollDown(page, 10_000);
   await page.getByRole("button", { name: t("home.projects.archived") }).tap();
   await scrollDown(page, 1000);

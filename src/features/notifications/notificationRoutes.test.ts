@@ -4,6 +4,7 @@ import { getTargetRoute } from "./notificationRoutes";
 
 it.each([
   ["comment_added", true],
+  ["attachment_added", true],
   ["job_created", false],
 ] as const)("opens the job of %s with showComments=%s", (kind, showComments) => {
   const route = getTargetRoute(buildNotification({ kind, jobId: "job-id" }));

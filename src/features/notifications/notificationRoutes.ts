@@ -14,7 +14,7 @@ interface CurrentRoute {
 
 export function getTargetRoute(target: NotificationTarget): TargetRoute | null {
   const { kind, projectId, jobId, billingRequestId, invoiceId } = target;
-  const showComments = kind === "comment_added";
+  const showComments = kind === "comment_added" || kind === "attachment_added";
   if (jobId) return { name: "JobDetail", params: { jobId, showComments } };
   if (billingRequestId) return { name: "BillingRequest", params: { billingRequestId } };
   if (invoiceId) return { name: "InvoiceDetail", params: { invoiceId } };

@@ -11,6 +11,7 @@ export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
   fonts: {
     ...baseFonts,
+    labelLarge: { ...baseFonts.labelLarge, ...typography.label },
     // react-native-paper-dates uses titleSmall for the month and bodySmall for the days.
     titleSmall: { ...baseFonts.titleSmall, ...typography.heading },
     bodySmall: { ...baseFonts.bodySmall, ...typography.bodyStrong },

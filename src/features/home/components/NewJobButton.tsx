@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { FloatingActionButton } from "@/shared/ui";
+import { FloatingActionButton, useIsCompactLayout } from "@/shared/ui";
 
 interface NewJobButtonProps {
   /** The provider's projects that take new jobs. With several, the button asks for one. */
@@ -14,6 +14,7 @@ interface NewJobButtonProps {
 export function NewJobButton({ projects }: NewJobButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [firstProject] = projects;
 
@@ -27,6 +28,8 @@ export function NewJobButton({ projects }: NewJobButtonProps): ReactElement | nu
     <>
       <FloatingActionButton
         icon="add"
+        // On a small screen the button rests beside "New project", so a bare icon is ambiguous.
+        extended={isCompactLayout}
         label={t("home.newJob.action")}
         onPress={() => (projects.length > 1 ? setIsPickerOpen(true) : openJobEditor(firstProject))}
       />

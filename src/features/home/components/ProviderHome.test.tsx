@@ -1,7 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildProject, buildTotals } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { fillField, pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
@@ -135,6 +135,18 @@ describe("New job", () => {
 
     await screen.findByLabelText("Title");
     expect(screen.getByText("Bakery")).toBeOnTheScreen();
+  });
+
+  it("offers a search among many projects", async () => {
+    mockProjects(
+      ...Array.from({ length: 8 }, (_, index) => buildProject({ name: `Site ${index}` })),
+    );
+    await renderApp();
+    await pressButton("New job");
+
+    await fillField("Search projects", "7");
+
+    expect(screen.getByText(/^Site \d$/)).toHaveTextContent("Site 7");
   });
 
   it("asks for the project when there are several", async () => {

@@ -5,7 +5,7 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 
-import { type ApiErrorCode, hasErrorCode } from "@/shared/api/ApiError";
+import { type ApiErrorCode, hasErrorCode, isFirstNetworkError } from "@/shared/api/ApiError";
 import { type ApiClient, unwrapResponse } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
 import type { MemberRead, MemberUpdate } from "@/shared/api/schema.generated";
@@ -68,7 +68,7 @@ export function useInviteMemberMutation(
 
   return useMutation({
     mutationFn: (email) => inviteIfAbsent(api, projectId, email),
-    retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, "network_error"),
+    retry: isFirstNetworkError,
     retryDelay: 0,
     onSuccess: (member) => upsertCachedMember(queryClient, member),
     meta: { handledErrorCodes: INVITE_FIELD_ERROR_CODES },

@@ -26,7 +26,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const amount = (isCustomer ? notification.grossAmount : null) ?? notification.amount;
   const title = joinCaptionParts([notification.title, amount && formatAmount(amount)]);
   const source = joinCaptionParts([
-    isCustomer && owner.displayName,
+    isCustomer && !title.includes(owner.displayName) && owner.displayName,
     projectName,
     formatTimeAgo(createdAt),
   ]);

@@ -1,10 +1,17 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ProjectRead } from "@/shared/api/schema.generated";
-import { ActionSheet, InitialsAvatar, type SheetAction } from "@/shared/ui";
+import {
+  ActionSheet,
+  InitialsAvatar,
+  InlineNotice,
+  SearchField,
+  type SheetAction,
+} from "@/shared/ui";
 
 import { getOtherPartyName } from "../getOtherPartyName";
+import { searchProjects } from "../searchProjects";
 
 interface ProjectPickerSheetProps {
   visible: boolean;
@@ -18,16 +25,21 @@ interface ProjectPickerSheetProps {
   onClose: () => void;
 }
 
+const MIN_SEARCHABLE_PROJECT_COUNT = 8;
+
 export function ProjectPickerSheet({
   projects,
   getDescription = getOtherPartyName,
   filter,
   onSelect,
+  onClose,
   ...sheetProps
 }: ProjectPickerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
 
-  const sortedProjects = [...projects].sort((first, second) =>
+  const matchingProjects = searchText.trim() ? searchProjects(projects, searchText) : projects;
+  const sortedProjects = [...matchingProjects].sort((first, second) =>
     first.name.localeCompare(second.name),
   );
   const actions: SheetAction[] = sortedProjects.map((project) => ({
@@ -47,5 +59,23 @@ export function ProjectPickerSheet({
     });
   }
 
-  return <ActionSheet {...sheetProps} actions={actions} />;
+  function handleClose(): void {
+    setSearchText("");
+    onClose();
+  }
+
+  return (
+    <ActionSheet {...sheetProps} actions={actions} onClose={handleClose}>
+      {projects.length >= MIN_SEARCHABLE_PROJECT_COUNT && (
+        <SearchField
+          label={t("projects.search.pickerLabel")}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      {matchingProjects.length === 0 && (
+        <InlineNotice icon="search-off" message={t("projects.search.noMatch")} />
+      )}
+    </ActionSheet>
+  );
 }

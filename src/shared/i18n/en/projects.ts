@@ -17,6 +17,8 @@ export const projects = {
   },
   search: {
     label: "Search projects and jobs",
+    pickerLabel: "Search projects",
+    noMatch: "No project matches. Try fewer words.",
     showAll: "Show all {{count}} projects",
     jobs: "Jobs",
   },

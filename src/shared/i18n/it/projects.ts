@@ -19,6 +19,8 @@ export const projects: typeof english = {
   },
   search: {
     label: "Cerca progetti e lavori",
+    pickerLabel: "Cerca un progetto",
+    noMatch: "Nessun progetto trovato. Prova con meno parole.",
     showAll: "Mostra tutti i progetti ({{count}})",
     jobs: "Lavori",
   },

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, radii, shadows, sizes, spacing } from "@/shared/theme";
+import { colors, COMPACT_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from "@/shared/theme";
 
 import { AppIcon, type IconName } from "../base/AppIcon";
 import { useToastInset } from "../overlays/useToastInset";
@@ -13,12 +13,15 @@ interface FloatingActionButtonProps {
   icon: IconName;
   /** The accessible name. */
   label: string;
+  /** Shows `label` beside the icon. */
+  extended?: boolean;
   onPress: () => void;
 }
 
 export function FloatingActionButton({
   icon,
   label,
+  extended = false,
   onPress,
 }: FloatingActionButtonProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -33,6 +36,8 @@ export function FloatingActionButton({
       customSize={sizes.fab}
       color={colors.onPrimary}
       icon={({ size, color }) => <AppIcon name={icon} size={size} color={color} />}
+      label={extended ? label : undefined}
+      labelMaxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       accessibilityLabel={label}
       onPress={onPress}
       style={[styles.button, { bottom }]}

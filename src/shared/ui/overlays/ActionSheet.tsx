@@ -33,9 +33,11 @@ interface ActionSheetProps {
   actions: readonly SheetAction[];
   /** Also called before the `onPress` of the chosen action. */
   onClose: () => void;
+  /** Shown above the actions, for example a search field. */
+  children?: ReactNode;
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
   const isOnline = useIsOnline();
 
   function renderAction(action: SheetAction, index: number): ReactElement {
@@ -68,6 +70,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 
   return (
     <BottomSheet {...sheetProps}>
+      {children}
       <CardList>{actions.map(renderAction)}</CardList>
       {actions.some((action) => action.requiresConnection) && <ConnectionHint />}
     </BottomSheet>

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsConnected } from "@/shared/api/useIsConnected";
 import { useIsOnline } from "@/shared/api/useIsOnline";
-import { useIsServerReachable } from "@/shared/api/useIsServerReachable";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 
 import { InlineNotice } from "./InlineNotice";
@@ -19,9 +19,9 @@ export function OfflineBanner({ lastUpdatedAt }: OfflineBannerProps): ReactEleme
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const isOnline = useIsOnline();
-  const isServerReachable = useIsServerReachable();
+  const isConnected = useIsConnected();
 
-  if (isOnline && isServerReachable) {
+  if (isConnected) {
     return null;
   }
 
