@@ -6,10 +6,10 @@ it.each([
   ["comment_added", true],
   ["attachment_added", true],
   ["job_created", false],
-] as const)("opens the job of %s with showComments=%s", (kind, showComments) => {
+] as const)("opens the job of %s with opensAtEnd=%s", (kind, opensAtEnd) => {
   const route = getTargetRoute(buildNotification({ kind, jobId: "job-id" }));
 
-  expect(route).toEqual({ name: "JobDetail", params: { jobId: "job-id", showComments } });
+  expect(route).toEqual({ name: "JobDetail", params: { jobId: "job-id", opensAtEnd } });
 });
 
 it("opens the project's invoices for one that was unlinked", () => {

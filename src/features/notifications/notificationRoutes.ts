@@ -14,8 +14,8 @@ interface CurrentRoute {
 
 export function getTargetRoute(target: NotificationTarget): TargetRoute | null {
   const { kind, projectId, jobId, billingRequestId, invoiceId } = target;
-  const showComments = kind === "comment_added" || kind === "attachment_added";
-  if (jobId) return { name: "JobDetail", params: { jobId, showComments } };
+  const opensAtEnd = kind === "comment_added" || kind === "attachment_added";
+  if (jobId) return { name: "JobDetail", params: { jobId, opensAtEnd } };
   if (billingRequestId) return { name: "BillingRequest", params: { billingRequestId } };
   if (invoiceId) return { name: "InvoiceDetail", params: { invoiceId } };
   if (kind === "invoice_unlinked" && projectId) {

@@ -36,7 +36,7 @@ export type RootStackParamList = {
   ProjectFeed: { projectId: string };
   Members: { projectId: string };
   JobEditor: { projectId: string; jobId?: string; draftId?: string; sourceJobId?: string };
-  JobDetail: { jobId: string; focusComposer?: boolean; showComments?: boolean };
+  JobDetail: { jobId: string; focusComposer?: boolean; opensAtEnd?: boolean };
   JobList: { kind: JobListKind; projectId?: string };
   InvoicingChecklist: { projectId: string; billingRequestId?: string; jobId?: string };
   BulkRequest: undefined;

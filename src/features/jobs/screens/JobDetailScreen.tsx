@@ -8,7 +8,7 @@ import { useJobQuery } from "../api/jobQueries";
 import { JobDetail } from "../components/detail/JobDetail";
 
 export function JobDetailScreen({ route }: RootScreenProps<"JobDetail">): ReactElement {
-  const { jobId, focusComposer, showComments } = route.params;
+  const { jobId, focusComposer, opensAtEnd } = route.params;
   const { t } = useTranslation();
   const query = useJobQuery(jobId);
 
@@ -31,7 +31,7 @@ export function JobDetailScreen({ route }: RootScreenProps<"JobDetail">): ReactE
       job={query.data}
       lastUpdatedAt={query.dataUpdatedAt}
       focusComposer={focusComposer}
-      showComments={showComments}
+      opensAtEnd={opensAtEnd}
     />
   );
 }

@@ -18,7 +18,7 @@ interface JobDetailProps {
   job: JobRead;
   lastUpdatedAt: number;
   focusComposer?: boolean;
-  showComments?: boolean;
+  opensAtEnd?: boolean;
 }
 
 /** The scroll offset at which the title in the post has left the screen. */
@@ -28,7 +28,7 @@ export function JobDetail({
   job,
   lastUpdatedAt,
   focusComposer = false,
-  showComments = false,
+  opensAtEnd = false,
 }: JobDetailProps): ReactElement {
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const composerRef = useRef<TextInput>(null);
@@ -36,7 +36,7 @@ export function JobDetail({
   const { scrollToEnd, handleContentSizeChange } = useTimelineScroll(
     listRef,
     composerRef,
-    focusComposer || showComments,
+    focusComposer || opensAtEnd,
   );
 
   function startComment(): void {
