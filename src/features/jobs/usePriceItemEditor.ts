@@ -8,6 +8,7 @@ import { isDiscount, SINGLE_QUANTITY } from "@/shared/utils/priceItems";
 
 import { parseAmount } from "./amountInput";
 import type { PriceItemSheetProps } from "./components/editor/PriceItemSheet";
+import { isDeepEqual } from "./jobContent";
 import type { JobFormValues } from "./jobForm";
 import {
   type PriceItemFormValues,
