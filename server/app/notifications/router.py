@@ -5,9 +5,13 @@ from fastapi import APIRouter, Query, WebSocket
 from app.auth.dependencies import AuthenticationDep, CurrentUser
 from app.core.database import SessionDep
 from app.core.dependencies import SessionFactoryDep, SettingsDep
-from app.core.pagination import PageQuery
 from app.notifications import devices, service
-from app.notifications.schemas import DeviceUpdate, NotificationFilter, NotificationPage
+from app.notifications.schemas import (
+    DeviceUpdate,
+    NotificationFilter,
+    NotificationPage,
+    NotificationQuery,
+)
 from app.notifications.websocket import serve_websocket
 
 router = APIRouter(tags=["notifications"])
@@ -15,7 +19,7 @@ router = APIRouter(tags=["notifications"])
 
 @router.get("/notifications")
 async def list_notifications(
-    session: SessionDep, user: CurrentUser, query: Annotated[PageQuery, Query()]
+    session: SessionDep, user: CurrentUser, query: Annotated[NotificationQuery, Query()]
 ) -> NotificationPage:
     return await service.list_notifications(session, user, query)
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, model_validator
 
-from app.core.pagination import Page
+from app.core.pagination import Page, PageQuery
 from app.core.schemas import (
     BOUNDED_INPUT,
     Amount,
@@ -43,6 +43,11 @@ class NotificationRead(ApiModel):
     invoice_id: UUID | None
     created_at: datetime
     read_at: datetime | None
+
+
+class NotificationQuery(PageQuery):
+    job_id: UUID | None = None
+    unread_only: bool = False
 
 
 class NotificationPage(Page[NotificationRead]):

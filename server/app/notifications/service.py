@@ -7,7 +7,6 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
-from app.core.pagination import PageQuery
 from app.events.publishing import publish_read
 from app.models.notification import Notification, NotificationKind
 from app.models.project import Project
@@ -15,18 +14,22 @@ from app.models.user import User
 from app.notifications.details import list_details
 from app.notifications.queries import build_unread_update
 from app.notifications.rendering import render_notification
-from app.notifications.schemas import NotificationFilter, NotificationPage
+from app.notifications.schemas import NotificationFilter, NotificationPage, NotificationQuery
 from app.projects.access import build_visibility_condition
 from app.projects.paging import ProjectPageQuery, fetch_visible_id_page
 
 
 async def list_notifications(
-    session: AsyncSession, user: User, query: PageQuery
+    session: AsyncSession, user: User, query: NotificationQuery
 ) -> NotificationPage:
     """Return a page of the user's notifications. Raises 422 for a malformed cursor."""
     sort_keys = select(Notification.created_at, Notification.id).where(
         Notification.project_id == Project.id, Notification.recipient_id == user.id
     )
+    if query.job_id is not None:
+        sort_keys = sort_keys.where(Notification.job_id == query.job_id)
+    if query.unread_only:
+        sort_keys = sort_keys.where(col(Notification.read_at).is_(None))
     page_query = ProjectPageQuery(cursor=query.cursor, limit=query.limit)
     id_page = await fetch_visible_id_page(session, user, sort_keys, page_query)
     page_details = await list_details(session, col(Notification.id).in_(id_page.ids))

@@ -16,7 +16,7 @@ from app.billing.waiting import get_waiting_requests
 from app.core.clock import get_current_time
 from app.core.config import Settings
 from app.core.database import create_session_factory
-from app.core.pagination import MAX_PAGE_SIZE, PageQuery
+from app.core.pagination import MAX_PAGE_SIZE
 from app.invoices.queries import list_monthly_totals
 from app.invoices.schemas import InvoiceMonthQuery
 from app.jobs.billing_status import BillingStatus
@@ -29,6 +29,7 @@ from app.models.membership import Membership
 from app.models.project import Project, Role
 from app.models.queued_email import QueuedEmail
 from app.models.user import User
+from app.notifications.schemas import NotificationQuery
 from app.notifications.service import list_notifications
 from app.projects.service import list_projects
 from dev.demo_data.definitions import DemoUser
@@ -106,7 +107,7 @@ async def test_one_demo_user_has_both_roles(seeded_session: AsyncSession) -> Non
 async def test_only_recent_demo_notifications_are_unread(seeded_session: AsyncSession) -> None:
     provider = await get_user(seeded_session, MARCO)
 
-    page = await list_notifications(seeded_session, provider, PageQuery())
+    page = await list_notifications(seeded_session, provider, NotificationQuery())
 
     assert [notification.title for notification in page.items if notification.read_at is None] == [
         "Giulia Conti approved 1 of 2 jobs",

@@ -33,6 +33,28 @@ async def test_list_pages_newest_first(
     assert last_page["nextCursor"] is None
 
 
+async def test_list_filters_by_job(
+    session: AsyncSession, project: Project, customer: User, customer_client: AsyncClient
+) -> None:
+    notification = await create_notification(session, project, customer)
+    await create_notification(session, project, customer)
+
+    response = await customer_client.get(f"/notifications?jobId={notification.job_id}")
+
+    assert [item["id"] for item in response.json()["items"]] == [str(notification.id)]
+
+
+async def test_list_filters_by_unread_state(
+    session: AsyncSession, project: Project, customer: User, customer_client: AsyncClient
+) -> None:
+    notification = await create_notification(session, project, customer)
+    await create_notification(session, project, customer, read_at=get_current_time())
+
+    response = await customer_client.get("/notifications?unreadOnly=true")
+
+    assert [item["id"] for item in response.json()["items"]] == [str(notification.id)]
+
+
 async def test_list_returns_422_for_malformed_cursor(customer_client: AsyncClient) -> None:
     response = await customer_client.get("/notifications", params={"cursor": "malformed"})
 
