@@ -1,19 +1,13 @@
 import type { TFunction } from "i18next";
 
-import type { BillingRequestRead, UserSummary } from "@/shared/api/schema.generated";
+import type { BillingRequestRead } from "@/shared/api/schema.generated";
+import { getActorKey } from "@/shared/utils/actors";
 
 export interface RequestEvent {
   kind: "sent" | "reminded" | "approved" | "rejected" | "cancelled";
   description: string;
   at: string;
   reason?: string | null;
-}
-
-function getActorKey(
-  actor: UserSummary | null,
-  currentUserId: string,
-): "byCurrentUser" | "byOther" {
-  return actor?.id === currentUserId ? "byCurrentUser" : "byOther";
 }
 
 function describeDecision(

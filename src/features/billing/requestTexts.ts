@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { BillingRequestLineRead, BillingRequestRead } from "@/shared/api/schema.generated";
 import type { Tone } from "@/shared/theme";
 import type { IconName } from "@/shared/ui";
+import { type ActorKey, getActorKey } from "@/shared/utils/actors";
 
 import { countOmittedJobs, isReadyToInvoice, isUnanswerable } from "./requestRules";
 import { STATE_APPEARANCE, UNANSWERABLE_APPEARANCE } from "./stateAppearance";
@@ -24,9 +25,8 @@ export function describeJobCount(t: TFunction, count: number, totalCount: number
 export function getAnswererKey(
   { lastAnsweredBy }: BillingRequestLineRead,
   currentUserId: string,
-): "byCurrentUser" | "byOther" | "byUnknown" {
-  if (lastAnsweredBy === null) return "byUnknown";
-  return lastAnsweredBy.id === currentUserId ? "byCurrentUser" : "byOther";
+): ActorKey | "byUnknown" {
+  return lastAnsweredBy === null ? "byUnknown" : getActorKey(lastAnsweredBy, currentUserId);
 }
 
 function describePendingRequest(

@@ -1,7 +1,6 @@
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joinCaptionParts } from "@/features/invoices/captions";
 import { useProjectsQuery } from "@/features/projects/api/projectQueries";
 import type { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import type { ProjectRead } from "@/shared/api/schema.generated";
@@ -9,6 +8,7 @@ import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import type { AppButton } from "@/shared/ui";
 import { toCents } from "@/shared/utils/amounts";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { useEligibleProjectsQuery } from "./api/billingQueries";
 
@@ -65,11 +65,11 @@ export function useChooseJobs(projectId?: string): ChooseJobsControls {
       title: t("billing.chooseProject"),
       projects,
       getDescription: (project) =>
-        joinCaptionParts(
+        joinCaptionParts([
           t("common.jobCount", { count: project.uninvoicedCount }),
           toCents(project.uninvoicedAmount) > 0 ? formatAmount(project.uninvoicedAmount) : null,
           project.pendingRequestCount > 0 ? t("billing.alreadyAsked") : null,
-        ),
+        ]),
       onSelect: (project) => navigation.navigate("InvoicingChecklist", { projectId: project.id }),
       onClose: () => setIsPickerVisible(false),
     },

@@ -2,10 +2,6 @@ import type { TFunction } from "i18next";
 
 import type { JobTotal } from "@/shared/api/schema.generated";
 
-export function joinCaptionParts(...parts: (string | null)[]): string {
-  return parts.filter((part) => part !== null).join(" · ");
-}
-
 /** Returns "2 without an amount", or null when every job of the total has an amount. */
 export function describeMissingAmounts(
   t: TFunction,

@@ -3,7 +3,7 @@ import { format } from "date-fns";
 import type { InvoiceJobRead, PriceItem } from "@/shared/api/schema.generated";
 import { i18n } from "@/shared/i18n/i18n";
 import type { Language } from "@/shared/i18n/language";
-import { sumJobs, toAmount } from "@/shared/utils/amounts";
+import { DECIMAL_SEPARATORS, sumJobs, toAmount } from "@/shared/utils/amounts";
 import { parseDate } from "@/shared/utils/dates";
 import { getPriceItemCents } from "@/shared/utils/priceItems";
 import { isVatExempt } from "@/shared/utils/vat";
@@ -14,7 +14,6 @@ import { convertToLatin1 } from "./latin1";
 /** A job of an invoice or of the checklist, or a line of a billing request. */
 export type InvoiceLine = Pick<InvoiceJobRead, "title" | "amount" | "doneAt" | "priceItems">;
 
-const DECIMAL_SEPARATORS: Record<Language, string> = { en: ".", it: "," };
 const FIELD_SEPARATOR = " - ";
 const PRICE_ITEM_INDENT = "  ";
 

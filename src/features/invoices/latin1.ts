@@ -2,16 +2,16 @@ type Replacement = [pattern: RegExp, replacement: string];
 
 // These characters decompose into plain digits, which would merge with a neighbouring number.
 const NUMBER_DELIMITERS: Replacement[] = [
-  // A fraction of superscripts and subscripts, then a precomposed one: 1⁵⁄₁₆, 1⅜.
+  // A fraction of superscripts and subscripts: 1⁵⁄₁₆.
   [/[⁰¹²³⁴-⁹]+[\u2044/][₀-₉]+/g, " $& "],
-  [/(\p{N})([\u2150-\u215f\u2189])/gu, "$1 $2"],
-  [/([\u2150-\u215e\u2189])(?=\p{N})/gu, "$1 "],
   // An exponent that Latin-1 lacks (10⁶, 10⁻³), and a subscript after a digit.
   [/[¹²³]*[⁰⁴-⁹⁺⁻][⁰¹²³⁴-⁹⁺⁻]*(?![⁰¹²³⁴-⁹]*[\u2044/][₀-₉])/g, "^$&"],
   [/(\d)([₀-₉])/g, "$1_$2"],
-  // A circled number, and a keycap emoji.
-  [/[\u2460-\u2473\u24ea]/g, "($&)"],
-  [/(\d)\ufe0f?\u20e3/g, "($1)"],
+  // Any other number form or unit symbol beside a number: 1⅜, 2㉑, ㎡2.
+  [/\p{N}(?=[\u2150-\u2189\u2460-\u24ff\u3200-\u3370])/gu, "$& "],
+  [/[\u2150-\u215e\u2460-\u24ff\u3200-\u33ff](?=\p{N})/gu, "$& "],
+  // A keycap emoji.
+  [/(\d)\ufe0f?\u20e3/g, " $1 "],
 ];
 
 // Characters outside Latin-1 that have no Unicode decomposition into it.
@@ -26,6 +26,8 @@ const EQUIVALENTS: Replacement[] = [
   [/≥/g, ">="],
   [/[≈∼]/g, "~"],
   [/[✕✖⨯]/g, "×"],
+  [/➕/g, "+"],
+  [/➗/g, "÷"],
   [/‰/g, " per mille"],
   [/→/g, "->"],
   [/Ω/g, "ohm"],
@@ -39,7 +41,8 @@ const EQUIVALENTS: Replacement[] = [
 
 const NON_LATIN1_CHARACTER = /[^\u0020-\u007e\u00a0-\u00ff]/gu;
 const MEANINGFUL_CHARACTER = /[\p{L}\p{N}\p{Sm}\p{Sc}]/u;
-const ZERO_WIDTH_CHARACTER = /[\p{M}\p{Cf}]/u;
+const COMBINING_MARK = /\p{M}/u;
+const INVISIBLE_CHARACTER = /\p{Cf}/gu;
 
 function applyReplacements(text: string, replacements: Replacement[]): string {
   return replacements.reduce(
@@ -50,7 +53,7 @@ function applyReplacements(text: string, replacements: Replacement[]): string {
 
 function getPlaceholder(character: string): string {
   if (MEANINGFUL_CHARACTER.test(character)) return "?";
-  return ZERO_WIDTH_CHARACTER.test(character) ? "" : " ";
+  return COMBINING_MARK.test(character) ? "" : " ";
 }
 
 /**
@@ -59,7 +62,7 @@ function getPlaceholder(character: string): string {
  */
 export function convertToLatin1(text: string): string {
   const delimitedText = applyReplacements(
-    text.normalize("NFC").replace(/\s/g, " "),
+    text.normalize("NFC").replace(INVISIBLE_CHARACTER, "").replace(/\s/g, " "),
     NUMBER_DELIMITERS,
   );
   const decomposedText = delimitedText

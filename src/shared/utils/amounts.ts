@@ -1,5 +1,7 @@
 import type { JobTotal } from "@/shared/api/schema.generated";
 
+export const DECIMAL_SEPARATORS = { en: ".", it: "," };
+
 /** Converts an API amount, which always has two decimals ("680.00"), to integer cents. */
 export function toCents(amount: string): number {
   return Number(amount.replace(".", ""));

@@ -1,5 +1,3 @@
-import type { Language } from "@/shared/i18n/language";
-
 import { toCents } from "./amounts";
 
 // An API rate has two decimals ("22.00"), so its digits are basis points.
@@ -21,6 +19,6 @@ export function isVatExempt(vatRate: string | null): boolean {
 }
 
 /** "22%" or, in Italian, "5,5%" */
-export function formatVatRate(vatRate: string, language: Language): string {
+export function formatVatRate(vatRate: string, language: string): string {
   return `${Number(vatRate).toLocaleString(language)}%`;
 }

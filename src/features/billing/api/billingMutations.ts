@@ -3,7 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useTranslation } from "react-i18next";
 
 import { buildJobReferences } from "@/features/invoices/jobReferences";
-import { ApiError, hasErrorCode } from "@/shared/api/ApiError";
+import { ApiError, hasErrorCode, isFirstNetworkError } from "@/shared/api/ApiError";
 import { type ApiClient, unwrapResponse } from "@/shared/api/client";
 import { getErrorMessage } from "@/shared/api/getErrorMessage";
 import { queryKeys } from "@/shared/api/queryKeys";
@@ -37,11 +37,6 @@ export interface RequestAnswer {
 }
 
 type RequestMutation<Variables> = UseMutationResult<BillingRequestRead, Error, Variables>;
-
-/** An answer or cancellation is idempotent, so repeating it recovers a lost response. */
-function isFirstNetworkError(failureCount: number, error: Error): boolean {
-  return failureCount === 0 && hasErrorCode(error, "network_error");
-}
 
 export function createRequest(
   api: ApiClient,

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { downloadFile, getDeviceTimeZone } from "@/features/invoices/api/downloadFile";
-import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { describeMissingAmounts } from "@/features/invoices/captions";
 import { formatTotal } from "@/features/invoices/totalText";
 import { useCopyLines } from "@/features/invoices/useCopyLines";
 import { unwrapResponse } from "@/shared/api/client";
@@ -11,6 +11,7 @@ import { useApiClient } from "@/shared/api/useApiClient";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useServices } from "@/shared/services/useServices";
 import { parseDate, toCalendarDate } from "@/shared/utils/dates";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { fetchRequest } from "./billingQueries";
 import { getIncludedLines } from "../requestRules";
@@ -51,7 +52,7 @@ export function useShareRequestMutation(request: BillingRequestRead): SharingMut
       { vatRate, figure: "gross" },
       language,
     );
-    const caption = joinCaptionParts(vatCaption, describeMissingAmounts(t, total));
+    const caption = joinCaptionParts([vatCaption, describeMissingAmounts(t, total)]);
     await textSharer.shareText(
       t("billing.share.text", {
         count: total.jobCount,

@@ -49,7 +49,8 @@ function groupRequests(
     ...assignGroup("ready", current.filter(isReadyToInvoice)),
     ...assignGroup(
       "waitingForUser",
-      pendingRequests.filter((request) => request.canApprove),
+      // The oldest comes first, as on Home.
+      pendingRequests.filter((request) => request.canApprove).reverse(),
     ),
     ...assignGroup(
       "waitingForCustomer",

@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { describeMissingAmounts } from "@/features/invoices/captions";
 import { formatTotal } from "@/features/invoices/totalText";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { colors, spacing } from "@/shared/theme";
 import { AppButton, AppIcon, AppText, HighlightCard, useIsCompactLayout } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { getVatDisplay } from "../requestRules";
 
@@ -33,11 +34,11 @@ export function PendingRequestCard({ request }: PendingRequestCardProps): ReactE
       <View>
         <View style={styles.header}>
           <AppText variant="captionStrong" color="onPrimaryVariant" style={styles.caption}>
-            {joinCaptionParts(
+            {joinCaptionParts([
               t("billing.request.title"),
               t("common.jobCount", { count: total.jobCount }),
               describeMissingAmounts(t, total),
-            )}
+            ])}
           </AppText>
           <AppIcon name="fact-check" color={colors.accent} />
         </View>
@@ -50,7 +51,7 @@ export function PendingRequestCard({ request }: PendingRequestCardProps): ReactE
           </AppText>
         )}
         <AppText variant="caption" color="onPrimaryVariant" numberOfLines={2}>
-          {joinCaptionParts(request.owner.displayName, request.projectName)}
+          {joinCaptionParts([request.owner.displayName, request.projectName])}
         </AppText>
       </View>
       <AppButton

@@ -2,12 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { describeMissingAmounts } from "@/features/invoices/captions";
 import { formatTotal, type VatDisplay } from "@/features/invoices/totalText";
 import type { JobTotal } from "@/shared/api/schema.generated";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { radii, spacing, tones } from "@/shared/theme";
 import { AppText } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 interface SumPanelProps {
   total: JobTotal;
@@ -25,11 +26,11 @@ export function SumPanel({ total, vatDisplay }: SumPanelProps): ReactElement {
         {figureText}
       </AppText>
       <AppText variant="caption" align="center">
-        {joinCaptionParts(
+        {joinCaptionParts([
           t("common.jobCount", { count: total.jobCount }),
           vatCaption,
           describeMissingAmounts(t, total),
-        )}
+        ])}
       </AppText>
     </View>
   );

@@ -2,11 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { describeMissingAmounts } from "@/features/invoices/captions";
 import { formatTotal, type VatDisplay } from "@/features/invoices/totalText";
 import type { JobTotal } from "@/shared/api/schema.generated";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { AppText, SplitRow, useIsCompactLayout } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 interface SumRowProps {
   title: string;
@@ -22,7 +23,7 @@ export function SumRow({ title, total, vatDisplay, note = null }: SumRowProps): 
   const { figureText, vatCaption } = formatTotal(total.amount, vatDisplay, useLanguage());
   const caption = (
     <AppText variant="caption">
-      {joinCaptionParts(vatCaption, describeMissingAmounts(t, total), note)}
+      {joinCaptionParts([vatCaption, describeMissingAmounts(t, total), note])}
     </AppText>
   );
 

@@ -58,6 +58,19 @@ it("groups a customer's requests as waiting and earlier", async () => {
   expect(getHeadings()).toEqual(["Invoicing", "Waiting for you", "Earlier"]);
 });
 
+it("lists several waiting requests as rows, oldest first", async () => {
+  mockProjects(sharedProject);
+  mockRequests(
+    buildThreeJobRequest("pending", { role: "customer", projectName: "Newer project" }),
+    buildThreeJobRequest("pending", { role: "customer", projectName: "Older project" }),
+  );
+
+  await renderBillingTab();
+
+  const [firstRow] = await screen.findAllByRole("button", { name: /Marco Ferri/ });
+  expect(firstRow).toHaveTextContent(/Older project/);
+});
+
 it("lists nothing as waiting for a customer who cannot approve", async () => {
   mockProjects(sharedProject);
   mockRequests(buildThreeJobRequest("pending", { role: "customer", canApprove: false }));

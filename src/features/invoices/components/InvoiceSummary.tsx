@@ -19,8 +19,9 @@ import {
   TonalIcon,
 } from "@/shared/ui";
 import { sumJobs } from "@/shared/utils/amounts";
+import { joinCaptionParts } from "@/shared/utils/text";
 
-import { describeMissingAmounts, joinCaptionParts } from "../captions";
+import { describeMissingAmounts } from "../captions";
 import { formatTotal } from "../totalText";
 import { useCopyLines } from "../useCopyLines";
 
@@ -87,7 +88,7 @@ function InvoiceTotalCard({ invoice }: InvoiceSummaryProps): ReactElement {
             {invoice.externalNumber}
           </AppText>
           <AppText variant="caption">
-            {joinCaptionParts(providerName, formatDate(invoice.invoiceDate))}
+            {joinCaptionParts([providerName, formatDate(invoice.invoiceDate)])}
           </AppText>
         </View>
       </View>
@@ -95,7 +96,7 @@ function InvoiceTotalCard({ invoice }: InvoiceSummaryProps): ReactElement {
       <SplitRow end={<AppText variant="figure">{figureText}</AppText>}>
         <AppText variant="bodyStrong">{t("invoices.detail.total")}</AppText>
         <AppText variant="caption">
-          {joinCaptionParts(vatCaption, describeMissingAmounts(t, sumJobs(invoice.jobs)))}
+          {joinCaptionParts([vatCaption, describeMissingAmounts(t, sumJobs(invoice.jobs))])}
         </AppText>
       </SplitRow>
     </ContentCard>

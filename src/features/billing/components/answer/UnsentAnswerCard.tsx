@@ -12,6 +12,7 @@ import {
   QuotedText,
   showToast,
 } from "@/shared/ui";
+import { getActorKey } from "@/shared/utils/actors";
 
 import { deleteAnswerDraft, hasUnrecordedChanges, useAnswerDraft } from "../../answerDrafts";
 
@@ -28,7 +29,7 @@ export function UnsentAnswerCard({ request }: UnsentAnswerCardProps): ReactEleme
   if (!hasUnrecordedChanges(draft, request)) return null;
 
   const reason = draft.reason.trim();
-  const isOwnAnswer = request.answeredBy?.id === currentUser.id;
+  const actorKey = getActorKey(request.answeredBy, currentUser.id);
 
   async function copyReason(): Promise<void> {
     await setStringAsync(reason);
@@ -40,7 +41,7 @@ export function UnsentAnswerCard({ request }: UnsentAnswerCardProps): ReactEleme
       <InlineNotice
         tone="warning"
         icon="sync-problem"
-        message={t(`billing.answer.unsent.${isOwnAnswer ? "byCurrentUser" : "byOther"}`)}
+        message={t(`billing.answer.unsent.${actorKey}`)}
       />
       {reason !== "" && <QuotedText text={reason} />}
       <ButtonRow>

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joinCaptionParts } from "@/features/invoices/captions";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { AmountText, AppText, CheckableRow, Tag } from "@/shared/ui";
+import { AmountText, AppText, CheckableRow, Tag, useIsCompactLayout } from "@/shared/ui";
 import { sumJobs } from "@/shared/utils/amounts";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { type ProjectSelection, updateProjectChoice } from "../../bulkSelection";
 import { describeJobCount } from "../../requestTexts";
@@ -16,12 +16,14 @@ interface EligibleProjectRowProps {
 export function EligibleProjectRow({ selection }: EligibleProjectRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isCompact = useIsCompactLayout();
   const { project, jobs, isChecked } = selection;
   const { amount, missingAmountCount } = sumJobs(jobs);
   const rowProps = {
     title: project.name,
     titleLineCount: 2,
     value: jobs.length > 0 && <AmountText amount={amount} />,
+    valueBesideTitle: isCompact,
     checked: isChecked,
     onChange: setChecked,
   };
@@ -60,10 +62,10 @@ export function EligibleProjectRow({ selection }: EligibleProjectRowProps): Reac
   return (
     <CheckableRow
       {...rowProps}
-      subtitle={joinCaptionParts(
+      subtitle={joinCaptionParts([
         describeJobCount(t, jobs.length, project.jobs.length),
         describeProject(),
-      )}
+      ])}
       onOpen={openJobs}
     >
       {missingAmountCount > 0 && (

@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { describeMissingAmounts } from "@/features/invoices/captions";
 import { formatTotal } from "@/features/invoices/totalText";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { AppText, ContentCard, QuotedText, SplitRow } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { getVatDisplay } from "../../requestRules";
 import { RequestStateTag } from "../RequestStateTag";
@@ -41,12 +42,12 @@ export function PlainRequestCard({ request }: PlainRequestCardProps): ReactEleme
           </AppText>
         </SplitRow>
         <AppText variant="caption">
-          {joinCaptionParts(
+          {joinCaptionParts([
             request.role === "customer" ? request.owner.displayName : null,
             t("common.jobCount", { count: total.jobCount }),
             describeMissingAmounts(t, total),
             formatDay(request.createdAt),
-          )}
+          ])}
         </AppText>
       </View>
       <SplitRow

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { describeMissingAmounts } from "@/features/invoices/captions";
 import { formatTotal } from "@/features/invoices/totalText";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
@@ -10,6 +10,7 @@ import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useCurrentUser } from "@/shared/session/useSession";
 import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, QuotedText } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { RequestCardHeader } from "./RequestCardHeader";
 import { describeAnswer } from "../../requestHistory";
@@ -41,10 +42,10 @@ export function ReadyRequestCard({ request }: ReadyRequestCardProps): ReactEleme
     <ContentCard emphasized>
       <RequestCardHeader
         request={request}
-        caption={joinCaptionParts(
+        caption={joinCaptionParts([
           describeAnswer(t, request, currentUser.id),
           request.answeredAt && formatDay(request.answeredAt),
-        )}
+        ])}
         end={<RequestStateTag request={request} />}
       >
         <View style={styles.details}>
@@ -52,7 +53,7 @@ export function ReadyRequestCard({ request }: ReadyRequestCardProps): ReactEleme
           <View style={styles.amount}>
             <AppText variant="figure">{figureText}</AppText>
             <AppText variant="caption" style={styles.amountCaption}>
-              {joinCaptionParts(amountCaption, describeMissingAmounts(t, total))}
+              {joinCaptionParts([amountCaption, describeMissingAmounts(t, total)])}
             </AppText>
           </View>
         </View>

@@ -7,6 +7,7 @@ import type { ProjectScope } from "@/features/invoices/api/invoiceQueries";
 import { loadNextPage } from "@/shared/api/pagination";
 import { spacing } from "@/shared/theme";
 import {
+  CardListItem,
   CardSkeleton,
   NextPageRow,
   PullToRefresh,
@@ -22,6 +23,7 @@ import { ReadyRequestCard } from "./ReadyRequestCard";
 import { SentRequestCard } from "./SentRequestCard";
 import { type GroupedRequest, useGroupedRequests } from "../../api/useGroupedRequests";
 import { PendingRequestCard } from "../PendingRequestCard";
+import { WaitingRequestRow } from "../waiting/WaitingRequestRow";
 
 interface RequestListProps {
   scope: ProjectScope;
@@ -44,17 +46,32 @@ export function RequestList({ scope, header, emptyState }: RequestListProps): Re
   const { items, status, pagedQuery } = useGroupedRequests(scope);
 
   function renderRequest({ item, index }: ListRenderItemInfo<GroupedRequest>): ReactElement {
-    const isFirstOfGroup = items?.[index - 1]?.group !== item.group;
+    const { group, request } = item;
+    const isFirst = items?.[index - 1]?.group !== group;
+    const isLast = items?.[index + 1]?.group !== group;
+    const isOneOfSeveralWaiting = group === "waitingForUser" && !(isFirst && isLast);
+    const groupHeader = isFirst && (
+      <SectionHeader
+        title={t(`billing.list.groups.${group}`)}
+        action={group === "ready" && <ExportReadyButton projectId={scope.projectId} />}
+      />
+    );
+
+    if (isOneOfSeveralWaiting) {
+      return (
+        <View style={isLast ? styles.item : styles.row}>
+          {groupHeader}
+          <CardListItem isFirst={isFirst} isLast={isLast}>
+            <WaitingRequestRow request={request} />
+          </CardListItem>
+        </View>
+      );
+    }
     // The key stops a recycled card from carrying an open confirmation to another request.
     return (
       <View style={styles.item}>
-        {isFirstOfGroup && (
-          <SectionHeader
-            title={t(`billing.list.groups.${item.group}`)}
-            action={item.group === "ready" && <ExportReadyButton projectId={scope.projectId} />}
-          />
-        )}
-        <RequestCard key={item.request.id} {...item} />
+        {groupHeader}
+        <RequestCard key={request.id} {...item} />
       </View>
     );
   }
@@ -89,5 +106,6 @@ export function RequestList({ scope, header, emptyState }: RequestListProps): Re
 
 const styles = StyleSheet.create({
   fallback: { flex: 1 },
+  row: { gap: spacing.gap },
   item: { gap: spacing.gap, paddingBottom: spacing.gap },
 });

@@ -2,11 +2,12 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { describeMissingAmounts, joinCaptionParts } from "@/features/invoices/captions";
+import { describeMissingAmounts } from "@/features/invoices/captions";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { spacing } from "@/shared/theme";
 import { AmountText, ConnectionHint, ContentCard, TextButton } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { RequestCardHeader } from "./RequestCardHeader";
 import { useFollowUpAction } from "../../useFollowUpAction";
@@ -24,12 +25,12 @@ export function SentRequestCard({ request }: SentRequestCardProps): ReactElement
   const followUpAction = useFollowUpAction(request);
   const [isCancelling, setIsCancelling] = useState(false);
 
-  const caption = joinCaptionParts(
+  const caption = joinCaptionParts([
     t("common.jobCount", { count: request.total.jobCount }),
     describeMissingAmounts(t, request.total),
     t("billing.list.sent", { day: formatDayPhrase(request.createdAt) }),
     request.remindedAt && t("billing.list.reminded", { day: formatDayPhrase(request.remindedAt) }),
-  );
+  ]);
 
   return (
     <ContentCard>

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joinCaptionParts } from "@/features/invoices/captions";
 import type { BillingRequestLineRead, BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { useCurrentUser } from "@/shared/session/useSession";
 import { AmountText, CheckableRow, ListRow, Tag, TagRow } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { LineFlagTag } from "./LineFlagTag";
 import { LineThumbnail } from "./LineThumbnail";
@@ -44,7 +44,7 @@ export function RequestLineRow({
     if (request.state !== "pending" || line.acceptance !== "accepted") return doneText;
     const answererKey = getAnswererKey(line, currentUser.id);
     const name = line.lastAnsweredBy?.displayName;
-    return joinCaptionParts(doneText, t(`billing.lastAnswer.${answererKey}.accepted`, { name }));
+    return joinCaptionParts([doneText, t(`billing.lastAnswer.${answererKey}.accepted`, { name })]);
   }
 
   function openJob(): void {

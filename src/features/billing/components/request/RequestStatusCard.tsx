@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
-import { joinCaptionParts } from "@/features/invoices/captions";
 import type { BillingRequestRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useCurrentUser } from "@/shared/session/useSession";
 import { spacing, type Tone } from "@/shared/theme";
 import { AppText, ContentCard, type IconName, QuotedText, TonalIcon } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { listRequestEvents, type RequestEvent } from "../../requestHistory";
 import { getRequestStatus } from "../../requestTexts";
@@ -54,7 +54,7 @@ export function RequestStatusCard({ request }: RequestStatusCardProps): ReactEle
                 {event.description}
               </AppText>
               <AppText variant="caption">
-                {joinCaptionParts(formatDate(event.at), formatTime(event.at))}
+                {joinCaptionParts([formatDate(event.at), formatTime(event.at)])}
               </AppText>
             </View>
           </View>

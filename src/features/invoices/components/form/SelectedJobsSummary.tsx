@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { InlineNotice, TextButton } from "@/shared/ui";
 import { sumJobs } from "@/shared/utils/amounts";
+import { joinCaptionParts } from "@/shared/utils/text";
 
-import { describeMissingAmounts, joinCaptionParts } from "../../captions";
+import { describeMissingAmounts } from "../../captions";
 import type { InvoiceLine } from "../../invoiceLines";
 import { useCopyLines } from "../../useCopyLines";
 
@@ -19,11 +20,11 @@ export function SelectedJobsSummary({ jobs, vatRate }: SelectedJobsSummaryProps)
   const { formatAmount } = useFormatters();
   const copyLines = useCopyLines(vatRate);
   const total = sumJobs(jobs);
-  const summary = joinCaptionParts(
+  const summary = joinCaptionParts([
     t("common.jobCount", { count: jobs.length }),
     formatAmount(total.amount),
     describeMissingAmounts(t, total),
-  );
+  ]);
 
   return (
     <InlineNotice

@@ -8,8 +8,9 @@ import { useRootNavigation } from "@/shared/navigation/routes";
 import { spacing } from "@/shared/theme";
 import { AppText, ContentCard, TonalIcon } from "@/shared/ui";
 import { sumJobs } from "@/shared/utils/amounts";
+import { joinCaptionParts } from "@/shared/utils/text";
 
-import { describeMissingAmounts, joinCaptionParts } from "../../captions";
+import { describeMissingAmounts } from "../../captions";
 
 interface InvoiceCardProps {
   invoice: InvoiceRead;
@@ -22,10 +23,10 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
   const { formatAmount, formatDate, formatDay } = useFormatters();
   const navigation = useRootNavigation();
   const totalAmount = formatAmount(invoice.totalAmount);
-  const title = joinCaptionParts(
+  const title = joinCaptionParts([
     invoice.externalNumber,
     invoice.role === "customer" ? invoice.owner.displayName : null,
-  );
+  ]);
   const hiddenJobs = invoice.jobs.slice(MAX_VISIBLE_JOB_COUNT);
 
   return (
@@ -71,10 +72,10 @@ export function InvoiceCard({ invoice }: InvoiceCardProps): ReactElement {
         ))}
         {hiddenJobs.length > 0 && (
           <AppText variant="caption">
-            {joinCaptionParts(
+            {joinCaptionParts([
               t("invoices.list.moreJobs", { count: hiddenJobs.length }),
               describeMissingAmounts(t, sumJobs(hiddenJobs)),
-            )}
+            ])}
           </AppText>
         )}
       </View>
