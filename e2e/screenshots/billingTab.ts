@@ -7,7 +7,11 @@ import {
   createProject,
   inviteMember,
 } from "../support/api";
-import { cancelBillingRequest, rejectBillingRequest } from "../support/billing";
+import {
+  cancelBillingRequest,
+  createSharedProject,
+  rejectBillingRequest,
+} from "../support/billing";
 import { captureQueryStates } from "../support/captureQueryStates";
 import { captureScreen } from "../support/captureScreen";
 import { tapButton, test } from "../support/fixtures";
@@ -75,6 +79,17 @@ test("Invoicing tab of both roles", async ({ openApp, provider, customer, projec
   await customerPage.getByRole("checkbox").waitFor();
   await customerPage.context().setOffline(true);
   await captureScreen(customerPage, "billing-request-offline");
+});
+
+test("Invoicing tab with several waiting requests", async ({ openApp, provider, customer, t }) => {
+  const project = await createSharedProject(provider, customer, { vatRate: "22" });
+  for (const job of await createDoneJobs(provider, project)) {
+    await createBillingRequest(provider, project, [job]);
+  }
+
+  const page = await openApp(customer, "/invoicing");
+  await page.getByText(t("billing.list.groups.waitingForUser")).waitFor();
+  await captureScreen(page, "billing-tab-several-waiting");
 });
 
 test("Invoicing tab without data", async ({ openApp, provider, t }) => {

@@ -35,6 +35,7 @@ export function BillingScreen({
     <HeaderCard
       leading="logo"
       title={t("tabs.invoicing")}
+      titleLineCount={1}
       subtitle={project?.name ?? t("projects.allProjects")}
       actions={
         <>

@@ -8,7 +8,7 @@ import { DateField, FieldRow, FormikField } from "@/shared/ui";
 import { getMaxInvoiceYear } from "../../invoiceSchema";
 
 interface InvoiceFormFieldsProps {
-  /** Notices about the number and date, shown above them, where the keyboard covers nothing. */
+  /** Warnings about the number and date. They appear below, so that the focused field stays in view. */
   children: ReactNode;
 }
 
@@ -18,7 +18,6 @@ export function InvoiceFormFields({ children }: InvoiceFormFieldsProps): ReactEl
 
   return (
     <>
-      {children}
       <FieldRow>
         <FormikField
           name="externalNumber"
@@ -38,6 +37,7 @@ export function InvoiceFormFields({ children }: InvoiceFormFieldsProps): ReactEl
           onChange={(calendarDate) => void dateHelpers.setValue(calendarDate)}
         />
       </FieldRow>
+      {children}
       <FormikField
         name="note"
         label={t("invoices.form.note")}

@@ -92,9 +92,9 @@ export function LinkInvoiceSheet({
         <SelectedJobsSummary jobs={jobs} vatRate={vatRate} />
       )}
       <WarningNotices warnings={warnings} />
+      {lastInvoice && <NextNumberSuggestion lastInvoice={lastInvoice} />}
       <InvoiceFormFields>
         <WarningNotices warnings={fieldWarnings} />
-        {lastInvoice && <NextNumberSuggestion lastInvoice={lastInvoice} />}
       </InvoiceFormFields>
     </FormSheet>
   );
