@@ -30,6 +30,7 @@ export const queryKeys = {
   jobSummary: (filters: JobFilters) => ["jobSummary", filters] as const,
   job: (jobId: string) => ["job", { jobId }] as const,
   jobEvents: (jobId: string) => ["jobEvents", { jobId }] as const,
+  jobNotifications: (jobId: string) => ["jobNotifications", { jobId }] as const,
   comments: (jobId: string) => ["comments", { jobId }] as const,
   uninvoicedJobs: (projectId: string) => ["uninvoicedJobs", { projectId }] as const,
   billingRequests: (filters: BillingRequestFilters) => ["billingRequests", filters] as const,

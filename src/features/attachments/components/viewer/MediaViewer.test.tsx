@@ -6,6 +6,8 @@ import { buildAttachment, buildJob, buildUser, CUSTOMER, PROVIDER } from "@test/
 import { pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 
+import { PagePlaceholder } from "./PagePlaceholder";
+
 const job = buildJob();
 const photo = buildAttachment({ jobId: job.id });
 const customerPhoto = buildAttachment({
@@ -57,14 +59,15 @@ it.each([
 );
 
 it("shows the remaining attachment after a deletion", async () => {
-  const { calls } = await openJob([photo, customerPhoto]);
+  const secondPhoto = buildAttachment({ jobId: job.id });
+  const { calls } = await openJob([photo, secondPhoto]);
   await pressButton("Photo 2 of 2");
   await pressButton("Delete photo");
 
   await pressButton("Delete");
 
   expect(await screen.findByText("1 of 1")).toBeOnTheScreen();
-  expect(calls.deletedIds).toEqual([customerPhoto.id]);
+  expect(calls.deletedIds).toEqual([secondPhoto.id]);
 });
 
 it("closes when the only attachment is deleted", async () => {
@@ -110,4 +113,16 @@ it("reports another user's photo by email", async () => {
   const email = new URL(services.urlOpener.openUrl.mock.lastCall[0]);
   expect(email.pathname).toBe(services.supportEmail);
   expect(email.searchParams.get("body")).toContain(customerPhoto.id);
+});
+
+it("removes the thumbnail from behind a loaded photo", async () => {
+  await openJob([photo]);
+  await pressButton("Photo 1 of 1");
+  const viewer = within(await screen.findByLabelText("Photos and videos"));
+
+  fireEvent(viewer.getByLabelText("Photo 1 of 1"), "load", {
+    nativeEvent: { source: { width: 1080, height: 12_000 } },
+  });
+
+  expect(viewer.UNSAFE_queryByType(PagePlaceholder)).toBeNull();
 });

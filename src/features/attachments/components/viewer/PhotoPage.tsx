@@ -28,11 +28,13 @@ export function PhotoPage({
   const [loadedBytes, setLoadedBytes] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const { viewport } = zoomProps;
+  const isPhotoVisible = isCurrent && !hasFailed && imageSize !== null;
 
   return (
     <>
       <ZoomableView {...zoomProps} contentSize={getContainedSize(imageSize ?? viewport, viewport)}>
-        <PagePlaceholder attachmentId={attachmentId} />
+        {/* The cropped thumbnail of a long picture would show around the picture itself. */}
+        {!isPhotoVisible && <PagePlaceholder attachmentId={attachmentId} />}
         {isCurrent && !hasFailed && !imageSize && (
           <PageSpinner loadedBytes={loadedBytes} onTimeout={() => setHasFailed(true)} />
         )}
