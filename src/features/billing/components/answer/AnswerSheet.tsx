@@ -31,9 +31,10 @@ export function AnswerSheet({ visible, request, answer, onClose }: AnswerSheetPr
   const answerMutation = useAnswerRequestMutation(request.id);
   const { state, lines } = answer;
   const hasReason = state !== "accepted";
+  const reasonSchema = hasReason ? buildOptionalTextSchema(t, MAX_REASON_LENGTH) : z.string();
   const form = useSubmitForm({
     initialValues: { reason: draft.reason },
-    schema: z.object({ reason: buildOptionalTextSchema(t, MAX_REASON_LENGTH) }),
+    schema: z.object({ reason: reasonSchema }),
     onSubmit: ({ reason }) =>
       answerMutation.mutateAsync(hasReason ? { ...answer, reason } : answer, {
         onError: handleError,

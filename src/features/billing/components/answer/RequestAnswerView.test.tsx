@@ -160,8 +160,9 @@ describe("with a reason in the Reject dialog", () => {
     expect(await screen.findByText("“Too dear”")).toBeOnTheScreen();
   });
 
-  it("does not send it with a full approval", async () => {
+  it("ignores it in a full approval, even when it is too long", async () => {
     const bodies = mockAnswer(APPROVE_PATH, "accepted");
+    await enterReason("x".repeat(501));
     await pressButton("Close");
     await pressButton("Accept all");
 
