@@ -122,7 +122,8 @@ test("pinching enlarges the photo", async ({ provider, project, openApp }) => {
   const page = await openApp(provider, `/jobs/${job.id}`);
   await page.getByRole("button", { name: "Photo 1 of 1" }).click();
   const photo = page.getByRole("img", { name: "Photo 1 of 1" });
-  await photo.waitFor();
+  // The viewer ignores touches while it opens, and `hover` waits for that to end.
+  await photo.hover();
 
   await pinchOut(page);
 
