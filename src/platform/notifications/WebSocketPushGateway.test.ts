@@ -92,9 +92,17 @@ test("the session token goes in the first frame, not in the URL", async () => {
 test("a frame reaches the handler", async () => {
   await registerGateway();
 
-  getLastSocket().receiveFrame({ type: "change", projectId: "project-id", jobId: null });
+  getLastSocket().receiveFrame({
+    type: "change",
+    projectId: "project-id",
+    jobId: null,
+    subject: "other",
+    commentId: null,
+  });
 
-  expect(messages).toEqual([{ type: "change", projectId: "project-id", jobId: null }]);
+  expect(messages).toEqual([
+    { type: "change", projectId: "project-id", jobId: null, subject: "other", commentId: null },
+  ]);
 });
 
 test.each([1006, 1013, 4401])("close code %i reconnects while the token is valid", async (code) => {
