@@ -111,6 +111,7 @@ test("timeline of a job of several days", async ({ openApp, provider, customer, 
   await page.goto(`/jobs/${job.id}`);
   await expect(page.getByText(t("dates.yesterdayTitle"))).toBeVisible();
   await expect(page.getByRole("heading", { name: job.title })).toBeInViewport();
+  await expect(page.getByText(t("jobs.history.newComment"))).toBeVisible();
   await captureScreen(page, "jobs-timeline-new-comment");
 
   await tapButton(page, t("jobs.history.newComment"));

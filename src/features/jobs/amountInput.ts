@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { AMOUNT_DECIMAL_DIGITS, MAX_AMOUNT_INTEGER_DIGITS } from "@/shared/api/limits.generated";
 import type { Language } from "@/shared/i18n/language";
+import { DECIMAL_SEPARATORS } from "@/shared/utils/amounts";
 
 type AmountError =
   "notANumber" | "misplacedSeparator" | "ambiguousSeparator" | "tooManyDecimals" | "tooLarge";
@@ -12,8 +13,6 @@ type ParsedAmount =
   { isValid: true; amount: string | null } | { isValid: false; error: AmountError };
 
 export const MAX_AMOUNT_CENTS = 10 ** (MAX_AMOUNT_INTEGER_DIGITS + AMOUNT_DECIMAL_DIGITS) - 1;
-
-const DECIMAL_SEPARATORS: Record<Language, string> = { en: ".", it: "," };
 
 // A hyphen, an en dash or U+2212 before the first digit: "-5", "−€5" or "€ -5".
 const MINUS_SIGN_PATTERN = /^(\D*?)[-–−]/;

@@ -9,6 +9,7 @@ import type { ApiErrorCode } from "@/shared/api/ApiError";
 import { cacheJob } from "@/shared/api/jobCache";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
+import { removeQueuedCompletion } from "@/shared/offline/queueActions";
 
 import {
   answerJob,
@@ -62,7 +63,11 @@ export function useReopenJobMutation(): JobMutation<JobVersion> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (job) => reopenJob(api, job),
-    onSuccess: (job) => cacheJob(queryClient, job),
+    onSuccess: (job) => {
+      cacheJob(queryClient, job);
+      // The retry of a completion whose response was lost would mark the job as done again.
+      removeQueuedCompletion(job.id);
+    },
   });
 }
 

@@ -5,6 +5,7 @@ import { useProjectsQuery } from "@/features/projects/api/projectQueries";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useRootNavigation } from "@/shared/navigation/routes";
 import { ListRow, Tag, TonalIcon } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import type { JobDraftSummary } from "../drafts/useJobDraftSummaries";
 
@@ -31,7 +32,7 @@ export function JobDraftRow({ draft }: JobDraftRowProps): ReactElement {
       chevron
       title={title || t("jobs.drafts.untitled")}
       titleLineCount={2}
-      subtitle={subtitleParts.filter(Boolean).join(" · ")}
+      subtitle={joinCaptionParts(subtitleParts)}
       leading={<TonalIcon icon="edit" tone="neutral" />}
       onPress={() =>
         navigation.navigate(

@@ -49,12 +49,14 @@ function RowDate({ job }: JobRowProps): ReactElement {
 function RowDetails({ job }: JobRowProps): ReactElement {
   const { t } = useTranslation();
   const queuedCompletion = useQueuedCompletion(job.id);
-  const step = getAcceptanceStep(job) ?? getLockReason(job);
+  const acceptanceStep = getAcceptanceStep(job);
+  const billingStep = getLockReason(job);
 
   return (
     <TagRow>
       {queuedCompletion && <QueuedCompletionTag />}
-      {step && <StepTag step={step} invoiceNumber={job.invoiceNumber} />}
+      {acceptanceStep && <StepTag step={acceptanceStep} />}
+      {billingStep && <StepTag step={billingStep} invoiceNumber={job.invoiceNumber} />}
       {job.projectArchived && <Tag icon="archive" label={t("jobs.tags.archived")} />}
       <RowDate job={job} />
     </TagRow>
@@ -67,6 +69,7 @@ export const JobRow = memo(function JobRow({ job, variant }: JobRowProps): React
 
   return (
     <ListRow
+      valueBesideTitle
       title={job.title}
       titleLineCount={3}
       subtitle={isWaiting ? `${job.owner.displayName} · ${job.projectName}` : job.projectName}

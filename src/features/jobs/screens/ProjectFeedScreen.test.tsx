@@ -123,6 +123,12 @@ describe("customer", () => {
     expect(screen.queryByRole("button", { name: /^(New job|To invoice|Members)$/ })).toBeNull();
   });
 
+  it("sees several waiting requests as one summary", async () => {
+    await renderFeed({ role: "customer", canApprove: true, pendingRequestCount: 22 });
+
+    expect(screen.getByRole("button", { name: /22 invoicing requests/ })).toBeOnTheScreen();
+  });
+
   it("sees a request that waits for an answer", async () => {
     const page = buildPage([buildBillingRequest({ role: "customer" })]);
     server.use(http.get("/billing-requests", ({ response }) => response(200).json(page)));

@@ -53,7 +53,6 @@ export function ProjectFeedScreen({
   const header = (
     <HeaderCard
       title={project.name}
-      titleLineCount={1}
       subtitle={isProvider ? project.customerCompany : project.owner.displayName}
       actions={
         <>

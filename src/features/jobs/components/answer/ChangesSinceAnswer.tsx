@@ -7,6 +7,7 @@ import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import { useCurrentUser } from "@/shared/session/useSession";
 import { AppText } from "@/shared/ui";
+import { getActorKey } from "@/shared/utils/actors";
 
 import { useJobEventsQuery } from "../../api/jobQueries";
 import { isAnswerEvent, listJobChanges } from "../../jobChanges";
@@ -27,7 +28,7 @@ export function ChangesSinceAnswer({ job }: ChangesSinceAnswerProps): ReactEleme
 
   const answerEvent = events.findLast(isAnswerEvent);
   const editEvent = events.findLast(({ kind }) => kind === "edited");
-  const actorKey = answerEvent?.actor?.id === currentUser.id ? "byCurrentUser" : "byOther";
+  const actorKey = getActorKey(answerEvent?.actor, currentUser.id);
 
   return (
     <>

@@ -66,7 +66,6 @@ export function JobDetail({
           setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
         }
         onContentSizeChange={handleContentSizeChange}
-        onNewCommentPress={scrollToEnd}
       >
         <JobPost job={job} onCommentPress={startComment} />
         {job.canApprove && <AnswerPrompt job={job} />}

@@ -3,9 +3,15 @@ import { screen } from "@testing-library/react-native";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { buildJob } from "@test/factories";
 import { pressButton } from "@test/interactions";
-import { mockJob, mockJobWrites, renderJobDetail, selectCalendarDate } from "@test/jobs";
+import {
+  mockJob,
+  mockJobWrites,
+  publishJobChange,
+  renderJobDetail,
+  selectCalendarDate,
+} from "@test/jobs";
 import { setOnline } from "@test/renderApp";
-import { buildErrorResponse } from "@test/server";
+import { buildErrorResponse, http, server } from "@test/server";
 
 const todoJob = buildJob({ version: 2 });
 const doneJob: JobRead = { ...todoJob, version: 3, status: "done", doneAt: todoJob.createdAt };
@@ -72,6 +78,22 @@ it("reopens the job", async () => {
 
   expect(await screen.findByText("To do")).toBeOnTheScreen();
   expect(requests).toEqual([{ path: `${jobPath}/reopen`, body: { version: 3 } }]);
+});
+
+it("drops the retry of a completion when the job is reopened", async () => {
+  mockJobWrites({ ...todoJob, version: 4 });
+  server.use(
+    http.post("/jobs/{job_id}/complete", ({ response }) =>
+      response.untyped(buildErrorResponse(500, "internal_error")),
+    ),
+  );
+  const services = await renderJobDetail(todoJob);
+  await pressButton("Mark as done");
+  await publishJobChange(services, doneJob);
+
+  await pressButton("Reopen");
+
+  expect(await screen.findByText("To do")).toBeOnTheScreen();
 });
 
 it("reloads the job after a version conflict", async () => {

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { JobRead } from "@/shared/api/schema.generated";
-import { useIsOnline } from "@/shared/api/useIsOnline";
-import { useIsServerReachable } from "@/shared/api/useIsServerReachable";
+import { useIsConnected } from "@/shared/api/useIsConnected";
 import { discardQueueItem, enqueueCompletion } from "@/shared/offline/queueActions";
 import { useQueuedCompletion } from "@/shared/offline/queueSelectors";
 import { AppButton, CalendarSheet, InlineNotice, showToast, TextButton } from "@/shared/ui";
@@ -18,8 +17,7 @@ interface TodoJobActionsProps {
 
 export function TodoJobActions({ job }: TodoJobActionsProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const isServerReachable = useIsServerReachable();
+  const isConnected = useIsConnected();
   const queuedCompletion = useQueuedCompletion(job.id);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const today = toCalendarDate(new Date(useStartOfToday()));
@@ -29,7 +27,7 @@ export function TodoJobActions({ job }: TodoJobActionsProps): ReactElement {
     showToast({ message: t("jobs.detail.markedDone") });
   }
 
-  if (queuedCompletion && !(isOnline && isServerReachable)) {
+  if (queuedCompletion && !isConnected) {
     return (
       <InlineNotice
         icon="schedule"

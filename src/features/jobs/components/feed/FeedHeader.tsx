@@ -23,7 +23,7 @@ export function FeedHeader({ project, filterName, onFilterChange }: FeedHeaderPr
   return (
     <View style={styles.header}>
       <ArchivedNotice project={project} />
-      {project.canApprove && <WaitingRequests projectId={project.id} />}
+      {project.canApprove && <WaitingRequests project={project} />}
       <FeedShortcuts project={project} />
       <FilterChips
         label={t("jobs.feed.filterLabel")}

@@ -26,6 +26,7 @@ export function FeedShortcuts({ project }: FeedShortcutsProps): ReactElement {
     <ShortcutButton
       label={t("jobs.feed.invoices")}
       figure={String(project.invoiceCount)}
+      caption={t("jobs.feed.invoiceUnit", { count: project.invoiceCount })}
       onPress={() => navigation.navigate("ProjectInvoices", params)}
     />
   );
@@ -55,6 +56,7 @@ export function FeedShortcuts({ project }: FeedShortcutsProps): ReactElement {
       <ShortcutButton
         label={t("jobs.feed.members")}
         figure={String(project.memberCount)}
+        caption={t("jobs.feed.memberUnit", { count: project.memberCount })}
         onPress={() => navigation.navigate("Members", params)}
       />
     </ContentCard>

@@ -6,8 +6,10 @@ import { AppIcon, AppText, type IconName, Touchable } from "@/shared/ui";
 
 interface ShortcutButtonProps {
   label: string;
-  /** A count or an amount, above the label. */
+  /** A count or an amount. */
   figure?: string;
+  /** The text below the figure. It defaults to `label`. */
+  caption?: string;
   /** Shown instead of a figure. */
   icon?: IconName;
   onPress: () => void;
@@ -16,6 +18,7 @@ interface ShortcutButtonProps {
 export function ShortcutButton({
   label,
   figure,
+  caption = label,
   icon,
   onPress,
 }: ShortcutButtonProps): ReactElement {
@@ -36,7 +39,7 @@ export function ShortcutButton({
           {figure}
         </AppText>
       )}
-      <AppText variant="caption">{label}</AppText>
+      <AppText variant="caption">{caption}</AppText>
     </Touchable>
   );
 }

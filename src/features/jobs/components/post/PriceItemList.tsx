@@ -4,6 +4,7 @@ import type { JobEventRead } from "@/shared/api/schema.generated";
 import { useFormatters } from "@/shared/i18n/useFormatters";
 import { AppText, SplitRow } from "@/shared/ui";
 import { formatPriceItemFactors, getPriceItemCents } from "@/shared/utils/priceItems";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { InsetBox } from "../InsetBox";
 
@@ -27,7 +28,7 @@ export function PriceItemList({ job }: PriceItemListProps): ReactElement | null 
         const totalText = formatters.formatCents(getPriceItemCents(item));
         return (
           <SplitRow key={index} end={<AppText variant="bodySmall">{totalText}</AppText>}>
-            <AppText variant="bodySmall">{labelParts.filter(Boolean).join(" · ")}</AppText>
+            <AppText variant="bodySmall">{joinCaptionParts(labelParts)}</AppText>
           </SplitRow>
         );
       })}

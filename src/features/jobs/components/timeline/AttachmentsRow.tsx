@@ -5,6 +5,7 @@ import { AttachmentGrid } from "@/features/attachments/components/AttachmentGrid
 import { getMediaKind } from "@/features/attachments/mediaRules";
 import type { AttachmentRead, JobRead } from "@/shared/api/schema.generated";
 import { useCurrentUser } from "@/shared/session/useSession";
+import { getActorKey } from "@/shared/utils/actors";
 
 import { TimelineEntry } from "./TimelineEntry";
 import type { AttachmentsItem } from "../../timeline/buildTimeline";
@@ -23,7 +24,7 @@ function getGroupKind(attachments: AttachmentRead[]): "photo" | "video" | "mixed
 export function AttachmentsRow({ item, job }: AttachmentsRowProps): ReactElement {
   const { t } = useTranslation();
   const { uploader, attachments, time } = item;
-  const actorKey = uploader.id === useCurrentUser().id ? "byCurrentUser" : "byOther";
+  const actorKey = getActorKey(uploader, useCurrentUser().id);
   const files = t(`jobs.history.files.${getGroupKind(attachments)}`, { count: attachments.length });
 
   return (

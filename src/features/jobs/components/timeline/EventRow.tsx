@@ -7,6 +7,7 @@ import { useFormatters } from "@/shared/i18n/useFormatters";
 import { useLanguage } from "@/shared/i18n/useLanguage";
 import type { Tone } from "@/shared/theme";
 import { type IconName, QuotedText } from "@/shared/ui";
+import { joinCaptionParts } from "@/shared/utils/text";
 
 import { TimelineEntry } from "./TimelineEntry";
 import { isAnswerEvent, listJobChanges } from "../../jobChanges";
@@ -63,7 +64,7 @@ export function EventRow({ item, onOpenSnapshot }: EventRowProps): ReactElement 
     <TimelineEntry
       {...EVENT_ICONS[kind]}
       title={title}
-      caption={captionParts.filter(Boolean).join(" · ")}
+      caption={joinCaptionParts(captionParts)}
       time={time}
       onPress={event.title === null ? undefined : () => onOpenSnapshot(event)}
     >

@@ -7,16 +7,18 @@ import {
   buildComment,
   buildJob,
   buildNotification,
+  buildPage,
   CUSTOMER,
 } from "@test/factories";
 import { pressButton } from "@test/interactions";
 import { buildJobEvent, buildSnapshotEvent } from "@test/jobEvents";
 import { mockJobEvents, renderJobDetail } from "@test/jobs";
 import { firePushMessage, mockNotifications, recordReadCalls } from "@test/notifications";
+import { http, server } from "@test/server";
 
 // The height that the FlashList mock gives every item.
 const ITEM_HEIGHT = 100;
-const MAX_MOUNTED_COMMENT_COUNT = 30;
+const MAX_MOUNTED_COMMENT_COUNT = 50;
 
 const job = buildJob({ description: "Materials not included" });
 
@@ -160,4 +162,22 @@ describe("comment that arrives while the job is open", () => {
     await waitFor(() => expect(readCalls).not.toEqual([]));
     expect(screen.queryByRole("button", { name: "New comment" })).toBeNull();
   });
+});
+
+it("marks only the other notifications read while a comment beyond Activity's first page is unseen", async () => {
+  const [comment] = serveComments(20);
+  const jobNotification = buildNotification({ jobId: job.id });
+  const commentNotification = buildNotification({ jobId: job.id, commentId: comment?.id });
+  server.use(
+    http.get("/notifications", ({ query, response }) => {
+      const items = query.has("jobId") ? [commentNotification, jobNotification] : [];
+      return response(200).json({ ...buildPage(items), unreadCount: 2 });
+    }),
+  );
+  const readCalls = recordReadCalls();
+
+  await renderJobDetail(job);
+
+  await screen.findByRole("button", { name: "New comment" });
+  await waitFor(() => expect(readCalls).toEqual([{ ids: [jobNotification.id] }]));
 });

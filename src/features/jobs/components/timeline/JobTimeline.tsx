@@ -35,7 +35,6 @@ interface JobTimelineProps extends Pick<
 > {
   job: JobRead;
   listRef: RefObject<FlashListRef<TimelineItem> | null>;
-  onNewCommentPress: () => void;
   /** The cards above the timeline, which scroll with it. */
   children: ReactNode;
 }
@@ -44,7 +43,6 @@ interface JobTimelineProps extends Pick<
 export function JobTimeline({
   job,
   listRef,
-  onNewCommentPress,
   children,
   ...listProps
 }: JobTimelineProps): ReactElement {
@@ -88,8 +86,8 @@ export function JobTimeline({
   useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, items]);
 
   function showNewComment(): void {
-    onNewCommentPress();
-    if (newComment) markSeen(newComment);
+    const index = items.findIndex(({ key }) => key === newComment?.id);
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.2, animated: true });
   }
 
   const footer = (
