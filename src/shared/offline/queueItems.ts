@@ -47,7 +47,6 @@ export const queueItemSchema = z.discriminatedUnion("kind", [
     filter: z
       .object({
         ids: z.array(z.string()),
-        jobId: z.string(),
         billingRequestId: z.string(),
         invoiceId: z.string(),
         createdBefore: z.string(),

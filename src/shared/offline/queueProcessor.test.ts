@@ -165,7 +165,7 @@ it("keeps the text of a refused comment and sends the next item", async () => {
 it("removes a refused read mark", async () => {
   sendItem.mockRejectedValueOnce(buildError("validation_failed"));
 
-  enqueueNotificationRead({ jobId: JOB.id });
+  enqueueNotificationRead({ ids: ["notification-1"] });
   await runProcessor();
 
   expect(listQueueItems()).toEqual([]);

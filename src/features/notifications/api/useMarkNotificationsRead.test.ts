@@ -3,7 +3,7 @@ import { setTimeout as waitForTimeout } from "node:timers/promises";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { BATCH_WINDOW_MS } from "@/shared/api/refreshScheduler";
-import { buildBillingRequest, buildJob, buildNotification } from "@test/factories";
+import { buildBillingRequest, buildInvoice, buildNotification } from "@test/factories";
 import {
   firePushMessage,
   mockNotifications,
@@ -14,24 +14,24 @@ import {
 import { restartApp, setOnline } from "@test/renderApp";
 import { http, server } from "@test/server";
 
-const job = buildJob();
+const invoice = buildInvoice();
 const request = buildBillingRequest();
 
 beforeEach(() => {
   server.use(
-    http.get("/jobs/{job_id}", ({ response }) => response(200).json(job)),
+    http.get("/invoices/{invoice_id}", ({ response }) => response(200).json(invoice)),
     http.get("/billing-requests/{request_id}", ({ response }) => response(200).json(request)),
   );
 });
 
 test.each([
-  { screenName: "job", path: `/jobs/${job.id}`, filter: { jobId: job.id } },
+  { screenName: "invoice", path: `/invoices/${invoice.id}`, filter: { invoiceId: invoice.id } },
   {
     screenName: "request",
     path: `/billing-requests/${request.id}`,
     filter: { billingRequestId: request.id },
   },
-])("opening a $screenName marks its notifications read", async ({ path, filter }) => {
+])("opening the $screenName marks its notifications read", async ({ path, filter }) => {
   mockNotifications([buildNotification(filter)]);
   const readCalls = recordReadCalls();
 
@@ -40,33 +40,33 @@ test.each([
   await waitFor(() => expect(readCalls).toMatchObject([filter]));
 });
 
-test("opening a job marks it when unread notifications lie beyond the loaded pages", async () => {
+test("opening an invoice marks it when unread notifications lie beyond the loaded pages", async () => {
   mockNotifications([buildNotification()], 30);
   const readCalls = recordReadCalls();
 
-  await renderRegisteredApp({ path: `/jobs/${job.id}` });
+  await renderRegisteredApp({ path: `/invoices/${invoice.id}` });
 
-  await waitFor(() => expect(readCalls).toMatchObject([{ jobId: job.id }]));
+  await waitFor(() => expect(readCalls).toMatchObject([{ invoiceId: invoice.id }]));
 });
 
-test("a notification that arrives for the open job is marked read", async () => {
+test("a notification that arrives for the open invoice is marked read", async () => {
   const readCalls = recordReadCalls();
-  const services = await renderRegisteredApp({ path: `/jobs/${job.id}` });
-  await screen.findByText(job.title);
-  const notification = buildNotification({ jobId: job.id });
+  const services = await renderRegisteredApp({ path: `/invoices/${invoice.id}` });
+  await screen.findAllByText(invoice.externalNumber);
+  const notification = buildNotification({ invoiceId: invoice.id });
   mockNotifications([notification]);
 
   await firePushMessage(services, { type: "push", notification });
 
-  await waitFor(() => expect(readCalls).toMatchObject([{ jobId: job.id }]));
+  await waitFor(() => expect(readCalls).toMatchObject([{ invoiceId: invoice.id }]));
 });
 
-test("a notification for the open job stays unread while the app is in the background", async () => {
+test("a notification for the open invoice stays unread while the app is in the background", async () => {
   const readCalls = recordReadCalls();
-  const services = await renderRegisteredApp({ path: `/jobs/${job.id}` });
-  await screen.findByText(job.title);
+  const services = await renderRegisteredApp({ path: `/invoices/${invoice.id}` });
+  await screen.findAllByText(invoice.externalNumber);
   await setAppState("background");
-  const notification = buildNotification({ jobId: job.id });
+  const notification = buildNotification({ invoiceId: invoice.id });
   mockNotifications([notification]);
 
   await firePushMessage(services, { type: "push", notification });
