@@ -33,9 +33,8 @@ function readBuildSettings(): z.infer<typeof buildSettingsSchema> {
     PUBLIC_URL: process.env.PUBLIC_URL || process.env.API_URL,
     SENTRY_DSN: process.env.SENTRY_DSN || undefined,
   });
-  if (error)
-    throw new Error(`Invalid build settings; see .env.example.\n${z.prettifyError(error)}`);
-  return data;
+  if (data) return data;
+  throw new Error(`Invalid build settings; see .env.example.\n${z.prettifyError(error)}`);
 }
 
 const settings = readBuildSettings();

@@ -18,11 +18,11 @@ export function recordSentCode(email: string): void {
   usePendingCodeStore.setState({ email, sentAt: Date.now(), isVoid: false });
 }
 
-/** For a code that the user already holds. What is known about a code for `email` is kept. */
+/** For a code that the user already holds. A running countdown for `email` is kept. */
 export function selectCodeEmail(email: string): void {
-  usePendingCodeStore.setState((state) =>
-    state.email === email ? state : { ...NO_PENDING_CODE, email },
-  );
+  const pendingCode = usePendingCodeStore.getState();
+  const sentAt = pendingCode.email === email ? pendingCode.sentAt : 0;
+  usePendingCodeStore.setState({ email, sentAt, isVoid: false });
 }
 
 /** The server now refuses the correct digits too. */

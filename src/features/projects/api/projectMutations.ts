@@ -52,7 +52,7 @@ function removeListedProject(queryClient: QueryClient, projectId: string): void 
     projects?.filter(({ id }) => id !== projectId),
   );
   removeProjectQueries(queryClient, projectId);
-  // That keeps the open feed's queries, which will not be refetched once it closes.
+  // `removeProjectQueries` keeps the open feed's queries, and no refetch will clear them.
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1].projectId === projectId });
 }
 

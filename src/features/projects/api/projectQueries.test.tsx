@@ -62,3 +62,13 @@ it("returns a listed project before its own request completes", async () => {
   expect(result.current.data).toEqual(project);
   await waitFor(() => expect(result.current.data?.name).toBe("Renamed"));
 });
+
+it("keeps the refusal of a project that an outdated list still holds", async () => {
+  mockProjects();
+  const { result, rerender } = renderWithCache(() => useProjectQuery(project.id));
+  await waitFor(() => expect(result.current.isError).toBe(true));
+
+  rerender(undefined);
+
+  expect(result.current.data).toBeUndefined();
+});

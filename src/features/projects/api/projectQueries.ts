@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { isGoneError } from "@/shared/api/ApiError";
 import { unwrapResponse } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
 import { removeProjectQueries } from "@/shared/api/removeProjectQueries";
@@ -43,15 +44,22 @@ export function useProjectsQuery(): UseQueryResult<ProjectRead[]> {
 export function useProjectQuery(projectId: string): UseQueryResult<ProjectRead> {
   const api = useApiClient();
   const queryClient = useQueryClient();
+  const queryKey = queryKeys.project(projectId);
+
+  function findListedProject(): ProjectRead | undefined {
+    // A query without data takes its initial data again, which would replace the refusal.
+    if (isGoneError(queryClient.getQueryState(queryKey)?.error)) return undefined;
+    return getCachedProjects(queryClient).find(({ id }) => id === projectId);
+  }
 
   return useScreenQuery({
-    queryKey: queryKeys.project(projectId),
+    queryKey,
     queryFn: () =>
       unwrapResponse(
         api.GET("/projects/{project_id}", { params: { path: { project_id: projectId } } }),
       ),
     // Unlike placeholder data, initial data stays when the server cannot be reached.
-    initialData: () => getCachedProjects(queryClient).find(({ id }) => id === projectId),
+    initialData: findListedProject,
     initialDataUpdatedAt: 0,
   });
 }
