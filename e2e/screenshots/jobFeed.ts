@@ -66,6 +66,12 @@ test("feed and lists with jobs", async ({ openApp, provider, customer, project, 
   await expect(getVisibleText(customerPage, job.title)).toBeVisible();
   await captureScreen(customerPage, "jobs-feed-customer");
 
+  await createBillingRequest(provider, project, [lights]);
+  await expect(
+    getVisibleText(customerPage, t("billing.waiting.title", { count: 2 })),
+  ).toBeVisible();
+  await captureScreen(customerPage, "jobs-feed-several-requests");
+
   await customerPage.context().setOffline(true);
   await captureScreen(customerPage, "jobs-feed-offline");
 });

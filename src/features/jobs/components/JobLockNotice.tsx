@@ -20,6 +20,7 @@ export function JobLockNotice({ job, lockReason }: JobLockNoticeProps): ReactEle
   const { role, invoiceId, invoiceNumber, billingRequestId } = job;
 
   function getMessage(): string {
+    if (job.isRequestUnanswerable) return t("jobs.lock.requested.unanswerable");
     if (lockReason === "requested" && job.canApprove) return t("jobs.lock.requested.approver");
     return t(`jobs.lock.${lockReason}.${role}`, { invoiceNumber });
   }
@@ -33,7 +34,7 @@ export function JobLockNotice({ job, lockReason }: JobLockNoticeProps): ReactEle
 
   return (
     <>
-      {job.isRequestUnanswerable && billingRequestId ? (
+      {role === "provider" && job.isRequestUnanswerable && billingRequestId ? (
         <NoApproverNotice billingRequestId={billingRequestId} />
       ) : (
         <InlineNotice icon={role === "provider" ? "lock" : "info-outline"} message={getMessage()} />

@@ -155,6 +155,13 @@ describe("locked job", () => {
     expect(screen.queryByText(/Your customer is being asked/)).toBeNull();
   });
 
+  it("tells a customer that nobody can answer, without the provider's buttons", async () => {
+    await renderJobDetail({ ...requestedJob, role: "customer", isRequestUnanswerable: true });
+
+    expect(screen.getByText(/that no member can answer/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^(Invite|Cancel)/ })).toBeNull();
+  });
+
   it("opens the request that holds it", async () => {
     mockRequests(request);
     await renderJobDetail(requestedJob);

@@ -189,6 +189,7 @@ export const jobs = {
     requested: {
       provider:
         "Your customer is being asked to approve this job for invoicing. Cancel the request to edit, reopen or delete it.",
+      unanswerable: "This job is in an invoicing request that no member can answer.",
       approver: "This job is in an invoicing request that waits for your answer.",
       customer: "This job is in an invoicing request that waits for an answer.",
       action: "View request",

@@ -198,6 +198,7 @@ export const jobs: typeof english = {
     requested: {
       provider:
         "Hai chiesto il benestare per questo lavoro. Annulla la richiesta per modificarlo, riaprirlo o eliminarlo.",
+      unanswerable: "Questo lavoro è in una richiesta a cui nessun membro può rispondere.",
       approver: "Questo lavoro è in una richiesta di fatturazione che aspetta la tua risposta.",
       customer: "Questo lavoro è in una richiesta di fatturazione che aspetta una risposta.",
       action: "Vedi richiesta",

@@ -18,7 +18,8 @@ import { http, server } from "@test/server";
 
 // The height that the FlashList mock gives every item.
 const ITEM_HEIGHT = 100;
-const MAX_MOUNTED_COMMENT_COUNT = 50;
+// Each jump can leave a screen of rows in FlashList's recycling pool.
+const MAX_MOUNTED_COMMENT_COUNT = 100;
 
 const job = buildJob({ description: "Materials not included" });
 
@@ -93,6 +94,23 @@ it("names the author of photos", async () => {
   await renderJobDetail({ ...job, attachments });
 
   expect(await screen.findByText("Giulia Conti added 2 photos")).toBeOnTheScreen();
+});
+
+it("stays on screen when its last row is deleted", async () => {
+  const [lastComment] = serveComments(2);
+  const services = await renderJobDetail(job);
+  await screen.findByText("Question 1");
+
+  await firePushMessage(services, {
+    type: "change",
+    subject: "comment_deletion",
+    projectId: job.projectId,
+    jobId: job.id,
+    commentId: lastComment?.id ?? null,
+  });
+
+  await waitFor(() => expect(screen.queryByText("Question 1")).toBeNull());
+  expect(screen.getByText("Question 0")).toBeOnTheScreen();
 });
 
 it("mounts a bounded number of rows at the end of 2,000 comments", async () => {
