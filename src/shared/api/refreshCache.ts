@@ -67,10 +67,13 @@ async function refreshNewestComments(
     queryClient.getQueryData(queryKey) !== undefined &&
     (await unwrapResponse(api.GET("/jobs/{job_id}/comments", { params })).catch(noop));
   if (newestPage) cacheNewestComments(queryClient, jobId, newestPage);
-  else await queryClient.invalidateQueries({ queryKey });
+  else void queryClient.invalidateQueries({ queryKey });
 }
 
-function applyJobInteractions(context: RefreshContext, changes: JobInteraction[]): void {
+async function applyJobInteractions(
+  context: RefreshContext,
+  changes: JobInteraction[],
+): Promise<void> {
   const { queryClient } = context;
   const changedJobIds = new Set<string>();
   const commentedJobIds = new Set<string>();
@@ -83,15 +86,17 @@ function applyJobInteractions(context: RefreshContext, changes: JobInteraction[]
     }
   }
   for (const jobId of changedJobIds) void refreshJob(context, jobId);
-  for (const jobId of commentedJobIds) void refreshNewestComments(context, jobId);
+  await Promise.all([...commentedJobIds].map((jobId) => refreshNewestComments(context, jobId)));
 }
 
 /**
  * Brings the cache up to date after `triggers`, with at most one refetch per query. A like or a
  * comment reloads only its job and that job's newest comments. Any other change refetches the
  * focused screen, and marks the remaining queries stale.
+ *
+ * Resolves once the newest comments are loaded, a call that `isFetching` does not count.
  */
-export function refreshCache(context: RefreshContext, triggers: RefreshTrigger[]): void {
+export function refreshCache(context: RefreshContext, triggers: RefreshTrigger[]): Promise<void> {
   const { queryClient } = context;
   for (const trigger of triggers) {
     if (trigger.type === "push") addCachedNotification(queryClient, trigger.notification);
@@ -109,5 +114,5 @@ export function refreshCache(context: RefreshContext, triggers: RefreshTrigger[]
   void queryClient.invalidateQueries({ predicate: isInvalidated });
 
   const changes = triggers.filter((trigger) => trigger.type === "change");
-  applyJobInteractions(context, changes);
+  return applyJobInteractions(context, changes);
 }

@@ -4,8 +4,8 @@ export const BATCH_WINDOW_MS = 100;
 
 export interface RefreshScheduler {
   scheduleRefresh: (trigger: RefreshTrigger) => void;
-  /** Delays refreshes until `write` settles, as a pending mutation does. Returns its result. */
-  trackWrite: <Result>(write: Promise<Result>) => Promise<Result>;
+  /** Delays refreshes until `call` settles, as a pending mutation does. Returns its result. */
+  trackCall: <Result>(call: Promise<Result>) => Promise<Result>;
 }
 
 /** Batches triggers, so that a burst of frames, or a write and its own frame, refresh once. */
@@ -15,11 +15,11 @@ export function createRefreshScheduler(
 ): RefreshScheduler {
   const { queryClient } = context;
   let batch: RefreshTrigger[] = [];
-  let trackedWriteCount = 0;
+  let trackedCallCount = 0;
 
   function shouldDelayBatch(): boolean {
     // The frame of a slow write would remove the dialog that still waits for the write's response.
-    if (queryClient.isMutating() + trackedWriteCount > 0) return true;
+    if (queryClient.isMutating() + trackedCallCount > 0) return true;
     // The result of the user's own write must not wait for a slow fetch.
     if (batch.some(({ type }) => type === "mutation")) return false;
     // Invalidation would cancel a page that is loading, or reuse a fetch older than the change.
@@ -34,7 +34,7 @@ export function createRefreshScheduler(
     }
     const triggers = batch;
     batch = [];
-    refreshCache(context, triggers);
+    void trackCall(refreshCache(context, triggers));
   }
 
   function scheduleRefresh(trigger: RefreshTrigger): void {
@@ -42,10 +42,10 @@ export function createRefreshScheduler(
     batch.push(trigger);
   }
 
-  function trackWrite<Result>(write: Promise<Result>): Promise<Result> {
-    trackedWriteCount += 1;
-    return write.finally(() => (trackedWriteCount -= 1));
+  function trackCall<Result>(call: Promise<Result>): Promise<Result> {
+    trackedCallCount += 1;
+    return call.finally(() => (trackedCallCount -= 1));
   }
 
-  return { scheduleRefresh, trackWrite };
+  return { scheduleRefresh, trackCall };
 }

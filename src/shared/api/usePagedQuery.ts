@@ -15,12 +15,13 @@ type Cursor = string | undefined;
 
 interface PagedQueryOptions<ResponsePage, Data> extends Pick<
   UseInfiniteQueryOptions<ResponsePage, Error, Data, AppQueryKey, Cursor>,
-  "queryKey" | "enabled" | "placeholderData" | "initialData" | "initialDataUpdatedAt"
+  "queryKey" | "enabled" | "placeholderData"
 > {
   fetchPage: (paging: { cursor?: string; limit?: number }) => Promise<ResponsePage>;
   select: (data: InfiniteData<ResponsePage>) => Data;
   /** Loads this many items without scrolling. `select` must return the array of items. */
   minItemCount?: number;
+  /** By default `minItemCount`, or else the server's page size. */
   pageSize?: number;
 }
 

@@ -112,5 +112,5 @@ function sendItemWithoutFile(
 export function sendQueueItem(clients: SessionClients, item: QueueItem): Promise<void> {
   // A transfer can take minutes, so an upload delays refreshes only during its confirmation.
   if (item.kind === "upload") return sendUpload(clients, item);
-  return clients.trackWrite(sendItemWithoutFile(clients, item));
+  return clients.trackCall(sendItemWithoutFile(clients, item));
 }

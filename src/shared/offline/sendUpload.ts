@@ -34,7 +34,7 @@ async function getUploadTarget(api: ApiClient, upload: QueuedUpload): Promise<Up
 }
 
 async function uploadAttachment(
-  { api, services, session, trackWrite }: SessionClients,
+  { api, services, session, trackCall }: SessionClients,
   upload: QueuedUpload,
   signal: AbortSignal,
 ): Promise<AttachmentRead> {
@@ -54,7 +54,7 @@ async function uploadAttachment(
     onProgress: (progress) => useUploadAttemptStore.setState({ progress }),
   });
   const params = { path: { attachment_id: attachment.id } };
-  return trackWrite(unwrapResponse(api.POST("/attachments/{attachment_id}/confirm", { params })));
+  return trackCall(unwrapResponse(api.POST("/attachments/{attachment_id}/confirm", { params })));
 }
 
 /** Runs one attempt, which is aborted if the user discards `upload`. */

@@ -12,7 +12,6 @@ import { useUnsentItems } from "@/shared/offline/queueSelectors";
 import { radii, sizes, spacing, type Tone, tones } from "@/shared/theme";
 import { AppIcon, AppText, type IconName, OfflineBanner, Touchable } from "@/shared/ui";
 
-
 interface UnsentItemsBannerProps {
   /** For the `OfflineBanner`, which shows instead when nothing is unsent. */
   lastUpdatedAt?: number;
