@@ -4,14 +4,17 @@ PostgreSQL delivers a NOTIFY at commit and drops it at rollback. Every write run
 statements, so they go to the session's connection, which costs less than the ORM.
 """
 
-from datetime import date
-from uuid import UUID
+from collections.abc import Sequence
+from datetime import date, datetime
+from typing import TypedDict
+from uuid import UUID, uuid4
 
+from pydantic_core import to_json
 from sqlalchemy import text
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.core.clock import get_current_time
 from app.events.channels import (
     ChangePayload,
     ChangeSubject,
@@ -27,6 +30,38 @@ CHANGE_SUBJECT_BY_KIND = {
     NotificationKind.JOB_LIKED: ChangeSubject.LIKE,
     NotificationKind.COMMENT_ADDED: ChangeSubject.COMMENT,
 }
+
+# One statement, because the caller holds the project lock during each round trip.
+# uq_notification_job_liked drops the row of a repeated like, whose push then finds nothing to send.
+_INSERT_AND_NOTIFY = text("""
+    WITH inserted AS (
+        INSERT INTO notification
+        SELECT * FROM json_populate_recordset(CAST(NULL AS notification), :rows)
+        ON CONFLICT DO NOTHING
+    )
+    SELECT pg_notify(channel, payload)
+    FROM json_to_recordset(:messages) AS message (channel text, payload text)
+""")
+
+
+class _NotificationRow(TypedDict):
+    """The columns of a new `Notification`. An omitted column is null, whatever its default."""
+
+    id: UUID
+    recipient_id: UUID
+    kind: NotificationKind
+    project_id: UUID
+    actor_id: UUID | None
+    job_id: UUID | None
+    job_event_id: UUID | None
+    comment_id: UUID | None
+    attachment_id: UUID | None
+    billing_request_id: UUID | None
+    invoice_id: UUID | None
+    invoice_number: str | None
+    planned_date: date | None
+    created_at: datetime
+    is_email_pending: bool
 
 
 async def publish_event(
@@ -48,8 +83,9 @@ async def publish_event(
     participants = await list_participants(session, project_id)
     recipients = await filter_recipients(session, participants, kind, actor_id, job_id)
     is_emailed = kind is not NotificationKind.JOB_LIKED
-    notifications = [
-        Notification(
+    rows = [
+        _NotificationRow(
+            id=uuid4(),
             recipient_id=recipient.user_id,
             kind=kind,
             project_id=project_id,
@@ -62,14 +98,16 @@ async def publish_event(
             invoice_id=invoice_id,
             invoice_number=invoice_number,
             planned_date=planned_date,
+            created_at=get_current_time(),
             is_email_pending=is_emailed and recipient.is_delivery_enabled,
         )
         for recipient in recipients
     ]
-    payloads = await _insert_notifications(session, notifications)
-    device_user_ids = {recipient.user_id for recipient in recipients if recipient.has_device}
-    pushes = [payload for payload in payloads if payload.recipient_id in device_user_ids]
-
+    pushes = [
+        PushPayload(notification_id=row["id"], recipient_id=recipient.user_id)
+        for row, recipient in zip(rows, recipients, strict=True)
+        if recipient.has_device
+    ]
     change = ChangePayload(
         project_id=project_id,
         job_id=job_id,
@@ -77,7 +115,7 @@ async def publish_event(
         comment_id=comment_id,
         user_ids=[participant.user_id for participant in participants],
     )
-    await _notify_workers(session, [change, *pushes])
+    await _publish_payloads(session, [change, *pushes], rows)
 
 
 async def publish_change(
@@ -101,12 +139,12 @@ async def publish_change(
         comment_id=comment_id,
         user_ids=user_ids,
     )
-    await _notify_workers(session, [change])
+    await _publish_payloads(session, [change])
 
 
 async def publish_read(session: AsyncSession, user_id: UUID, unread_count: int) -> None:
     """Send a `read` frame to all of the user's sockets at commit."""
-    await _notify_workers(session, [ReadPayload(user_id=user_id, unread_count=unread_count)])
+    await _publish_payloads(session, [ReadPayload(user_id=user_id, unread_count=unread_count)])
 
 
 async def publish_session_end(
@@ -114,7 +152,7 @@ async def publish_session_end(
 ) -> None:
     """Close the sockets of `session_token_id` at commit, or all of the user's when it is None."""
     payload = SessionEndPayload(user_id=user_id, session_token_id=session_token_id)
-    await _notify_workers(session, [payload])
+    await _publish_payloads(session, [payload])
 
 
 async def delete_comment_notifications(session: AsyncSession, comment_id: UUID) -> None:
@@ -126,32 +164,10 @@ async def delete_like_notifications(session: AsyncSession, actor_id: UUID) -> No
     await session.exec(delete(Notification).where(is_like, col(Notification.actor_id) == actor_id))
 
 
-async def _insert_notifications(
-    session: AsyncSession, notifications: list[Notification]
-) -> list[PushPayload]:
-    """Return one payload per inserted row. uq_notification_job_liked drops a repeated like's."""
-    if not notifications:
-        return []
-    statement = (
-        insert(Notification)
-        .on_conflict_do_nothing()
-        .returning(col(Notification.id), col(Notification.recipient_id))
-    )
-    values = [notification.model_dump() for notification in notifications]
+async def _publish_payloads(
+    session: AsyncSession, payloads: Sequence[Payload], rows: Sequence[_NotificationRow] = ()
+) -> None:
+    messages = [{"channel": payload.channel, "payload": payload} for payload in payloads]
+    params = {"rows": to_json(rows).decode(), "messages": to_json(messages).decode()}
     connection = await session.connection()
-    return [
-        PushPayload(notification_id=notification_id, recipient_id=recipient_id)
-        for notification_id, recipient_id in await connection.execute(statement, values)
-    ]
-
-
-async def _notify_workers(session: AsyncSession, payloads: list[Payload]) -> None:
-    statement = text(
-        "SELECT pg_notify(unnest(CAST(:channels AS text[])), unnest(CAST(:payloads AS text[])))"
-    )
-    params = {
-        "channels": [payload.channel for payload in payloads],
-        "payloads": [payload.model_dump_json() for payload in payloads],
-    }
-    connection = await session.connection()
-    await connection.execute(statement, params)
+    await connection.execute(_INSERT_AND_NOTIFY, params)

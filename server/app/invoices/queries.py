@@ -66,16 +66,16 @@ async def list_monthly_totals(
     """List each month that has an invoice, latest first. Raises like `build_project_filter`."""
     year = extract("year", col(Invoice.invoice_date)).label("year")
     month = extract("month", col(Invoice.invoice_date)).label("month")
+    invoice_amount = select(func.sum(Job.amount)).where(Job.invoice_id == Invoice.id)
     statement = (
         Select[int, int, int, Decimal, bool](
             year,
             month,
-            func.count(col(Invoice.id).distinct()).label("invoice_count"),
-            func.coalesce(func.sum(Job.amount), 0).label("amount"),
+            func.count().label("invoice_count"),
+            func.coalesce(func.sum(invoice_amount.scalar_subquery()), 0).label("amount"),
             func.bool_and(col(Invoice.vat_rate).is_not_distinct_from(0)).label("is_vat_exempt"),
         )
         .join_from(Invoice, Project)
-        .join(Job, col(Job.invoice_id) == Invoice.id)
         .where(await build_project_filter(session, user, query.role, query.project_id))
         .group_by(year, month)
         .order_by(year.desc(), month.desc())

@@ -15,6 +15,8 @@ from app.jobs.schemas import JobEventRead
 from app.models.job import AnswerChannel, Job, JobEvent, JobEventKind
 from app.models.user import User
 
+# Built once, because most writes run it.
+_INSERT_JOB_EVENT = insert(JobEvent)
 _KINDS_WITH_SNAPSHOT = frozenset(
     {
         JobEventKind.CREATED,
@@ -73,7 +75,7 @@ async def record_job_events(
         for event_id, job in zip(event_ids, jobs, strict=True)
     ]
     connection = await session.connection()
-    await connection.execute(insert(JobEvent), rows)
+    await connection.execute(_INSERT_JOB_EVENT, rows)
     return event_ids
 
 
