@@ -50,7 +50,7 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: `npx expo export dev --no-minify --platform web && npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      command: `npx expo export --no-minify --platform web dev && npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
       env: { EXPO_PUBLIC_DEV_API_PORT: String(API_PORT), EXPO_OFFLINE: "1" },
       url: PREVIEW_URL,
       timeout: 600_000,
