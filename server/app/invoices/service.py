@@ -169,8 +169,8 @@ async def _resolve_vat_rate(
     """Return the rate of the requests, None if they differ, or the project's if there are none."""
     if not request_ids:
         return project.vat_rate
-    statement = select(BillingRequest.vat_rate).where(col(BillingRequest.id).in_(request_ids))
-    vat_rates = set(await session.exec(statement))
+    statement = select(BillingRequest).where(col(BillingRequest.id).in_(request_ids))
+    vat_rates = {request.vat_rate for request in await session.exec(statement)}
     return vat_rates.pop() if len(vat_rates) == 1 else None
 
 
