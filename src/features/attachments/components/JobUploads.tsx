@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { JobRead } from "@/shared/api/schema.generated";
@@ -17,7 +16,6 @@ interface JobUploadsProps {
 
 /** This phone's pending and refused uploads to `job`. Renders nothing when there are none. */
 export function JobUploads({ job }: JobUploadsProps): ReactElement | null {
-  const { t } = useTranslation();
   const uploads = useJobUploads(job);
   if (uploads.length === 0) return null;
 
