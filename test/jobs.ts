@@ -8,6 +8,9 @@ import type { FakeServices } from "./fakes/createFakeServices";
 import { fireProjectChange, renderRegisteredApp } from "./notifications";
 import { http, server } from "./server";
 
+// The height that the FlashList mock gives every item.
+const ITEM_HEIGHT = 100;
+
 /** A job that the call stores and returns, or the response that refuses the call. */
 type WriteResult = JobRead | Response;
 
@@ -89,4 +92,16 @@ export async function renderJobDetail(job: JobRead) {
 export async function selectCalendarDate(calendarDate: string) {
   const calendar = screen.UNSAFE_getByProps({ mode: "single" });
   await fireEventAsync(calendar, "change", { date: new Date(`${calendarDate}T00:00`) });
+}
+
+/**
+ * Scrolls down at one row a second, on a mocked clock. FlashList mounts rows ahead in proportion to
+ * the scroll velocity, which on the real clock would depend on the machine's speed.
+ */
+export async function scrollListToIndex(testId: string, index: number) {
+  const nowSpy = jest.spyOn(Date, "now").mockReturnValue(new Date().getTime() + index * 1000);
+  await fireEventAsync.scroll(screen.getByTestId(testId), {
+    nativeEvent: { contentOffset: { x: 0, y: index * ITEM_HEIGHT } },
+  });
+  nowSpy.mockRestore();
 }

@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { QUERY_CACHE_STORAGE_KEY } from "@/shared/session/storageKeys";
 import { buildJob, buildProject } from "@test/factories";
 import { pressButton } from "@test/interactions";
-import { mockJob, mockJobList } from "@test/jobs";
+import { mockJob, mockJobList, scrollListToIndex } from "@test/jobs";
 import { mockProjects } from "@test/mockProjects";
 import { fireProjectChange, renderRegisteredApp } from "@test/notifications";
 import { restartApp, setOnline } from "@test/renderApp";
@@ -12,8 +12,6 @@ import { http, server } from "@test/server";
 
 import * as jobByline from "../components/post/JobByline";
 
-// The height that the FlashList mock gives every item.
-const ITEM_HEIGHT = 100;
 const MAX_MOUNTED_CARD_COUNT = 30;
 
 const project = buildProject();
@@ -84,11 +82,7 @@ it("mounts a bounded number of cards at the end of 2,000 posts", async () => {
   await renderRegisteredApp({ path: feedPath });
   await screen.findByText("Socket 0");
 
-  for (const index of [500, 1000, 1500, 1995]) {
-    await fireEventAsync.scroll(screen.getByTestId("feed"), {
-      nativeEvent: { contentOffset: { x: 0, y: index * ITEM_HEIGHT } },
-    });
-  }
+  for (const index of [500, 1000, 1500, 1995]) await scrollListToIndex("feed", index);
 
   expect(await screen.findByText("Socket 1999")).toBeOnTheScreen();
   expect(screen.getAllByText(/^Socket \d+$/).length).toBeLessThan(MAX_MOUNTED_CARD_COUNT);

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { JobEventRead } from "@/shared/api/schema.generated";
 import { serveJobWithComments } from "@test/comments";
@@ -12,14 +12,11 @@ import {
 } from "@test/factories";
 import { pressButton } from "@test/interactions";
 import { buildJobEvent, buildSnapshotEvent } from "@test/jobEvents";
-import { mockJobEvents, renderJobDetail } from "@test/jobs";
+import { mockJobEvents, renderJobDetail, scrollListToIndex } from "@test/jobs";
 import { firePushMessage, mockNotifications, recordReadCalls } from "@test/notifications";
 import { http, server } from "@test/server";
 
-// The height that the FlashList mock gives every item.
-const ITEM_HEIGHT = 100;
-// Each jump can leave a screen of rows in FlashList's recycling pool.
-const MAX_MOUNTED_COMMENT_COUNT = 100;
+const MAX_MOUNTED_COMMENT_COUNT = 30;
 
 const job = buildJob({ description: "Materials not included" });
 
@@ -30,12 +27,6 @@ function serveComments(commentCount: number) {
     return buildComment({ body: `Question ${index}`, createdAt });
   });
   return serveJobWithComments(job, comments.reverse());
-}
-
-function scrollToIndex(index: number) {
-  return fireEventAsync.scroll(screen.getByTestId("timeline"), {
-    nativeEvent: { contentOffset: { x: 0, y: index * ITEM_HEIGHT } },
-  });
 }
 
 describe("events", () => {
@@ -118,7 +109,7 @@ it("mounts a bounded number of rows at the end of 2,000 comments", async () => {
   await renderJobDetail(job);
   await screen.findByText("Question 0");
 
-  for (const index of [500, 1000, 1500, 1995]) await scrollToIndex(index);
+  for (const index of [500, 1000, 1500, 1995]) await scrollListToIndex("timeline", index);
 
   expect(await screen.findByText("Question 1999")).toBeOnTheScreen();
   expect(screen.getAllByText(/^Question \d+$/).length).toBeLessThan(MAX_MOUNTED_COMMENT_COUNT);
@@ -166,7 +157,7 @@ describe("comment that arrives while the job is open", () => {
     await receiveCommentAfter(20);
     await screen.findByRole("button", { name: "New comment" });
 
-    await scrollToIndex(15);
+    await scrollListToIndex("timeline", 15);
 
     await waitFor(() => expect(readCalls).not.toEqual([]));
     expect(screen.queryByRole("button", { name: "New comment" })).toBeNull();
