@@ -76,6 +76,7 @@ export { ListSkeleton } from "./states/ListSkeleton";
 export { NextPageRow } from "./states/NextPageRow";
 export { OfflineBanner } from "./states/OfflineBanner";
 export { QueryFallback } from "./states/QueryFallback";
+export { RetryNotice } from "./states/RetryNotice";
 export { Skeleton } from "./states/Skeleton";
 export { SkeletonBlock } from "./states/SkeletonBlock";
 export { SkeletonRow } from "./states/SkeletonRow";

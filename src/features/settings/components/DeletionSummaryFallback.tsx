@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CardList, InlineNotice, Skeleton, SkeletonRow, TextButton } from "@/shared/ui";
+import { CardList, RetryNotice, Skeleton, SkeletonRow } from "@/shared/ui";
 
 interface DeletionSummaryFallbackProps {
   query: UseQueryResult;
@@ -18,18 +18,9 @@ export function DeletionSummaryFallback({
 
   if (query.isError) {
     return (
-      <InlineNotice
-        tone="error"
-        icon="error-outline"
+      <RetryNotice
         message={t("settings.deletion.countsFailed")}
-        action={
-          <TextButton
-            inline
-            color="error"
-            label={t("common.retry")}
-            onPress={() => void query.refetch()}
-          />
-        }
+        onRetry={() => void query.refetch()}
       />
     );
   }

@@ -7,6 +7,7 @@ import { useIsOnline } from "@/shared/api/useIsOnline";
 import { spacing } from "@/shared/theme";
 
 import { InlineNotice } from "./InlineNotice";
+import { RetryNotice } from "./RetryNotice";
 import { Spinner } from "../base/Spinner";
 import { TextButton } from "../buttons/TextButton";
 
@@ -41,14 +42,7 @@ function NextPageStatus({ query }: NextPageRowProps): ReactElement {
   // A refetch after a failed page clears the error, and the list does not report its end again.
   if (!isError) return <TextButton inline label={t("ui.loadMore")} onPress={fetchNextPage} />;
 
-  return (
-    <InlineNotice
-      tone="error"
-      icon="error-outline"
-      message={t("ui.nextPageFailed")}
-      action={<TextButton inline color="error" label={t("ui.retry")} onPress={fetchNextPage} />}
-    />
-  );
+  return <RetryNotice message={t("ui.nextPageFailed")} onRetry={fetchNextPage} />;
 }
 
 const styles = StyleSheet.create({
