@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/shared/api/useIsOnline";
 import { radii, sizes, spacing } from "@/shared/theme";
-import { InlineNotice, Skeleton, SkeletonBlock, TextButton } from "@/shared/ui";
+import { InlineNotice, RetryNotice, Skeleton, SkeletonBlock } from "@/shared/ui";
 
 interface CommentsFallbackProps {
   query: UseInfiniteQueryResult;
@@ -22,21 +22,7 @@ export function CommentsFallback({ query }: CommentsFallbackProps): ReactElement
   if (!isOnline) return <InlineNotice icon="cloud-off" message={t("comments.offline")} />;
 
   if (query.isError) {
-    return (
-      <InlineNotice
-        tone="error"
-        icon="error-outline"
-        message={t("comments.loadFailed")}
-        action={
-          <TextButton
-            inline
-            color="error"
-            label={t("common.retry")}
-            onPress={() => void query.refetch()}
-          />
-        }
-      />
-    );
+    return <RetryNotice message={t("comments.loadFailed")} onRetry={() => void query.refetch()} />;
   }
 
   // A new comment raises the job's count shortly before it reaches the list.
