@@ -48,7 +48,7 @@ test("not sent yet", async ({ openApp, provider, project, t }) => {
 
   await page
     .getByRole("button", { name: t("outbox.discard"), exact: true })
-    .nth(1)
+    .first()
     .tap();
   await captureScreen(page, "outbox-discard-photo");
 });
