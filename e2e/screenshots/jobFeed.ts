@@ -67,6 +67,8 @@ test("feed and lists with jobs", async ({ openApp, provider, customer, project, 
   await captureScreen(customerPage, "jobs-feed-customer");
 
   await createBillingRequest(provider, project, [lights]);
+  // Reloading removes the notification banner, which would cover the summary.
+  await customerPage.reload();
   await expect(
     getVisibleText(customerPage, t("billing.waiting.title", { count: 2 })),
   ).toBeVisible();

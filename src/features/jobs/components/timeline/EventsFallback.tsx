@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { InlineNotice, Skeleton, SkeletonBlock, TextButton } from "@/shared/ui";
+import { InlineNotice, RetryNotice, Skeleton, SkeletonBlock } from "@/shared/ui";
 
 interface EventsFallbackProps {
   query: UseQueryResult;
@@ -14,23 +14,10 @@ export function EventsFallback({ query }: EventsFallbackProps): ReactElement {
 
   if (query.isPaused) return <InlineNotice icon="cloud-off" message={t("jobs.history.offline")} />;
 
-  if (query.isError) {
+  if (query.isError)
     return (
-      <InlineNotice
-        tone="error"
-        icon="error-outline"
-        message={t("jobs.history.loadFailed")}
-        action={
-          <TextButton
-            inline
-            color="error"
-            label={t("common.retry")}
-            onPress={() => void query.refetch()}
-          />
-        }
-      />
+      <RetryNotice message={t("jobs.history.loadFailed")} onRetry={() => void query.refetch()} />
     );
-  }
 
   return (
     <Skeleton>
