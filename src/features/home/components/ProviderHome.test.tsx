@@ -36,6 +36,14 @@ describe("totals", () => {
     expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
   });
 
+  it("are not shown as failed while another screen covers Home", async () => {
+    await renderApp({ path: "/not-sent" });
+
+    await screen.findByText("Create your first project", { includeHiddenElements: true });
+
+    expect(screen.queryByText("We couldn’t load this", { includeHiddenElements: true })).toBeNull();
+  });
+
   it("still lists the projects when the totals fail to load", async () => {
     mockProjects(buildProject({ name: "Bakery refit" }));
     server.use(

@@ -15,13 +15,13 @@ import { UninvoicedTile } from "./UninvoicedTile";
 export function TotalsTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { data: totals, isLoading, refetch } = useTotalsQuery();
+  const { data: totals, isPending, isPaused, refetch } = useTotalsQuery();
 
   function openJobList(kind: JobListKind): void {
     navigation.navigate("JobList", { kind });
   }
 
-  if (isLoading) return <TotalsSkeleton />;
+  if (isPending && !isPaused) return <TotalsSkeleton />;
   if (!totals) return <ErrorState variant="card" onRetry={() => void refetch()} />;
 
   return (

@@ -37,7 +37,8 @@ export function WaitingItems({ projects }: WaitingItemsProps): ReactElement {
       </CardList>
     );
   }
-  if (requestsQuery.isLoading || jobsQuery.isLoading) return <ListSkeleton rowCount={2} />;
+  const isLoading = [requestsQuery, jobsQuery].some((query) => query.isPending && !query.isPaused);
+  if (isLoading) return <ListSkeleton rowCount={2} />;
   if (!requestsQuery.data || !jobsQuery.data) {
     return <ErrorState variant="card" onRetry={refetchItems} />;
   }
