@@ -17,6 +17,9 @@ interface SumRowProps {
   note?: string | null;
 }
 
+// A long figure moves to its own line before the caption would break inside a word.
+const MIN_CAPTION_WIDTH = 170;
+
 export function SumRow({ title, total, vatDisplay, note = null }: SumRowProps): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
@@ -29,7 +32,10 @@ export function SumRow({ title, total, vatDisplay, note = null }: SumRowProps): 
 
   return (
     <View aria-live="polite">
-      <SplitRow end={<AppText variant={isCompact ? "title" : "figure"}>{figureText}</AppText>}>
+      <SplitRow
+        minStartWidth={isCompact ? undefined : MIN_CAPTION_WIDTH}
+        end={<AppText variant={isCompact ? "title" : "figure"}>{figureText}</AppText>}
+      >
         <AppText variant="bodyStrong">{title}</AppText>
         {!isCompact && caption}
       </SplitRow>
