@@ -2,7 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { MemberRead } from "@/shared/api/schema.generated";
-import { AppButton, BottomSheet, CardList, ConnectionHint, SwitchRow } from "@/shared/ui";
+import {
+  AppButton,
+  BottomSheet,
+  CardList,
+  ConnectionHint,
+  SwitchRow,
+  useIsCompactLayout,
+} from "@/shared/ui";
 
 import { getMemberName, getRemovalTextKey } from "../memberDisplay";
 import { type MemberSwitchProps, useMemberSwitch } from "../useMemberSwitch";
@@ -28,6 +35,7 @@ export function MemberSheet({
   ...sheetProps
 }: MemberSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
   const approvalSwitch = useMemberSwitch(member, "canApprove");
 
   return (
@@ -35,7 +43,7 @@ export function MemberSheet({
       {...sheetProps}
       title={getMemberName(member)}
       subtitle={member.user ? member.email : undefined}
-      leading={<MemberAvatar member={member} />}
+      leading={!isCompactLayout && <MemberAvatar member={member} />}
     >
       <CardList>
         <SwitchRow
