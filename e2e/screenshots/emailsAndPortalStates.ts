@@ -53,7 +53,7 @@ test("joining when nothing waits", async ({ page, provider, language }) => {
   await captureDocument(page, "portal-joined-empty");
   await page.goto(inviteUrl);
   await submitForm(page, "send_link");
-  const heading = { en: "Nothing waits", it: "Niente aspetta" }[language];
+  const heading = { en: "Nothing waits", it: "Non hai risposte" }[language];
   await captureEmail(page, "email-waiting-empty", address, heading);
 });
 
