@@ -10,12 +10,10 @@ import {
   SMTP_PORT,
 } from "./e2e/support/ports";
 
-// The servers start while the other suites load every core.
-const STARTUP_TIMEOUT_MS = 1_200_000;
-
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 120_000,
@@ -49,7 +47,6 @@ export default defineConfig({
       command: `.venv/bin/python -m dev --temporary --api-port ${API_PORT} --smtp-port ${SMTP_PORT} --inbox-port ${INBOX_PORT}`,
       cwd: "server",
       url: `${API_URL}/health`,
-      timeout: STARTUP_TIMEOUT_MS,
       gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
       reuseExistingServer: !process.env.CI,
     },
@@ -57,7 +54,7 @@ export default defineConfig({
       command: `npx expo export dev --platform web && npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
       env: { EXPO_PUBLIC_DEV_API_PORT: String(API_PORT), EXPO_OFFLINE: "1" },
       url: PREVIEW_URL,
-      timeout: STARTUP_TIMEOUT_MS,
+      timeout: 600_000,
       reuseExistingServer: !process.env.CI,
     },
   ],
