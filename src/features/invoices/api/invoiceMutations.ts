@@ -66,12 +66,16 @@ export function useUpdateInvoiceMutation(
   });
 }
 
-export function useUnlinkInvoiceMutation(): UseMutationResult<void, Error, string> {
+/** `onSuccess` also runs for a retry that ends after the caller has unmounted. */
+export function useUnlinkInvoiceMutation(
+  onSuccess: () => void,
+): UseMutationResult<void, Error, string> {
   const api = useApiClient();
   return useMutation({
     mutationFn: (invoiceId) =>
       sendDeletion(() =>
         api.DELETE("/invoices/{invoice_id}", { params: { path: { invoice_id: invoiceId } } }),
       ),
+    onSuccess,
   });
 }

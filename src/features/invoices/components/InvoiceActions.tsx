@@ -22,16 +22,13 @@ interface InvoiceActionsProps {
 /** The provider's footer on an invoice. */
 export function InvoiceActions({ invoice, onUnlinked }: InvoiceActionsProps): ReactElement {
   const { t } = useTranslation();
-  const unlinkMutation = useUnlinkInvoiceMutation();
+  const unlinkMutation = useUnlinkInvoiceMutation(() => {
+    showToast({ message: t("invoices.unlink.done", { number: invoice.externalNumber }) });
+  });
   const [openModal, setOpenModal] = useState<"correct" | "unlink" | null>(null);
 
   function unlinkInvoice(): void {
-    unlinkMutation.mutate(invoice.id, {
-      onSuccess: () => {
-        showToast({ message: t("invoices.unlink.done", { number: invoice.externalNumber }) });
-        onUnlinked();
-      },
-    });
+    unlinkMutation.mutate(invoice.id, { onSuccess: () => onUnlinked() });
   }
 
   return (
