@@ -45,5 +45,7 @@ it("does not count a refused file toward maxCount", () => {
 it("reports files that the picker could not read", () => {
   const { refusalMessage } = checkSelection({ files: [], unreadableCount: 2 }, 10, i18n.t);
 
-  expect(refusalMessage).toBe("A file that you chose is damaged or can’t be read. Choose another one.");
+  expect(refusalMessage).toBe(
+    "A file that you chose is damaged or can’t be read. Choose another one.",
+  );
 });
