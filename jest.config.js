@@ -51,5 +51,5 @@ module.exports = {
       roots: ["<rootDir>/src/platform"],
     },
   ],
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

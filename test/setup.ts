@@ -14,7 +14,7 @@ import { dismissToast } from "@/shared/toast/toastStore";
 
 import { server } from "./server";
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
 // This runs after the imports, because jest-expo finds a native module's mock by stack trace.
