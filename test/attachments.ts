@@ -1,12 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { screen, userEvent } from "@testing-library/react-native";
-
 import type { JobRead } from "@/shared/api/schema.generated";
 import type { PickedMedia, UploadRequest } from "@/shared/services/media";
 
 import { buildAttachment, buildPage, buildProject } from "./factories";
 import type { FakeServices } from "./fakes/createFakeServices";
+import { pressButton } from "./interactions";
 import { http, server } from "./server";
 
 export const MEGABYTE = 1024 * 1024;
@@ -59,6 +58,6 @@ export function serveJobAttachments(job: JobRead) {
 /** Chooses `files` through the job detail's attach button. */
 export async function attachFromLibrary(services: FakeServices, files: PickedMedia[]) {
   services.mediaPicker.pickMedia.mockResolvedValueOnce({ files, unreadableCount: 0 });
-  await userEvent.press(await screen.findByRole("button", { name: "Add a photo or video" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Choose from library" }));
+  await pressButton("Add a photo or video");
+  await pressButton("Choose from library");
 }

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type {
   BillingRequestRead,
@@ -8,6 +8,7 @@ import type {
 import { sumAmounts } from "@/shared/utils/amounts";
 
 import { buildMember, buildPage, buildProject, buildUser, CUSTOMER, PROVIDER } from "./factories";
+import { pressElement } from "./interactions";
 import { mockProjects } from "./mockProjects";
 import { fireProjectChange, renderRegisteredApp } from "./notifications";
 import { renderApp } from "./renderApp";
@@ -98,5 +99,5 @@ export async function renderChecklist(
 }
 
 export async function toggleRow(title: string) {
-  await userEvent.press(await screen.findByRole("checkbox", { name: new RegExp(title) }));
+  await pressElement(await screen.findByRole("checkbox", { name: new RegExp(title) }));
 }

@@ -1,8 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import type { CommentRead, JobRead } from "@/shared/api/schema.generated";
 
 import { buildComment, buildPage, PROVIDER } from "./factories";
+import { fillField, pressButton } from "./interactions";
 import { http, server } from "./server";
 
 /** Serves `job` and `comments`, newest first. A posted comment is added to `comments`. */
@@ -22,10 +21,10 @@ export function serveJobWithComments(job: JobRead, comments: CommentRead[] = [])
 }
 
 export async function typeComment(text: string) {
-  fireEvent.changeText(await screen.findByLabelText("Write a comment"), text);
+  await fillField("Write a comment", text);
 }
 
 export async function sendComment(text: string) {
   await typeComment(text);
-  fireEvent.press(screen.getByRole("button", { name: "Send comment" }));
+  await pressButton("Send comment");
 }

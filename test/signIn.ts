@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { UserRead } from "@/shared/api/schema.generated";
 
+import { fillField, pressButton } from "./interactions";
 import { openLink } from "./linking";
 import { http, server } from "./server";
 
@@ -16,12 +17,12 @@ export function mockSignIn(user: UserRead) {
 }
 
 export async function submitEmail(email: string) {
-  await userEvent.paste(await screen.findByLabelText("Email"), email);
-  await userEvent.press(screen.getByRole("button", { name: "Send me a code" }));
+  await fillField("Email", email);
+  await pressButton("Send me a code");
 }
 
 export async function submitCode(code: string) {
-  fireEvent.changeText(await screen.findByLabelText("6-digit code"), code);
+  await fillField("6-digit code", code);
 }
 
 /** Goes from the sign-in screen to Home, or to the deep link `path`. */

@@ -1,8 +1,9 @@
 // The arrangement of the tests in which two users share one phone and one job.
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { sendComment, serveJobWithComments } from "./comments";
 import { buildJob, buildProject, buildUser, CUSTOMER } from "./factories";
+import { fillField, pressButton } from "./interactions";
 import { mockProjects } from "./mockProjects";
 import { renderApp, setOnline } from "./renderApp";
 
@@ -28,14 +29,14 @@ export function serveSharedJob() {
 }
 
 async function returnToHome() {
-  await userEvent.press(screen.getByRole("button", { name: /^(Back|Close)$/ }));
+  await pressButton(/^(Back|Close)$/);
   await screen.findByRole("tab", { name: "Home" });
 }
 
 /** The first user types `DRAFT_TEXT` and returns to Home. */
 export async function renderAppWithDraft(path: string, label: string | RegExp) {
   const services = await renderApp({ path, user: FIRST_USER });
-  await userEvent.paste(await screen.findByLabelText(label), DRAFT_TEXT);
+  await fillField(label, DRAFT_TEXT);
   await returnToHome();
   return services;
 }

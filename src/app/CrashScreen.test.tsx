@@ -1,7 +1,8 @@
-import { renderAsync, screen, userEvent } from "@testing-library/react-native";
+import { renderAsync, screen } from "@testing-library/react-native";
 
 import { AppText } from "@/shared/ui";
 import { createFakeServices } from "@test/fakes/createFakeServices";
+import { pressButton } from "@test/interactions";
 
 import { AppProviders } from "./providers/AppProviders";
 
@@ -40,7 +41,7 @@ it("renders the app again after Start again", async () => {
   await renderFailingScreen();
   shouldThrow = false;
 
-  await userEvent.press(screen.getByRole("button", { name: "Start again" }));
+  await pressButton("Start again");
 
   expect(await screen.findByText("Recovered")).toBeOnTheScreen();
 });

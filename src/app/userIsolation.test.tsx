@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { delay, HttpResponse } from "msw";
 
 import { endSession } from "@/shared/session/sessionStore";
@@ -6,6 +6,7 @@ import { USER_STORAGE_KEY_PREFIX } from "@/shared/session/storageKeys";
 import { sendComment } from "@test/comments";
 import { createDeferred } from "@test/createDeferred";
 import { buildProject } from "@test/factories";
+import { pressElement } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { readStorage } from "@test/readStorage";
 import { renderApp, setOnline } from "@test/renderApp";
@@ -125,10 +126,10 @@ describe("a late response to the first user", () => {
       }),
     );
     await renderApp({ path: "/settings", user: FIRST_USER });
-    await userEvent.press(await screen.findByRole("switch", { name: "Notifications" }));
+    await pressElement(await screen.findByRole("switch", { name: "Notifications" }));
     await signOut();
     await signInAs(SECOND_USER);
-    await userEvent.press(screen.getByRole("tab", { name: "Settings" }));
+    await pressElement(screen.getByRole("tab", { name: "Settings" }));
     return { sendLateResponse: responseDelay.resolve };
   }
 

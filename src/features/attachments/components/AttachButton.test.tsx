@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   attachFromLibrary,
@@ -9,7 +9,7 @@ import {
   waitForAbort,
 } from "@test/attachments";
 import { buildJob } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { pressButton, pressElement } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 
 async function openJob(attachmentCount = 0) {
@@ -26,9 +26,9 @@ it.each([
   ["Choose from library", "library"],
 ])("opens the picker for %s with the remaining count", async (label, source) => {
   const { services, attachButton } = await openJob(3);
-  await userEvent.press(attachButton);
+  await pressElement(attachButton);
 
-  await userEvent.press(await screen.findByText(label));
+  await pressElement(await screen.findByText(label));
 
   expect(services.mediaPicker.pickMedia).toHaveBeenCalledWith(source, 7);
 });
@@ -60,7 +60,7 @@ it("counts a running upload toward the limit of ten", async () => {
   services.fileUploader.uploadFile.mockImplementation(waitForAbort);
   await attachFromLibrary(services, [buildPickedMedia()]);
 
-  await userEvent.press(attachButton);
+  await pressElement(attachButton);
 
   expect(await screen.findByText("A job can have at most 10 photos and videos.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Take a photo" })).toBeDisabled();
@@ -89,7 +89,7 @@ it("opens the phone's settings from the denied permission", async () => {
 it("says so when the camera fails to open", async () => {
   const { services, attachButton } = await openJob();
   services.mediaPicker.pickMedia.mockRejectedValue(new Error("No camera activity"));
-  await userEvent.press(attachButton);
+  await pressElement(attachButton);
 
   await pressButton("Take a photo");
 
@@ -100,7 +100,7 @@ it("offers to save a recording that is too large", async () => {
   const { services, attachButton } = await openJob();
   const recording = buildPickedMedia({ mime: "video/mp4", sizeBytes: 30 * MEGABYTE });
   services.mediaPicker.pickMedia.mockResolvedValue({ files: [recording], unreadableCount: 0 });
-  await userEvent.press(attachButton);
+  await pressElement(attachButton);
   await pressButton(/^Record a video/);
 
   await pressButton("Save a copy");

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { PickedMedia } from "@/shared/services/media";
 import { buildPickedMedia, MEGABYTE, serveJobAttachments } from "@test/attachments";
 import { buildAttachment, buildJob } from "@test/factories";
 import type { FakeServices } from "@test/fakes/createFakeServices";
-import { pressButton } from "@test/interactions";
+import { fillField, pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { http, server } from "@test/server";
 
@@ -35,7 +35,7 @@ async function chooseFiles(services: FakeServices, files: PickedMedia[]) {
 }
 
 async function publishJob() {
-  fireEvent.changeText(screen.getByLabelText("Title"), "Replace the fuse box");
+  await fillField("Title", "Replace the fuse box");
   await pressButton("Publish job");
 }
 

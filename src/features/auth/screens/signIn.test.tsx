@@ -1,10 +1,10 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { subMinutes } from "date-fns";
 import { getLocales } from "expo-localization";
 import { HttpResponse } from "msw";
 
 import { buildUser } from "@test/factories";
-import { fillField, pressButton } from "@test/interactions";
+import { fillField, pressButton, pressElement } from "@test/interactions";
 import { renderApp, restartApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 import { mockSignIn, submitCode, submitEmail } from "@test/signIn";
@@ -97,7 +97,7 @@ describe("email", () => {
     await renderApp({ user: null });
     await submitEmail("mario@example.com");
 
-    await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+    await pressButton("Retry");
 
     expect(await screen.findByText("Check your email")).toBeOnTheScreen();
   });
@@ -189,9 +189,9 @@ describe("code", () => {
 
   it("is refused while incomplete", async () => {
     await openCodeScreen();
-    fireEvent.changeText(screen.getByLabelText("6-digit code"), "482");
+    await fillField("6-digit code", "482");
 
-    await userEvent.press(screen.getByRole("button", { name: "Sign in" }));
+    await pressButton("Sign in");
 
     expect(screen.getByText("Enter all 6 digits")).toBeOnTheScreen();
   });
@@ -210,7 +210,7 @@ describe("code", () => {
     const resendButton = await screen.findByRole("button", { name: "Send again" });
     clock.mockRestore();
 
-    await userEvent.press(resendButton);
+    await pressElement(resendButton);
 
     expect(await screen.findByText("We sent you a new code.")).toBeOnTheScreen();
     expect(requestBodies).toHaveLength(1);
@@ -219,7 +219,7 @@ describe("code", () => {
   it("leads back to the entered email", async () => {
     await openCodeScreen();
 
-    await userEvent.press(screen.getByRole("button", { name: "Change email" }));
+    await pressButton("Change email");
 
     expect(await screen.findByLabelText("Email")).toHaveDisplayValue("mario@example.com");
   });
@@ -229,7 +229,7 @@ describe("display name", () => {
   it("is required", async () => {
     await renderApp({ user: buildUser({ isProfileComplete: false }) });
 
-    await userEvent.press(await screen.findByRole("button", { name: "Continue" }));
+    await pressButton("Continue");
 
     expect(await screen.findByText("Enter your name.")).toBeOnTheScreen();
   });
@@ -237,9 +237,9 @@ describe("display name", () => {
   it("leads to Home once saved", async () => {
     server.use(http.patch("/me", ({ response }) => response(200).json(buildUser())));
     await renderApp({ user: buildUser({ isProfileComplete: false }) });
-    await userEvent.paste(await screen.findByLabelText("Display name"), "Marco Ferri");
+    await fillField("Display name", "Marco Ferri");
 
-    await userEvent.press(screen.getByRole("button", { name: "Continue" }));
+    await pressButton("Continue");
 
     expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { mockRequests } from "@test/billing";
 import { buildEligibleProject, buildThreeJobRequest } from "@test/billingFactories";
 import { buildInvoice, buildPage, buildProject } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { pressButton, pressElement } from "@test/interactions";
 import { buildFileResponse, buildInvoiceMonth, CSV_CONTENT } from "@test/invoices";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
@@ -20,7 +20,7 @@ function renderBillingTab() {
 }
 
 async function selectOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("radio", { name }));
+  await pressElement(await screen.findByRole("radio", { name }));
 }
 
 function getHeadings() {

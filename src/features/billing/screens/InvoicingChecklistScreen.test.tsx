@@ -1,10 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { toCalendarDate } from "@/shared/utils/dates";
 import { renderChecklist, toggleRow } from "@test/billing";
 import { buildUninvoicedJob } from "@test/billingFactories";
 import { buildBillingRequest, buildInvoice } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { fillField, pressButton } from "@test/interactions";
 import { setOnline } from "@test/renderApp";
 import { http, server } from "@test/server";
 
@@ -183,7 +183,7 @@ it("shows the invoice after linking it", async () => {
   );
   await renderChecklist(approvedJobs, { billingRequestId: request.id });
 
-  await userEvent.paste(await screen.findByLabelText("Invoice number"), invoice.externalNumber);
+  await fillField("Invoice number", invoice.externalNumber);
   await pressButton("Mark 2 jobs as invoiced");
 
   expect(await screen.findByRole("button", { name: "Unlink" })).toBeOnTheScreen();

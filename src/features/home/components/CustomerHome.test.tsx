@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { BillingRequestRead, JobRead } from "@/shared/api/schema.generated";
 import { mockRequests } from "@test/billing";
@@ -10,6 +10,7 @@ import {
   buildUser,
   CUSTOMER,
 } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { fireProjectChange } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
@@ -80,7 +81,7 @@ it("says when nothing is pending", async () => {
 it("opens the project editor for a user without projects of their own", async () => {
   await renderCustomerHome();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Start a project of your own" }));
+  await pressButton("Start a project of your own");
 
   expect(screen.getByLabelText("Project name")).toBeOnTheScreen();
 });

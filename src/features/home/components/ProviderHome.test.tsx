@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildProject, buildTotals } from "@test/factories";
 import { fillField, pressButton } from "@test/interactions";
@@ -31,7 +31,7 @@ describe("totals", () => {
     server.use(http.get("/totals", ({ response }) => response(200).json(totals)));
     await renderApp();
 
-    await userEvent.press(await screen.findByRole("button", { name: `${title}: ${value}` }));
+    await pressButton(`${title}: ${value}`);
 
     expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe("projects", () => {
     mockProjects(buildProject({ name: "Old warehouse", archived: true }));
     await renderApp();
 
-    await userEvent.press(await screen.findByRole("button", { name: "Archived" }));
+    await pressButton("Archived");
 
     expect(await screen.findByText("Old warehouse")).toBeOnTheScreen();
   });

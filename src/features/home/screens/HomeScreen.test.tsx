@@ -1,7 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import { buildProject, buildUser } from "@test/factories";
+import { pressElement } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { firePushMessage } from "@test/notifications";
 import { renderApp, restartApp, setOnline } from "@test/renderApp";
@@ -43,7 +44,7 @@ describe("role switch", () => {
     mockProjects(ownProject, sharedProject);
     await renderApp();
 
-    await userEvent.press(await screen.findByRole("radio", { name: "Shared with me" }));
+    await pressElement(await screen.findByRole("radio", { name: "Shared with me" }));
 
     expect(await screen.findByText("Office garden")).toBeOnTheScreen();
     expect(screen.queryByText("Bakery refit")).not.toBeOnTheScreen();
@@ -52,7 +53,7 @@ describe("role switch", () => {
   it("keeps the selected role across a restart", async () => {
     mockProjects(ownProject, sharedProject);
     const services = await renderApp();
-    await userEvent.press(await screen.findByRole("radio", { name: "Shared with me" }));
+    await pressElement(await screen.findByRole("radio", { name: "Shared with me" }));
 
     await restartApp(services);
 
@@ -71,7 +72,7 @@ describe("states", () => {
     const retryButton = await screen.findByRole("button", { name: "Retry" });
     mockProjects(buildProject({ name: "Bakery refit" }));
 
-    await userEvent.press(retryButton);
+    await pressElement(retryButton);
 
     expect(await screen.findByText("Bakery refit")).toBeOnTheScreen();
   });

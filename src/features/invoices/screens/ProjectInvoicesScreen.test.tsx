@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { InvoiceMonthRead, InvoiceRead, Role } from "@/shared/api/schema.generated";
 import { buildUninvoicedJob } from "@test/billingFactories";
 import { buildInvoice, buildPage, buildProject } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { pressButton, pressElement } from "@test/interactions";
 import { buildFileResponse, buildInvoiceMonth, CSV_CONTENT, CSV_HEADER } from "@test/invoices";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp, setOnline } from "@test/renderApp";
@@ -86,7 +86,7 @@ describe("with invoices in two years", () => {
   it("switches to another year", async () => {
     await pressButton("Year, 2027");
 
-    await userEvent.press(await screen.findByRole("radio", { name: "2026" }));
+    await pressElement(await screen.findByRole("radio", { name: "2026" }));
 
     expect(await screen.findByRole("heading", { name: "December 2026" })).toBeOnTheScreen();
     expect(screen.queryByRole("heading", { name: "January 2027" })).not.toBeOnTheScreen();
@@ -129,7 +129,7 @@ describe("list", () => {
     const card = await screen.findByRole("button", { name: /^Invoice 2027\/001/ });
     await setOnline(services, false);
 
-    fireEvent.press(card);
+    await pressElement(card);
 
     expect(await screen.findByText("Due in 30 days")).toBeOnTheScreen();
   });
@@ -155,7 +155,7 @@ describe("list", () => {
     const retryButton = await screen.findByRole("button", { name: "Retry" });
     mockInvoices([buildInvoice()]);
 
-    fireEvent.press(retryButton);
+    await pressElement(retryButton);
 
     expect(await screen.findByText("2027/001")).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { fireEventAsync, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import type { MemberRead } from "@/shared/api/schema.generated";
 import { createDeferred } from "@test/createDeferred";
-import { pressButton } from "@test/interactions";
+import { fillField, pressButton } from "@test/interactions";
 import {
   FAILED_INVITE_MEMBER,
   INVITED_MEMBER,
@@ -37,8 +37,8 @@ function getEmailField() {
 }
 
 async function submitInvite(email: string) {
-  await userEvent.paste(getEmailField(), email);
-  await userEvent.press(screen.getByRole("button", { name: "Send invite" }));
+  await fillField("Invite a customer", email);
+  await pressButton("Send invite");
 }
 
 describe("an accepted invite", () => {
@@ -137,8 +137,7 @@ describe("a refused invite", () => {
     await renderMembersScreen();
     await submitInvite("ofice@example.com");
     await screen.findByRole("button", { name: "Retry" });
-    await waitFor(() => expect(getEmailField()).toBeEnabled());
-    await userEvent.paste(getEmailField(), "office@example.com");
+    await fillField("Invite a customer", "office@example.com");
 
     await pressButton("Retry");
 

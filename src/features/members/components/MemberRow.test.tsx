@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { MemberRead } from "@/shared/api/schema.generated";
 import { createDeferred } from "@test/createDeferred";
+import { pressButton, pressElement } from "@test/interactions";
 import {
   ACTIVE_MEMBER,
   FAILED_INVITE_MEMBER,
@@ -33,7 +34,7 @@ describe("Can approve", () => {
     await renderMembersScreen(ACTIVE_MEMBER);
     await openMemberSheet("Giulia Conti");
 
-    await userEvent.press(screen.getByRole("switch", { name: "Can approve", checked: true }));
+    await pressElement(screen.getByRole("switch", { name: "Can approve", checked: true }));
 
     await screen.findByRole("switch", { name: "Can approve", checked: false });
     await waitFor(() => expect(requestBodies).toEqual([{ canApprove: false }]));
@@ -55,7 +56,7 @@ describe("notification switch", () => {
     const requestBodies = recordUpdates();
     await renderMembersScreen(ACTIVE_MEMBER);
 
-    await userEvent.press(getSwitch());
+    await pressElement(getSwitch());
 
     expect(await screen.findByText("Disabled")).toBeOnTheScreen();
     expect(requestBodies).toEqual([{ notificationsEnabled: false }]);
@@ -65,7 +66,7 @@ describe("notification switch", () => {
     server.use(http.patch("/members/{member_id}", () => createDeferred().promise));
     await renderMembersScreen(ACTIVE_MEMBER);
 
-    await userEvent.press(getSwitch());
+    await pressElement(getSwitch());
 
     await waitFor(() => expect(getSwitch()).not.toBeChecked());
   });
@@ -78,7 +79,7 @@ describe("notification switch", () => {
     );
     await renderMembersScreen(ACTIVE_MEMBER);
 
-    await userEvent.press(getSwitch());
+    await pressElement(getSwitch());
 
     expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
     await waitFor(() => expect(getSwitch()).toBeChecked());
@@ -89,8 +90,8 @@ describe("notification switch", () => {
     const firstCallDelay = createDeferred();
     server.use(http.patch("/members/{member_id}", () => firstCallDelay.promise, { once: true }));
     await renderMembersScreen(ACTIVE_MEMBER);
-    await userEvent.press(getSwitch());
-    await userEvent.press(await screen.findByRole("switch", { checked: false }));
+    await pressElement(getSwitch());
+    await pressElement(await screen.findByRole("switch", { checked: false }));
     await screen.findByRole("switch", { checked: true });
 
     firstCallDelay.resolve();
@@ -124,7 +125,7 @@ describe("sending an invite again", () => {
     mockResend(INVITED_MEMBER);
     await renderMembersScreen(FAILED_INVITE_MEMBER);
 
-    await userEvent.press(screen.getByRole("button", { name: /^Retry the invite/ }));
+    await pressButton(/^Retry the invite/);
 
     expect(await screen.findByText("Invited")).toBeOnTheScreen();
   });
@@ -133,7 +134,7 @@ describe("sending an invite again", () => {
     mockResend({ ...FAILED_INVITE_MEMBER, inviteFailure: "recipient_refused" });
     await renderMembersScreen(FAILED_INVITE_MEMBER);
 
-    await userEvent.press(screen.getByRole("button", { name: /^Retry the invite/ }));
+    await pressButton(/^Retry the invite/);
 
     await waitFor(() => expect(screen.getAllByText(/^This address was refused/)).toHaveLength(2));
     expect(screen.getByText("Invite not sent")).toBeOnTheScreen();
@@ -195,7 +196,7 @@ describe("removal", () => {
     await renderMembersScreen(ACTIVE_MEMBER);
     await selectMemberAction("Giulia Conti", "Remove from project");
 
-    await userEvent.press(await screen.findByRole("button", { name: "Remove member" }));
+    await pressButton("Remove member");
 
     expect(await screen.findByText("No members yet")).toBeOnTheScreen();
     expect(removedIds).toEqual([ACTIVE_MEMBER.id]);
@@ -206,7 +207,7 @@ describe("removal", () => {
     await renderMembersScreen(INVITED_MEMBER);
     await selectMemberAction("office@example.com", "Withdraw invite");
 
-    await userEvent.press(await screen.findByRole("button", { name: "Withdraw invite" }));
+    await pressButton("Withdraw invite");
 
     expect(await screen.findByText("Invite withdrawn")).toBeOnTheScreen();
     expect(removedIds).toEqual([INVITED_MEMBER.id]);
@@ -217,7 +218,7 @@ describe("removal", () => {
     await renderMembersScreen(ACTIVE_MEMBER);
     await selectMemberAction("Giulia Conti", "Remove from project");
 
-    await userEvent.press(await screen.findByRole("button", { name: "Cancel" }));
+    await pressButton("Cancel");
 
     expect(await screen.findByText("Giulia Conti")).toBeOnTheScreen();
     expect(removedIds).toEqual([]);

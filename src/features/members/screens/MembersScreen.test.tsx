@@ -1,6 +1,7 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createDeferred } from "@test/createDeferred";
+import { pressElement } from "@test/interactions";
 import {
   ACTIVE_MEMBER,
   FAILED_INVITE_MEMBER,
@@ -68,7 +69,7 @@ describe("without data", () => {
     const retryButton = await screen.findByRole("button", { name: "Retry" });
     mockMembers(ACTIVE_MEMBER);
 
-    await userEvent.press(retryButton);
+    await pressElement(retryButton);
 
     expect(await screen.findByText("Giulia Conti")).toBeOnTheScreen();
   });

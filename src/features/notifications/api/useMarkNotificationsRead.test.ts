@@ -1,9 +1,10 @@
 import { setTimeout as waitForTimeout } from "node:timers/promises";
 
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { BATCH_WINDOW_MS } from "@/shared/api/refreshScheduler";
 import { buildBillingRequest, buildInvoice, buildNotification } from "@test/factories";
+import { pressElement } from "@test/interactions";
 import {
   firePushMessage,
   mockNotifications,
@@ -82,7 +83,7 @@ test("reading offline marks only what was loaded, after a restart and a reconnec
   const services = await renderRegisteredApp({ path: "/activity" });
   const markAllButton = await screen.findByRole("button", { name: /^Mark all/ });
   await setOnline(services, false);
-  await userEvent.press(markAllButton);
+  await pressElement(markAllButton);
   await restartApp(services);
 
   await setOnline(services, true);

@@ -1,9 +1,9 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { markAsPresented } from "@/shared/notifications/presentedNotifications";
 import { buildJob, buildNotification } from "@test/factories";
 import { createFakeServices } from "@test/fakes/createFakeServices";
-import { pressButton } from "@test/interactions";
+import { pressButton, pressElement } from "@test/interactions";
 import {
   firePushMessage,
   mockNotifications,
@@ -62,7 +62,7 @@ describe("a push in the foreground", () => {
     const services = await renderRegisteredApp();
     await firePushMessage(services, pushFrame);
 
-    await userEvent.press(screen.getByText(notification.title));
+    await pressElement(screen.getByText(notification.title));
 
     expect(await screen.findByText(job.title)).toBeOnTheScreen();
   });

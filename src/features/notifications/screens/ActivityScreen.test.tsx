@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   buildBillingRequest,
@@ -7,7 +7,7 @@ import {
   buildNotification,
   buildPage,
 } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { pressButton, pressElement } from "@test/interactions";
 import { mockNotifications, recordReadCalls } from "@test/notifications";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
@@ -30,7 +30,7 @@ test("loads the list on Retry after a server error", async () => {
   const retryButton = await screen.findByRole("button", { name: "Retry" });
   mockNotifications([buildNotification()]);
 
-  await userEvent.press(retryButton);
+  await pressElement(retryButton);
 
   expect(await screen.findByText("New job: Hallway dimmer")).toBeOnTheScreen();
 });
@@ -131,7 +131,7 @@ test("marks all as read", async () => {
   const markAllButton = await screen.findByRole("button", { name: "Mark all as read" });
   mockNotifications([{ ...notification, readAt: OLD_TIMESTAMP }]);
 
-  await userEvent.press(markAllButton);
+  await pressElement(markAllButton);
 
   expect(await screen.findByText("You’re up to date")).toBeOnTheScreen();
   await waitFor(() => expect(readCalls).toEqual([{ createdBefore: notification.createdAt }]));
@@ -143,7 +143,7 @@ test("marks a pressed notification as read", async () => {
   const readCalls = recordReadCalls();
   await renderApp({ path: "/activity" });
 
-  await userEvent.press(await screen.findByText(notification.title));
+  await pressElement(await screen.findByText(notification.title));
 
   await waitFor(() => expect(readCalls).toEqual([{ ids: [notification.id] }]));
 });
@@ -171,7 +171,7 @@ describe("pressing a notification", () => {
     mockNotifications([notification]);
     await renderApp({ path: "/activity" });
 
-    await userEvent.press(await screen.findByText(notification.title));
+    await pressElement(await screen.findByText(notification.title));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

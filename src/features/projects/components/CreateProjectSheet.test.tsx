@@ -1,9 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import type { ProjectCreate } from "@/shared/api/schema.generated";
 import { buildProject } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { fillField, pressButton } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { firePushMessage } from "@test/notifications";
 import { renderApp, setOnline } from "@test/renderApp";
@@ -28,13 +28,13 @@ function recordCreateRequests({ lostResponseCount = 0 } = {}) {
 
 async function renderEditor() {
   const services = await renderApp();
-  await userEvent.press(await screen.findByRole("button", { name: "New project" }));
+  await pressButton("New project");
   return services;
 }
 
 async function submitName(name: string) {
-  await userEvent.paste(screen.getByLabelText("Project name"), name);
-  await userEvent.press(screen.getByRole("button", { name: "Create project" }));
+  await fillField("Project name", name);
+  await pressButton("Create project");
 }
 
 it("saves the trimmed name and opens the feed", async () => {
@@ -63,9 +63,7 @@ it("reuses the project id after a lost response", async () => {
   await submitName("Bakery refit");
   await screen.findByRole("button", { name: "Retry" });
 
-  await userEvent.press(
-    await screen.findByRole("button", { name: "Create project", disabled: false }),
-  );
+  await pressButton("Create project");
 
   expect(await screen.findByText("Project created")).toBeOnTheScreen();
   expect(requestBodies[1]).toEqual(requestBodies[0]);
@@ -107,10 +105,10 @@ it("saves the difference when the server returns an earlier attempt", async () =
 
 it("keeps the typed name after closing", async () => {
   await renderEditor();
-  await userEvent.paste(screen.getByLabelText("Project name"), "Bakery");
-  await userEvent.press(screen.getByRole("button", { name: "Close" }));
+  await fillField("Project name", "Bakery");
+  await pressButton("Close");
 
-  await userEvent.press(screen.getByRole("button", { name: "New project" }));
+  await pressButton("New project");
 
   expect(screen.getByLabelText("Project name")).toHaveDisplayValue("Bakery");
 });

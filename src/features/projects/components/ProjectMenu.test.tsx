@@ -1,9 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import type { ProjectRead, ProjectUpdate } from "@/shared/api/schema.generated";
 import { buildProject } from "@test/factories";
-import { fillField, pressButton } from "@test/interactions";
+import { fillField, pressButton, pressElement } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { renderApp } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
@@ -26,7 +26,7 @@ async function renderMenu(project: ProjectRead) {
 it("clears the company with null", async () => {
   const updateBodies = await renderMenu(buildProject({ name: "Bakery", customerCompany: "Galli" }));
   await pressButton("Edit project");
-  await userEvent.clear(screen.getByLabelText("Customer company (optional)"));
+  await fillField("Customer company (optional)", "");
 
   await pressButton("Save");
 
@@ -37,7 +37,7 @@ it("clears the company with null", async () => {
 it("saves a VAT rate that is not a preset", async () => {
   const updateBodies = await renderMenu(buildProject({ vatRate: "22.00" }));
   await pressButton("Edit project");
-  await userEvent.press(screen.getByRole("radio", { name: "Other" }));
+  await pressElement(screen.getByRole("radio", { name: "Other" }));
   await fillField("VAT rate (%)", "5,5");
 
   await pressButton("Save");

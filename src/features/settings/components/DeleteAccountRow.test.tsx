@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 
 import { setCommentDraft } from "@/features/comments/commentDrafts";
 import { createDeferred } from "@test/createDeferred";
 import { buildJob, buildProject, buildUser } from "@test/factories";
+import { pressButton, pressElement } from "@test/interactions";
 import { mockProjects } from "@test/mockProjects";
 import { firePushMessage } from "@test/notifications";
 import { readStorage } from "@test/readStorage";
@@ -18,7 +19,7 @@ function failDeletion(failure: Response = buildErrorResponse(500, "internal_erro
 
 async function openDeletionDialog() {
   const services = await renderApp({ path: "/settings" });
-  await userEvent.press(await screen.findByRole("button", { name: /^Delete account/ }));
+  await pressButton(/^Delete account/);
   await screen.findByRole("heading", { name: "Delete your account?" });
   return services;
 }
@@ -29,7 +30,7 @@ function getConfirmButton() {
 
 async function confirmDeletion() {
   await waitFor(() => expect(getConfirmButton()).toBeEnabled());
-  await userEvent.press(getConfirmButton());
+  await pressElement(getConfirmButton());
 }
 
 describe("confirmation", () => {
@@ -68,7 +69,7 @@ describe("confirmation", () => {
     const retryButton = await screen.findByRole("button", { name: "Retry" });
     mockProjects(buildProject({ jobCount: 1 }));
 
-    await userEvent.press(retryButton);
+    await pressElement(retryButton);
 
     expect(await screen.findByText("1 project with 1 job")).toBeOnTheScreen();
   });
@@ -180,7 +181,7 @@ describe("deletion", () => {
     await confirmDeletion();
     await screen.findByRole("button", { name: "Retry" });
 
-    await userEvent.press(await screen.findByRole("button", { name: "Cancel", disabled: false }));
+    await pressButton("Cancel");
 
     expect(screen.queryByRole("button", { name: "Retry" })).not.toBeOnTheScreen();
   });

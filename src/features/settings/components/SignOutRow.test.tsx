@@ -1,10 +1,11 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { HttpResponse } from "msw";
 
 import { enqueueComment, enqueueUploads } from "@/shared/offline/queueActions";
 import { buildPickedMedia } from "@test/attachments";
 import { buildJob } from "@test/factories";
+import { pressButton } from "@test/interactions";
 import { readStorage } from "@test/readStorage";
 import { renderApp, restartApp, SESSION_TOKEN } from "@test/renderApp";
 import { http, server } from "@test/server";
@@ -38,7 +39,7 @@ describe("confirmation", () => {
     const services = await renderApp({ isOnline: false });
     await openSignOutDialog();
 
-    await userEvent.press(screen.getByRole("button", { name: "Cancel" }));
+    await pressButton("Cancel");
 
     expect(await services.tokenStore.readToken()).toBe(SESSION_TOKEN);
     expect(await readStorage()).toContain("I’ll be there at nine.");

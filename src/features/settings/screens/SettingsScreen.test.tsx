@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { UserRead } from "@/shared/api/schema.generated";
 import * as appConfig from "@/shared/config/appConfig";
@@ -7,7 +7,7 @@ import { useProfileStore } from "@/shared/session/sessionStore";
 import { createDeferred } from "@test/createDeferred";
 import { buildUser } from "@test/factories";
 import { createFakeServices } from "@test/fakes/createFakeServices";
-import { fillField, pressButton } from "@test/interactions";
+import { fillField, pressButton, pressElement } from "@test/interactions";
 import { renderApp, restartApp, setOnline } from "@test/renderApp";
 import { buildErrorResponse, http, server } from "@test/server";
 
@@ -60,9 +60,9 @@ it("writes to the support address", async () => {
 
 describe("display name", () => {
   async function submitDisplayName(displayName: string) {
-    await userEvent.press(await screen.findByRole("button", { name: /^Display name/ }));
-    await userEvent.paste(await screen.findByLabelText("Display name"), displayName);
-    await userEvent.press(screen.getByRole("button", { name: "Save" }));
+    await pressButton(/^Display name/);
+    await fillField("Display name", displayName);
+    await pressButton("Save");
   }
 
   it("is saved trimmed", async () => {
@@ -132,12 +132,12 @@ describe("phone number", () => {
 
 describe("language", () => {
   async function openLanguageSheet() {
-    await userEvent.press(await screen.findByRole("button", { name: /^Language/ }));
+    await pressButton(/^Language/);
   }
 
   async function selectItalian() {
     await openLanguageSheet();
-    await userEvent.press(await screen.findByRole("radio", { name: "Italiano" }));
+    await pressElement(await screen.findByRole("radio", { name: "Italiano" }));
   }
 
   it("applies before the server responds", async () => {
@@ -183,7 +183,7 @@ describe("language", () => {
     const retryButton = await screen.findByRole("button", { name: "Riprova" });
     recordProfileUpdates();
 
-    await userEvent.press(retryButton);
+    await pressElement(retryButton);
 
     expect(await screen.findByRole("tab", { name: "Impostazioni" })).toBeOnTheScreen();
   });
@@ -234,7 +234,7 @@ describe("notification switch", () => {
     const requestBodies = recordProfileUpdates();
     await renderApp({ path: "/settings" });
 
-    await userEvent.press(await findSwitch());
+    await pressElement(await findSwitch());
 
     await waitFor(() => expect(requestBodies).toEqual([{ notificationsEnabled: false }]));
   });
@@ -243,7 +243,7 @@ describe("notification switch", () => {
     suspendProfileUpdates();
     await renderApp({ path: "/settings" });
 
-    await userEvent.press(await findSwitch());
+    await pressElement(await findSwitch());
 
     expect(await screen.findByRole("switch", { checked: false })).toBeOnTheScreen();
   });
@@ -252,7 +252,7 @@ describe("notification switch", () => {
     failProfileUpdates();
     await renderApp({ path: "/settings" });
 
-    await userEvent.press(await findSwitch());
+    await pressElement(await findSwitch());
 
     expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
     expect(await screen.findByRole("switch", { checked: true })).toBeOnTheScreen();
@@ -272,7 +272,7 @@ describe("notification switch", () => {
       buildUser({ notificationsEnabled: false }),
     );
 
-    await userEvent.press(await findSwitch());
+    await pressElement(await findSwitch());
 
     expect(await screen.findByRole("switch", { checked: true })).toBeOnTheScreen();
     expect(services.notificationPresenter.promptCount).toBe(1);

@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import type { AttachmentRead, JobRead } from "@/shared/api/schema.generated";
 import { serveJobAttachments } from "@test/attachments";
 import { buildAttachment, buildJob, buildUser, CUSTOMER, PROVIDER } from "@test/factories";
-import { pressButton } from "@test/interactions";
+import { pressButton, pressElement } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 
 import { PagePlaceholder } from "./PagePlaceholder";
@@ -35,7 +35,7 @@ it("moves to the attachment that is pressed in the thumbnail strip", async () =>
   await openJob([photo, customerPhoto]);
   await pressButton("Photo 1 of 2");
 
-  await userEvent.press(await screen.findByRole("tab", { name: "Photo 2 of 2" }));
+  await pressElement(await screen.findByRole("tab", { name: "Photo 2 of 2" }));
 
   expect(await screen.findByText("2 of 2")).toBeOnTheScreen();
 });

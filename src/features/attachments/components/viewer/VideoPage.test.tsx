@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { EventEmitter } from "expo";
 import {
   useVideoPlayer,
@@ -25,7 +25,7 @@ jest.mocked(useVideoPlayer).mockReturnValue(player as unknown as VideoPlayer);
 async function openViewer(tileName: string) {
   serveJobAttachments(job);
   await renderApp({ path: `/jobs/${job.id}` });
-  await userEvent.press(await screen.findByRole("button", { name: tileName }));
+  await pressButton(tileName);
   await screen.findByRole("tab", { name: tileName });
 }
 
