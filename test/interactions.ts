@@ -4,7 +4,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 type RenderedElement = ReturnType<typeof screen.getByRole>;
 
-async function waitUntilEnabled(element: RenderedElement) {
+export async function waitUntilEnabled(element: RenderedElement) {
   await waitFor(() => expect(element).toBeEnabled());
 }
 

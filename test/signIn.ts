@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { UserRead } from "@/shared/api/schema.generated";
 
-import { fillField, pressButton } from "./interactions";
+import { fillField, pressButton, waitUntilEnabled } from "./interactions";
 import { openLink } from "./linking";
 import { http, server } from "./server";
 
@@ -22,7 +22,10 @@ export async function submitEmail(email: string) {
 }
 
 export async function submitCode(code: string) {
-  await fillField("6-digit code", code);
+  const field = await screen.findByLabelText("6-digit code");
+  await waitUntilEnabled(field);
+  // A complete code unmounts the field, so the later events of `fillField` would throw.
+  fireEvent.changeText(field, code);
 }
 
 /** Goes from the sign-in screen to Home, or to the deep link `path`. */
