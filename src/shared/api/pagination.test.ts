@@ -1,4 +1,13 @@
-import { flattenPages, getPageSize, mergePages, replaceNewestItems } from "./pagination";
+import { InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
+
+import {
+  flattenPages,
+  getPageSize,
+  loadNextPage,
+  mergePages,
+  replaceNewestItems,
+} from "./pagination";
+import { queryKeys } from "./queryKeys";
 
 /** Items with the ids from `firstId`, and a cursor that names the next id. */
 function buildRange(firstId: number, count: number) {
@@ -44,4 +53,45 @@ it("replaceNewestItems leaves no gap when more than a page of items is new", () 
   const newList = replaceNewestItems(buildList(buildRange(25, 20)), newestPage);
 
   expect(newList).toEqual(buildList(newestPage));
+});
+
+describe("loadNextPage", () => {
+  async function loadFirstPage() {
+    const fetchPage = jest.fn(async (firstId: number) => buildRange(firstId, 20));
+    const observer = new InfiniteQueryObserver(new QueryClient(), {
+      queryKey: queryKeys.jobs({}),
+      queryFn: ({ pageParam }) => fetchPage(pageParam),
+      retry: false,
+      initialPageParam: 0,
+      getNextPageParam: (_lastPage, pages) => pages.length * 20,
+    });
+    const query = await observer.fetchNextPage();
+    return { query, fetchPage, countPages: () => observer.getCurrentResult().data?.pages.length };
+  }
+
+  it("loads a page during a refetch that started after the last render", async () => {
+    const { query, countPages } = await loadFirstPage();
+    void query.refetch();
+
+    await loadNextPage(query);
+
+    expect(countPages()).toBe(2);
+  });
+
+  it("loads a page whose first fetch is cancelled by a refetch", async () => {
+    const { query, countPages } = await loadFirstPage();
+
+    await Promise.all([loadNextPage(query), query.refetch()]);
+
+    expect(countPages()).toBe(2);
+  });
+
+  it("does not fetch a failed page again", async () => {
+    const { query, fetchPage, countPages } = await loadFirstPage();
+    fetchPage.mockRejectedValueOnce(new Error("status=500"));
+
+    await loadNextPage(query);
+
+    expect(countPages()).toBe(1);
+  });
 });

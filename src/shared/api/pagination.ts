@@ -73,9 +73,12 @@ export function replaceNewestItems<Item extends { id: string }>(
   return { ...list, pages: [{ ...firstPage, items }, ...olderPages] };
 }
 
-/** For `onEndReached`. Waits for a running refetch, which `fetchNextPage` would discard. */
+/**
+ * For `onEndReached`, which a list calls only once for the same data. A refetch that overlaps the
+ * page's fetch replaces it, so the page is requested again while the data is unchanged.
+ */
 export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
   if (!query.hasNextPage) return;
-  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-  await query.fetchNextPage({ cancelRefetch: false });
+  const result = await query.fetchNextPage({ cancelRefetch: false });
+  if (result.isSuccess && result.data === query.data) await loadNextPage(result);
 }
