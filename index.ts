@@ -1,5 +1,8 @@
 import { registerApp } from "@/app/registerApp";
 import { createDeviceServices } from "@/platform/createDeviceServices";
+import { createSentryCrashReporter } from "@/platform/sentryCrashReporter";
 import { readAppConfig } from "@/shared/config/appConfig";
 
-registerApp(createDeviceServices(readAppConfig()));
+const config = readAppConfig();
+
+registerApp(createDeviceServices(config, createSentryCrashReporter(config.sentryDsn)));

@@ -28,7 +28,7 @@ function createDevServices(): AppServices {
     return createPreviewServices(buildDevConfig(window.location.hostname));
   }
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  return createDeviceServices(buildDevConfig(hostname));
+  return createDeviceServices(buildDevConfig(hostname), { reportError: console.error });
 }
 
 registerApp(addDevPushMenu(createDevServices()));

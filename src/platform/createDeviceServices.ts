@@ -2,7 +2,7 @@ import { openSettings } from "expo-linking";
 import { Share } from "react-native";
 
 import type { AppConfig } from "@/shared/config/appConfig";
-import type { AppServices } from "@/shared/services/AppServices";
+import type { AppServices, CrashReporter } from "@/shared/services/AppServices";
 
 import { deviceFileSharer } from "./deviceFileSharer";
 import { deviceUrlOpener } from "./deviceUrlOpener";
@@ -10,12 +10,11 @@ import { createDeviceMediaServices } from "./media/createDeviceMediaServices";
 import { createNetInfoConnectivityMonitor } from "./netInfoConnectivityMonitor";
 import { createDeviceNotificationServices } from "./notifications/createDeviceNotificationServices";
 import { secureTokenStore } from "./secureTokenStore";
-import { createSentryCrashReporter } from "./sentryCrashReporter";
 
-export function createDeviceServices({ sentryDsn, ...addresses }: AppConfig): AppServices {
+export function createDeviceServices(config: AppConfig, crashReporter: CrashReporter): AppServices {
   return {
-    ...addresses,
-    crashReporter: createSentryCrashReporter(sentryDsn),
+    ...config,
+    crashReporter,
     tokenStore: secureTokenStore,
     connectivityMonitor: createNetInfoConnectivityMonitor(),
     fileSharer: deviceFileSharer,
@@ -23,6 +22,6 @@ export function createDeviceServices({ sentryDsn, ...addresses }: AppConfig): Ap
     urlOpener: deviceUrlOpener,
     systemSettings: { openAppSettings: openSettings },
     ...createDeviceMediaServices(),
-    ...createDeviceNotificationServices(addresses.apiUrl, secureTokenStore),
+    ...createDeviceNotificationServices(config.apiUrl, secureTokenStore),
   };
 }
