@@ -122,6 +122,10 @@ module.exports = defineConfig([
               importNames: ["FlashList"],
               message: "Use VirtualList.",
             },
+            {
+              name: "date-fns",
+              message: 'Import from "date-fns/<function>". Metro bundles all of an imported index.',
+            },
           ],
           patterns: [{ group: ["@/shared/ui/*"], message: 'Import from "@/shared/ui".' }],
         },

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 
 import { unwrapResponse } from "@/shared/api/client";
 

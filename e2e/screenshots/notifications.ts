@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { subMinutes } from "date-fns";
+import { subMinutes } from "date-fns/subMinutes";
 
 import type { JobRead, NotificationPage } from "@/shared/api/schema.generated";
 import { QUERY_CACHE_STORAGE_KEY } from "@/shared/session/storageKeys";

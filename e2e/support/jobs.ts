@@ -1,5 +1,5 @@
 // Changes jobs through the real API.
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 
 import { unwrapResponse } from "@/shared/api/client";
 import type { JobRead, JobUpdate } from "@/shared/api/schema.generated";

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import type { InvoiceJobRead, PriceItem } from "@/shared/api/schema.generated";
 import { i18n } from "@/shared/i18n/i18n";

@@ -1,4 +1,4 @@
-import { getYear } from "date-fns";
+import { getYear } from "date-fns/getYear";
 
 import type { InvoiceRead } from "@/shared/api/schema.generated";
 import { parseDate } from "@/shared/utils/dates";

@@ -1,4 +1,5 @@
-import { isToday, setHours } from "date-fns";
+import { isToday } from "date-fns/isToday";
+import { setHours } from "date-fns/setHours";
 
 import { parseDate } from "@/shared/utils/dates";
 

@@ -1,4 +1,7 @@
-import { startOfDay, startOfISOWeek, startOfMonth, startOfYear } from "date-fns";
+import { startOfDay } from "date-fns/startOfDay";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { startOfYear } from "date-fns/startOfYear";
 
 import type { paths } from "@/shared/api/schema.generated";
 

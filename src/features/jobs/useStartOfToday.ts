@@ -1,4 +1,5 @@
-import { startOfToday, startOfTomorrow } from "date-fns";
+import { startOfToday } from "date-fns/startOfToday";
+import { startOfTomorrow } from "date-fns/startOfTomorrow";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 

@@ -1,4 +1,4 @@
-import { isToday } from "date-fns";
+import { isToday } from "date-fns/isToday";
 
 import type { NotificationRead } from "@/shared/api/schema.generated";
 import { parseDate } from "@/shared/utils/dates";

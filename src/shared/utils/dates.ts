@@ -1,4 +1,5 @@
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 
 /** A `Date`, epoch milliseconds, an ISO 8601 timestamp or a "YYYY-MM-DD" calendar date. */
 export type DateInput = Date | number | string;

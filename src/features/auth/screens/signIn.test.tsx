@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { subMinutes } from "date-fns";
+import { subMinutes } from "date-fns/subMinutes";
 import { getLocales } from "expo-localization";
 import { HttpResponse } from "msw";
 

@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import { setStringAsync } from "expo-clipboard";
 import { HttpResponse } from "msw";
 

@@ -1,4 +1,5 @@
-import { differenceInMinutes, isSameDay } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { isSameDay } from "date-fns/isSameDay";
 
 import type { AttachmentRead, CommentRead, JobEventRead } from "@/shared/api/schema.generated";
 import { toCalendarDate } from "@/shared/utils/dates";

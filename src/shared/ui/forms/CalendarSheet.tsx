@@ -1,4 +1,8 @@
-import { addYears, endOfYear, parseISO, startOfYear, subYears } from "date-fns";
+import { addYears } from "date-fns/addYears";
+import { endOfYear } from "date-fns/endOfYear";
+import { parseISO } from "date-fns/parseISO";
+import { startOfYear } from "date-fns/startOfYear";
+import { subYears } from "date-fns/subYears";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { PaperProvider } from "react-native-paper";

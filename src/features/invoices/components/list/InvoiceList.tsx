@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from "@shopify/flash-list";
-import { isSameMonth } from "date-fns";
+import { isSameMonth } from "date-fns/isSameMonth";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
