@@ -33,6 +33,8 @@ const projectConfig = {
     "/node_modules/@react-native/babel-preset/",
     "/node_modules/.+/lib/commonjs/.+\\.js$",
   ],
+  // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+  sandboxInjectedGlobals: ["Array", "Error", "JSON", "Map", "Math", "Object", "Set", "String"],
   setupFilesAfterEnv: ["<rootDir>/test/mockNativeModules.ts", "<rootDir>/test/setup.ts"],
 };
 

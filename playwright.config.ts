@@ -29,7 +29,8 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
   },
   projects: [
-    { name: "e2e" },
+    // Drawing animations costs a fifth of the browser's CPU time. overlays.spec.ts keeps them.
+    { name: "e2e", use: { contextOptions: { reducedMotion: "reduce" } } },
     { name: "benchmark", testMatch: "benchmark/*.ts", workers: 1, timeout: 600_000 },
     {
       name: "screenshots-en-390",
@@ -51,7 +52,7 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: `npx expo export dev --platform web && npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      command: `npx expo export --max-workers 2 --platform web dev && npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
       env: { EXPO_PUBLIC_DEV_API_PORT: String(API_PORT), EXPO_OFFLINE: "1" },
       url: PREVIEW_URL,
       timeout: 600_000,

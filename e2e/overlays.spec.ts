@@ -5,6 +5,8 @@ import { expect, tapButton, test } from "./support/fixtures";
 import { API_URL } from "./support/ports";
 import { getBanner, recordSocketFrames } from "./support/sockets";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 function getBounds(locator: Locator): Promise<DOMRect> {
   return locator.evaluate((element) => element.getBoundingClientRect().toJSON());
 }

@@ -17,3 +17,5 @@ pytest_plugins = [
 def pytest_collection_finish() -> None:
     # Otherwise each full garbage collection traverses every imported module and collected test.
     gc.freeze()
+    # The threshold of app/main.py.
+    gc.set_threshold(10_000)
