@@ -1,8 +1,9 @@
 """The periodic tasks. Every worker runs all of them, and each task claims its own rows."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Coroutine
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from datetime import UTC
 from functools import partial
 from typing import Any
@@ -71,4 +72,9 @@ async def run_scheduler(
 def _add_task(
     scheduler: AsyncIOScheduler, task: partial[Coroutine[Any, Any, None]], interval_seconds: int
 ) -> None:
-    scheduler.add_job(task, "interval", seconds=interval_seconds, name=task.func.__name__)
+    async def run_task() -> None:
+        # A shutdown cancels a running task, which APScheduler would log as an error.
+        with suppress(asyncio.CancelledError):
+            await task()
+
+    scheduler.add_job(run_task, "interval", seconds=interval_seconds, name=task.func.__name__)
