@@ -3,6 +3,7 @@ import {
   useMutation,
   type UseMutationResult,
 } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import { unwrapResponse } from "@/shared/api/client";
 import { MAX_PAGE_SIZE } from "@/shared/api/limits.generated";
@@ -13,6 +14,7 @@ import { useApiClient } from "@/shared/api/useApiClient";
 import { usePagedQuery } from "@/shared/api/usePagedQuery";
 import { useSessionClients } from "@/shared/api/useSessionClients";
 import { deleteComment } from "@/shared/offline/deletions";
+import { showToast } from "@/shared/ui";
 
 /** The data is newest first. Each next page holds earlier comments. */
 export function useCommentsQuery(jobId: string): UseInfiniteQueryResult<CommentRead[]> {
@@ -28,9 +30,11 @@ export function useCommentsQuery(jobId: string): UseInfiniteQueryResult<CommentR
 }
 
 export function useDeleteCommentMutation(): UseMutationResult<void, Error, CommentRead> {
+  const { t } = useTranslation();
   const clients = useSessionClients();
   return useMutation({
     mutationFn: ({ jobId, id }) => deleteComment(clients, jobId, id),
+    onSuccess: () => showToast({ message: t("comments.deleted") }),
     meta: { skipInvalidation: true },
   });
 }

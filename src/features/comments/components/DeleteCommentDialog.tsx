@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CommentRead } from "@/shared/api/schema.generated";
-import { ConfirmDialog, QuotedText, showToast } from "@/shared/ui";
+import { ConfirmDialog, QuotedText } from "@/shared/ui";
 
 import { useDeleteCommentMutation } from "../api/commentQueries";
 
@@ -15,15 +15,6 @@ export function DeleteCommentDialog({ comment, onClose }: DeleteCommentDialogPro
   const { t } = useTranslation();
   const deleteMutation = useDeleteCommentMutation();
 
-  function deleteComment(): void {
-    deleteMutation.mutate(comment, {
-      onSuccess: () => {
-        onClose();
-        showToast({ message: t("comments.deleted") });
-      },
-    });
-  }
-
   return (
     <ConfirmDialog
       visible
@@ -34,7 +25,7 @@ export function DeleteCommentDialog({ comment, onClose }: DeleteCommentDialogPro
       message={t("comments.deleteMessage")}
       confirmLabel={t("common.delete")}
       loading={deleteMutation.isPending}
-      onConfirm={deleteComment}
+      onConfirm={() => deleteMutation.mutate(comment, { onSuccess: onClose })}
       onCancel={onClose}
     >
       <QuotedText text={comment.body} numberOfLines={3} />

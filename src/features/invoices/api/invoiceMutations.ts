@@ -1,10 +1,12 @@
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import { type ApiClient, unwrapResponse } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
 import type { InvoiceCreate, InvoiceRead, InvoiceUpdate } from "@/shared/api/schema.generated";
 import { sendDeletion } from "@/shared/api/sendDeletion";
 import { useApiClient } from "@/shared/api/useApiClient";
+import { showToast } from "@/shared/ui";
 
 function updateInvoice(
   api: ApiClient,
@@ -66,16 +68,15 @@ export function useUpdateInvoiceMutation(
   });
 }
 
-/** `onSuccess` also runs for a retry that ends after the caller has unmounted. */
-export function useUnlinkInvoiceMutation(
-  onSuccess: () => void,
-): UseMutationResult<void, Error, string> {
+export function useUnlinkInvoiceMutation(): UseMutationResult<void, Error, InvoiceRead> {
+  const { t } = useTranslation();
   const api = useApiClient();
   return useMutation({
-    mutationFn: (invoiceId) =>
+    mutationFn: ({ id }) =>
       sendDeletion(() =>
-        api.DELETE("/invoices/{invoice_id}", { params: { path: { invoice_id: invoiceId } } }),
+        api.DELETE("/invoices/{invoice_id}", { params: { path: { invoice_id: id } } }),
       ),
-    onSuccess,
+    onSuccess: (_data, { externalNumber }) =>
+      showToast({ message: t("invoices.unlink.done", { number: externalNumber }) }),
   });
 }

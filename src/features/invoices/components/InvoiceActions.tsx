@@ -2,14 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { InvoiceRead } from "@/shared/api/schema.generated";
-import {
-  AppButton,
-  ButtonRow,
-  ConfirmDialog,
-  ConnectionHint,
-  FooterBar,
-  showToast,
-} from "@/shared/ui";
+import { AppButton, ButtonRow, ConfirmDialog, ConnectionHint, FooterBar } from "@/shared/ui";
 
 import { CorrectInvoiceSheet } from "./form/CorrectInvoiceSheet";
 import { useUnlinkInvoiceMutation } from "../api/invoiceMutations";
@@ -22,13 +15,11 @@ interface InvoiceActionsProps {
 /** The provider's footer on an invoice. */
 export function InvoiceActions({ invoice, onUnlinked }: InvoiceActionsProps): ReactElement {
   const { t } = useTranslation();
-  const unlinkMutation = useUnlinkInvoiceMutation(() => {
-    showToast({ message: t("invoices.unlink.done", { number: invoice.externalNumber }) });
-  });
+  const unlinkMutation = useUnlinkInvoiceMutation();
   const [openModal, setOpenModal] = useState<"correct" | "unlink" | null>(null);
 
   function unlinkInvoice(): void {
-    unlinkMutation.mutate(invoice.id, { onSuccess: () => onUnlinked() });
+    unlinkMutation.mutate(invoice, { onSuccess: () => onUnlinked() });
   }
 
   return (

@@ -4,12 +4,14 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import type { ApiErrorCode } from "@/shared/api/ApiError";
 import { cacheJob } from "@/shared/api/jobCache";
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useApiClient } from "@/shared/api/useApiClient";
 import { removeQueuedCompletion } from "@/shared/offline/queueActions";
+import { showToast } from "@/shared/ui";
 
 import {
   answerJob,
@@ -85,9 +87,13 @@ export function useAnswerJobMutation(): UseMutationResult<
 }
 
 export function useDeleteJobMutation(): UseMutationResult<void, Error, string> {
+  const { t } = useTranslation();
   const api = useApiClient();
   return useMutation({
     mutationFn: (jobId) => deleteJob(api, jobId),
-    onSuccess: (_data, jobId) => deleteJobDraft(jobId),
+    onSuccess: (_data, jobId) => {
+      deleteJobDraft(jobId);
+      showToast({ message: t("jobs.detail.deleted") });
+    },
   });
 }

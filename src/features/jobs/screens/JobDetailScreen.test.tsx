@@ -117,6 +117,22 @@ describe("provider's actions", () => {
     await screen.findByText("Job deleted");
     expect(screen.queryByText(todoJob.title, { includeHiddenElements: true })).toBeNull();
   });
+
+  it("confirms a deletion that is retried after the screen has reloaded", async () => {
+    const services = await renderJobDetail(todoJob);
+    server.use(http.untyped.delete("*/jobs/:jobId", () => HttpResponse.error()));
+    await pressButton("Job actions");
+    await pressButton("Delete job");
+    await pressButton("Delete");
+    await screen.findByText("We couldn’t reach the server.");
+    server.use(http.untyped.all("*/jobs/:jobId", () => buildErrorResponse(404, "not_found")));
+    await fireProjectChange(services, todoJob.projectId, todoJob.id);
+    await screen.findByText("This job was deleted");
+
+    await pressButton("Retry");
+
+    expect(await screen.findByText("Job deleted")).toBeOnTheScreen();
+  });
 });
 
 describe("locked job", () => {

@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import { type ApiErrorCode, hasErrorCode, isFirstNetworkError } from "@/shared/api/ApiError";
 import { type ApiClient, unwrapResponse } from "@/shared/api/client";
@@ -11,8 +12,10 @@ import { queryKeys } from "@/shared/api/queryKeys";
 import type { MemberRead, MemberUpdate } from "@/shared/api/schema.generated";
 import { sendDeletion } from "@/shared/api/sendDeletion";
 import { useApiClient } from "@/shared/api/useApiClient";
+import { showToast } from "@/shared/ui";
 
 import { fetchMembers } from "./memberQueries";
+import { getRemovalTextKey } from "../memberDisplay";
 
 /** The refusals that the invite form shows under its email field. */
 export const INVITE_FIELD_ERROR_CODES: ApiErrorCode[] = [
@@ -106,12 +109,16 @@ export function useUpdateMemberMutation(
 }
 
 export function useRemoveMemberMutation(member: MemberRead): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
   const api = useApiClient();
   const queryClient = useQueryClient();
   const params = { path: { member_id: member.id } };
 
   return useMutation({
     mutationFn: () => sendDeletion(() => api.DELETE("/members/{member_id}", { params })),
-    onSuccess: () => removeCachedMember(queryClient, member),
+    onSuccess: () => {
+      removeCachedMember(queryClient, member);
+      showToast({ message: t(`${getRemovalTextKey(member)}.done`) });
+    },
   });
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { MemberRead } from "@/shared/api/schema.generated";
-import { ConfirmDialog, showToast } from "@/shared/ui";
+import { ConfirmDialog } from "@/shared/ui";
 
 import { useRemoveMemberMutation } from "../api/memberMutations";
 import { getMemberName, getRemovalTextKey } from "../memberDisplay";
@@ -21,12 +21,6 @@ export function RemoveMemberDialog({
   const removeMutation = useRemoveMemberMutation(member);
   const textKey = getRemovalTextKey(member);
 
-  function removeMember(): void {
-    removeMutation.mutate(undefined, {
-      onSuccess: () => showToast({ message: t(`${textKey}.done`) }),
-    });
-  }
-
   return (
     <ConfirmDialog
       {...dialogProps}
@@ -37,7 +31,7 @@ export function RemoveMemberDialog({
       message={t(`${textKey}.message`, { name: getMemberName(member) })}
       confirmLabel={t(`${textKey}.confirm`)}
       loading={removeMutation.isPending}
-      onConfirm={removeMember}
+      onConfirm={() => removeMutation.mutate()}
     />
   );
 }

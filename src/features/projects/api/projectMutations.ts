@@ -4,6 +4,7 @@ import {
   type QueryClient,
   type UseMutationResult,
 } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import { unwrapResponse, type ApiClient } from "@/shared/api/client";
 import { queryKeys } from "@/shared/api/queryKeys";
@@ -11,6 +12,7 @@ import { removeProjectQueries } from "@/shared/api/removeProjectQueries";
 import type { ProjectCreate, ProjectRead, ProjectUpdate } from "@/shared/api/schema.generated";
 import { sendDeletion } from "@/shared/api/sendDeletion";
 import { useApiClient } from "@/shared/api/useApiClient";
+import { showToast } from "@/shared/ui";
 
 function updateProject(
   api: ApiClient,
@@ -85,6 +87,7 @@ export function useUpdateProjectMutation(
 export function useLeaveProjectMutation(
   projectId: string,
 ): UseMutationResult<unknown, Error, void> {
+  const { t } = useTranslation();
   const api = useApiClient();
   const queryClient = useQueryClient();
 
@@ -93,6 +96,9 @@ export function useLeaveProjectMutation(
       sendDeletion(() =>
         api.POST("/projects/{project_id}/leave", { params: { path: { project_id: projectId } } }),
       ),
-    onSuccess: () => removeListedProject(queryClient, projectId),
+    onSuccess: () => {
+      removeListedProject(queryClient, projectId);
+      showToast({ message: t("projects.leave.done") });
+    },
   });
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ProjectRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { ConfirmDialog, showToast } from "@/shared/ui";
+import { ConfirmDialog } from "@/shared/ui";
 
 import { useLeaveProjectMutation } from "../api/projectMutations";
 
@@ -23,7 +23,6 @@ export function LeaveProjectDialog({
   const leaveMutation = useLeaveProjectMutation(project.id);
 
   function returnToHome(): void {
-    showToast({ message: t("projects.leave.done") });
     navigation.popTo("Tabs", { screen: "Home" });
   }
 

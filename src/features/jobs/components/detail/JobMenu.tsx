@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { JobRead } from "@/shared/api/schema.generated";
 import { useRootNavigation } from "@/shared/navigation/routes";
-import { ActionSheet, ConfirmDialog, IconButton, showToast } from "@/shared/ui";
+import { ActionSheet, ConfirmDialog, IconButton } from "@/shared/ui";
 
 import { NoChargeDialog } from "./NoChargeDialog";
 import { useDeleteJobMutation } from "../../api/jobMutations";
@@ -28,10 +28,7 @@ export function JobMenu({ job }: JobMenuProps): ReactElement {
 
   function deleteJob(): void {
     deleteMutation.mutate(job.id, {
-      onSuccess: () => {
-        navigation.goBack();
-        showToast({ message: t("jobs.detail.deleted") });
-      },
+      onSuccess: () => navigation.goBack(),
       onSettled: () => setIsConfirmingDelete(false),
     });
   }
