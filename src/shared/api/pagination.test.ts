@@ -1,4 +1,4 @@
-import { InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
+import { InfiniteQueryObserver, noop, QueryClient } from "@tanstack/react-query";
 
 import {
   flattenPages,
@@ -56,42 +56,59 @@ it("replaceNewestItems leaves no gap when more than a page of items is new", () 
 });
 
 describe("loadNextPage", () => {
-  async function loadFirstPage() {
+  async function createLoadedQuery() {
     const fetchPage = jest.fn(async (firstId: number) => buildRange(firstId, 20));
     const observer = new InfiniteQueryObserver(new QueryClient(), {
       queryKey: queryKeys.jobs({}),
       queryFn: ({ pageParam }) => fetchPage(pageParam),
+      select: flattenPages<{ id: string }>,
       retry: false,
       initialPageParam: 0,
       getNextPageParam: (_lastPage, pages) => pages.length * 20,
     });
+    observer.subscribe(noop);
     const query = await observer.fetchNextPage();
-    return { query, fetchPage, countPages: () => observer.getCurrentResult().data?.pages.length };
+    return {
+      observer,
+      query,
+      fetchPage,
+      countItems: () => observer.getCurrentResult().data?.length,
+    };
   }
 
+  it("loads a page after a running refetch that changes the data", async () => {
+    const { observer, fetchPage, countItems } = await createLoadedQuery();
+    fetchPage.mockResolvedValueOnce(buildRange(1, 20));
+    void observer.refetch();
+
+    await loadNextPage(observer.getCurrentResult());
+
+    expect(countItems()).toBe(40);
+  });
+
   it("loads a page during a refetch that started after the last render", async () => {
-    const { query, countPages } = await loadFirstPage();
+    const { query, countItems } = await createLoadedQuery();
     void query.refetch();
 
     await loadNextPage(query);
 
-    expect(countPages()).toBe(2);
+    expect(countItems()).toBe(40);
   });
 
   it("loads a page whose first fetch is cancelled by a refetch", async () => {
-    const { query, countPages } = await loadFirstPage();
+    const { query, countItems } = await createLoadedQuery();
 
     await Promise.all([loadNextPage(query), query.refetch()]);
 
-    expect(countPages()).toBe(2);
+    expect(countItems()).toBe(40);
   });
 
   it("does not fetch a failed page again", async () => {
-    const { query, fetchPage, countPages } = await loadFirstPage();
+    const { query, fetchPage, countItems } = await createLoadedQuery();
     fetchPage.mockRejectedValueOnce(new Error("status=500"));
 
     await loadNextPage(query);
 
-    expect(countPages()).toBe(1);
+    expect(countItems()).toBe(20);
   });
 });

@@ -74,11 +74,12 @@ export function replaceNewestItems<Item extends { id: string }>(
 }
 
 /**
- * For `onEndReached`, which a list calls only once for the same data. A refetch that overlaps the
- * page's fetch replaces it, so the page is requested again while the data is unchanged.
+ * Like `fetchNextPage`, whose fetch an overlapping refetch would replace. It waits for a running
+ * refetch, and requests the page again if a later one left the data unchanged.
  */
 export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
   if (!query.hasNextPage) return;
+  const { data } = query.isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
   const result = await query.fetchNextPage({ cancelRefetch: false });
-  if (result.isSuccess && result.data === query.data) await loadNextPage(result);
+  if (result.isSuccess && result.data === data) await loadNextPage(result);
 }
