@@ -45,8 +45,11 @@ export function EmptyState({
           {message}
         </AppText>
       </View>
-      {action && <AppButton {...action} />}
-      {secondaryAction && <AppButton variant="tonal" {...secondaryAction} />}
+      {/* The keys keep a press on its action when loaded data reorders the two. */}
+      {action && <AppButton key={action.label} {...action} />}
+      {secondaryAction && (
+        <AppButton key={secondaryAction.label} variant="tonal" {...secondaryAction} />
+      )}
     </Container>
   );
 }
