@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 
 import { colors, tones } from "./colors";
 import { fontFamilies, typography } from "./typography";
@@ -8,7 +8,7 @@ const baseFonts = configureFonts({
 });
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: {
     ...baseFonts,
     labelLarge: { ...baseFonts.labelLarge, ...typography.label },
@@ -17,7 +17,7 @@ export const paperTheme: MD3Theme = {
     bodySmall: { ...baseFonts.bodySmall, ...typography.bodyStrong },
   },
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     primaryContainer: tones.primary.fill,
