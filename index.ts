@@ -3,6 +3,6 @@ import { createDeviceServices } from "@/platform/createDeviceServices";
 import { createSentryCrashReporter } from "@/platform/sentryCrashReporter";
 import { readAppConfig } from "@/shared/config/appConfig";
 
-const config = readAppConfig();
+const { sentryDsn, ...addresses } = readAppConfig();
 
-registerApp(createDeviceServices(config, createSentryCrashReporter(config.sentryDsn)));
+registerApp(createDeviceServices(addresses, createSentryCrashReporter(sentryDsn)));

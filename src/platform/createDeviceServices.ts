@@ -11,9 +11,12 @@ import { createNetInfoConnectivityMonitor } from "./netInfoConnectivityMonitor";
 import { createDeviceNotificationServices } from "./notifications/createDeviceNotificationServices";
 import { secureTokenStore } from "./secureTokenStore";
 
-export function createDeviceServices(config: AppConfig, crashReporter: CrashReporter): AppServices {
+export function createDeviceServices(
+  addresses: Omit<AppConfig, "sentryDsn">,
+  crashReporter: CrashReporter,
+): AppServices {
   return {
-    ...config,
+    ...addresses,
     crashReporter,
     tokenStore: secureTokenStore,
     connectivityMonitor: createNetInfoConnectivityMonitor(),
@@ -22,6 +25,6 @@ export function createDeviceServices(config: AppConfig, crashReporter: CrashRepo
     urlOpener: deviceUrlOpener,
     systemSettings: { openAppSettings: openSettings },
     ...createDeviceMediaServices(),
-    ...createDeviceNotificationServices(config.apiUrl, secureTokenStore),
+    ...createDeviceNotificationServices(addresses.apiUrl, secureTokenStore),
   };
 }
