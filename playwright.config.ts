@@ -29,7 +29,7 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
   },
   projects: [
-    // Drawing animations costs a fifth of the browser's CPU time. overlays.spec.ts keeps them.
+    // Drawing animations costs a fifth of the browser's CPU time. A test can turn them back on.
     { name: "e2e", use: { contextOptions: { reducedMotion: "reduce" } } },
     { name: "benchmark", testMatch: "benchmark/*.ts", workers: 1, timeout: 600_000 },
     {

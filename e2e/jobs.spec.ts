@@ -114,6 +114,8 @@ test("an edit that meets a conflict is saved together with the other edit", asyn
 test.describe("a new post in an open feed", () => {
   const OLDEST_TITLE = "Socket 1";
 
+  test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
   test.beforeEach(async ({ provider, project }) => {
     for (let jobNumber = 1; jobNumber <= 8; jobNumber += 1) {
       await createJob(provider, project, { title: `Socket ${jobNumber}` });

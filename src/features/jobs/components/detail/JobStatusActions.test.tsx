@@ -33,7 +33,7 @@ it("disables Reopen for the second tap of a double tap on Mark as done", async (
 
   await pressButton("Mark as done");
 
-  expect(await screen.findByRole("button", { name: "Reopen" })).toBeDisabled();
+  expect(await screen.findByRole("button", { name: "Reopen", disabled: true })).toBeOnTheScreen();
 });
 
 it("sends an offline completion on reconnecting, with the time of the tap", async () => {
