@@ -69,6 +69,7 @@ test("activity of a provider", async ({ openApp, provider, customer, project, t 
   await captureScreen(page, "notifications-offline");
 
   await page.context().setOffline(false);
+  await expect(getVisibleText(page, t("notifications.earlier"))).toBeHidden();
   await page.getByRole("button", { name: t("notifications.markAllRead") }).click();
   await expect(getVisibleText(page, t("notifications.allRead"))).toBeVisible();
   await captureScreen(page, "notifications-all-read");
