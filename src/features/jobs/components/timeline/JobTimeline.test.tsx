@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import type { JobEventRead } from "@/shared/api/schema.generated";
 import { serveJobWithComments } from "@test/comments";
+import { createDeferred } from "@test/createDeferred";
 import {
   buildAttachment,
   buildComment,
@@ -189,4 +190,16 @@ it("marks only the other notifications read while a comment beyond Activity's fi
 
   await screen.findByRole("button", { name: "New comment" });
   await waitFor(() => expect(readCalls).toEqual([{ ids: [jobNotification.id] }]));
+});
+
+it("does not count a comment as seen while the events above it are loading", async () => {
+  const [comment] = serveComments(1);
+  mockNotifications([
+    buildNotification({ kind: "comment_added", jobId: job.id, commentId: comment?.id }),
+  ]);
+  server.use(http.get("/jobs/{job_id}/events", () => createDeferred().promise));
+
+  await renderJobDetail(job);
+
+  expect(await screen.findByRole("button", { name: "New comment" })).toBeOnTheScreen();
 });

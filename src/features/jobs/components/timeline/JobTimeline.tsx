@@ -59,15 +59,17 @@ export function JobTimeline({
   const [viewabilityPairs] = useState(() => buildViewabilityPairs(markSeen));
   const [snapshot, setSnapshot] = useState<{ event: JobEventRead; visible: boolean }>();
 
+  // A comment shown before the events would count as seen, and then be pushed off the screen.
+  const isAwaitingEvents = eventsQuery.isLoading && !eventsQuery.isFetched;
   const items = useMemo(
     () =>
       buildTimeline({
         events: eventsQuery.data ?? [],
         attachments: job.attachments,
-        comments: sentComments,
+        comments: isAwaitingEvents ? [] : sentComments,
         hasEarlierComments: commentsQuery.hasNextPage,
       }),
-    [eventsQuery.data, job.attachments, sentComments, commentsQuery.hasNextPage],
+    [eventsQuery.data, job.attachments, isAwaitingEvents, sentComments, commentsQuery.hasNextPage],
   );
   const renderItem = useCallback(
     ({ item }: { item: TimelineItem }) => (
