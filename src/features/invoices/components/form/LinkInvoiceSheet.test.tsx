@@ -219,8 +219,8 @@ describe("after a lost response", () => {
 
   it("saves a changed number as a correction of the stored invoice", async () => {
     server.use(
-      http.patch("/invoices/{invoice_id}", async ({ request, response }) =>
-        response(200).json(buildInvoice(await request.json())),
+      http.patch("/invoices/{invoice_id}", async ({ params, request, response }) =>
+        response(200).json(buildInvoice({ ...(await request.json()), id: params.invoice_id })),
       ),
     );
 
